@@ -1,0 +1,51 @@
+"""Who may read, teach and write in a class."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, any_, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import QueryableAttribute
+
+from kindpatch.auth.actor import (
+    ACTOR_CLASS_IDS,
+    ACTOR_IS_COORDINATOR,
+    ACTOR_TAUGHT_CLASS_IDS,
+    Actor,
+)
+from kindpatch.classes.models import SchoolClass
+from kindpatch.core.errors import ForbiddenError, NotFoundError
+
+
+def is_class_readable(class_id: QueryableAttribute[Any]) -> ColumnElement[bool]:
+    return or_(ACTOR_IS_COORDINATOR, class_id == any_(ACTOR_CLASS_IDS))
+
+
+def is_class_taught(class_id: QueryableAttribute[Any]) -> ColumnElement[bool]:
+    return class_id == any_(ACTOR_TAUGHT_CLASS_IDS)
+
+
+def require_class_reader(actor: Actor, class_id: UUID) -> None:
+    if not actor.can_read_class(class_id):
+        raise ForbiddenError("not_class_member", "You are not in this class")
+
+
+def require_class_teacher(actor: Actor, class_id: UUID) -> None:
+    if not actor.teaches_class(class_id):
+        raise ForbiddenError("not_class_teacher", "Only this class's teachers can do this")
+
+
+async def require_writable_class(session: AsyncSession, actor: Actor, class_id: UUID) -> None:
+    """Raise unless `actor` can read the class and it is not archived."""
+    require_class_reader(actor, class_id)
+    is_archived: bool | None
+    if membership := actor.memberships.get(class_id):
+        is_archived = membership.is_class_archived
+    else:
+        is_archived = await session.scalar(
+            select(SchoolClass.archived).where(SchoolClass.id == class_id)
+        )
+    if is_archived is None:
+        raise NotFoundError("class")
+    if is_archived:
+        raise ForbiddenError("class_archived", "This class is archived, so it is read-only")

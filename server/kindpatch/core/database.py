@@ -1,0 +1,54 @@
+"""Connection pools, read sessions and write transactions."""
+
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
+
+from sqlalchemy import URL, make_url
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+
+from kindpatch.core.events import RealtimeMessage, get_pending_messages
+
+POOL_SIZE = 10
+
+MessageSubscriber = Callable[[RealtimeMessage], Awaitable[None]]
+
+
+def get_driver_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_engine(database_url: str, isolation_level: str) -> AsyncEngine:
+    return create_async_engine(
+        get_driver_url(database_url),
+        isolation_level=isolation_level,
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_timeout=10,
+        hide_parameters=True,
+        connect_args={"connect_timeout": 5, "options": "-c timezone=UTC -c jit=off"},
+    )
+
+
+class Database:
+    def __init__(self, database_url: str) -> None:
+        # Reads run in autocommit mode, which saves the BEGIN and ROLLBACK round trips.
+        self.read_engine = create_engine(database_url, "AUTOCOMMIT")
+        self.write_engine = create_engine(database_url, "READ COMMITTED")
+        self.subscribers: list[MessageSubscriber] = []
+
+    def open_read_session(self) -> AsyncSession:
+        return AsyncSession(self.read_engine, autoflush=False)
+
+    @asynccontextmanager
+    async def begin_transaction(self) -> AsyncIterator[AsyncSession]:
+        """Commit on exit, then publish the realtime messages queued on the session."""
+        async with AsyncSession(self.write_engine, expire_on_commit=False) as session:
+            yield session
+            await session.commit()
+        for message in get_pending_messages(session):
+            for subscriber in self.subscribers:
+                await subscriber(message)
+
+    async def close(self) -> None:
+        await self.read_engine.dispose()
+        await self.write_engine.dispose()

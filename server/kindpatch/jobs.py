@@ -1,0 +1,16 @@
+"""The schedule of background jobs. Every process runs them, so each job claims its rows."""
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from kindpatch.auth.sessions import delete_expired_sessions
+from kindpatch.core.database import Database
+from kindpatch.core.models import get_current_time
+from kindpatch.settings import Settings
+
+
+def create_scheduler(database: Database, settings: Settings) -> AsyncIOScheduler:
+    """Each job also runs at start-up, which covers any downtime."""
+    scheduler = AsyncIOScheduler(timezone="UTC", job_defaults={"misfire_grace_time": None})
+    options = {"trigger": "interval", "next_run_time": get_current_time()}
+    scheduler.add_job(delete_expired_sessions, args=[database], hours=24, **options)
+    return scheduler

@@ -1,0 +1,71 @@
+"""A student's points, progress per value and patches."""
+
+from uuid import UUID
+
+from sqlalchemy import and_, bindparam, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kindpatch.journey.models import Mission, Patch, PatchAward, Value
+from kindpatch.journey.progress_schemas import PatchProgress, ValueProgress
+from kindpatch.submissions.models import Submission
+
+VALUE_ORDER = (Value.order, Value.created_at, Value.id)
+MISSION_ORDER = (Mission.stage_order, Mission.created_at, Mission.id)
+
+APPROVED_COUNT = func.count(Submission.id)
+MISSION_COUNT = func.count(Mission.id)
+
+SELECT_VALUE_PROGRESS = (
+    select(
+        Value.id.label("value_id"),
+        Value.name,
+        Value.icon,
+        Value.accent_color,
+        APPROVED_COUNT.label("approved_count"),
+        MISSION_COUNT.label("mission_count"),
+        func.coalesce(func.sum(Mission.points).filter(Submission.id.is_not(None)), 0).label(
+            "points"
+        ),
+        func.round(100 * APPROVED_COUNT / func.greatest(MISSION_COUNT, 1)).label("percent"),
+    )
+    .outerjoin_from(Value, Mission)
+    .outerjoin(
+        Submission,
+        and_(
+            Submission.mission_id == Mission.id,
+            Submission.student_id == bindparam("student_id"),
+            Submission.status == "approved",
+        ),
+    )
+    .group_by(Value.id)
+    .order_by(*VALUE_ORDER)
+)
+
+SELECT_PATCH_PROGRESS = (
+    select(
+        Patch.id,
+        Patch.value_id,
+        Patch.name,
+        Patch.icon,
+        Value.accent_color,
+        Patch.image_key,
+        Patch.rule_missions_approved,
+        PatchAward.awarded_at,
+    )
+    .join_from(Patch, Value)
+    .outerjoin(
+        PatchAward,
+        and_(PatchAward.patch_id == Patch.id, PatchAward.student_id == bindparam("student_id")),
+    )
+    .order_by(*VALUE_ORDER, Patch.rule_missions_approved, Patch.id)
+)
+
+
+async def list_value_progress(session: AsyncSession, student_id: UUID) -> list[ValueProgress]:
+    rows = await session.execute(SELECT_VALUE_PROGRESS, {"student_id": student_id})
+    return [ValueProgress.model_validate(row) for row in rows]
+
+
+async def list_patch_progress(session: AsyncSession, student_id: UUID) -> list[PatchProgress]:
+    rows = await session.execute(SELECT_PATCH_PROGRESS, {"student_id": student_id})
+    return [PatchProgress.model_validate(row) for row in rows]

@@ -1,0 +1,8 @@
+"""Who may see a library item."""
+
+from sqlalchemy import or_
+
+from kindpatch.auth.actor import ACTOR_IS_COORDINATOR, CURRENT_TIME
+from kindpatch.media_items.models import MediaItem
+
+IS_MEDIA_ITEM_VISIBLE = or_(ACTOR_IS_COORDINATOR, MediaItem.published_at <= CURRENT_TIME)

@@ -1,0 +1,13 @@
+"""Every router of the HTTP API."""
+
+from kindpatch.auth.router import router as auth_router
+from kindpatch.classes.router import router as classes_router
+from kindpatch.health.router import router as health_router
+from kindpatch.users.me_router import router as me_router
+
+ROUTERS = [
+    auth_router,
+    classes_router,
+    health_router,
+    me_router,
+]

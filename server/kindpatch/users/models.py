@@ -1,0 +1,33 @@
+from datetime import datetime
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from kindpatch.core.models import Base, CreationTime, PrimaryKey, create_literal_check
+
+Role = Literal["student", "teacher", "coordinator"]
+
+# Sign-in addresses for children without e-mail. RFC 2606 reserves `.invalid`: no mail reaches it.
+GENERATED_EMAIL_DOMAIN = "kindpatch.invalid"
+
+
+class User(Base):
+    __tablename__ = "users"
+    __table_args__ = (
+        create_literal_check("role", Role),
+        CheckConstraint("email = lower(btrim(email))", name="email_normalized"),
+    )
+
+    id: Mapped[PrimaryKey]
+    email: Mapped[str] = mapped_column(unique=True)
+    name: Mapped[str]
+    phone: Mapped[str | None]
+    photo_key: Mapped[UUID | None] = mapped_column(ForeignKey("media_files.key"), index=True)
+    role: Mapped[Role] = mapped_column(index=True)
+    password_hash: Mapped[str | None]
+    deactivated_at: Mapped[datetime | None]
+    erasure_requested_at: Mapped[datetime | None]
+    erased_at: Mapped[datetime | None]
+    created_at: Mapped[CreationTime]

@@ -1,0 +1,69 @@
+from datetime import timedelta
+
+from kindpatch.auth.models import AuthSession
+from kindpatch.auth.passwords import hash_password
+from kindpatch.core.models import get_current_time
+from tests.support.factory import PASSWORD
+
+
+async def sign_in(client, email, password=PASSWORD):
+    return await client.post("/auth/login", json={"email": email, "password": password})
+
+
+async def test_token_from_sign_in_identifies_the_user(anonymous_client, student):
+    token = (await sign_in(anonymous_client, student.email)).json()["accessToken"]
+
+    response = await anonymous_client.get("/me", headers={"Authorization": f"Bearer {token}"})
+
+    assert response.json()["id"] == str(student.id)
+
+
+async def test_email_ignores_case_and_surrounding_spaces(anonymous_client, student):
+    response = await sign_in(anonymous_client, f" {student.email.upper()} ")
+
+    assert response.json()["user"]["id"] == str(student.id)
+
+
+async def test_wrong_password_is_401(anonymous_client, student):
+    response = await sign_in(anonymous_client, student.email, "wrong password")
+
+    assert (response.status_code, response.json()["code"]) == (401, "wrong_credentials")
+
+
+async def test_unknown_email_gets_the_wrong_password_response(anonymous_client):
+    response = await sign_in(anonymous_client, "nobody@school.example")
+
+    assert (response.status_code, response.json()["code"]) == (401, "wrong_credentials")
+
+
+async def test_last_character_of_a_long_password_counts(anonymous_client, factory):
+    user = await factory.create_user("teacher", password_hash=await hash_password("a" * 128))
+
+    response = await sign_in(anonymous_client, user.email, "a" * 127 + "b")
+
+    assert response.status_code == 401
+
+
+async def test_sign_out_ends_the_session(student_client):
+    await student_client.post("/auth/logout")
+
+    assert (await student_client.get("/me")).status_code == 401
+
+
+async def test_deactivation_applies_to_the_next_request(student_client, student, factory):
+    await factory.save_record(student, deactivated_at=get_current_time())
+
+    assert (await student_client.get("/me")).status_code == 401
+
+
+async def test_expired_session_is_401(student_client, factory):
+    [auth_session] = await factory.list_records(AuthSession)
+    await factory.save_record(auth_session, expires_at=get_current_time() - timedelta(seconds=1))
+
+    assert (await student_client.get("/me")).status_code == 401
+
+
+async def test_malformed_token_is_401(anonymous_client):
+    response = await anonymous_client.get("/me", headers={"Authorization": "Bearer nonsense"})
+
+    assert (response.status_code, response.json()["code"]) == (401, "invalid_token")

@@ -1,0 +1,5 @@
+pytest_plugins = [
+    "tests.support.application",
+    "tests.support.school",
+    "tests.support.sockets",
+]
