@@ -3,6 +3,7 @@
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from kindpatch.auth.sessions import delete_expired_sessions
+from kindpatch.auth.throttling import delete_expired_counters
 from kindpatch.core.database import Database
 from kindpatch.core.models import get_current_time
 from kindpatch.settings import Settings
@@ -13,4 +14,5 @@ def create_scheduler(database: Database, settings: Settings) -> AsyncIOScheduler
     scheduler = AsyncIOScheduler(timezone="UTC", job_defaults={"misfire_grace_time": None})
     options = {"trigger": "interval", "next_run_time": get_current_time()}
     scheduler.add_job(delete_expired_sessions, args=[database], hours=24, **options)
+    scheduler.add_job(delete_expired_counters, args=[database], minutes=10, **options)
     return scheduler

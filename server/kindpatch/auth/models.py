@@ -16,3 +16,23 @@ class AuthSession(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     expires_at: Mapped[datetime]
     created_at: Mapped[CreationTime]
+
+
+class ThrottleCounter(Base):
+    """The attempts of one account or client address in a window that ends at `expires_at`."""
+
+    __tablename__ = "throttle_counters"
+
+    key: Mapped[str] = mapped_column(primary_key=True)
+    attempt_count: Mapped[int]
+    expires_at: Mapped[datetime]
+
+
+class PasswordResetCode(Base):
+    """Using or revoking a code sets `expires_at` to the current time."""
+
+    __tablename__ = "password_reset_codes"
+
+    code_hash: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    expires_at: Mapped[datetime]

@@ -3,6 +3,7 @@ from fastapi import APIRouter
 from kindpatch.auth import service, sessions
 from kindpatch.auth.dependencies import CurrentActor
 from kindpatch.auth.schemas import Credentials, SignInResult
+from kindpatch.auth.throttling import ClientLimit
 from kindpatch.core.dependencies import AppDatabase, AppSettings, Session
 
 router = APIRouter(tags=["auth"])
@@ -10,10 +11,15 @@ router = APIRouter(tags=["auth"])
 
 @router.post("/auth/login")
 async def sign_in(
-    credentials: Credentials, database: AppDatabase, session: Session, settings: AppSettings
+    credentials: Credentials,
+    client_limit: ClientLimit,
+    database: AppDatabase,
+    session: Session,
+    settings: AppSettings,
 ) -> SignInResult:
-    user_id = await service.verify_credentials(database, credentials)
-    return await service.sign_in_user(session, settings, user_id)
+    user = await service.verify_credentials(database, credentials, client_limit)
+    await service.lock_verified_account(session, user)
+    return await service.sign_in_user(session, settings, user.id)
 
 
 @router.post("/auth/logout", status_code=204)

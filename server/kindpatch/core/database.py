@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engin
 from kindpatch.core.events import RealtimeMessage, get_pending_messages
 
 POOL_SIZE = 10
+COUNTER_POOL_SIZE = 2
 
 MessageSubscriber = Callable[[RealtimeMessage], Awaitable[None]]
 
@@ -17,11 +18,13 @@ def get_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_engine(database_url: str, isolation_level: str) -> AsyncEngine:
+def create_engine(
+    database_url: str, isolation_level: str, pool_size: int = POOL_SIZE
+) -> AsyncEngine:
     return create_async_engine(
         get_driver_url(database_url),
         isolation_level=isolation_level,
-        pool_size=POOL_SIZE,
+        pool_size=pool_size,
         max_overflow=0,
         pool_timeout=10,
         hide_parameters=True,
@@ -34,6 +37,9 @@ class Database:
         # Reads run in autocommit mode, which saves the BEGIN and ROLLBACK round trips.
         self.read_engine = create_engine(database_url, "AUTOCOMMIT")
         self.write_engine = create_engine(database_url, "READ COMMITTED")
+        # Throttling counters outlive a rollback. They have their own pool, because a request that
+        # takes a second connection from the pool of its session can exhaust that pool and deadlock.
+        self.counter_engine = create_engine(database_url, "AUTOCOMMIT", COUNTER_POOL_SIZE)
         self.subscribers: list[MessageSubscriber] = []
 
     def open_read_session(self) -> AsyncSession:
@@ -52,3 +58,4 @@ class Database:
     async def close(self) -> None:
         await self.read_engine.dispose()
         await self.write_engine.dispose()
+        await self.counter_engine.dispose()

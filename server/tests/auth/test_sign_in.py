@@ -3,11 +3,7 @@ from datetime import timedelta
 from kindpatch.auth.models import AuthSession
 from kindpatch.auth.passwords import hash_password
 from kindpatch.core.models import get_current_time
-from tests.support.factory import PASSWORD
-
-
-async def sign_in(client, email, password=PASSWORD):
-    return await client.post("/auth/login", json={"email": email, "password": password})
+from tests.support.sign_in import sign_in
 
 
 async def test_token_from_sign_in_identifies_the_user(anonymous_client, student):

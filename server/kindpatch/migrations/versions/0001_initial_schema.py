@@ -70,6 +70,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "throttle_counters",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_throttle_counters")),
+    )
+    op.create_table(
         "invites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -340,6 +347,22 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_lesson_videos_media_key"), "lesson_videos", ["media_key"], unique=False
+    )
+    op.create_table(
+        "password_reset_codes",
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_password_reset_codes_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("code_hash", name=op.f("pk_password_reset_codes")),
+    )
+    op.create_index(
+        op.f("ix_password_reset_codes_user_id"), "password_reset_codes", ["user_id"], unique=False
     )
     op.create_table(
         "releases",
