@@ -1,11 +1,14 @@
 """The `kindpatch` command."""
 
+import asyncio
 import json
 
 import typer
 import uvicorn
 from pydantic import ValidationError
 
+from kindpatch.core.errors import ConflictError
+from kindpatch.invites.commands import create_coordinator_invite
 from kindpatch.main import create_api
 from kindpatch.migrations.runner import apply_migrations
 from kindpatch.settings import Settings
@@ -45,6 +48,19 @@ def run_server(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> N
         access_log=False,
         ws_per_message_deflate=False,
     )
+
+
+@cli.command("invite-coordinator")
+def invite_coordinator(email: str) -> None:
+    """Print an invite code for a coordinator, alone on the last line."""
+    try:
+        invite = asyncio.run(create_coordinator_invite(load_settings(), email))
+    except ValidationError as error:
+        raise typer.BadParameter(f"EMAIL must be an e-mail address, got {email!r}") from error
+    except ConflictError as error:
+        raise typer.BadParameter(f"{email}: {error.message}") from error
+    typer.echo(f"Open {invite.link} on your phone, or type this code in the app:")
+    typer.echo(invite.code)
 
 
 @cli.command("export-openapi")

@@ -6,6 +6,7 @@ from kindpatch.auth.sessions import delete_expired_sessions
 from kindpatch.auth.throttling import delete_expired_counters
 from kindpatch.core.database import Database
 from kindpatch.core.models import get_current_time
+from kindpatch.invites.mailing import send_pending_invite_mails
 from kindpatch.settings import Settings
 
 
@@ -15,4 +16,5 @@ def create_scheduler(database: Database, settings: Settings) -> AsyncIOScheduler
     options = {"trigger": "interval", "next_run_time": get_current_time()}
     scheduler.add_job(delete_expired_sessions, args=[database], hours=24, **options)
     scheduler.add_job(delete_expired_counters, args=[database], minutes=10, **options)
+    scheduler.add_job(send_pending_invite_mails, args=[database, settings], minutes=1, **options)
     return scheduler

@@ -3,11 +3,15 @@
 from kindpatch.auth.router import router as auth_router
 from kindpatch.classes.router import router as classes_router
 from kindpatch.health.router import router as health_router
+from kindpatch.invites.public_router import router as public_invites_router
+from kindpatch.invites.router import router as invites_router
 from kindpatch.users.me_router import router as me_router
 
 ROUTERS = [
     auth_router,
     classes_router,
     health_router,
+    invites_router,
+    public_invites_router,
     me_router,
 ]

@@ -9,9 +9,6 @@ from kindpatch.core.models import Base, CreationTime, PrimaryKey, create_literal
 
 Role = Literal["student", "teacher", "coordinator"]
 
-# Sign-in addresses for children without e-mail. RFC 2606 reserves `.invalid`: no mail reaches it.
-GENERATED_EMAIL_DOMAIN = "kindpatch.invalid"
-
 
 class User(Base):
     __tablename__ = "users"

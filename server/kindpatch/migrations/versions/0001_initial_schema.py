@@ -87,11 +87,17 @@ def upgrade() -> None:
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("mail_status", sa.Text(), server_default="not_sent", nullable=False),
+        sa.Column("mail_claimed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column(
             "created_at",
             sa.DateTime(timezone=True),
             server_default=sa.text("now()"),
             nullable=False,
+        ),
+        sa.CheckConstraint(
+            "mail_status IN ('not_sent', 'pending', 'sent', 'failed')",
+            name=op.f("ck_invites_mail_status"),
         ),
         sa.CheckConstraint(
             "role <> 'student' OR class_id IS NOT NULL", name=op.f("ck_invites_student_has_class")
@@ -105,7 +111,15 @@ def upgrade() -> None:
         sa.UniqueConstraint("code", name=op.f("uq_invites_code")),
     )
     op.create_index(op.f("ix_invites_class_id"), "invites", ["class_id"], unique=False)
+    op.create_index(op.f("ix_invites_created_at_id"), "invites", ["created_at", "id"], unique=False)
     op.create_index(op.f("ix_invites_email"), "invites", ["email"], unique=False)
+    op.create_index(
+        op.f("ix_invites_mail_status"),
+        "invites",
+        ["mail_status"],
+        unique=False,
+        postgresql_where=sa.text("mail_status = 'pending'"),
+    )
     op.create_table(
         "lessons",
         sa.Column("id", sa.Uuid(), nullable=False),

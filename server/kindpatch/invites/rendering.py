@@ -1,0 +1,15 @@
+"""Renders the invite mail, web page and cards."""
+
+from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
+
+TEMPLATES = Environment(
+    loader=PackageLoader("kindpatch.invites"),
+    autoescape=select_autoescape(),
+    undefined=StrictUndefined,
+    trim_blocks=True,
+    lstrip_blocks=True,
+)
+
+
+def render_template(template_name: str, **context: object) -> str:
+    return TEMPLATES.get_template(template_name).render(context)

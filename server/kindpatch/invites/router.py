@@ -1,0 +1,71 @@
+"""The coordinator's invite routes."""
+
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Depends, Query
+
+from kindpatch.auth.dependencies import CoordinatorActor, require_coordinator
+from kindpatch.classes.permissions import require_writable_class
+from kindpatch.core.dependencies import AppSettings, Session
+from kindpatch.core.pagination import Page, Pagination
+from kindpatch.invites import mailing, queries, service
+from kindpatch.invites.dependencies import SEND_MAIL_AFTER_COMMIT
+from kindpatch.invites.schemas import (
+    InviteDetails,
+    InviteFilter,
+    InviteResult,
+    MailRetryResult,
+    NewInvite,
+    SearchText,
+    StatusFilter,
+)
+
+router = APIRouter(tags=["invites"], dependencies=[Depends(require_coordinator)])
+
+
+@router.get("/invites")
+async def list_invites(
+    session: Session,
+    settings: AppSettings,
+    page: Pagination,
+    class_id: Annotated[UUID | None, Query(alias="classId")] = None,
+    status: StatusFilter | None = None,
+    search: SearchText = "",
+) -> Page[InviteDetails]:
+    """`status=not_joined` selects the open and the expired invites."""
+    invite_filter = InviteFilter(class_id=class_id, status=status, search=search)
+    return await queries.list_invites(session, settings, invite_filter, page)
+
+
+@router.post("/invites", status_code=201, dependencies=[SEND_MAIL_AFTER_COMMIT])
+async def create_invite(
+    new_invite: NewInvite, actor: CoordinatorActor, session: Session, settings: AppSettings
+) -> InviteResult:
+    if new_invite.class_id:
+        await require_writable_class(session, actor, new_invite.class_id)
+    return await service.create_invite(session, settings, new_invite)
+
+
+@router.post("/invites/retry-mail", dependencies=[SEND_MAIL_AFTER_COMMIT])
+async def retry_invite_mails(session: Session) -> MailRetryResult:
+    """Mail every open invite whose mail failed again, with its code unchanged."""
+    return MailRetryResult(invite_count=await mailing.requeue_failed_mails(session))
+
+
+@router.get("/invites/{invite_id}")
+async def get_invite(invite_id: UUID, session: Session, settings: AppSettings) -> InviteDetails:
+    return await queries.get_invite(session, settings, invite_id)
+
+
+@router.patch("/invites/{invite_id}", dependencies=[SEND_MAIL_AFTER_COMMIT])
+async def renew_invite(
+    invite_id: UUID, actor: CoordinatorActor, session: Session, settings: AppSettings
+) -> InviteResult:
+    """Replace the code, restart the 14 days and mail the invite again."""
+    return await service.renew_invite(session, settings, actor, invite_id)
+
+
+@router.delete("/invites/{invite_id}", status_code=204)
+async def revoke_invite(invite_id: UUID, actor: CoordinatorActor, session: Session) -> None:
+    await service.revoke_invite(session, actor, invite_id)
