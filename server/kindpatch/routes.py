@@ -5,6 +5,7 @@ from kindpatch.classes.router import router as classes_router
 from kindpatch.health.router import router as health_router
 from kindpatch.invites.public_router import router as public_invites_router
 from kindpatch.invites.router import router as invites_router
+from kindpatch.journey.router import router as journey_router
 from kindpatch.users.me_router import router as me_router
 
 ROUTERS = [
@@ -13,5 +14,6 @@ ROUTERS = [
     health_router,
     invites_router,
     public_invites_router,
+    journey_router,
     me_router,
 ]

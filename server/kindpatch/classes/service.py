@@ -1,29 +1,112 @@
-from sqlalchemy import func, select
+"""Reads, creates, edits and deletes classes."""
+
+from uuid import UUID
+
+from sqlalchemy import and_, bindparam, delete, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.auth.actor import Actor
 from kindpatch.classes.models import ClassMember, SchoolClass
-from kindpatch.classes.permissions import is_class_readable
-from kindpatch.classes.schemas import ClassSummary
+from kindpatch.classes.permissions import is_class_readable, require_class_reader
+from kindpatch.classes.schemas import ClassCreate, ClassDetail, ClassSummary, ClassUpdate
+from kindpatch.content_reports.models import ContentReport
+from kindpatch.core.errors import NotFoundError
+from kindpatch.core.models import apply_changes
+from kindpatch.core.records import lock_record
+from kindpatch.core.references import require_unreferenced
+from kindpatch.invites.models import Invite
+from kindpatch.lessons.models import Lesson
+from kindpatch.mural.models import Post
+from kindpatch.releases.models import Release
 from kindpatch.users.models import User
+from kindpatch.users.schemas import Person
+
+CLASS_COLUMNS = (SchoolClass.id, SchoolClass.name, SchoolClass.term, SchoolClass.archived)
+IS_ACTIVE_MEMBER = and_(User.id == ClassMember.user_id, User.deactivated_at.is_(None))
 
 SELECT_CLASSES = (
     select(
-        SchoolClass.id,
-        SchoolClass.name,
-        SchoolClass.term,
-        SchoolClass.archived,
+        *CLASS_COLUMNS,
         func.count().filter(User.role == "student").label("student_count"),
         func.count().filter(User.role != "student").label("teacher_count"),
     )
     .outerjoin_from(SchoolClass, ClassMember)
-    .outerjoin(User)
+    .outerjoin(User, IS_ACTIVE_MEMBER)
     .where(is_class_readable(SchoolClass.id))
     .group_by(SchoolClass.id)
     .order_by(SchoolClass.archived, SchoolClass.name, SchoolClass.term)
+)
+SELECT_CLASS = select(*CLASS_COLUMNS).where(SchoolClass.id == bindparam("class_id"))
+SELECT_MEMBERS = (
+    select(User.id, User.name, User.role, User.photo_key)
+    .join(ClassMember, IS_ACTIVE_MEMBER)
+    .where(ClassMember.class_id == bindparam("class_id"))
+    .order_by(User.role == "student", func.lower(User.name), User.id)
+)
+
+DELETE_DEACTIVATED_MEMBERS = delete(ClassMember).where(
+    ClassMember.class_id == bindparam("class_id"),
+    ClassMember.user_id == User.id,
+    User.deactivated_at.is_not(None),
+)
+DELETE_CLOSED_INVITES = delete(Invite).where(
+    Invite.class_id == bindparam("class_id"),
+    or_(Invite.used_at.is_not(None), Invite.revoked_at.is_not(None)),
 )
 
 
 async def list_classes(session: AsyncSession, actor: Actor) -> list[ClassSummary]:
     rows = await session.execute(SELECT_CLASSES, actor.get_parameters())
     return [ClassSummary.model_validate(row) for row in rows]
+
+
+async def get_class(session: AsyncSession, actor: Actor, class_id: UUID) -> ClassDetail:
+    require_class_reader(actor, class_id)
+    class_row = (await session.execute(SELECT_CLASS, {"class_id": class_id})).first()
+    if class_row is None:
+        raise NotFoundError("class")
+    member_rows = await session.execute(SELECT_MEMBERS, {"class_id": class_id})
+    members = [Person.model_validate(row) for row in member_rows]
+    teacher_ids = [member.id for member in members if member.role != "student"]
+    student_ids = [member.id for member in members if member.role == "student"]
+    return ClassDetail(
+        **class_row._asdict(),
+        teacher_count=len(teacher_ids),
+        student_count=len(student_ids),
+        teacher_ids=teacher_ids,
+        student_ids=student_ids,
+        members=members,
+    )
+
+
+async def create_class(session: AsyncSession, body: ClassCreate) -> UUID:
+    school_class = SchoolClass(**body.model_dump())
+    session.add(school_class)
+    await session.flush()
+    return school_class.id
+
+
+async def update_class(session: AsyncSession, class_id: UUID, body: ClassUpdate) -> None:
+    school_class = await lock_record(session, SchoolClass, class_id, "class")
+    apply_changes(school_class, body.model_dump(exclude_unset=True))
+
+
+async def delete_class(session: AsyncSession, class_id: UUID) -> None:
+    school_class = await lock_record(session, SchoolClass, class_id, "class")
+    # The class does not list these rows, so they must not block its deletion. A refusal below
+    # rolls both statements back.
+    await session.execute(DELETE_DEACTIVATED_MEMBERS, {"class_id": class_id})
+    await session.execute(DELETE_CLOSED_INVITES, {"class_id": class_id})
+    await require_unreferenced(
+        session,
+        class_id,
+        {
+            "member": ClassMember.class_id,
+            "invite": Invite.class_id,
+            "lesson": Lesson.class_id,
+            "sent mission": Release.class_id,
+            "post": Post.class_id,
+            "report": ContentReport.class_id,
+        },
+    )
+    await session.delete(school_class)

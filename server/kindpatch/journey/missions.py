@@ -1,0 +1,89 @@
+"""Reads, creates, edits and deletes missions."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, bindparam, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kindpatch.core.errors import NotFoundError
+from kindpatch.core.models import apply_changes
+from kindpatch.core.records import lock_record
+from kindpatch.core.references import require_unreferenced
+from kindpatch.journey.awards import award_patches
+from kindpatch.journey.models import Mission, Value
+from kindpatch.journey.progress import MISSION_ORDER, VALUE_ORDER
+from kindpatch.journey.schemas import MissionCreate, MissionRecord, MissionUpdate
+from kindpatch.journey.value_references import VALUE_COLUMNS, parse_value_summary, require_value
+from kindpatch.releases.models import Release
+
+RELEASE_COUNT = select(func.count()).where(Release.mission_id == Mission.id).scalar_subquery()
+
+SELECT_MISSIONS = (
+    select(
+        Mission.id,
+        Mission.title,
+        Mission.instructions,
+        Mission.points,
+        Mission.proof_types,
+        Mission.stage_order,
+        RELEASE_COUNT.label("release_count"),
+        *VALUE_COLUMNS,
+    )
+    .join_from(Mission, Value)
+    .order_by(*VALUE_ORDER, *MISSION_ORDER)
+)
+SELECT_VALUE_MISSIONS = SELECT_MISSIONS.where(Mission.value_id == bindparam("value_id"))
+SELECT_MISSION = SELECT_MISSIONS.where(Mission.id == bindparam("mission_id"))
+SELECT_NEXT_STAGE_ORDER = select(func.coalesce(func.max(Mission.stage_order) + 1, 0)).where(
+    Mission.value_id == bindparam("value_id")
+)
+
+
+def parse_mission(row: Row[*tuple[Any, ...]]) -> MissionRecord:
+    return MissionRecord(**row._asdict(), value=parse_value_summary(row))
+
+
+async def list_missions(session: AsyncSession, value_id: UUID | None) -> list[MissionRecord]:
+    statement = SELECT_VALUE_MISSIONS if value_id else SELECT_MISSIONS
+    return [parse_mission(row) for row in await session.execute(statement, {"value_id": value_id})]
+
+
+async def get_mission(session: AsyncSession, mission_id: UUID) -> MissionRecord:
+    row = (await session.execute(SELECT_MISSION, {"mission_id": mission_id})).first()
+    if row is None:
+        raise NotFoundError("mission")
+    return parse_mission(row)
+
+
+async def append_to_value(session: AsyncSession, mission: Mission, value_id: UUID) -> None:
+    await require_value(session, value_id)
+    result = await session.execute(SELECT_NEXT_STAGE_ORDER, {"value_id": value_id})
+    mission.stage_order = result.scalar_one()
+    mission.value_id = value_id
+
+
+async def create_mission(session: AsyncSession, body: MissionCreate) -> UUID:
+    mission = Mission()
+    await append_to_value(session, mission, body.value_id)
+    apply_changes(mission, body.model_dump(exclude_none=True))
+    session.add(mission)
+    await session.flush()
+    return mission.id
+
+
+async def update_mission(session: AsyncSession, mission_id: UUID, body: MissionUpdate) -> None:
+    mission = await lock_record(session, Mission, mission_id, "mission")
+    is_moved = body.value_id not in (None, mission.value_id)
+    if is_moved:
+        await append_to_value(session, mission, body.value_id)
+    apply_changes(mission, body.model_dump(exclude_unset=True))
+    if is_moved:
+        await award_patches(session, mission.value_id)
+
+
+async def delete_mission(session: AsyncSession, mission_id: UUID) -> None:
+    mission = await lock_record(session, Mission, mission_id, "mission")
+    # A mission has at most one release per class, and every submission has a release.
+    await require_unreferenced(session, mission_id, {"class": Release.mission_id})
+    await session.delete(mission)

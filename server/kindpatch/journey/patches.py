@@ -1,0 +1,86 @@
+"""Reads, creates, edits and deletes patches."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, bindparam, case, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kindpatch.auth.actor import ACTOR_IS_COORDINATOR, Actor
+from kindpatch.core.errors import NotFoundError
+from kindpatch.core.models import apply_changes
+from kindpatch.core.records import lock_record
+from kindpatch.core.references import require_unreferenced
+from kindpatch.journey.awards import award_patches
+from kindpatch.journey.models import Patch, PatchAward, Value
+from kindpatch.journey.progress import VALUE_ORDER
+from kindpatch.journey.schemas import PatchCreate, PatchRecord, PatchUpdate
+from kindpatch.journey.value_references import VALUE_COLUMNS, parse_value_summary, require_value
+from kindpatch.journey.values import VALUE_MISSION_COUNT
+from kindpatch.media.attachments import get_attachable_media
+
+AWARD_COUNT = select(func.count()).where(PatchAward.patch_id == Patch.id).scalar_subquery()
+
+SELECT_PATCHES = (
+    select(
+        Patch.id,
+        Patch.name,
+        Patch.icon,
+        Patch.image_key,
+        Patch.rule_missions_approved,
+        VALUE_MISSION_COUNT.label("value_mission_count"),
+        case((ACTOR_IS_COORDINATOR, AWARD_COUNT)).label("award_count"),
+        *VALUE_COLUMNS,
+    )
+    .join_from(Patch, Value)
+    .order_by(*VALUE_ORDER, Patch.rule_missions_approved, Patch.id)
+)
+SELECT_PATCH = SELECT_PATCHES.where(Patch.id == bindparam("patch_id"))
+
+
+def parse_patch(row: Row[*tuple[Any, ...]]) -> PatchRecord:
+    return PatchRecord(**row._asdict(), value=parse_value_summary(row))
+
+
+async def list_patches(session: AsyncSession, actor: Actor) -> list[PatchRecord]:
+    rows = await session.execute(SELECT_PATCHES, actor.get_parameters())
+    return [parse_patch(row) for row in rows]
+
+
+async def get_patch(session: AsyncSession, actor: Actor, patch_id: UUID) -> PatchRecord:
+    row = (await session.execute(SELECT_PATCH, actor.get_parameters(patch_id=patch_id))).first()
+    if row is None:
+        raise NotFoundError("patch")
+    return parse_patch(row)
+
+
+async def create_patch(session: AsyncSession, actor: Actor, body: PatchCreate) -> UUID:
+    value = await require_value(session, body.value_id)
+    if body.image_key:
+        await get_attachable_media(session, actor, body.image_key, "photo")
+    patch = Patch(icon=value.icon)
+    apply_changes(patch, body.model_dump(exclude_none=True))
+    session.add(patch)
+    await award_patches(session, patch.value_id)
+    return patch.id
+
+
+async def update_patch(
+    session: AsyncSession, actor: Actor, patch_id: UUID, body: PatchUpdate
+) -> None:
+    patch = await lock_record(session, Patch, patch_id, "patch")
+    if body.value_id:
+        await require_value(session, body.value_id)
+    # The current image stays valid for a coordinator who did not upload it.
+    if body.image_key and body.image_key != patch.image_key:
+        await get_attachable_media(session, actor, body.image_key, "photo")
+    previous_value_id, previous_rule = patch.value_id, patch.rule_missions_approved
+    apply_changes(patch, body.model_dump(exclude_unset=True))
+    if patch.value_id != previous_value_id or patch.rule_missions_approved < previous_rule:
+        await award_patches(session, patch.value_id)
+
+
+async def delete_patch(session: AsyncSession, patch_id: UUID) -> None:
+    patch = await lock_record(session, Patch, patch_id, "patch")
+    await require_unreferenced(session, patch_id, {"student": PatchAward.patch_id})
+    await session.delete(patch)
