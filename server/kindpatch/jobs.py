@@ -7,6 +7,7 @@ from kindpatch.auth.throttling import delete_expired_counters
 from kindpatch.core.database import Database
 from kindpatch.core.models import get_current_time
 from kindpatch.invites.mailing import send_pending_invite_mails
+from kindpatch.media.cleanup import delete_expired_media
 from kindpatch.settings import Settings
 
 
@@ -17,4 +18,7 @@ def create_scheduler(database: Database, settings: Settings) -> AsyncIOScheduler
     scheduler.add_job(delete_expired_sessions, args=[database], hours=24, **options)
     scheduler.add_job(delete_expired_counters, args=[database], minutes=10, **options)
     scheduler.add_job(send_pending_invite_mails, args=[database, settings], minutes=1, **options)
+    scheduler.add_job(
+        delete_expired_media, args=[database, settings.media_directory], hours=1, **options
+    )
     return scheduler

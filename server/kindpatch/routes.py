@@ -6,6 +6,7 @@ from kindpatch.health.router import router as health_router
 from kindpatch.invites.public_router import router as public_invites_router
 from kindpatch.invites.router import router as invites_router
 from kindpatch.journey.router import router as journey_router
+from kindpatch.media.router import router as media_router
 from kindpatch.users.me_router import router as me_router
 
 ROUTERS = [
@@ -16,4 +17,5 @@ ROUTERS = [
     public_invites_router,
     journey_router,
     me_router,
+    media_router,
 ]

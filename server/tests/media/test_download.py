@@ -1,0 +1,74 @@
+from uuid import uuid4
+
+import pytest
+
+from kindpatch.media.storage import delete_media_files
+
+
+@pytest.mark.parametrize(
+    ("byte_range", "expected_slice"),
+    [("0-1", slice(0, 2)), ("10-", slice(10, None)), ("-5", slice(-5, None))],
+)
+async def test_range_returns_its_bytes(student_client, key, byte_range, expected_slice):
+    content = (await student_client.get(f"/media/{key}")).content
+
+    response = await student_client.get(f"/media/{key}", headers={"Range": f"bytes={byte_range}"})
+
+    assert (response.status_code, response.content) == (206, content[expected_slice])
+
+
+async def test_range_past_the_end_is_unsatisfiable(student_client, key):
+    response = await student_client.get(f"/media/{key}", headers={"Range": "bytes=999999-"})
+
+    assert response.status_code == 416
+
+
+async def test_head_describes_the_file(student_client, key):
+    content = (await student_client.get(f"/media/{key}")).content
+
+    response = await student_client.head(f"/media/{key}")
+
+    assert response.headers["Content-Length"] == str(len(content))
+    assert response.headers["Content-Type"] == "image/jpeg"
+    assert response.headers["Accept-Ranges"] == "bytes"
+
+
+@pytest.mark.parametrize("path_suffix", ["", "/thumbnail"])
+async def test_response_is_private(student_client, key, path_suffix):
+    response = await student_client.get(f"/media/{key}{path_suffix}")
+
+    assert response.headers["Cache-Control"] == "private, no-cache"
+    assert response.headers["Vary"] == "Authorization"
+    assert response.headers["X-Content-Type-Options"] == "nosniff"
+
+
+@pytest.mark.parametrize("path_suffix", ["", "/thumbnail"])
+async def test_current_etag_is_not_modified(student_client, key, path_suffix):
+    url = f"/media/{key}{path_suffix}"
+    headers = {"If-None-Match": (await student_client.get(url)).headers["ETag"]}
+
+    response = await student_client.get(url, headers=headers)
+
+    assert (response.status_code, response.content) == (304, b"")
+
+
+async def test_etag_does_not_bypass_authorization(student_client, outsider_client, key):
+    headers = {"If-None-Match": (await student_client.get(f"/media/{key}")).headers["ETag"]}
+
+    assert (await outsider_client.get(f"/media/{key}", headers=headers)).status_code == 404
+
+
+async def test_refusal_equals_the_response_for_an_unknown_key(outsider_client, key):
+    refusal = await outsider_client.get(f"/media/{key}")
+
+    assert refusal.json() == (await outsider_client.get(f"/media/{uuid4()}")).json()
+
+
+async def test_file_missing_from_disk_is_not_found(student_client, media_directory, key):
+    delete_media_files(media_directory, [key])
+
+    assert (await student_client.get(f"/media/{key}")).status_code == 404
+
+
+async def test_download_takes_two_statements(student_client, count_statements, key):
+    assert await count_statements(student_client.get(f"/media/{key}")) == 2
