@@ -2,6 +2,7 @@
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
+from kindpatch.auth.reset_codes import delete_expired_reset_codes
 from kindpatch.auth.sessions import delete_expired_sessions
 from kindpatch.auth.throttling import delete_expired_counters
 from kindpatch.core.database import Database
@@ -16,6 +17,7 @@ def create_scheduler(database: Database, settings: Settings) -> AsyncIOScheduler
     scheduler = AsyncIOScheduler(timezone="UTC", job_defaults={"misfire_grace_time": None})
     options = {"trigger": "interval", "next_run_time": get_current_time()}
     scheduler.add_job(delete_expired_sessions, args=[database], hours=24, **options)
+    scheduler.add_job(delete_expired_reset_codes, args=[database], hours=24, **options)
     scheduler.add_job(delete_expired_counters, args=[database], minutes=10, **options)
     scheduler.add_job(send_pending_invite_mails, args=[database, settings], minutes=1, **options)
     scheduler.add_job(

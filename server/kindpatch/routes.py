@@ -1,5 +1,7 @@
 """Every router of the HTTP API."""
 
+from kindpatch.audit.router import router as audit_router
+from kindpatch.auth.password_router import router as password_router
 from kindpatch.auth.router import router as auth_router
 from kindpatch.classes.router import router as classes_router
 from kindpatch.health.router import router as health_router
@@ -8,9 +10,12 @@ from kindpatch.invites.router import router as invites_router
 from kindpatch.journey.router import router as journey_router
 from kindpatch.media.router import router as media_router
 from kindpatch.users.me_router import router as me_router
+from kindpatch.users.router import router as users_router
 
 ROUTERS = [
+    audit_router,
     auth_router,
+    password_router,
     classes_router,
     health_router,
     invites_router,
@@ -18,4 +23,5 @@ ROUTERS = [
     journey_router,
     me_router,
     media_router,
+    users_router,
 ]

@@ -29,10 +29,11 @@ class ThrottleCounter(Base):
 
 
 class PasswordResetCode(Base):
-    """Using or revoking a code sets `expires_at` to the current time."""
+    """Setting a password revokes all of the user's codes, the one that was used included."""
 
     __tablename__ = "password_reset_codes"
 
     code_hash: Mapped[str] = mapped_column(primary_key=True)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     expires_at: Mapped[datetime]
+    revoked_at: Mapped[datetime | None]

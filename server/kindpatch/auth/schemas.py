@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Annotated
 
 from pydantic import StringConstraints
@@ -9,13 +10,39 @@ NewPassword = Annotated[
     str, StringConstraints(min_length=8, max_length=128, pattern=STORABLE_TEXT_PATTERN)
 ]
 ExistingPassword = Annotated[str, StringConstraints(max_length=128, pattern=STORABLE_TEXT_PATTERN)]
+SignInAddress = Annotated[str, constrain_text(max_length=254), StringConstraints(to_lower=True)]
 
 
 class Credentials(Schema):
-    email: Annotated[str, constrain_text(max_length=254), StringConstraints(to_lower=True)]
+    email: SignInAddress
     password: ExistingPassword
 
 
 class SignInResult(Schema):
     access_token: str
     user: Profile
+
+
+class PasswordChange(Schema):
+    current_password: ExistingPassword
+    new_password: NewPassword
+
+
+class PasswordResetRequest(Schema):
+    email: SignInAddress
+
+
+class PasswordResetReceipt(Schema):
+    """The same for every address. Without mail, a user asks staff for a code."""
+
+    is_mail_enabled: bool
+
+
+class PasswordResetAcceptance(Schema):
+    code: Annotated[str, constrain_text(min_length=1, max_length=64)]
+    password: NewPassword
+
+
+class IssuedResetCode(Schema):
+    code: str
+    expires_at: datetime

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kindpatch.core.models import Base, CreationTime, PrimaryKey, create_literal_check
@@ -15,6 +15,7 @@ class User(Base):
     __table_args__ = (
         create_literal_check("role", Role),
         CheckConstraint("email = lower(btrim(email))", name="email_normalized"),
+        Index("ix_users_sort_name", text("lower(name)"), "id"),
     )
 
     id: Mapped[PrimaryKey]

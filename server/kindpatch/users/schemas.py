@@ -1,11 +1,16 @@
 from datetime import datetime
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import computed_field
+from pydantic import StringConstraints, computed_field
 
 from kindpatch.core.schemas import Schema
 from kindpatch.journey.progress_schemas import PatchProgress, ValueProgress
 from kindpatch.users.models import Role
+
+Phone = Annotated[
+    str, StringConstraints(strip_whitespace=True, max_length=30, pattern=r"^[0-9+()./ -]*$")
+]
 
 
 class Person(Schema):
@@ -43,3 +48,10 @@ class Profile(Person):
     @property
     def photo_url(self) -> str | None:
         return f"/media/{self.photo_key}" if self.photo_key else None
+
+
+class ProfileChanges(Schema):
+    """Null clears a field, as does an empty `phone`."""
+
+    phone: Phone | None = None
+    photo_key: UUID | None = None

@@ -259,6 +259,9 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_users_photo_key"), "users", ["photo_key"], unique=False)
     op.create_index(op.f("ix_users_role"), "users", ["role"], unique=False)
+    op.create_index(
+        "ix_users_sort_name", "users", [sa.literal_column("lower(name)"), "id"], unique=False
+    )
     op.create_table(
         "audit_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -367,6 +370,7 @@ def upgrade() -> None:
         sa.Column("code_hash", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"],
             ["users.id"],

@@ -1,0 +1,86 @@
+"""The coordinator's list of users, sorted by name."""
+
+from base64 import urlsafe_b64decode, urlsafe_b64encode
+from typing import Annotated
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, exists, func, literal, select, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kindpatch.classes.models import ClassMember, SchoolClass
+from kindpatch.core.errors import InvalidInputError
+from kindpatch.core.pagination import Page
+from kindpatch.core.schemas import Schema, constrain_text
+from kindpatch.users.admin_schemas import UserQuery, UserSummary
+from kindpatch.users.models import User
+
+SORT_NAME = func.lower(User.name)
+
+CLASS_NAMES = (
+    select(SchoolClass.name)
+    .join(ClassMember)
+    .where(ClassMember.user_id == User.id, ~SchoolClass.archived)
+    .order_by(SchoolClass.name)
+    .scalar_subquery()
+)
+
+SELECT_USERS = (
+    select(
+        User.id,
+        User.name,
+        User.role,
+        User.photo_key,
+        User.email,
+        User.deactivated_at,
+        User.erasure_requested_at,
+        func.array(CLASS_NAMES).label("class_names"),
+    )
+    .where(User.erased_at.is_(None))
+    .order_by(SORT_NAME, User.id)
+)
+
+
+class UserCursor(Schema):
+    name: Annotated[str, constrain_text(max_length=100)]
+    id: UUID
+
+
+def encode_cursor(user: UserSummary) -> str:
+    return urlsafe_b64encode(UserCursor.model_validate(user).model_dump_json().encode()).decode()
+
+
+def decode_cursor(cursor: str) -> UserCursor:
+    try:
+        return UserCursor.model_validate_json(urlsafe_b64decode(cursor))
+    except ValueError as error:
+        message = "cursor must be the nextCursor of an earlier page"
+        raise InvalidInputError("invalid_request", message, {"cursor": message}) from error
+
+
+def build_conditions(query: UserQuery) -> list[ColumnElement[bool]]:
+    conditions: list[ColumnElement[bool]] = [
+        User.name.icontains(word, autoescape=True) | User.email.icontains(word, autoescape=True)
+        for word in query.search.split()
+    ]
+    if query.role:
+        conditions.append(User.role == query.role)
+    if query.class_id:
+        conditions.append(
+            exists().where(ClassMember.user_id == User.id, ClassMember.class_id == query.class_id)
+        )
+    if query.erasure_requested is not None:
+        is_requested = User.erasure_requested_at.is_not(None)
+        conditions.append(is_requested if query.erasure_requested else ~is_requested)
+    if query.cursor:
+        cursor = decode_cursor(query.cursor)
+        cursor_key = tuple_(func.lower(cursor.name), literal(cursor.id))
+        conditions.append(tuple_(SORT_NAME, User.id) > cursor_key)
+    return conditions
+
+
+async def list_users(session: AsyncSession, query: UserQuery) -> Page[UserSummary]:
+    statement = SELECT_USERS.where(*build_conditions(query)).limit(query.limit + 1)
+    rows = (await session.execute(statement)).all()
+    users = [UserSummary.model_validate(row) for row in rows[: query.limit]]
+    next_cursor = encode_cursor(users[-1]) if len(rows) > query.limit else None
+    return Page(items=users, next_cursor=next_cursor)
