@@ -9,6 +9,7 @@ from kindpatch.core.database import Database
 from kindpatch.core.models import get_current_time
 from kindpatch.invites.mailing import send_pending_invite_mails
 from kindpatch.media.cleanup import delete_expired_media
+from kindpatch.releases.notifications import notify_opened_releases
 from kindpatch.settings import Settings
 
 
@@ -23,4 +24,5 @@ def create_scheduler(database: Database, settings: Settings) -> AsyncIOScheduler
     scheduler.add_job(
         delete_expired_media, args=[database, settings.media_directory], hours=1, **options
     )
+    scheduler.add_job(notify_opened_releases, args=[database], seconds=3, **options)
     return scheduler

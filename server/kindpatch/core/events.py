@@ -12,6 +12,7 @@ EventName = Literal[
     "post:changed",
     "comment:new",
     "mission:released",
+    "mission:changed",
     "submission:new",
     "review:done",
     "notification:new",

@@ -86,3 +86,25 @@ async def mission(factory, value):
 @pytest.fixture
 async def release(factory, mission, school_class, teacher):
     return await factory.create_release(mission, school_class, teacher)
+
+
+@pytest.fixture
+async def submission(factory, release, student):
+    return await factory.create_submission(release, student)
+
+
+@pytest.fixture
+async def other_release(factory, mission, other_class, other_teacher):
+    """The same mission as `release`, in `other_class`."""
+    return await factory.create_release(mission, other_class, other_teacher)
+
+
+@pytest.fixture
+def release_new_mission(factory, value, school_class, teacher):
+    """Return a function that creates a mission and opens it in `school_class`."""
+
+    async def create(due_at=None, **mission_overrides):
+        mission = await factory.create_mission(value, **mission_overrides)
+        return await factory.create_release(mission, school_class, teacher, due_at=due_at)
+
+    return create

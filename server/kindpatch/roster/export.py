@@ -1,0 +1,91 @@
+"""The roster as a CSV file, with each student's points and progress per value."""
+
+import csv
+import io
+import re
+from collections import defaultdict
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import and_, select, true
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kindpatch.audit.service import record_staff_action
+from kindpatch.auth.actor import Actor
+from kindpatch.classes.members import SELECT_STUDENT_IDS
+from kindpatch.classes.models import SchoolClass
+from kindpatch.journey.models import Mission, Value
+from kindpatch.journey.progress import SELECT_VALUE_PROGRESS, VALUE_ORDER
+from kindpatch.roster.service import list_roster
+from kindpatch.submissions.models import Submission
+
+Cell = str | int
+
+FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r", "\n")
+
+STUDENTS = SELECT_STUDENT_IDS.subquery()
+PROGRESS_COLUMNS = SELECT_VALUE_PROGRESS.selected_columns
+
+SELECT_VALUES = select(Value.id, Value.name).order_by(*VALUE_ORDER)
+SELECT_CLASS_PROGRESS = (
+    select(STUDENTS.c.id, Value.id, PROGRESS_COLUMNS.points, PROGRESS_COLUMNS.percent)
+    .join_from(STUDENTS, Value, true())
+    .join(Mission, Mission.value_id == Value.id)
+    .outerjoin(
+        Submission,
+        and_(
+            Submission.mission_id == Mission.id,
+            Submission.student_id == STUDENTS.c.id,
+            Submission.status == "approved",
+        ),
+    )
+    .group_by(STUDENTS.c.id, Value.id)
+)
+
+
+@dataclass(frozen=True)
+class RosterFile:
+    filename: str
+    content: bytes
+
+
+async def export_roster(session: AsyncSession, actor: Actor, class_id: UUID) -> RosterFile:
+    rows = await build_rows(session, actor, class_id)
+    school_class = await session.get_one(SchoolClass, class_id)
+    record_staff_action(session, actor, "roster_exported", class_id=class_id)
+    name_words = re.findall(r"\w+", school_class.name[:50])
+    return RosterFile("-".join(["roster", *name_words]) + ".csv", encode_csv(rows))
+
+
+async def build_rows(session: AsyncSession, actor: Actor, class_id: UUID) -> list[list[Cell]]:
+    students = await list_roster(session, actor, class_id)
+    values = (await session.execute(SELECT_VALUES)).all()
+    progress: defaultdict[tuple[UUID, UUID], list[Cell]] = defaultdict(lambda: [0, 0])
+    progress_rows = await session.execute(SELECT_CLASS_PROGRESS, {"class_id": class_id})
+    for student_id, value_id, points, percent in progress_rows:
+        progress[student_id, value_id] = [points, int(percent)]
+
+    header: list[Cell] = ["Name", "Points", "Patches", "Last activity (UTC)"]
+    for value in values:
+        header += [f"{value.name} points", f"{value.name} progress (%)"]
+    rows = [header]
+    for student in students:
+        activity = f"{student.last_activity_at:%Y-%m-%d %H:%M}" if student.last_activity_at else ""
+        value_cells = (cell for value in values for cell in progress[student.id, value.id])
+        rows.append(
+            [student.name, student.total_points, student.patch_count, activity, *value_cells]
+        )
+    return rows
+
+
+def escape_formula(cell: Cell) -> Cell:
+    """A leading apostrophe makes a spreadsheet read the cell as text."""
+    return f"'{cell}" if isinstance(cell, str) and cell.startswith(FORMULA_PREFIXES) else cell
+
+
+def encode_csv(rows: list[list[Cell]]) -> bytes:
+    output = io.StringIO()
+    writer = csv.writer(output, quoting=csv.QUOTE_NONNUMERIC)
+    writer.writerows(map(escape_formula, row) for row in rows)
+    # Excel reads a CSV file as UTF-8 only if it starts with a byte order mark.
+    return output.getvalue().encode("utf-8-sig")

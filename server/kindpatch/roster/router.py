@@ -1,0 +1,37 @@
+from typing import Annotated
+from urllib.parse import quote
+from uuid import UUID
+
+from fastapi import APIRouter, Query, Response
+
+from kindpatch.auth.dependencies import CurrentActor
+from kindpatch.core.dependencies import AppDatabase, Session
+from kindpatch.core.pagination import Page, create_single_page
+from kindpatch.roster import export, service
+from kindpatch.roster.schemas import RosterStudent
+
+router = APIRouter(tags=["roster"])
+
+ClassId = Annotated[UUID, Query(alias="classId")]
+
+
+class CsvResponse(Response):
+    media_type = "text/csv"
+
+
+@router.get("/roster")
+async def list_roster(
+    class_id: ClassId, actor: CurrentActor, session: Session
+) -> Page[RosterStudent]:
+    return create_single_page(await service.list_roster(session, actor, class_id))
+
+
+@router.get("/roster/export", response_class=CsvResponse)
+async def export_roster(class_id: ClassId, actor: CurrentActor, database: AppDatabase) -> Response:
+    # A transaction, because the export writes an audit entry.
+    async with database.begin_transaction() as session:
+        file = await export.export_roster(session, actor, class_id)
+    disposition = f"attachment; filename=\"roster.csv\"; filename*=UTF-8''{quote(file.filename)}"
+    return CsvResponse(
+        file.content, headers={"Content-Disposition": disposition, "Cache-Control": "no-store"}
+    )

@@ -1,0 +1,155 @@
+"""Reads submissions with everything that the review screen shows."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass
+from functools import cache
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Row, Select, Uuid, any_, bindparam, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kindpatch.auth.actor import ACTOR_ID, Actor
+from kindpatch.classes.models import SchoolClass
+from kindpatch.classes.permissions import require_class_reader, require_class_teacher
+from kindpatch.core.bundles import NestedObject
+from kindpatch.core.errors import NotFoundError
+from kindpatch.core.pagination import PageRequest, apply_keyset
+from kindpatch.journey.models import Mission, Value
+from kindpatch.releases.columns import MISSION_CONTENT_COLUMNS, select_person
+from kindpatch.releases.models import Release
+from kindpatch.submissions.attempts import (
+    IS_SAME_STUDENT_AND_MISSION,
+    SELECT_ATTEMPTS,
+    OtherAttempt,
+)
+from kindpatch.submissions.models import Submission, SubmissionStatus
+from kindpatch.submissions.permissions import IS_SUBMISSION_VISIBLE
+from kindpatch.submissions.schemas import Attempt, SubmissionDetail, SubmissionPage
+from kindpatch.users.models import User
+
+AnySelect = Select[*tuple[Any, ...]]
+
+SELECT_DETAILS = (
+    SELECT_ATTEMPTS.add_columns(
+        select_person("student", User),
+        NestedObject("mission", Mission.id, *MISSION_CONTENT_COLUMNS),
+        SchoolClass.name.label("class_name"),
+        Release.due_at,
+    )
+    .join(User, User.id == Submission.student_id)
+    .join(Mission, Mission.id == Submission.mission_id)
+    .join(Value, Value.id == Mission.value_id)
+    .join(SchoolClass, SchoolClass.id == Submission.class_id)
+    .join(Release, Release.id == Submission.release_id)
+)
+
+SELECT_SUBMISSION = SELECT_DETAILS.where(
+    Submission.id == bindparam("submission_id"), IS_SUBMISSION_VISIBLE
+)
+
+LATER_ATTEMPTS = (
+    select(OtherAttempt.id.label("later_attempt_id"), Submission.id)
+    .join_from(OtherAttempt, Submission, IS_SAME_STUDENT_AND_MISSION)
+    .where(
+        OtherAttempt.id == any_(bindparam("submission_ids", type_=ARRAY(Uuid))),
+        Submission.attempt < OtherAttempt.attempt,
+    )
+    .subquery()
+)
+
+SELECT_EARLIER_ATTEMPTS = (
+    SELECT_ATTEMPTS.add_columns(LATER_ATTEMPTS.c.later_attempt_id)
+    .join(LATER_ATTEMPTS, LATER_ATTEMPTS.c.id == Submission.id)
+    .where(IS_SUBMISSION_VISIBLE)
+    .order_by(Submission.attempt)
+)
+
+
+@dataclass(frozen=True)
+class SubmissionFilter:
+    class_id: UUID | None
+    release_id: UUID | None
+    status: SubmissionStatus | None
+
+
+@cache
+def build_list_statements(
+    is_staff: bool, has_release: bool, has_status: bool
+) -> tuple[AnySelect, AnySelect]:
+    """Return the page and count statements. Each set of filters gets its own query plan."""
+    conditions = [
+        IS_SUBMISSION_VISIBLE if is_staff else Submission.student_id == ACTOR_ID,
+        Submission.class_id == any_(bindparam("class_ids", type_=ARRAY(Uuid))),
+    ]
+    if has_release:
+        conditions.append(Submission.release_id == bindparam("release_id"))
+    if has_status:
+        conditions.append(Submission.status == bindparam("status"))
+    # The limit applies before the joins, so their cost depends on the page size only.
+    page_ids = apply_keyset(
+        select(Submission.id).where(*conditions),
+        Submission.submitted_at,
+        Submission.id,
+        "oldest_first",
+    ).subquery()
+    page_statement = SELECT_DETAILS.join(page_ids, page_ids.c.id == Submission.id).order_by(
+        Submission.submitted_at, Submission.id
+    )
+    return page_statement, select(func.count()).select_from(Submission).where(*conditions)
+
+
+async def get_submission(
+    session: AsyncSession, actor: Actor, submission_id: UUID
+) -> SubmissionDetail:
+    parameters = actor.get_parameters(submission_id=submission_id)
+    rows = (await session.execute(SELECT_SUBMISSION, parameters)).all()
+    if not rows:
+        raise NotFoundError("submission")
+    return (await load_details(session, actor, rows))[0]
+
+
+async def list_submissions(
+    session: AsyncSession, actor: Actor, filters: SubmissionFilter, page_request: PageRequest
+) -> SubmissionPage:
+    page_statement, count_statement = build_list_statements(
+        actor.is_staff, filters.release_id is not None, filters.status is not None
+    )
+    parameters = actor.get_parameters(
+        class_ids=get_listed_class_ids(actor, filters.class_id),
+        release_id=filters.release_id,
+        status=filters.status,
+        **page_request.get_parameters("oldest_first"),
+    )
+    rows = (await session.execute(page_statement, parameters)).all()
+    details = await load_details(session, actor, rows)
+    page = page_request.create_page(details, lambda item: (item.submitted_at, item.id))
+    total_count = len(page.items)
+    if page_request.cursor_key or page.next_cursor:
+        total_count = (await session.execute(count_statement, parameters)).scalar_one()
+    return SubmissionPage(items=page.items, next_cursor=page.next_cursor, total_count=total_count)
+
+
+def get_listed_class_ids(actor: Actor, class_id: UUID | None) -> list[UUID]:
+    """Without `class_id`, omit the archived classes: their submissions cannot be reviewed."""
+    if class_id is None:
+        return [key for key, member in actor.memberships.items() if not member.is_class_archived]
+    if actor.is_staff:
+        require_class_teacher(actor, class_id)
+    else:
+        require_class_reader(actor, class_id)
+    return [class_id]
+
+
+async def load_details(
+    session: AsyncSession, actor: Actor, rows: Sequence[Row[*tuple[Any, ...]]]
+) -> list[SubmissionDetail]:
+    earlier_attempts: defaultdict[UUID, list[Attempt]] = defaultdict(list)
+    if resubmission_ids := [row.id for row in rows if row.attempt > 1]:
+        parameters = actor.get_parameters(submission_ids=resubmission_ids)
+        for row in await session.execute(SELECT_EARLIER_ATTEMPTS, parameters):
+            earlier_attempts[row.later_attempt_id].append(Attempt(**row._asdict()))
+    return [
+        SubmissionDetail(**row._asdict(), earlier_attempts=earlier_attempts[row.id]) for row in rows
+    ]

@@ -1,0 +1,109 @@
+"""Reviews a submission. An approval and all of its effects share one transaction."""
+
+from uuid import UUID
+
+from sqlalchemy import bindparam, case, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kindpatch.auth.actor import Actor
+from kindpatch.classes.members import SELECT_MEMBER_IDS
+from kindpatch.classes.models import ClassMember
+from kindpatch.classes.permissions import require_writable_class
+from kindpatch.core.errors import ConflictError, InvalidInputError
+from kindpatch.core.events import get_user_room, queue_event
+from kindpatch.core.models import get_current_time
+from kindpatch.core.records import lock_record
+from kindpatch.journey.awards import award_patches
+from kindpatch.journey.models import Mission
+from kindpatch.mural.submission_cards import create_submission_card
+from kindpatch.notifications.delivery import notify_users
+from kindpatch.submissions.models import Submission
+from kindpatch.submissions.permissions import require_reviewer
+from kindpatch.submissions.schemas import FeedbackPhrase, ReviewCreate
+from kindpatch.submissions.service import get_event_ids, invalidate_review_queues
+
+RECENT_REVIEW_COUNT = 200
+PHRASE_COUNT = 12
+
+# The share lock keeps the mission in its value until the approval commits, so a concurrent move
+# to another value counts this approval.
+LOCK_MISSION_VALUE_ID = (
+    select(Mission.value_id).where(Mission.id == bindparam("mission_id")).with_for_update(read=True)
+)
+
+SELECT_UNMUTED_MEMBER = SELECT_MEMBER_IDS.where(
+    ClassMember.user_id == bindparam("student_id"), ~ClassMember.muted
+)
+
+RECENT_FEEDBACK = (
+    select(
+        Submission.feedback.label("text"),
+        case((Submission.status == "approved", "approve"), else_="redo").label("outcome"),
+        Submission.reviewed_at,
+    )
+    .where(Submission.reviewed_by == bindparam("teacher_id"), Submission.feedback.is_not(None))
+    .order_by(Submission.reviewed_at.desc())
+    .limit(RECENT_REVIEW_COUNT)
+    .subquery()
+)
+
+SELECT_FEEDBACK_PHRASES = (
+    select(RECENT_FEEDBACK.c.text, func.mode().within_group(RECENT_FEEDBACK.c.outcome))
+    .group_by(RECENT_FEEDBACK.c.text)
+    .order_by(func.max(RECENT_FEEDBACK.c.reviewed_at).desc())
+    .limit(PHRASE_COUNT)
+)
+
+
+async def review_submission(
+    session: AsyncSession, actor: Actor, submission_id: UUID, body: ReviewCreate
+) -> None:
+    submission = await lock_record(session, Submission, submission_id, "submission")
+    require_reviewer(actor, submission)
+    await require_writable_class(session, actor, submission.class_id)
+    if submission.status != "submitted":
+        raise ConflictError("already_reviewed", "This work has already been reviewed")
+    is_approval = body.outcome == "approve"
+    if not is_approval and not body.feedback:
+        message = "Tell the student what to change"
+        raise InvalidInputError("feedback_required", message, {"feedback": message})
+
+    submission.status = "approved" if is_approval else "redo"
+    submission.feedback = body.feedback or None
+    submission.reviewed_by = actor.id
+    submission.reviewed_at = get_current_time()
+    if is_approval:
+        await apply_approval(session, submission)
+    await notify_student(session, submission)
+    await invalidate_review_queues(session, submission.class_id)
+
+
+async def apply_approval(session: AsyncSession, submission: Submission) -> None:
+    result = await session.execute(LOCK_MISSION_VALUE_ID, {"mission_id": submission.mission_id})
+    await award_patches(session, result.scalar_one(), submission)
+    if submission.share_on_mural and await can_student_post(session, submission):
+        await create_submission_card(session, submission)
+
+
+async def can_student_post(session: AsyncSession, submission: Submission) -> bool:
+    parameters = {"class_id": submission.class_id, "student_id": submission.student_id}
+    return await session.scalar(SELECT_UNMUTED_MEMBER, parameters) is not None
+
+
+async def notify_student(session: AsyncSession, submission: Submission) -> None:
+    await notify_users(
+        session,
+        "submission_approved" if submission.status == "approved" else "submission_redo",
+        [submission.student_id],
+        sender_id=submission.reviewed_by,
+        class_id=submission.class_id,
+        release_id=submission.release_id,
+        submission_id=submission.id,
+    )
+    rooms = [get_user_room(submission.student_id)]
+    queue_event(session, "review:done", rooms, get_event_ids(submission))
+
+
+async def list_feedback_phrases(session: AsyncSession, actor: Actor) -> list[FeedbackPhrase]:
+    rows = await session.execute(SELECT_FEEDBACK_PHRASES, {"teacher_id": actor.id})
+    return [FeedbackPhrase(text=text, outcome=outcome) for text, outcome in rows]
