@@ -12,6 +12,9 @@ from kindpatch.media.router import router as media_router
 from kindpatch.releases.router import router as releases_router
 from kindpatch.roster.router import router as roster_router
 from kindpatch.submissions.router import router as submissions_router
+from kindpatch.lessons.router import router as lessons_router
+from kindpatch.media_items.router import router as media_items_router
+from kindpatch.school_summary.router import router as school_summary_router
 from kindpatch.users.me_router import router as me_router
 from kindpatch.users.router import router as users_router
 
@@ -24,6 +27,9 @@ ROUTERS = [
     invites_router,
     public_invites_router,
     journey_router,
+    lessons_router,
+    media_items_router,
+    school_summary_router,
     me_router,
     media_router,
     users_router,

@@ -45,6 +45,11 @@ async def require_writable_class(session: AsyncSession, actor: Actor, class_id: 
         is_archived = await session.scalar(
             select(SchoolClass.archived).where(SchoolClass.id == class_id)
         )
+    require_unarchived(is_archived)
+
+
+def require_unarchived(is_archived: bool | None) -> None:
+    """`is_archived` is None for a class that does not exist."""
     if is_archived is None:
         raise NotFoundError("class")
     if is_archived:

@@ -12,6 +12,7 @@ class Lesson(Base):
     __table_args__ = (
         CheckConstraint("duration_min > 0", name="duration"),
         Index(None, "class_id", "starts_at", "id"),
+        Index(None, "starts_at", "id"),
     )
 
     id: Mapped[PrimaryKey]

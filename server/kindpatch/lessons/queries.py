@@ -1,0 +1,103 @@
+"""Reads lessons with their value and videos."""
+
+from collections import defaultdict
+from collections.abc import Iterable
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Row, Uuid, any_, bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kindpatch.auth.actor import Actor
+from kindpatch.classes.models import SchoolClass
+from kindpatch.classes.permissions import require_class_reader
+from kindpatch.core.errors import ForbiddenError, NotFoundError
+from kindpatch.core.pagination import Page, PageRequest, apply_keyset, create_single_page
+from kindpatch.core.search import match_search
+from kindpatch.journey.models import Value
+from kindpatch.journey.value_references import VALUE_COLUMNS, parse_value_summary
+from kindpatch.lessons.models import Lesson, LessonVideo
+from kindpatch.lessons.permissions import IS_LESSON_VISIBLE
+from kindpatch.lessons.schemas import LessonRecord
+from kindpatch.media.attachments import MEDIA_COLUMNS
+from kindpatch.media.models import MediaFile
+from kindpatch.media.schemas import Media
+
+SELECT_LESSONS = (
+    select(
+        Lesson.id,
+        Lesson.class_id,
+        SchoolClass.name.label("class_name"),
+        SchoolClass.archived.label("is_class_archived"),
+        Lesson.starts_at,
+        Lesson.duration_min,
+        Lesson.title,
+        Lesson.objectives,
+        Lesson.steps,
+        *VALUE_COLUMNS,
+    )
+    .join_from(Lesson, SchoolClass)
+    .outerjoin(Value, Value.id == Lesson.value_id)
+    .where(IS_LESSON_VISIBLE)
+)
+SELECT_LESSON = SELECT_LESSONS.where(Lesson.id == bindparam("lesson_id"))
+SELECT_SCHEDULE = SELECT_LESSONS.where(
+    Lesson.class_id == bindparam("class_id"), match_search(Lesson.title)
+).order_by(Lesson.starts_at, Lesson.id)
+SELECT_LESSON_PAGE = apply_keyset(
+    SELECT_LESSONS.where(match_search(Lesson.title, SchoolClass.name)),
+    Lesson.starts_at,
+    Lesson.id,
+    "oldest_first",
+)
+SELECT_VIDEOS = (
+    select(LessonVideo.lesson_id, *MEDIA_COLUMNS)
+    .join_from(LessonVideo, MediaFile)
+    .where(LessonVideo.lesson_id == any_(bindparam("lesson_ids", type_=ARRAY(Uuid))))
+    .order_by(LessonVideo.position)
+)
+
+
+async def build_records(
+    session: AsyncSession, lesson_rows: Iterable[Row[*tuple[Any, ...]]]
+) -> list[LessonRecord]:
+    rows = list(lesson_rows)
+    videos: defaultdict[UUID, list[Media]] = defaultdict(list)
+    for video_row in await session.execute(SELECT_VIDEOS, {"lesson_ids": [row.id for row in rows]}):
+        videos[video_row.lesson_id].append(Media.model_validate(video_row))
+    return [
+        LessonRecord(
+            **row._asdict(),
+            value=parse_value_summary(row) if row.value_id else None,
+            video_keys=[video.media_key for video in videos[row.id]],
+            videos=videos[row.id],
+        )
+        for row in rows
+    ]
+
+
+async def get_lesson(session: AsyncSession, actor: Actor, lesson_id: UUID) -> LessonRecord:
+    rows = await session.execute(SELECT_LESSON, actor.get_parameters(lesson_id=lesson_id))
+    lessons = await build_records(session, rows)
+    if not lessons:
+        raise NotFoundError("lesson")
+    return lessons[0]
+
+
+async def list_class_lessons(
+    session: AsyncSession, actor: Actor, class_id: UUID, search: str
+) -> Page[LessonRecord]:
+    require_class_reader(actor, class_id)
+    parameters = actor.get_parameters(class_id=class_id, search=search)
+    rows = await session.execute(SELECT_SCHEDULE, parameters)
+    return create_single_page(await build_records(session, rows))
+
+
+async def list_school_lessons(
+    session: AsyncSession, actor: Actor, search: str, page: PageRequest
+) -> Page[LessonRecord]:
+    if not actor.is_coordinator:
+        raise ForbiddenError("coordinator_only", "classId is required unless role is coordinator")
+    parameters = actor.get_parameters(search=search, **page.get_parameters("oldest_first"))
+    lessons = await build_records(session, await session.execute(SELECT_LESSON_PAGE, parameters))
+    return page.create_page(lessons, lambda lesson: (lesson.starts_at, lesson.id))
