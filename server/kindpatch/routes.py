@@ -13,6 +13,7 @@ from kindpatch.releases.router import router as releases_router
 from kindpatch.roster.router import router as roster_router
 from kindpatch.submissions.router import router as submissions_router
 from kindpatch.lessons.router import router as lessons_router
+from kindpatch.media.router import router as media_router
 from kindpatch.media_items.router import router as media_items_router
 from kindpatch.school_summary.router import router as school_summary_router
 from kindpatch.users.me_router import router as me_router

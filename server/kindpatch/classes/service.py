@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, delete, func, or_, select
+from sqlalchemy import and_, bindparam, delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.auth.actor import Actor
@@ -14,7 +14,7 @@ from kindpatch.core.errors import NotFoundError
 from kindpatch.core.models import apply_changes
 from kindpatch.core.records import lock_record
 from kindpatch.core.references import require_unreferenced
-from kindpatch.invites.models import Invite
+from kindpatch.invites.models import IS_INVITE_OUTSTANDING, Invite
 from kindpatch.lessons.models import Lesson
 from kindpatch.mural.models import Post
 from kindpatch.releases.models import Release
@@ -50,8 +50,7 @@ DELETE_DEACTIVATED_MEMBERS = delete(ClassMember).where(
     User.deactivated_at.is_not(None),
 )
 DELETE_CLOSED_INVITES = delete(Invite).where(
-    Invite.class_id == bindparam("class_id"),
-    or_(Invite.used_at.is_not(None), Invite.revoked_at.is_not(None)),
+    Invite.class_id == bindparam("class_id"), ~IS_INVITE_OUTSTANDING
 )
 
 

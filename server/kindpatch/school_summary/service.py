@@ -3,12 +3,12 @@
 from sqlalchemy import ColumnElement, ScalarSelect, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kindpatch.auth.actor import CURRENT_TIME, Actor
+from kindpatch.auth.actor import Actor
 from kindpatch.classes.models import SchoolClass
 from kindpatch.content_reports.models import ContentReport
 from kindpatch.content_reports.permissions import IS_REPORT_VISIBLE
 from kindpatch.core.models import Base
-from kindpatch.invites.models import Invite
+from kindpatch.invites.models import IS_INVITE_OPEN, Invite
 from kindpatch.journey.models import Mission, Patch, Value
 from kindpatch.lessons.models import Lesson
 from kindpatch.media_items.models import MediaItem
@@ -26,12 +26,7 @@ COUNTS = {
     "active_class_count": count_rows(SchoolClass, ~SchoolClass.archived),
     "teacher_count": count_rows(User, User.role == "teacher", IS_USER_ACTIVE),
     "student_count": count_rows(User, User.role == "student", IS_USER_ACTIVE),
-    "open_invite_count": count_rows(
-        Invite,
-        Invite.used_at.is_(None),
-        Invite.revoked_at.is_(None),
-        Invite.expires_at > CURRENT_TIME,
-    ),
+    "open_invite_count": count_rows(Invite, IS_INVITE_OPEN),
     "value_count": count_rows(Value),
     "mission_count": count_rows(Mission),
     "patch_count": count_rows(Patch),

@@ -164,3 +164,12 @@ async def test_schedule_copy_over_the_limit_is_refused(
     response = await copy_schedule(coordinator_client, school_class, other_class)
 
     assert (response.status_code, response.json()["code"]) == (422, "too_many_copies")
+
+
+async def test_target_accepts_any_utc_offset(coordinator_client, lesson, other_class):
+    await copy_lesson(
+        coordinator_client, lesson, create_target(other_class, "2027-03-02T08:00:00+23:00")
+    )
+
+    [copy] = await list_lessons(coordinator_client, other_class)
+    assert copy["startsAt"] == STARTS_AT
