@@ -3,7 +3,7 @@
 from datetime import UTC, datetime
 from typing import Annotated, Any
 
-from pydantic import AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
+from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
 
 # PostgreSQL text cannot hold NUL. Matching a pattern also makes pydantic refuse lone surrogates.
@@ -38,6 +38,9 @@ def declare_omittable_field() -> Any:
 
 
 Name = Annotated[str, constrain_text(min_length=1, max_length=100)]
+# Converted to UTC, because PostgreSQL refuses a timestamp literal with an offset over 15:59.
 Instant = Annotated[
-    AwareDatetime, Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(2200, 1, 1, tzinfo=UTC))
+    AwareDatetime,
+    Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(2200, 1, 1, tzinfo=UTC)),
+    AfterValidator(lambda instant: instant.astimezone(UTC)),
 ]

@@ -149,6 +149,7 @@ def upgrade() -> None:
         ["class_id", "starts_at", "id"],
         unique=False,
     )
+    op.create_index(op.f("ix_lessons_starts_at_id"), "lessons", ["starts_at", "id"], unique=False)
     op.create_index(op.f("ix_lessons_value_id"), "lessons", ["value_id"], unique=False)
     op.create_table(
         "media_items",
