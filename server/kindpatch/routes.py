@@ -11,6 +11,7 @@ from kindpatch.journey.router import router as journey_router
 from kindpatch.lessons.router import router as lessons_router
 from kindpatch.media.router import router as media_router
 from kindpatch.media_items.router import router as media_items_router
+from kindpatch.privacy.router import router as privacy_router
 from kindpatch.releases.router import router as releases_router
 from kindpatch.roster.router import router as roster_router
 from kindpatch.school_summary.router import router as school_summary_router
@@ -30,6 +31,7 @@ ROUTERS = [
     lessons_router,
     media_items_router,
     school_summary_router,
+    privacy_router,
     me_router,
     media_router,
     users_router,
