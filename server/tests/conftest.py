@@ -1,6 +1,7 @@
 pytest_plugins = [
     "tests.support.application",
     "tests.support.invites",
+    "tests.support.mural",
     "tests.support.school",
     "tests.support.sockets",
 ]

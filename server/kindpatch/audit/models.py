@@ -12,6 +12,7 @@ AuditAction = Literal[
     "comment_hidden",
     "comment_unhidden",
     "report_dismissed",
+    "report_upheld",
     "student_muted",
     "student_unmuted",
     "photo_removed",

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kindpatch.core.models import Base, CreationTime, PrimaryKey, create_literal_check
@@ -21,6 +21,26 @@ class ContentReport(Base):
         create_literal_check("reason", ReportReason),
         create_literal_check("resolution", ReportResolution),
         Index(None, "class_id", "created_at", "id"),
+        Index(
+            "ix_content_reports_open",
+            "created_at",
+            "id",
+            postgresql_where=text("resolution IS NULL"),
+        ),
+        Index(
+            "uq_content_reports_open_post",
+            "post_id",
+            "reporter_id",
+            unique=True,
+            postgresql_where=text("resolution IS NULL AND content_type = 'post'"),
+        ),
+        Index(
+            "uq_content_reports_open_comment",
+            "comment_id",
+            "reporter_id",
+            unique=True,
+            postgresql_where=text("resolution IS NULL"),
+        ),
     )
 
     id: Mapped[PrimaryKey]

@@ -23,6 +23,7 @@ async def notify_users(
     submission_id: UUID | None = None,
     post_id: UUID | None = None,
     comment_id: UUID | None = None,
+    report_id: UUID | None = None,
 ) -> None:
     """Notify each of `user_ids` except `sender_id`. The referenced rows must be flushed."""
     rows = [
@@ -35,12 +36,14 @@ async def notify_users(
             "submission_id": submission_id,
             "post_id": post_id,
             "comment_id": comment_id,
+            "report_id": report_id,
         }
         for user_id in set(user_ids) - {sender_id}
     ]
     if not rows:
         return
+    class_ids = {"classId": class_id} if class_id else {}
     connection = await session.connection()
     for notification_id, user_id in await connection.execute(INSERT_NOTIFICATIONS, rows):
-        ids = {"notificationId": notification_id}
+        ids = {"notificationId": notification_id, **class_ids}
         queue_event(session, "notification:new", [get_user_room(user_id)], ids)

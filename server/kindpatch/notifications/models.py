@@ -50,5 +50,8 @@ class Notification(Base):
     comment_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("comments.id", ondelete="CASCADE"), index=True
     )
+    report_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("content_reports.id", ondelete="CASCADE"), index=True
+    )
     read_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]

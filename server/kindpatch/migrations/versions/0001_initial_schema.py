@@ -277,7 +277,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.CheckConstraint(
-            "action IN ('post_hidden', 'post_unhidden', 'comment_hidden', 'comment_unhidden', 'report_dismissed', 'student_muted', 'student_unmuted', 'photo_removed', 'password_reset_issued', 'role_changed', 'user_deactivated', 'user_reactivated', 'roster_exported', 'user_exported', 'user_erased')",
+            "action IN ('post_hidden', 'post_unhidden', 'comment_hidden', 'comment_unhidden', 'report_dismissed', 'report_upheld', 'student_muted', 'student_unmuted', 'photo_removed', 'password_reset_issued', 'role_changed', 'user_deactivated', 'user_reactivated', 'roster_exported', 'user_exported', 'user_erased')",
             name=op.f("ck_audit_entries_action"),
         ),
         sa.ForeignKeyConstraint(
@@ -698,10 +698,31 @@ def upgrade() -> None:
         op.f("ix_content_reports_media_key"), "content_reports", ["media_key"], unique=False
     )
     op.create_index(
+        "ix_content_reports_open",
+        "content_reports",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("resolution IS NULL"),
+    )
+    op.create_index(
         op.f("ix_content_reports_post_id"), "content_reports", ["post_id"], unique=False
     )
     op.create_index(
         op.f("ix_content_reports_reporter_id"), "content_reports", ["reporter_id"], unique=False
+    )
+    op.create_index(
+        "uq_content_reports_open_comment",
+        "content_reports",
+        ["comment_id", "reporter_id"],
+        unique=True,
+        postgresql_where=sa.text("resolution IS NULL"),
+    )
+    op.create_index(
+        "uq_content_reports_open_post",
+        "content_reports",
+        ["post_id", "reporter_id"],
+        unique=True,
+        postgresql_where=sa.text("resolution IS NULL AND content_type = 'post'"),
     )
     op.create_table(
         "notifications",
@@ -714,6 +735,7 @@ def upgrade() -> None:
         sa.Column("submission_id", sa.Uuid(), nullable=True),
         sa.Column("post_id", sa.Uuid(), nullable=True),
         sa.Column("comment_id", sa.Uuid(), nullable=True),
+        sa.Column("report_id", sa.Uuid(), nullable=True),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column(
             "created_at",
@@ -744,6 +766,12 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(
+            ["report_id"],
+            ["content_reports.id"],
+            name=op.f("fk_notifications_report_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
             ["sender_id"], ["users.id"], name=op.f("fk_notifications_sender_id"), ondelete="CASCADE"
         ),
         sa.ForeignKeyConstraint(
@@ -764,6 +792,9 @@ def upgrade() -> None:
     op.create_index(op.f("ix_notifications_post_id"), "notifications", ["post_id"], unique=False)
     op.create_index(
         op.f("ix_notifications_release_id"), "notifications", ["release_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notifications_report_id"), "notifications", ["report_id"], unique=False
     )
     op.create_index(
         op.f("ix_notifications_sender_id"), "notifications", ["sender_id"], unique=False

@@ -1,0 +1,89 @@
+"""Reads the inbox and marks notifications as read."""
+
+from typing import Any
+
+from sqlalchemy import Row, case, func, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kindpatch.auth.actor import Actor
+from kindpatch.classes.models import SchoolClass
+from kindpatch.content_reports.models import ContentReport
+from kindpatch.core.models import get_current_time
+from kindpatch.core.pagination import PageRequest, apply_keyset
+from kindpatch.journey.models import Mission
+from kindpatch.mural.models import Comment, Post
+from kindpatch.notifications.models import Notification
+from kindpatch.notifications.permissions import IS_NOTIFICATION_VISIBLE
+from kindpatch.notifications.schemas import Inbox, InboxItem, ReadSelection
+from kindpatch.releases.models import Release
+from kindpatch.submissions.models import Submission
+from kindpatch.users.models import User
+from kindpatch.users.person_columns import create_person_bundle
+
+HAS_POINTS = Notification.kind.in_(["mission_released", "submission_approved"])
+
+VISIBLE_NOTIFICATIONS = (
+    select()
+    .select_from(Notification)
+    .outerjoin(Release, Release.id == Notification.release_id)
+    .outerjoin(Submission, Submission.id == Notification.submission_id)
+    .outerjoin(Comment, Comment.id == Notification.comment_id)
+    .outerjoin(Post, Post.id == Comment.post_id)
+    .outerjoin(ContentReport, ContentReport.id == Notification.report_id)
+    .where(IS_NOTIFICATION_VISIBLE)
+)
+COUNT_UNREAD = VISIBLE_NOTIFICATIONS.add_columns(func.count()).where(Notification.read_at.is_(None))
+SELECT_INBOX = apply_keyset(
+    VISIBLE_NOTIFICATIONS.add_columns(
+        Notification.id,
+        Notification.kind,
+        Notification.class_id,
+        Notification.submission_id,
+        Notification.post_id,
+        Notification.comment_id,
+        Notification.report_id,
+        Notification.read_at,
+        Notification.created_at,
+        func.coalesce(Release.id, Submission.release_id).label("release_id"),
+        create_person_bundle("sender"),
+        SchoolClass.name.label("class_name"),
+        Mission.id.label("mission_id"),
+        Mission.title.label("mission_title"),
+        case((HAS_POINTS, Mission.points)).label("points"),
+        Comment.text.label("comment_text"),
+    )
+    .outerjoin(User, User.id == Notification.sender_id)
+    .outerjoin(SchoolClass, SchoolClass.id == Notification.class_id)
+    .outerjoin(Mission, Mission.id == func.coalesce(Release.mission_id, Submission.mission_id)),
+    Notification.created_at,
+    Notification.id,
+    "newest_first",
+)
+
+
+def parse_inbox_item(row: Row[*tuple[Any, ...]]) -> InboxItem:
+    sender = row.sender if row.sender.id else None
+    return InboxItem.model_validate(row._asdict() | {"sender": sender})
+
+
+async def get_inbox(session: AsyncSession, actor: Actor, page: PageRequest) -> Inbox:
+    parameters = actor.get_parameters(**page.get_parameters("newest_first"))
+    items = [parse_inbox_item(row) for row in await session.execute(SELECT_INBOX, parameters)]
+    item_page = page.create_page(items, lambda item: (item.created_at, item.id))
+    unread_count = (await session.execute(COUNT_UNREAD, parameters)).scalar_one()
+    return Inbox(
+        items=item_page.items, next_cursor=item_page.next_cursor, unread_count=unread_count
+    )
+
+
+async def mark_as_read(session: AsyncSession, actor: Actor, selection: ReadSelection) -> None:
+    statement = (
+        update(Notification)
+        .where(Notification.user_id == actor.id, Notification.read_at.is_(None))
+        .values(read_at=get_current_time())
+    )
+    if selection.ids is not None:
+        statement = statement.where(Notification.id.in_(selection.ids))
+    if selection.up_to is not None:
+        statement = statement.where(Notification.created_at <= selection.up_to)
+    await session.execute(statement)

@@ -1,0 +1,30 @@
+import pytest
+
+from kindpatch.classes.models import ClassMember
+from kindpatch.mural.submission_cards import create_submission_card
+
+
+@pytest.fixture
+async def second_class(factory, other_class, teacher):
+    """`other_class`, which `teacher` also teaches."""
+    await factory.save_record(ClassMember(class_id=other_class.id, user_id=teacher.id))
+    return other_class
+
+
+@pytest.fixture
+async def share(factory, post, second_class, teacher):
+    return await factory.create_post(second_class, teacher, text="", shared_from_post_id=post.id)
+
+
+@pytest.fixture
+async def submission(factory, release, student):
+    photo = await factory.create_photo(student)
+    return await factory.create_submission(
+        release, student, status="approved", media_key=photo.key, feedback="Private feedback"
+    )
+
+
+@pytest.fixture
+async def card_id(database, submission):
+    async with database.begin_transaction() as session:
+        return await create_submission_card(session, submission)
