@@ -1,0 +1,1 @@
+"""A sample school for development. Load it with `python -m dev.demo_school`."""
