@@ -24,16 +24,25 @@ from kindpatch.users.schemas import Person
 CLASS_COLUMNS = (SchoolClass.id, SchoolClass.name, SchoolClass.term, SchoolClass.archived)
 IS_ACTIVE_MEMBER = and_(User.id == ClassMember.user_id, User.deactivated_at.is_(None))
 
-SELECT_CLASSES = (
+MEMBER_COUNTS = (
     select(
-        *CLASS_COLUMNS,
+        ClassMember.class_id,
         func.count().filter(User.role == "student").label("student_count"),
         func.count().filter(User.role != "student").label("teacher_count"),
     )
-    .outerjoin_from(SchoolClass, ClassMember)
-    .outerjoin(User, IS_ACTIVE_MEMBER)
+    .join(User, IS_ACTIVE_MEMBER)
+    .where(is_class_readable(ClassMember.class_id))
+    .group_by(ClassMember.class_id)
+    .subquery()
+)
+SELECT_CLASSES = (
+    select(
+        *CLASS_COLUMNS,
+        func.coalesce(MEMBER_COUNTS.c.student_count, 0).label("student_count"),
+        func.coalesce(MEMBER_COUNTS.c.teacher_count, 0).label("teacher_count"),
+    )
+    .outerjoin(MEMBER_COUNTS, MEMBER_COUNTS.c.class_id == SchoolClass.id)
     .where(is_class_readable(SchoolClass.id))
-    .group_by(SchoolClass.id)
     .order_by(SchoolClass.archived, SchoolClass.name, SchoolClass.term)
 )
 SELECT_CLASS = select(*CLASS_COLUMNS).where(SchoolClass.id == bindparam("class_id"))
@@ -56,7 +65,7 @@ DELETE_CLOSED_INVITES = delete(Invite).where(
 
 async def list_classes(session: AsyncSession, actor: Actor) -> list[ClassSummary]:
     rows = await session.execute(SELECT_CLASSES, actor.get_parameters())
-    return [ClassSummary.model_validate(row) for row in rows]
+    return [ClassSummary(**row._asdict()) for row in rows]
 
 
 async def get_class(session: AsyncSession, actor: Actor, class_id: UUID) -> ClassDetail:
