@@ -12,15 +12,15 @@ from kindpatch.journey.router import router as journey_router
 from kindpatch.lessons.router import router as lessons_router
 from kindpatch.media.router import router as media_router
 from kindpatch.media_items.router import router as media_items_router
+from kindpatch.mural.comments_router import router as comments_router
+from kindpatch.mural.mute_router import router as mute_router
+from kindpatch.mural.router import router as posts_router
+from kindpatch.notifications.router import router as notifications_router
 from kindpatch.privacy.router import router as privacy_router
 from kindpatch.releases.router import router as releases_router
 from kindpatch.roster.router import router as roster_router
 from kindpatch.school_summary.router import router as school_summary_router
 from kindpatch.submissions.router import router as submissions_router
-from kindpatch.mural.comments_router import router as comments_router
-from kindpatch.mural.mute_router import router as mute_router
-from kindpatch.mural.router import router as posts_router
-from kindpatch.notifications.router import router as notifications_router
 from kindpatch.users.me_router import router as me_router
 from kindpatch.users.router import router as users_router
 
