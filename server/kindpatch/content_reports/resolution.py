@@ -22,7 +22,7 @@ from kindpatch.media.models import MediaFile
 from kindpatch.mural.models import Comment, Post
 from kindpatch.mural.moderation import apply_comment_hidden, apply_post_hidden
 from kindpatch.users.models import User
-from kindpatch.users.person_columns import create_person_bundle
+from kindpatch.users.person_columns import select_person
 
 Reporter = aliased(User, name="reporter")
 
@@ -41,8 +41,8 @@ SELECT_OPEN_REPORTS = apply_keyset(
         ContentReport.created_at,
         CONTENT_ID.is_(None).label("is_content_deleted"),
         SchoolClass.name.label("class_name"),
-        create_person_bundle("author"),
-        create_person_bundle("reporter", Reporter),
+        select_person("author", User),
+        select_person("reporter", Reporter),
         *MEDIA_COLUMNS,
     )
     .select_from(ContentReport)

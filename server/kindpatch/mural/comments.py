@@ -21,7 +21,7 @@ from kindpatch.mural.permissions import (
 )
 from kindpatch.mural.schemas import PostComment
 from kindpatch.users.models import User
-from kindpatch.users.person_columns import create_person_bundle
+from kindpatch.users.person_columns import select_person
 
 SELECT_VISIBLE_COMMENTS = (
     select(
@@ -31,7 +31,7 @@ SELECT_VISIBLE_COMMENTS = (
         Comment.text,
         Comment.hidden,
         Comment.created_at,
-        create_person_bundle("author"),
+        select_person("author", User),
     )
     .join(Post, Post.id == Comment.post_id)
     .join(User, User.id == Comment.author_id)
@@ -52,7 +52,7 @@ async def list_comments(
 ) -> Page[PostComment]:
     parameters = actor.get_parameters(post_id=post_id, **page.get_parameters("oldest_first"))
     rows = await session.execute(SELECT_THREAD, parameters)
-    comments = [PostComment.model_validate(row) for row in rows]
+    comments = [PostComment.model_validate(row._asdict()) for row in rows]
     if not comments and await session.scalar(SELECT_VISIBLE_POST_ID, parameters) is None:
         raise NotFoundError("post")
     return page.create_page(comments, lambda comment: (comment.created_at, comment.id))

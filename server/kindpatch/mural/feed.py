@@ -5,11 +5,12 @@ from uuid import UUID
 
 from sqlalchemy import Row, bindparam, case, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import Bundle, aliased
+from sqlalchemy.orm import aliased
 
 from kindpatch.auth.actor import ACTOR_ID, Actor
 from kindpatch.classes.models import SchoolClass
 from kindpatch.classes.permissions import require_class_reader
+from kindpatch.core.bundles import NestedObject
 from kindpatch.core.errors import NotFoundError
 from kindpatch.core.pagination import Page, PageRequest, apply_keyset
 from kindpatch.journey.models import Mission, Value
@@ -20,7 +21,7 @@ from kindpatch.mural.permissions import IS_POST_VISIBLE
 from kindpatch.mural.schemas import MuralPost, PostMission, PostOrigin
 from kindpatch.submissions.models import Submission
 from kindpatch.users.models import User
-from kindpatch.users.person_columns import create_person_bundle
+from kindpatch.users.person_columns import select_person
 
 Original = aliased(Post, name="original")
 OriginalAuthor = aliased(User, name="original_author")
@@ -33,7 +34,7 @@ IS_LIKED_BY_ACTOR = exists().where(Like.post_id == Post.id, Like.user_id == ACTO
 CONTENT_MEDIA_KEY = func.coalesce(Original.media_key, Submission.media_key, Post.media_key)
 
 # A share reaches another class, where a student's profile photo is not visible.
-ORIGINAL_AUTHOR_COLUMNS: Bundle[Any] = Bundle(
+ORIGINAL_AUTHOR_COLUMNS = NestedObject(
     "original_author",
     OriginalAuthor.id,
     OriginalAuthor.name,
@@ -45,6 +46,7 @@ SELECT_VISIBLE_POSTS = (
     select(
         Post.id,
         Post.class_id,
+        Post.author_id,
         Post.kind,
         Post.submission_id,
         Post.shared_from_post_id,
@@ -56,10 +58,10 @@ SELECT_VISIBLE_POSTS = (
         LIKE_COUNT.label("like_count"),
         IS_LIKED_BY_ACTOR.label("liked_by_me"),
         COMMENT_COUNT.label("comment_count"),
-        create_person_bundle("author"),
+        select_person("author", User),
         *MEDIA_COLUMNS,
         Mission.title.label("mission_title"),
-        Bundle("value", Value.id, Value.name, Value.icon, Value.accent_color),
+        NestedObject("value", Value.id, Value.name, Value.icon, Value.accent_color),
         ORIGINAL_AUTHOR_COLUMNS,
         SchoolClass.name.label("original_class_name"),
     )
@@ -94,7 +96,7 @@ def parse_post(row: Row[*tuple[Any, ...]]) -> MuralPost:
     return MuralPost(
         id=row.id,
         class_id=row.class_id,
-        author_id=row.author.id,
+        author_id=row.author_id,
         author=row.author,
         kind=row.kind,
         text=row.text,

@@ -1,8 +1,6 @@
 """Reads the inbox and marks notifications as read."""
 
-from typing import Any
-
-from sqlalchemy import Row, case, func, select, update
+from sqlalchemy import case, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.auth.actor import Actor
@@ -18,7 +16,7 @@ from kindpatch.notifications.schemas import Inbox, InboxItem, ReadSelection
 from kindpatch.releases.models import Release
 from kindpatch.submissions.models import Submission
 from kindpatch.users.models import User
-from kindpatch.users.person_columns import create_person_bundle
+from kindpatch.users.person_columns import select_person
 
 HAS_POINTS = Notification.kind.in_(["mission_released", "submission_approved"])
 
@@ -45,7 +43,7 @@ SELECT_INBOX = apply_keyset(
         Notification.read_at,
         Notification.created_at,
         func.coalesce(Release.id, Submission.release_id).label("release_id"),
-        create_person_bundle("sender"),
+        select_person("sender", User),
         SchoolClass.name.label("class_name"),
         Mission.id.label("mission_id"),
         Mission.title.label("mission_title"),
@@ -61,14 +59,10 @@ SELECT_INBOX = apply_keyset(
 )
 
 
-def parse_inbox_item(row: Row[*tuple[Any, ...]]) -> InboxItem:
-    sender = row.sender if row.sender.id else None
-    return InboxItem.model_validate(row._asdict() | {"sender": sender})
-
-
 async def get_inbox(session: AsyncSession, actor: Actor, page: PageRequest) -> Inbox:
     parameters = actor.get_parameters(**page.get_parameters("newest_first"))
-    items = [parse_inbox_item(row) for row in await session.execute(SELECT_INBOX, parameters)]
+    rows = await session.execute(SELECT_INBOX, parameters)
+    items = [InboxItem.model_validate(row._asdict()) for row in rows]
     item_page = page.create_page(items, lambda item: (item.created_at, item.id))
     unread_count = (await session.execute(COUNT_UNREAD, parameters)).scalar_one()
     return Inbox(

@@ -11,7 +11,7 @@ from kindpatch.classes.permissions import require_class_teacher
 from kindpatch.core.bundles import NestedObject
 from kindpatch.journey.models import Mission, Value
 from kindpatch.journey.progress import MISSION_ORDER, VALUE_ORDER
-from kindpatch.releases.columns import MISSION_CONTENT_COLUMNS, RELEASE_COLUMNS, select_person
+from kindpatch.releases.columns import MISSION_CONTENT_COLUMNS, RELEASE_COLUMNS
 from kindpatch.releases.models import Release
 from kindpatch.releases.schemas import ClassMission, ReleaseStudent
 from kindpatch.releases.service import get_release
@@ -19,6 +19,7 @@ from kindpatch.submissions.attempts import IS_LATE, IS_LATEST_ATTEMPT
 from kindpatch.submissions.models import Submission
 from kindpatch.submissions.permissions import IS_SUBMISSION_VISIBLE
 from kindpatch.users.models import User
+from kindpatch.users.person_columns import select_person
 
 STUDENTS = SELECT_STUDENT_IDS.cte("students")
 

@@ -7,11 +7,11 @@ from kindpatch.core.bundles import NestedObject
 from kindpatch.media.attachments import MEDIA_COLUMNS
 from kindpatch.media.models import MediaFile
 from kindpatch.mural.models import Post
-from kindpatch.releases.columns import select_person
 from kindpatch.releases.models import Release
 from kindpatch.submissions.models import MAX_ATTEMPT_COUNT, Submission, SubmissionStatus
 from kindpatch.submissions.schemas import MissionStatus
 from kindpatch.users.models import User
+from kindpatch.users.person_columns import select_person
 
 OtherAttempt = aliased(Submission, name="other_attempt")
 OtherRelease = aliased(Release, name="other_release")

@@ -9,10 +9,10 @@ from kindpatch.auth.actor import ACTOR_ID, Actor
 from kindpatch.core.errors import NotFoundError
 from kindpatch.journey.models import Mission, PatchAward
 from kindpatch.journey.progress import list_patch_progress, list_value_progress
-from kindpatch.releases.columns import select_person
 from kindpatch.submissions.models import Submission
 from kindpatch.submissions.schemas import Celebration
 from kindpatch.users.models import User
+from kindpatch.users.person_columns import select_person
 
 IS_OWN_APPROVAL = (Submission.student_id == ACTOR_ID) & (Submission.status == "approved")
 

@@ -17,7 +17,7 @@ from kindpatch.core.bundles import NestedObject
 from kindpatch.core.errors import NotFoundError
 from kindpatch.core.pagination import PageRequest, apply_keyset
 from kindpatch.journey.models import Mission, Value
-from kindpatch.releases.columns import MISSION_CONTENT_COLUMNS, select_person
+from kindpatch.releases.columns import MISSION_CONTENT_COLUMNS
 from kindpatch.releases.models import Release
 from kindpatch.submissions.attempts import (
     IS_SAME_STUDENT_AND_MISSION,
@@ -28,6 +28,7 @@ from kindpatch.submissions.models import Submission, SubmissionStatus
 from kindpatch.submissions.permissions import IS_SUBMISSION_VISIBLE
 from kindpatch.submissions.schemas import Attempt, SubmissionDetail, SubmissionPage
 from kindpatch.users.models import User
+from kindpatch.users.person_columns import select_person
 
 AnySelect = Select[*tuple[Any, ...]]
 

@@ -152,3 +152,23 @@ async def test_only_students_of_the_class_can_be_muted(
         response = await teacher_client.post(f"/classes/{school_class.id}/members/{user.id}/mute")
 
         assert get_error(response) == (404, "student_not_found")
+
+
+async def test_muted_student_can_submit_a_mission(
+    teacher_client, student_client, mute_path, release
+):
+    await teacher_client.post(mute_path)
+
+    body = {"releaseId": str(release.id), "text": "Done"}
+
+    assert (await student_client.post("/submissions", json=body)).status_code == 201
+
+
+async def test_hiding_a_card_keeps_the_students_own_proof(
+    teacher_client, student_client, card_id, submission
+):
+    await teacher_client.post(f"/posts/{card_id}/hide")
+
+    response = await student_client.get(f"/submissions/{submission.id}")
+
+    assert response.json()["mediaKey"] == str(submission.media_key)
