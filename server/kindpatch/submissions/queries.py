@@ -50,7 +50,7 @@ SELECT_SUBMISSION = SELECT_DETAILS.where(
     Submission.id == bindparam("submission_id"), IS_SUBMISSION_VISIBLE
 )
 
-LATER_ATTEMPTS = (
+ATTEMPT_PAIRS = (
     select(OtherAttempt.id.label("later_attempt_id"), Submission.id)
     .join_from(OtherAttempt, Submission, IS_SAME_STUDENT_AND_MISSION)
     .where(
@@ -61,8 +61,8 @@ LATER_ATTEMPTS = (
 )
 
 SELECT_EARLIER_ATTEMPTS = (
-    SELECT_ATTEMPTS.add_columns(LATER_ATTEMPTS.c.later_attempt_id)
-    .join(LATER_ATTEMPTS, LATER_ATTEMPTS.c.id == Submission.id)
+    SELECT_ATTEMPTS.add_columns(ATTEMPT_PAIRS.c.later_attempt_id)
+    .join(ATTEMPT_PAIRS, ATTEMPT_PAIRS.c.id == Submission.id)
     .where(IS_SUBMISSION_VISIBLE)
     .order_by(Submission.attempt)
 )
@@ -88,16 +88,17 @@ def build_list_statements(
         conditions.append(Submission.release_id == bindparam("release_id"))
     if has_status:
         conditions.append(Submission.status == bindparam("status"))
-    # The limit applies before the joins, so their cost depends on the page size only.
     page_ids = apply_keyset(
-        select(Submission.id).where(*conditions),
+        select(Submission.id).where(*conditions).correlate(None),
         Submission.submitted_at,
         Submission.id,
         "oldest_first",
-    ).subquery()
-    page_statement = SELECT_DETAILS.join(page_ids, page_ids.c.id == Submission.id).order_by(
-        Submission.submitted_at, Submission.id
     )
+    # An array is evaluated first. A ninth join would exceed PostgreSQL's `join_collapse_limit`,
+    # and would be applied only after the other tables were joined to every submission.
+    page_statement = SELECT_DETAILS.where(
+        Submission.id == any_(func.array(page_ids.scalar_subquery()))
+    ).order_by(Submission.submitted_at, Submission.id)
     return page_statement, select(func.count()).select_from(Submission).where(*conditions)
 
 
