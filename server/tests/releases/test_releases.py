@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from kindpatch.jobs import create_scheduler
 from kindpatch.notifications.models import Notification
 from kindpatch.releases import notifications
 from kindpatch.releases.models import Release
@@ -246,3 +247,11 @@ async def test_job_does_not_notify_an_archived_class(
     await notify_opened_releases(database)
 
     assert await factory.list_records(Notification) == []
+
+
+async def test_job_is_scheduled_every_few_seconds(database, settings):
+    jobs = create_scheduler(database, settings).get_jobs()
+
+    [job] = [job for job in jobs if job.func is notify_opened_releases]
+
+    assert job.trigger.interval.total_seconds() <= 5

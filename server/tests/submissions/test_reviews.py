@@ -130,6 +130,17 @@ async def test_approval_of_shared_work_creates_a_card(teacher_client, shared_sub
     assert response.json()["sharedPostId"] == str(card.id)
 
 
+async def test_classmates_see_the_card_only_after_approval(
+    teacher_client, classmate_client, shared_submission, school_class
+):
+    assert await list_items(classmate_client, "/posts", classId=school_class.id) == []
+
+    await post_review(teacher_client, shared_submission.id)
+
+    posts = await list_items(classmate_client, "/posts", classId=school_class.id)
+    assert [post["kind"] for post in posts] == ["submission"]
+
+
 async def test_unshared_work_gets_no_card(teacher_client, submission, factory):
     (await post_review(teacher_client, submission.id)).raise_for_status()
 
