@@ -19,6 +19,7 @@ from kindpatch.notifications.router import router as notifications_router
 from kindpatch.privacy.router import router as privacy_router
 from kindpatch.releases.router import router as releases_router
 from kindpatch.roster.router import router as roster_router
+from kindpatch.roster_import.router import router as roster_import_router
 from kindpatch.school_summary.router import router as school_summary_router
 from kindpatch.submissions.router import router as submissions_router
 from kindpatch.users.me_router import router as me_router
@@ -37,6 +38,7 @@ ROUTERS = [
     notifications_router,
     posts_router,
     public_invites_router,
+    roster_import_router,
     journey_router,
     lessons_router,
     media_items_router,

@@ -3,5 +3,6 @@ pytest_plugins = [
     "tests.support.invites",
     "tests.support.mural",
     "tests.support.school",
+    "tests.support.smtp",
     "tests.support.sockets",
 ]

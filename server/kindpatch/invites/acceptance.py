@@ -6,6 +6,7 @@ from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.auth.passwords import hash_password
+from kindpatch.auth.throttling import Limit, throttle_failures
 from kindpatch.classes.models import SchoolClass
 from kindpatch.core.database import Database
 from kindpatch.core.errors import ConflictError, ForbiddenError, GoneError, NotFoundError
@@ -52,8 +53,8 @@ async def get_acceptable_invite(session: AsyncSession, code: str) -> InvitePrevi
     return InvitePreview.model_validate(row)
 
 
-async def look_up_invite(database: Database, code: str) -> InvitePreview:
-    async with database.open_read_session() as session:
+async def verify_code(database: Database, code: str, client_limit: Limit) -> InvitePreview:
+    async with throttle_failures(database, client_limit), database.open_read_session() as session:
         return await get_acceptable_invite(session, code)
 
 

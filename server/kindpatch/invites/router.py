@@ -9,9 +9,10 @@ from kindpatch.auth.dependencies import CoordinatorActor, require_coordinator
 from kindpatch.classes.permissions import require_writable_class
 from kindpatch.core.dependencies import AppSettings, Session
 from kindpatch.core.pagination import Page, Pagination
-from kindpatch.invites import mailing, queries, service
+from kindpatch.invites import cards, mailing, queries, service
 from kindpatch.invites.dependencies import SEND_MAIL_AFTER_COMMIT
 from kindpatch.invites.schemas import (
+    InviteCards,
     InviteDetails,
     InviteFilter,
     InviteResult,
@@ -51,6 +52,14 @@ async def create_invite(
 async def retry_invite_mails(session: Session) -> MailRetryResult:
     """Mail every open invite whose mail failed again, with its code unchanged."""
     return MailRetryResult(invite_count=await mailing.requeue_failed_mails(session))
+
+
+@router.get("/invites/cards")
+async def get_invite_cards(
+    class_id: Annotated[UUID, Query(alias="classId")], session: Session, settings: AppSettings
+) -> InviteCards:
+    """A self-contained HTML document with one card for each open invite of the class."""
+    return await cards.render_cards(session, settings, class_id)
 
 
 @router.get("/invites/{invite_id}")
