@@ -26,6 +26,8 @@ from kindpatch.users.me_router import router as me_router
 from kindpatch.users.router import router as users_router
 
 ROUTERS = [
+    # Routers are matched in order, and a feed page or a video makes many media requests.
+    media_router,
     audit_router,
     auth_router,
     password_router,
@@ -45,7 +47,6 @@ ROUTERS = [
     school_summary_router,
     privacy_router,
     me_router,
-    media_router,
     users_router,
     releases_router,
     roster_router,

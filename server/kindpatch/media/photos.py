@@ -26,7 +26,7 @@ ORIENTATION_TRANSPOSITIONS = {
     7: Image.Transpose.TRANSVERSE,
     8: Image.Transpose.ROTATE_90,
 }
-DECODING_ERRORS = (OSError, SyntaxError, ValueError, EOFError, struct.error)
+DECODING_ERRORS = (OSError, SyntaxError, ValueError, EOFError, IndexError, TypeError, struct.error)
 
 
 def create_resolution_error() -> InvalidInputError:

@@ -1,25 +1,66 @@
 """File responses with private caching."""
 
+import asyncio
 import logging
+import re
 from pathlib import Path
 
 from fastapi import Request, Response
 from fastapi.responses import FileResponse
 
 from kindpatch.core.errors import NotFoundError
+from kindpatch.media.formats import MEBIBYTE
+
+# `FileResponse` makes separate worker thread calls to open, seek, read and close, which cost more
+# than the rest of the request. Bodies up to this size are read in one call instead.
+MAX_BUFFERED_BYTE_COUNT = MEBIBYTE
+CLOSED_RANGE_PATTERN = re.compile(r"bytes=([0-9]{1,12})-([0-9]{1,12})")
 
 logger = logging.getLogger(__name__)
 
 
-class MediaResponse(FileResponse):
-    # Each chunk costs a round trip to a worker thread.
+class StreamedFileResponse(FileResponse):
     chunk_size = 512 * 1024
 
 
-def create_file_response(request: Request, path: Path, content_type: str) -> Response:
+def get_buffered_range(request: Request, file_size: int) -> range | None:
+    """Return the byte offsets of a simple, small GET. `FileResponse` handles any other request."""
+    if request.method != "GET" or "if-range" in request.headers:
+        return None
+    if "range" not in request.headers:
+        offsets = range(file_size)
+    elif match := CLOSED_RANGE_PATTERN.fullmatch(request.headers["range"]):
+        offsets = range(int(match[1]), min(int(match[2]) + 1, file_size))
+    else:
+        return None
+    return offsets if 0 < len(offsets) <= MAX_BUFFERED_BYTE_COUNT else None
+
+
+def read_range(path: Path, offsets: range) -> bytes:
+    with path.open("rb") as file:
+        file.seek(offsets.start)
+        return file.read(len(offsets))
+
+
+async def send_file(
+    request: Request, path: Path, content_type: str, headers: dict[str, str]
+) -> Response:
+    stat_result = path.stat()  # noqa: ASYNC240 - cheaper than the thread call that would wrap it
+    offsets = get_buffered_range(request, stat_result.st_size)
+    if offsets is None:
+        return StreamedFileResponse(path, 200, headers, content_type, stat_result=stat_result)
+    content = await asyncio.to_thread(read_range, path, offsets)
+    if "range" not in request.headers:
+        return Response(content, 200, headers, content_type)
+    content_range = f"bytes {offsets[0]}-{offsets[-1]}/{stat_result.st_size}"
+    return Response(content, 206, headers | {"Content-Range": content_range}, content_type)
+
+
+async def create_file_response(request: Request, path: Path, content_type: str) -> Response:
     # A stored file never changes, so its name identifies its content.
     entity_tag = f'"{path.name}"'
     headers = {
+        "Accept-Ranges": "bytes",
         # `no-cache` lets a client keep the file, and makes it ask for authorization on each use.
         "Cache-Control": "private, no-cache",
         "ETag": entity_tag,
@@ -29,8 +70,7 @@ def create_file_response(request: Request, path: Path, content_type: str) -> Res
     if entity_tag in request.headers.get("if-none-match", ""):
         return Response(status_code=304, headers=headers)
     try:
-        stat_result = path.stat()
+        return await send_file(request, path, content_type, headers)
     except FileNotFoundError as error:
         logger.error("%s has a row in media_files but is missing from MEDIA_DIRECTORY", path.name)
         raise NotFoundError("file") from error
-    return MediaResponse(path, headers=headers, media_type=content_type, stat_result=stat_result)

@@ -64,7 +64,7 @@ async def download_media(
 ) -> Response:
     content_type = await service.authorize_download(database, actor, key)
     path = get_media_path(settings.media_directory, key)
-    return create_file_response(request, path, content_type)
+    return await create_file_response(request, path, content_type)
 
 
 @router.head("/{key}/thumbnail", name="get_thumbnail_headers", **DOWNLOAD_OPTIONS)
@@ -75,4 +75,4 @@ async def download_thumbnail(
     """A WebP picture of up to 800 pixels on its long edge, for a photo or a video."""
     await service.authorize_download(database, actor, key)
     path = get_thumbnail_path(settings.media_directory, key)
-    return create_file_response(request, path, THUMBNAIL_CONTENT_TYPE)
+    return await create_file_response(request, path, THUMBNAIL_CONTENT_TYPE)

@@ -106,7 +106,9 @@ def inspect_video(media_path: Path, thumbnail_path: Path) -> MediaProperties:
         width = max(1, round(frame.width * float(stream.sample_aspect_ratio or 1)))
         height = frame.height
         poster_width, poster_height = scale_size((width, height), THUMBNAIL_LONG_EDGE)
-        poster = frame.to_image(width=poster_width, height=poster_height, interpolation="AREA")
+        poster = frame.to_image(
+            width=poster_width, height=poster_height, interpolation="AREA", threads=1
+        )
         save_thumbnail(poster.rotate(frame.rotation, expand=True), thumbnail_path)
         if frame.rotation % 180 == 90:
             width, height = height, width

@@ -1,24 +1,48 @@
+import os
 from uuid import uuid4
 
 import pytest
 
-from kindpatch.media.storage import delete_media_files
+from kindpatch.media.responses import MAX_BUFFERED_BYTE_COUNT
+from kindpatch.media.storage import delete_media_files, get_media_path
 
 
 @pytest.mark.parametrize(
     ("byte_range", "expected_slice"),
-    [("0-1", slice(0, 2)), ("10-", slice(10, None)), ("-5", slice(-5, None))],
+    [
+        ("0-1", slice(0, 2)),
+        ("10-", slice(10, None)),
+        ("-5", slice(-5, None)),
+        ("10-999999", slice(10, None)),
+        ("7-7", slice(7, 8)),
+    ],
 )
 async def test_range_returns_its_bytes(student_client, key, byte_range, expected_slice):
     content = (await student_client.get(f"/media/{key}")).content
+    offsets = range(len(content))[expected_slice]
 
     response = await student_client.get(f"/media/{key}", headers={"Range": f"bytes={byte_range}"})
 
     assert (response.status_code, response.content) == (206, content[expected_slice])
+    assert response.headers["Content-Range"] == f"bytes {offsets[0]}-{offsets[-1]}/{len(content)}"
 
 
-async def test_range_past_the_end_is_unsatisfiable(student_client, key):
-    response = await student_client.get(f"/media/{key}", headers={"Range": "bytes=999999-"})
+async def test_stale_if_range_returns_the_whole_file(student_client, key):
+    headers = {"Range": "bytes=0-1", "If-Range": '"stale"'}
+
+    assert (await student_client.get(f"/media/{key}", headers=headers)).status_code == 200
+
+
+async def test_large_file_is_streamed_whole(student_client, media_directory, key):
+    content = os.urandom(3 * MAX_BUFFERED_BYTE_COUNT + 1)
+    get_media_path(media_directory, key).write_bytes(content)
+
+    assert (await student_client.get(f"/media/{key}")).content == content
+
+
+@pytest.mark.parametrize("byte_range", ["999999-", "999998-999999"])
+async def test_range_past_the_end_is_unsatisfiable(student_client, key, byte_range):
+    response = await student_client.get(f"/media/{key}", headers={"Range": f"bytes={byte_range}"})
 
     assert response.status_code == 416
 

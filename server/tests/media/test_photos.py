@@ -91,6 +91,17 @@ async def test_transparency_is_kept(student_client, content, path_suffix):
     assert image.getchannel("A").getextrema()[0] == 0
 
 
+@pytest.mark.filterwarnings("ignore::UserWarning")
+async def test_unreadable_orientation_tag_is_ignored(student_client):
+    content = bytearray(read_fixture("rotated-with-gps.jpg"))
+    value_count_offset = content.index(b"\x01\x12\x00\x03") + 4
+    content[value_count_offset] = 0x94
+
+    response = await upload_file(student_client, bytes(content))
+
+    assert (response.status_code, response.json()["width"]) == (201, 400)
+
+
 async def test_content_decides_the_format(student_client):
     image = await upload_and_decode(student_client, read_fixture("png-content.jpg"))
 

@@ -1,3 +1,4 @@
+import errno
 from io import BytesIO
 
 import av
@@ -120,3 +121,12 @@ async def test_video_past_a_limit_is_refused(
     response = await upload_file(student_client, encode_video())
 
     assert (response.status_code, response.json()["code"]) == (422, expected_code)
+
+
+async def test_full_disk_is_not_reported_as_a_corrupt_video(student_client, monkeypatch):
+    def raise_disk_full(*_):
+        av.error.err_check(-errno.ENOSPC)
+
+    monkeypatch.setattr(videos, "remux_video", raise_disk_full)
+
+    assert (await upload_file(student_client, encode_video())).status_code == 507
