@@ -16,7 +16,7 @@ class Settings(BaseSettings):
     public_url: str | None = Field(default=None, pattern=r"^https?://")
     smtp_url: str | None = Field(default=None, pattern=r"^smtp", repr=False)
     mail_from: str | None = None
-    redis_url: str | None = Field(default=None, repr=False)
+    redis_url: str | None = Field(default=None, pattern=r"^(rediss?|unix)://", repr=False)
     cors_origins: Annotated[list[str], NoDecode] = []
     forwarded_allow_ips: str = "127.0.0.1,::1"
     session_lifetime_days: int = Field(default=90, ge=1, le=3650)

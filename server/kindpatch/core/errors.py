@@ -1,6 +1,10 @@
 """Domain errors. `core.error_handlers` maps them to HTTP responses."""
 
 
+class CommandError(Exception):
+    """A `kindpatch` command cannot proceed. The message tells the administrator what to change."""
+
+
 class ApiError(Exception):
     """A refusal with a stable `code`. `field_errors` is keyed by camelCase request field."""
 
@@ -48,6 +52,10 @@ class TooLargeError(ApiError):
 
 class InvalidInputError(ApiError):
     status_code = 422
+
+
+class UnavailableError(ApiError):
+    status_code = 503
 
 
 class ThrottledError(ApiError):

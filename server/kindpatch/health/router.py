@@ -1,8 +1,10 @@
 from typing import Literal
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 
+from kindpatch.core.dependencies import AppDatabase, AppSettings
 from kindpatch.core.schemas import Schema
+from kindpatch.health.service import require_readiness
 
 router = APIRouter(tags=["health"])
 
@@ -15,4 +17,11 @@ class Health(Schema):
 
 @router.get("/health")
 async def get_health() -> Health:
+    return Health(service="kindpatch")
+
+
+@router.get("/health/ready")
+async def get_readiness(request: Request, database: AppDatabase, settings: AppSettings) -> Health:
+    """Responds with 503 unless the database, the media directory and Redis are usable."""
+    await require_readiness(database, settings, request.app.state.realtime)
     return Health(service="kindpatch")

@@ -1,22 +1,26 @@
 """The Socket.IO server: authenticates sockets, authorises rooms and emits committed events."""
 
+import asyncio
 import logging
+from contextlib import AbstractAsyncContextManager, nullcontext, suppress
 from typing import Any
 from uuid import UUID
 
 import socketio
 from pydantic import ValidationError
+from sqlalchemy.exc import SQLAlchemyError
 
-from kindpatch.auth.actor import Actor
 from kindpatch.auth.sessions import authenticate_token, load_actor
 from kindpatch.core.database import Database
 from kindpatch.core.errors import UnauthorizedError
 from kindpatch.core.events import AccessChange, RealtimeMessage, get_class_room, get_user_room
 from kindpatch.core.schemas import Schema
+from kindpatch.realtime.redis_manager import RedisManager
 from kindpatch.settings import Settings
 
 NAMESPACE = "/"
 MAX_MESSAGE_BYTES = 10_000
+CLOSE_TIMEOUT_SECONDS = 1
 
 logger = logging.getLogger(__name__)
 
@@ -35,62 +39,111 @@ class RealtimeServer:
     def __init__(self, database: Database, settings: Settings) -> None:
         self.database = database
         self.settings = settings
+        self.redis_manager = (
+            RedisManager(settings.redis_url, self.revalidate_sockets)
+            if settings.redis_url
+            else None
+        )
         self.socket_server = socketio.AsyncServer(
             async_mode="asgi",
+            client_manager=self.redis_manager,
             transports=["websocket"],
             # A socket proves its identity with a token, never a cookie, so another origin gains
             # nothing. An Origin check would refuse phones behind a proxy that rewrites Host.
             cors_allowed_origins=[],
             max_http_buffer_size=MAX_MESSAGE_BYTES,
+            # Without these, the libraries add handlers that bypass the JSON formatter.
+            logger=logging.getLogger("socketio"),
+            engineio_logger=logging.getLogger("engineio"),
         )
         self.socket_server.on("connect", self.handle_connect)
         self.socket_server.on("class:join", self.handle_class_join)
+
+    @property
+    def receives_access_changes(self) -> bool:
+        """False while other processes' messages cannot reach this one."""
+        return self.redis_manager is None or self.redis_manager.is_subscribed
+
+    def run_tasks(self) -> AbstractAsyncContextManager[None]:
+        return self.redis_manager.run_tasks() if self.redis_manager else nullcontext()
 
     async def handle_connect(self, sid: str, environ: dict[str, Any], auth: object = None) -> None:
         token = get_handshake_token(environ, auth)
         try:
             actor = await authenticate_token(self.database, self.settings, token)
+            socket_session = {"session_id": actor.session_id, "lock": asyncio.Lock()}
+            await self.socket_server.save_session(sid, socket_session)
+            await self.socket_server.enter_room(sid, get_user_room(actor.id))
+            # An access change during the first query did not find this socket in its room.
+            await load_actor(self.database, actor.session_id)
         except UnauthorizedError as error:
             raise socketio.exceptions.ConnectionRefusedError(error.code) from error
-        await self.socket_server.save_session(sid, {"session_id": actor.session_id})
-        await self.socket_server.enter_room(sid, get_user_room(actor.id))
+        except SQLAlchemyError as error:
+            await self.close_transport(sid)
+            raise socketio.exceptions.ConnectionRefusedError("unavailable") from error
 
-    async def handle_class_join(self, sid: str, payload: object = None) -> dict[str, bool]:
+    async def handle_class_join(
+        self, sid: str, payload: object = None, *_: object
+    ) -> dict[str, bool]:
         try:
             class_id = JoinRequest.model_validate(payload).class_id
         except ValidationError:
             return {"ok": False}
-        actor = await self.revalidate_socket(sid)
-        if actor is None or not actor.can_read_class(class_id):
-            return {"ok": False}
-        await self.socket_server.enter_room(sid, get_class_room(class_id))
-        return {"ok": True}
+        await self.update_rooms(sid, requested_class_id=class_id)
+        return {"ok": get_class_room(class_id) in self.socket_server.rooms(sid)}
 
-    async def revalidate_socket(self, sid: str) -> Actor | None:
-        """Disconnect the socket if its session ended, and leave the rooms that it lost."""
-        socket_session = await self.socket_server.get_session(sid)
+    async def update_rooms(self, sid: str, requested_class_id: UUID | None = None) -> None:
+        """Apply the user's current access, and enter the requested class if it allows that."""
         try:
-            actor = await load_actor(self.database, socket_session["session_id"])
-        except UnauthorizedError:
-            await self.socket_server.disconnect(sid)
-            return None
-        for room in self.socket_server.rooms(sid):
-            room_kind, _, room_id = room.partition(":")
-            if room_kind == "class" and not actor.can_read_class(UUID(room_id)):
-                await self.socket_server.leave_room(sid, room)
-        return actor
+            socket_session = await self.socket_server.get_session(sid)
+            lock = socket_session["lock"]
+        except KeyError:  # The socket has disconnected.
+            return
+        # The lock keeps a join that read the old access from finishing after its revocation.
+        async with lock:
+            try:
+                actor = await load_actor(self.database, socket_session["session_id"])
+            except UnauthorizedError:
+                await self.socket_server.disconnect(sid, ignore_queue=True)
+                return
+            except SQLAlchemyError:
+                await self.close_transport(sid)
+                return
+            rooms = self.socket_server.rooms(sid)
+            for room in rooms:
+                room_kind, _, room_id = room.partition(":")
+                if room_kind == "class" and not actor.can_read_class(UUID(room_id)):
+                    await self.socket_server.leave_room(sid, room)
+            if rooms and requested_class_id and actor.can_read_class(requested_class_id):
+                await self.socket_server.enter_room(sid, get_class_room(requested_class_id))
 
-    async def revalidate_user_sockets(self, user_id: UUID) -> None:
+    async def close_transport(self, sid: str) -> None:
+        """Drop a socket whose access cannot be checked.
+
+        A client reconnects after a closed transport, but not after a refusal or `disconnect`.
+        """
+        if engine_sid := self.socket_server.manager.eio_sid_from_sid(sid, NAMESPACE):
+            with suppress(TimeoutError):
+                async with asyncio.timeout(CLOSE_TIMEOUT_SECONDS):
+                    await self.socket_server.eio.disconnect(engine_sid)
+
+    async def revalidate_sockets(self, rooms: str | list[str] | None = None) -> None:
+        """Revalidate this process's sockets in `rooms`, or all of them."""
         manager = self.socket_server.manager
-        for sid, _ in list(manager.get_participants(NAMESPACE, get_user_room(user_id))):
-            await self.revalidate_socket(sid)
+        for sid, _ in list(manager.get_participants(NAMESPACE, rooms)):
+            await self.update_rooms(sid)
 
     async def publish_message(self, message: RealtimeMessage) -> None:
         """The write has committed, so a failure here is logged and never fails the request."""
         try:
             if isinstance(message, AccessChange):
-                await self.revalidate_user_sockets(message.user_id)
+                user_room = get_user_room(message.user_id)
+                if self.redis_manager:
+                    await self.redis_manager.request_revalidation(user_room)
+                await self.revalidate_sockets(user_room)
             else:
+                if not self.receives_access_changes:
+                    await self.revalidate_sockets(message.rooms)
                 await self.socket_server.emit(message.name, message.payload, to=message.rooms)
         except Exception:
             logger.exception("Could not publish %s", type(message).__name__)
