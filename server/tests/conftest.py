@@ -3,6 +3,7 @@ pytest_plugins = [
     "tests.support.invites",
     "tests.support.mural",
     "tests.support.school",
+    "tests.support.servers",
     "tests.support.smtp",
     "tests.support.sockets",
 ]

@@ -56,11 +56,11 @@ async def connect_socket(server_url):
     """Return a function that opens a socket as an HTTP client's user and joins `classes`."""
     sockets = []
 
-    async def connect(http_client, *classes):
+    async def connect(http_client, *classes, url=server_url):
         recording_socket = RecordingSocket()
         sockets.append(recording_socket)
         token = http_client.headers.get("Authorization", "").removeprefix("Bearer ")
-        await recording_socket.connect(server_url, token)
+        await recording_socket.connect(url, token)
         for school_class in classes:
             assert await recording_socket.join_class(school_class.id) == {"ok": True}
         return recording_socket
