@@ -69,7 +69,9 @@ async def create_media_file(
         async with database.begin_transaction() as session:
             await claim_upload_quota(session, actor)
             session.add(media_file)
-    except Exception:
+    except ApiError:
+        # Only a refusal proves a rollback: a COMMIT whose connection drops can have succeeded.
+        # After any other error the files stay, and clean-up deletes them if they have no row.
         await asyncio.to_thread(delete_media_files, media_directory, [media_file.key])
         raise
     return media_file
