@@ -14,9 +14,7 @@ router = APIRouter(tags=["roster"])
 
 ClassId = Annotated[UUID, Query(alias="classId")]
 
-
-class CsvResponse(Response):
-    media_type = "text/csv"
+CSV_MEDIA_TYPE = "text/csv"
 
 
 @router.get("/roster")
@@ -26,12 +24,15 @@ async def list_roster(
     return create_single_page(await service.list_roster(session, actor, class_id))
 
 
-@router.get("/roster/export", response_class=CsvResponse)
+@router.get(
+    "/roster/export",
+    response_class=Response,
+    responses={200: {"content": {CSV_MEDIA_TYPE: {"schema": {"type": "string"}}}}},
+)
 async def export_roster(class_id: ClassId, actor: CurrentActor, database: AppDatabase) -> Response:
     # A transaction, because the export writes an audit entry.
     async with database.begin_transaction() as session:
         file = await export.export_roster(session, actor, class_id)
     disposition = f"attachment; filename=\"roster.csv\"; filename*=UTF-8''{quote(file.filename)}"
-    return CsvResponse(
-        file.content, headers={"Content-Disposition": disposition, "Cache-Control": "no-store"}
-    )
+    headers = {"Content-Disposition": disposition, "Cache-Control": "no-store"}
+    return Response(file.content, media_type=CSV_MEDIA_TYPE, headers=headers)

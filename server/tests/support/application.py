@@ -18,6 +18,11 @@ from tests.support.factory import Factory
 PASSWORD_CONTEXT.update(bcrypt_sha256__rounds=4)
 
 
+async def delete_all_rows(connection):
+    deletions = (f"DELETE FROM {table.name}" for table in reversed(Base.metadata.sorted_tables))
+    await connection.exec_driver_sql("; ".join(deletions))
+
+
 @pytest.fixture(scope="session")
 def settings(tmp_path_factory):
     with create_temporary_database() as database_url:
@@ -43,8 +48,7 @@ async def shared_app(settings):
 async def app(shared_app, settings):
     """The application, with an empty database and media directory."""
     async with shared_app.state.database.write_engine.begin() as connection:
-        deletions = (f"DELETE FROM {table.name}" for table in reversed(Base.metadata.sorted_tables))
-        await connection.exec_driver_sql("; ".join(deletions))
+        await delete_all_rows(connection)
     shutil.rmtree(settings.media_directory)
     settings.media_directory.mkdir()
     return shared_app

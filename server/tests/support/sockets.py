@@ -43,6 +43,8 @@ class RecordingSocket:
 async def server_url(shared_app):
     """The application on a loopback port, without its background jobs."""
     listener = socket.create_server(("127.0.0.1", 0))
+    # Without this, each response on a reused connection waits 40 ms for a delayed ACK.
+    listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
     server = uvicorn.Server(uvicorn.Config(shared_app, lifespan="off", log_config=None))
     task = asyncio.create_task(server.serve([listener]))
     await wait_until(lambda: server.started)
