@@ -10,23 +10,14 @@ from psycopg.conninfo import conninfo_to_dict
 
 def check_database(database_url: str, *, should_create: bool) -> None:
     database_name = str(conninfo_to_dict(database_url).get("dbname", ""))
-    if (
-        not database_url.startswith(("postgresql://", "postgres://"))
-        or not database_name
-    ):
-        sys.exit(
-            "DATABASE_URL must have the form postgresql://USER:PASSWORD@HOST:PORT/DATABASE."
-        )
+    if not database_url.startswith(("postgresql://", "postgres://")) or not database_name:
+        sys.exit("DATABASE_URL must have the form postgresql://USER:PASSWORD@HOST:PORT/DATABASE.")
     with psycopg.connect(
         database_url, dbname="postgres", autocommit=True, connect_timeout=5
     ) as connection:
-        rows = connection.execute(
-            "SELECT 1 FROM pg_database WHERE datname = %s", [database_name]
-        )
+        rows = connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [database_name])
         if should_create and rows.fetchone() is None:
-            connection.execute(
-                sql.SQL("CREATE DATABASE {}").format(sql.Identifier(database_name))
-            )
+            connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(database_name)))
 
 
 if __name__ == "__main__":
