@@ -30,6 +30,7 @@ SchoolWrite = partial(Route, works_when_archived=True)
 # fmt: off
 ACCOUNT_ROUTES = [
     Route("GET /health", EVERYONE),
+    Route("GET /health/ready", EVERYONE),
     SchoolWrite("POST /auth/login", EVERYONE, {"email": "$email", "password": PASSWORD}),
     SchoolWrite("POST /auth/logout", USERS),
     SchoolWrite("POST /auth/password-reset/request", EVERYONE, {"email": "$email"}),
