@@ -9,6 +9,7 @@ from kindpatch.audit.schemas import AuditEntryDetail
 from kindpatch.classes.models import SchoolClass
 from kindpatch.core.pagination import Page, PageRequest, apply_keyset
 from kindpatch.users.models import User
+from kindpatch.users.person_columns import select_person
 
 Staff = aliased(User, name="staff")
 Subject = aliased(User, name="subject")
@@ -20,8 +21,8 @@ SELECT_ENTRIES = apply_keyset(
         AuditEntry.class_id,
         AuditEntry.created_at,
         SchoolClass.name.label("class_name"),
-        Staff,
-        Subject,
+        select_person("staff", Staff),
+        select_person("subject", Subject),
     )
     .join_from(AuditEntry, Staff, Staff.id == AuditEntry.staff_id)
     .outerjoin(Subject, Subject.id == AuditEntry.subject_id)
