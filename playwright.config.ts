@@ -1,5 +1,4 @@
 import { defineConfig } from "@playwright/test"
-
 import { CHROMIUM_ARGUMENTS, findChromium } from "./e2e/support/chromium"
 
 export default defineConfig({

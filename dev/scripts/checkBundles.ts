@@ -3,7 +3,6 @@
 import { execFileSync } from "node:child_process"
 import { readFileSync, statSync } from "node:fs"
 import path from "node:path"
-
 import {
 	EXPO_ENVIRONMENT,
 	EXPO_PATH,

@@ -4,7 +4,6 @@ import { execFileSync } from "node:child_process"
 import { readFileSync, writeFileSync } from "node:fs"
 import path from "node:path"
 import { parseArgs } from "node:util"
-
 import {
 	exitWithMessage,
 	KINDPATCH_PATH,

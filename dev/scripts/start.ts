@@ -4,9 +4,7 @@ import { randomBytes } from "node:crypto"
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs"
 import path from "node:path"
 import { parseArgs } from "node:util"
-
 import concurrently, { type ConcurrentlyCommandInput } from "concurrently"
-
 import appConfig from "../../app.json"
 import testLogins from "../testLogins.json"
 import {

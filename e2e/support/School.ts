@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto"
 import { readFile } from "node:fs/promises"
 import path from "node:path"
-
 import { ApiClient, type RequestBody, type ResponseBody } from "./ApiClient"
 import type { TestServer } from "./TestServer"
 

@@ -5,7 +5,6 @@ import { existsSync } from "node:fs"
 import { cp, mkdir, mkdtemp, readdir, rename, rm } from "node:fs/promises"
 import { tmpdir } from "node:os"
 import path from "node:path"
-
 import { KINDPATCH_PATH, PYTHON_PATH, ROOT_DIRECTORY } from "../../dev/scripts/environment"
 import { LOOPBACK_ADDRESS, probePort, waitForUrl } from "../../dev/scripts/network"
 import {

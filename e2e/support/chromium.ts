@@ -1,6 +1,5 @@
 import { existsSync } from "node:fs"
 import path from "node:path"
-
 import { exitWithMessage } from "../../dev/scripts/environment"
 
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"]
@@ -15,7 +14,7 @@ export const CHROMIUM_ARGUMENTS = [
 ]
 
 export function findChromium(): string {
-	const candidatePaths = (process.env.PATH ?? "")
+	const candidatePaths = String(process.env.PATH ?? "")
 		.split(path.delimiter)
 		.flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
 	return (

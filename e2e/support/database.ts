@@ -1,7 +1,6 @@
 import { execFile } from "node:child_process"
 import { randomUUID } from "node:crypto"
 import { promisify } from "node:util"
-
 import { DATABASE_URL } from "../../dev/scripts/environment"
 
 /** Values for psql variables. `:'name'` in a statement becomes the quoted value. */

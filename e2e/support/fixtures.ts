@@ -5,7 +5,6 @@ import {
 	type BrowserContextOptions,
 	type Page,
 } from "@playwright/test"
-
 import { School, type Credentials } from "./School"
 import { TestServer } from "./TestServer"
 

@@ -5,7 +5,6 @@ import { createServer, type Server } from "node:http"
 import type { AddressInfo } from "node:net"
 import { tmpdir } from "node:os"
 import path from "node:path"
-
 import {
 	EXPO_ENVIRONMENT,
 	EXPO_PATH,

@@ -1,0 +1,92 @@
+import { useNavigation } from "@react-navigation/native"
+import { Fragment, type ReactNode } from "react"
+import { View } from "react-native"
+import { spacing } from "../../helpers/theme"
+import { useActiveClass, type ActiveClass } from "../../hooks/useActiveClass"
+import { useProfile } from "../../hooks/useProfile"
+import { useSession } from "../../hooks/useSession"
+import { createThemedStyles } from "../../hooks/useTheme"
+import { EmptyState } from "../ui/EmptyState"
+import { Notice } from "../ui/Notice"
+import { PointsBadge } from "../ui/PointsBadge"
+import { ScrollContent } from "../ui/ScrollContent"
+import { OfflineBanner } from "./OfflineBanner"
+import { TabHeader, type TabHeaderProps } from "./TabHeader"
+
+/** The frame of a tab that works without a class. */
+export function TabScreen({ children, ...headerProps }: TabHeaderProps & { children: ReactNode }) {
+	const styles = useStyles()
+	return (
+		<View style={styles.screen}>
+			<TabHeader {...headerProps} />
+			<OfflineBanner />
+			{children}
+		</View>
+	)
+}
+
+interface ClassTabScreenProps extends Omit<TabHeaderProps, "subtitle"> {
+	/** Mounted anew for each class. */
+	children: (activeClass: ActiveClass) => ReactNode
+}
+
+/** The frame of a class's tab, with its archived and no-class states and a student's points. */
+export function ClassTabScreen({ title, actions, children }: ClassTabScreenProps) {
+	const styles = useStyles()
+	const activeClass = useActiveClass()
+	const { role, totalPoints } = useProfile()
+	const points = role === "student" && <PointsBadge points={totalPoints} isLarge />
+	return (
+		<TabScreen title={title} actions={actions ?? points}>
+			{activeClass?.archived && (
+				<View style={styles.toolbar}>
+					<Notice
+						icon="archive"
+						accent="amber"
+						message="This class is archived. It is read-only."
+					/>
+				</View>
+			)}
+			{activeClass ? (
+				<Fragment key={activeClass.id}>{children(activeClass)}</Fragment>
+			) : (
+				<NoClass />
+			)}
+		</TabScreen>
+	)
+}
+
+/** Controls that stay above a list: a segmented control, a search field, chips. */
+export function Toolbar({ children }: { children: ReactNode }) {
+	return <View style={useStyles().toolbar}>{children}</View>
+}
+
+function NoClass() {
+	const navigation = useNavigation()
+	const { invalidate } = useSession()
+	const isCoordinator = useProfile().role === "coordinator"
+	return (
+		<ScrollContent>
+			{isCoordinator ? (
+				<EmptyState
+					icon="school"
+					title="No classes yet"
+					message="Each class gets its own mural, lessons and missions."
+					action={{ label: "Create a class", onPress: () => navigation.navigate("ClassForm", {}) }}
+				/>
+			) : (
+				<EmptyState
+					icon="school"
+					title="You are not in a class yet"
+					message="Ask your school to add you to one."
+					action={{ label: "Check again", icon: "refresh", onPress: () => invalidate("/me") }}
+				/>
+			)}
+		</ScrollContent>
+	)
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+	screen: { flex: 1, backgroundColor: colors.background },
+	toolbar: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.md },
+}))

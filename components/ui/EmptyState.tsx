@@ -1,0 +1,58 @@
+import Ionicons from "@expo/vector-icons/Ionicons"
+import { View } from "react-native"
+import { radius, spacing, type AccentName } from "../../helpers/theme"
+import { createThemedStyles, useTheme } from "../../hooks/useTheme"
+import { Button } from "./Button"
+import type { IconName } from "./Icon"
+import { Patch } from "./Patch"
+import { Text } from "./Text"
+
+export interface EmptyStateProps {
+	icon: IconName
+	accent?: AccentName
+	title: string
+	message?: string
+	action?: { label: string; icon?: IconName; onPress: () => void }
+}
+
+export function EmptyState({ icon, accent = "sky", title, message, action }: EmptyStateProps) {
+	const styles = useStyles()
+	const { accents } = useTheme()
+	return (
+		<View style={styles.container}>
+			<View aria-hidden style={styles.halo}>
+				<Patch icon={icon} accent={accent} size={112} />
+				<Ionicons name="sparkles" size={34} color={accents.amber.fill} style={styles.sparkles} />
+				<Ionicons name="heart" size={22} color={accents.rose.fill} style={styles.heart} />
+			</View>
+			<Text role="heading" variant="subtitle" align="center">
+				{title}
+			</Text>
+			{!!message && (
+				<Text color="textMuted" align="center">
+					{message}
+				</Text>
+			)}
+			{action && <Button {...action} style={styles.action} />}
+		</View>
+	)
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+	container: {
+		flexGrow: 1,
+		alignItems: "center",
+		justifyContent: "center",
+		gap: spacing.xs,
+		padding: spacing.lg,
+	},
+	halo: {
+		marginBottom: spacing.xs,
+		padding: spacing.lg,
+		borderRadius: radius.pill,
+		backgroundColor: colors.surface,
+	},
+	sparkles: { position: "absolute", top: 4, right: -4 },
+	heart: { position: "absolute", bottom: 18, left: 0, transform: [{ rotate: "-18deg" }] },
+	action: { marginTop: spacing.xs, paddingHorizontal: spacing.lg },
+}))

@@ -1,0 +1,54 @@
+import type { ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
+import { spacing, type ColorName } from "../../helpers/theme"
+import { Icon } from "./Icon"
+import { Column } from "./Stack"
+import { Text } from "./Text"
+import { Touchable, type TouchableProps } from "./Touchable"
+
+export interface ListRowProps extends Omit<TouchableProps, "children"> {
+	title: string
+	subtitle?: string
+	titleColor?: ColorName
+	leading?: ReactNode
+	/** A row with `onPress` defaults to a chevron. Pass null for nothing. */
+	trailing?: ReactNode
+}
+
+export function ListRow({
+	title,
+	subtitle,
+	titleColor,
+	leading,
+	onPress,
+	trailing = onPress && <Icon name="chevron-forward" size={18} color="textMuted" />,
+	style,
+	...props
+}: ListRowProps) {
+	const content = (
+		<>
+			{leading}
+			<Column fill>
+				<Text weight="extraBold" color={titleColor} numberOfLines={2}>
+					{title}
+				</Text>
+				{!!subtitle && (
+					<Text variant="small" color="textMuted" numberOfLines={3}>
+						{subtitle}
+					</Text>
+				)}
+			</Column>
+			{trailing}
+		</>
+	)
+	if (!onPress) return <View style={[styles.row, style]}>{content}</View>
+	return (
+		<Touchable onPress={onPress} style={[styles.row, style]} {...props}>
+			{content}
+		</Touchable>
+	)
+}
+
+const styles = StyleSheet.create({
+	row: { flexDirection: "row", alignItems: "center", gap: spacing.sm, minHeight: 48 },
+})

@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from "react"
+import { StyleSheet, type RefreshControlProps } from "react-native"
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller"
+import { sizes, spacing } from "../../helpers/theme"
+
+/** Keeps the focused field clear of a screen's footer, which rides on the keyboard. */
+const FOOTER_CLEARANCE = sizes.button + 2 * spacing.sm + spacing.xl
+
+interface ScrollContentProps {
+	children: ReactNode
+	refreshControl?: ReactElement<RefreshControlProps>
+}
+
+/** A scrolling column of cards with the screen's gutters. */
+export function ScrollContent({ children, refreshControl }: ScrollContentProps) {
+	return (
+		<KeyboardAwareScrollView
+			bottomOffset={FOOTER_CLEARANCE}
+			keyboardShouldPersistTaps="handled"
+			refreshControl={refreshControl}
+			contentContainerStyle={styles.content}
+		>
+			{children}
+		</KeyboardAwareScrollView>
+	)
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, gap: spacing.sm, padding: spacing.md } })

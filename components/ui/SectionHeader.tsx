@@ -1,0 +1,30 @@
+import { StyleSheet } from "react-native"
+import type { AccentName } from "../../helpers/theme"
+import { Icon, type IconName } from "./Icon"
+import { Row } from "./Stack"
+import { Text } from "./Text"
+
+interface SectionHeaderProps {
+	title: string
+	detail?: string
+	icon?: IconName
+	accent?: AccentName
+}
+
+export function SectionHeader({ title, detail, icon, accent }: SectionHeaderProps) {
+	return (
+		<Row>
+			{icon && <Icon name={icon} size={18} accent={accent} />}
+			<Text role="heading" variant="subtitle" accent={accent} style={styles.title}>
+				{title}
+			</Text>
+			{!!detail && (
+				<Text variant="small" color="textMuted">
+					{detail}
+				</Text>
+			)}
+		</Row>
+	)
+}
+
+const styles = StyleSheet.create({ title: { flex: 1 } })

@@ -1,0 +1,57 @@
+import type { ReactNode } from "react"
+import { ScrollView, View } from "react-native"
+import Animated, { SlideInDown } from "react-native-reanimated"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { radius, spacing } from "../../helpers/theme"
+import { createThemedStyles } from "../../hooks/useTheme"
+import { Overlay } from "./Overlay"
+import { Text } from "./Text"
+
+export interface SheetProps {
+	title: string
+	isOpen: boolean
+	onClose: () => void
+	children: ReactNode
+}
+
+/** A bottom sheet for choices. Anything that needs the keyboard is a screen. */
+export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
+	const styles = useStyles()
+	const { bottom } = useSafeAreaInsets()
+	if (!isOpen) return null
+	return (
+		<Overlay label={title} onClose={onClose} style={styles.overlay}>
+			<Animated.View entering={SlideInDown.duration(200)} style={styles.sheet}>
+				<View style={styles.handle} />
+				<Text role="heading" variant="subtitle" numberOfLines={2} style={styles.title}>
+					{title}
+				</Text>
+				<ScrollView
+					contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.lg }]}
+				>
+					{children}
+				</ScrollView>
+			</Animated.View>
+		</Overlay>
+	)
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+	overlay: { justifyContent: "flex-end" },
+	sheet: {
+		maxHeight: "85%",
+		borderTopLeftRadius: radius.sheet,
+		borderTopRightRadius: radius.sheet,
+		backgroundColor: colors.surface,
+	},
+	handle: {
+		alignSelf: "center",
+		width: 40,
+		height: 4,
+		marginVertical: spacing.sm,
+		borderRadius: radius.pill,
+		backgroundColor: colors.border,
+	},
+	title: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+	content: { gap: spacing.xs, paddingHorizontal: spacing.lg },
+}))

@@ -1,0 +1,95 @@
+import { useState, type Ref } from "react"
+import { StyleSheet, View, type TextInput as NativeTextInput } from "react-native"
+import { TextInput, type TextInputProps } from "react-native-paper"
+import { countCharacters, formatNumber } from "../../helpers/text"
+import { radius, sizes, spacing } from "../../helpers/theme"
+import { FieldMessage } from "./FieldMessage"
+import { IconButton } from "./IconButton"
+import { Row } from "./Stack"
+import { Text } from "./Text"
+
+const COUNTER_THRESHOLD = 0.8
+
+export interface TextFieldProps extends Omit<TextInputProps, "error" | "label" | "ref"> {
+	label: string
+	value: string
+	error?: string
+	hint?: string
+	/** Shows a counter near the limit. Typing is never cut off: validation reports the excess. */
+	characterLimit?: number
+	isPassword?: boolean
+	ref?: Ref<NativeTextInput>
+}
+
+/** Its floating label is drawn for the surface colour, so it belongs on a card or a sheet. */
+export function TextField({
+	label,
+	value,
+	error,
+	hint,
+	characterLimit,
+	isPassword,
+	multiline,
+	contentStyle,
+	...props
+}: TextFieldProps) {
+	const [isRevealed, setIsRevealed] = useState(false)
+	const characterCount = countCharacters(value)
+	const hasCounter = !!characterLimit && characterCount >= characterLimit * COUNTER_THRESHOLD
+	return (
+		<View>
+			<View>
+				<TextInput
+					mode="outlined"
+					label={label}
+					aria-label={label}
+					value={value}
+					error={!!error}
+					multiline={multiline}
+					maxFontSizeMultiplier={2}
+					outlineStyle={styles.outline}
+					contentStyle={[
+						multiline && styles.multiline,
+						isPassword && styles.password,
+						contentStyle,
+					]}
+					{...(isPassword && {
+						secureTextEntry: !isRevealed,
+						autoCapitalize: "none",
+						autoCorrect: false,
+					})}
+					{...props}
+				/>
+				{isPassword && (
+					<IconButton
+						icon={isRevealed ? "eye-off-outline" : "eye-outline"}
+						label={isRevealed ? "Hide characters" : "Show characters"}
+						color="textMuted"
+						onPress={() => setIsRevealed(!isRevealed)}
+						style={styles.revealButton}
+					/>
+				)}
+			</View>
+			<Row align="flex-start" justify="space-between">
+				<FieldMessage error={error} hint={hint} />
+				{hasCounter && (
+					<Text
+						variant="caption"
+						color={characterCount > characterLimit ? "error" : "textMuted"}
+						style={styles.counter}
+					>
+						{formatNumber(characterCount)} / {formatNumber(characterLimit)}
+					</Text>
+				)}
+			</Row>
+		</View>
+	)
+}
+
+const styles = StyleSheet.create({
+	outline: { borderRadius: radius.input },
+	multiline: { minHeight: 96 },
+	password: { paddingRight: sizes.touchTarget + spacing.xs },
+	revealButton: { position: "absolute", top: 6, right: spacing.xxs, bottom: 0 },
+	counter: { marginLeft: "auto", paddingTop: spacing.xxs, paddingRight: spacing.xxs },
+})

@@ -1,0 +1,9 @@
+import { createPage, defineRoute } from "../route"
+
+export const NOTIFICATION_ROUTES = [
+	defineRoute("get", "/notifications", ({ state, user, query }) => {
+		const notifications = state.notifications.filter(({ userId }) => userId === user.id)
+		const unreadCount = notifications.filter(({ readAt }) => !readAt).length
+		return { ...createPage(notifications, query), unreadCount }
+	}),
+]

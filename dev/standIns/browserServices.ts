@@ -1,0 +1,38 @@
+import AsyncStorage from "@react-native-async-storage/async-storage"
+import { getAdapter } from "axios"
+import { connectSocket } from "../../services/socket"
+import type { NetworkStatus, Services } from "../../services/types"
+import { createFakeServer } from "../fakeServer/createFakeServer"
+import { browserDocuments } from "./browserDocuments"
+import { browserFileStore } from "./browserFileStore"
+
+const browserNetwork: NetworkStatus = {
+	subscribe(listener) {
+		const reportStatus = () => listener(navigator.onLine)
+		const controller = new AbortController()
+		addEventListener("online", reportStatus, { signal: controller.signal })
+		addEventListener("offline", reportStatus, { signal: controller.signal })
+		reportStatus()
+		return () => controller.abort()
+	},
+}
+
+function connectToServer(
+	apiUrl: string,
+): Pick<Services, "apiUrl" | "httpAdapter" | "connectSocket"> {
+	return {
+		apiUrl,
+		httpAdapter: getAdapter("xhr"),
+		connectSocket: (accessToken, listeners) => connectSocket(apiUrl, accessToken, listeners),
+	}
+}
+
+export function createBrowserServices(apiUrl: string): Services {
+	return {
+		...(apiUrl === "fake" ? createFakeServer().connection : connectToServer(apiUrl)),
+		storage: AsyncStorage,
+		network: browserNetwork,
+		files: browserFileStore,
+		documents: browserDocuments,
+	}
+}

@@ -1,0 +1,51 @@
+import type { LocalMedia } from "../types/records"
+import type { Write, WriteType } from "../types/writes"
+
+interface WriteRule {
+	/** The prefixes of the reads to refetch once the server has applied the write. */
+	affectedUrls: string[]
+	/** A 404 means that nothing is left to do. */
+	isDoneIfMissing?: boolean
+	/** The app made this write by itself, so it is not shown as the user's unsent work. */
+	isBookkeeping?: boolean
+}
+
+const STUDENT_MISSION_URLS = ["/me/missions", "/me/journey"]
+const TEACHER_MISSION_URLS = ["/classes/", "/releases"]
+
+// Mural writes refetch no feed: the mural puts each response into its loaded pages instead.
+export const WRITE_RULES: Record<WriteType, WriteRule> = {
+	createPost: { affectedUrls: [] },
+	editPost: { affectedUrls: [] },
+	deletePost: { affectedUrls: [], isDoneIfMissing: true },
+	likePost: { affectedUrls: [], isDoneIfMissing: true },
+	hidePost: { affectedUrls: [], isDoneIfMissing: true },
+	pinPost: { affectedUrls: [] },
+	sharePost: { affectedUrls: [] },
+	createComment: { affectedUrls: [] },
+	deleteComment: { affectedUrls: [], isDoneIfMissing: true },
+	hideComment: { affectedUrls: [], isDoneIfMissing: true },
+	reportContent: { affectedUrls: [] },
+	resolveReport: { affectedUrls: ["/content-reports", "/school/summary"], isDoneIfMissing: true },
+	muteStudent: { affectedUrls: ["/roster", "/users/"] },
+	removeProfilePhoto: { affectedUrls: ["/roster", "/users"] },
+	createSubmission: { affectedUrls: STUDENT_MISSION_URLS },
+	withdrawSubmission: { affectedUrls: STUDENT_MISSION_URLS, isDoneIfMissing: true },
+	reviewSubmission: {
+		affectedUrls: ["/submissions", "/roster", "/users/", "/me/feedback", ...TEACHER_MISSION_URLS],
+	},
+	sendMission: { affectedUrls: TEACHER_MISSION_URLS },
+	editRelease: { affectedUrls: TEACHER_MISSION_URLS },
+	cancelRelease: { affectedUrls: TEACHER_MISSION_URLS, isDoneIfMissing: true },
+	updateProfile: { affectedUrls: ["/me", "/posts"] },
+	readNotifications: { affectedUrls: ["/notifications"], isBookkeeping: true },
+	markCelebrationSeen: {
+		affectedUrls: ["/me/celebrations"],
+		isDoneIfMissing: true,
+		isBookkeeping: true,
+	},
+}
+
+export function getAttachment(write: Write): LocalMedia | null {
+	return "attachment" in write ? write.attachment : null
+}

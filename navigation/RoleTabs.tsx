@@ -1,0 +1,34 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
+import { useActiveClass } from "../hooks/useActiveClass"
+import { useProfile } from "../hooks/useProfile"
+import type { TabParams } from "../types/navigation"
+import type { Role } from "../types/records"
+import { TabBar } from "./TabBar"
+import { TAB_SCREENS } from "./tabScreens"
+
+const Tabs = createBottomTabNavigator<TabParams>()
+
+function getTabNames(role: Role, isTeaching: boolean): (keyof TabParams)[] {
+	if (role === "student") return ["Mural", "Missions", "Journey", "Media", "Profile"]
+	if (role === "teacher") return ["Mural", "Lessons", "Teaching", "Roster", "Profile"]
+	return isTeaching
+		? ["Mural", "Lessons", "Teaching", "Admin", "Profile"]
+		: ["Mural", "Lessons", "Admin", "Profile"]
+}
+
+export function RoleTabs() {
+	const { role } = useProfile()
+	const isTeaching = useActiveClass()?.isTeaching ?? false
+	return (
+		<Tabs.Navigator
+			initialRouteName={role === "coordinator" && TAB_SCREENS.Admin ? "Admin" : undefined}
+			tabBar={(props) => <TabBar {...props} />}
+			screenOptions={{ headerShown: false }}
+		>
+			{getTabNames(role, isTeaching).map((name) => {
+				const component = TAB_SCREENS[name]
+				return component && <Tabs.Screen key={name} name={name} component={component} />
+			})}
+		</Tabs.Navigator>
+	)
+}

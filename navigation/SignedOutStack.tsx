@@ -1,0 +1,10 @@
+import { SignInScreen } from "../screens/auth/SignInScreen"
+import { Stack, STACK_OPTIONS } from "./stack"
+
+export function SignedOutStack() {
+	return (
+		<Stack.Navigator screenOptions={STACK_OPTIONS}>
+			<Stack.Screen name="SignIn" component={SignInScreen} />
+		</Stack.Navigator>
+	)
+}

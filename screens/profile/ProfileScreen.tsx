@@ -1,0 +1,60 @@
+import { useNavigation } from "@react-navigation/native"
+import { TabScreen } from "../../components/layout/TabScreen"
+import { PatchGrid } from "../../components/profile/PatchGrid"
+import { ProfileCard } from "../../components/profile/ProfileCard"
+import { ProgressCard } from "../../components/profile/ProgressCard"
+import { Button } from "../../components/ui/Button"
+import { IconButton } from "../../components/ui/IconButton"
+import { ScrollContent } from "../../components/ui/ScrollContent"
+import { useDisplayedProfile } from "../../hooks/useDisplayedProfile"
+import { useRefreshControl } from "../../hooks/useRefreshControl"
+import { useSession } from "../../hooks/useSession"
+import { useSignOut } from "../../hooks/useSignOut"
+
+export function ProfileScreen() {
+	const navigation = useNavigation()
+	const { invalidate } = useSession()
+	const { profile, localPhotoUri } = useDisplayedProfile()
+	const refreshControl = useRefreshControl(() => invalidate("/me"))
+	const confirmSignOut = useSignOut()
+	return (
+		<TabScreen
+			title="Profile"
+			actions={
+				<IconButton
+					icon="settings-outline"
+					label="Settings"
+					variant="disc"
+					onPress={() => navigation.navigate("Settings")}
+				/>
+			}
+		>
+			<ScrollContent refreshControl={refreshControl}>
+				<ProfileCard
+					profile={profile}
+					localPhotoUri={localPhotoUri}
+					action={
+						<IconButton
+							icon="create-outline"
+							label="Edit profile"
+							color="primary"
+							onPress={() => navigation.navigate("EditProfile", {})}
+						/>
+					}
+				/>
+				{profile.role === "student" && (
+					<>
+						<ProgressCard title="My journey" progress={profile.progress} />
+						<PatchGrid patches={profile.patches} progress={profile.progress} />
+					</>
+				)}
+				<Button
+					label="Sign out"
+					icon="log-out-outline"
+					variant="surface"
+					onPress={confirmSignOut}
+				/>
+			</ScrollContent>
+		</TabScreen>
+	)
+}

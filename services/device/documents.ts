@@ -1,0 +1,44 @@
+import { getDocumentAsync } from "expo-document-picker"
+import { Directory, File, Paths } from "expo-file-system"
+import { printAsync } from "expo-print"
+import { shareAsync } from "expo-sharing"
+import { Share } from "react-native"
+import type { Documents } from "../types"
+import { TRANSFER_DIRECTORY_NAME } from "./files"
+
+function getTransferFile(name: string): File {
+	const directory = new Directory(Paths.cache, TRANSFER_DIRECTORY_NAME)
+	directory.create({ idempotent: true })
+	// The name can hold a class's or a person's name, which must not be read as a path or URI.
+	return new File(directory, name.replace(/[^\p{L}\p{N}.-]+/gu, "-"))
+}
+
+export const documents: Documents = {
+	async pickDocument(mimeTypes) {
+		const { assets } = await getDocumentAsync({ type: mimeTypes })
+		const asset = assets?.[0]
+		if (!asset) return null
+		const { uri, name, mimeType = "application/octet-stream" } = asset
+		return { uri, name, mimeType }
+	},
+
+	async createTextFile(name, text) {
+		const file = getTransferFile(name)
+		file.write(text)
+		return { uri: file.uri, name, mimeType: "text/plain" }
+	},
+
+	async shareDownload({ uri, headers }, name, mimeType) {
+		const file = await File.downloadFileAsync(uri, getTransferFile(name), {
+			headers,
+			idempotent: true,
+		})
+		await shareAsync(file.uri, { mimeType })
+	},
+
+	async shareText(message) {
+		await Share.share({ message })
+	},
+
+	printHtml: (html) => printAsync({ html }),
+}

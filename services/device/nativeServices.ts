@@ -1,0 +1,22 @@
+import AsyncStorage from "@react-native-async-storage/async-storage"
+import { getAdapter } from "axios"
+import { connectSocket } from "../socket"
+import type { Services } from "../types"
+import { documents } from "./documents"
+import { fileStore } from "./files"
+import { createNetworkStatus } from "./network"
+
+export function createNativeServices(configuredApiUrl: string | undefined): Services {
+	if (!configuredApiUrl) throw new Error("EXPO_PUBLIC_API_URL must be set to the server's address")
+	const apiUrl = configuredApiUrl.replace(/\/+$/, "")
+	return {
+		apiUrl,
+		// Only XHR streams a file from disk and reports upload progress.
+		httpAdapter: getAdapter("xhr"),
+		connectSocket: (accessToken, listeners) => connectSocket(apiUrl, accessToken, listeners),
+		storage: AsyncStorage,
+		network: createNetworkStatus(apiUrl),
+		files: fileStore,
+		documents,
+	}
+}

@@ -1,0 +1,90 @@
+import type { AxiosAdapter } from "axios"
+
+export type Unsubscribe = () => void
+
+export interface KeyValueStorage {
+	getAllKeys(): Promise<readonly string[]>
+	multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>
+	setItem(key: string, value: string): Promise<void>
+	multiRemove(keys: readonly string[]): Promise<void>
+}
+
+export interface NetworkStatus {
+	/** Reports whether the school's server is reachable, at once and on every change. */
+	subscribe(listener: (isOnline: boolean) => void): Unsubscribe
+}
+
+export type SocketEventName =
+	| "post:new"
+	| "post:changed"
+	| "comment:new"
+	| "mission:released"
+	| "mission:changed"
+	| "submission:new"
+	| "review:done"
+	| "notification:new"
+
+export interface SocketEvent {
+	name: SocketEventName
+	ids: Partial<Record<string, string>>
+}
+
+export interface SocketListeners {
+	/** Called on the first connection and on every reconnection. Rooms need joining again. */
+	onConnect(): void
+	/** The server refused or closed the socket, which usually means that the session ended. */
+	onReject(): void
+	onEvent(event: SocketEvent): void
+}
+
+export interface SocketConnection {
+	/** Settles when the server has answered, or when the connection is lost. */
+	joinClass(classId: string): Promise<void>
+	close(): void
+}
+
+/** A file that the system handed to the app, and may delete at any time. */
+export interface TemporaryFile {
+	uri: string
+	name: string
+	mimeType: string
+}
+
+/** Durable files, in one directory per user. */
+export interface FileStore {
+	/** Copies `sourceUri`, and rejects when the device is full. */
+	saveFile(userId: string, fileName: string, sourceUri: string): Promise<void>
+	listFileNames(userId: string): Promise<string[]>
+	deleteFile(userId: string, fileName: string): Promise<void>
+	getUri(userId: string, fileName: string): string
+	/** Appends the file as the multipart field `file`, or rejects if it no longer exists. */
+	appendToForm(form: FormData, file: TemporaryFile): Promise<void>
+	/** Deletes cached images, downloads and the pickers' leftovers. */
+	clearCaches(): Promise<void>
+}
+
+export interface AuthorizedSource {
+	uri: string
+	headers: Record<string, string>
+}
+
+export interface Documents {
+	/** Resolves with null when the user cancels. */
+	pickDocument(mimeTypes: string[]): Promise<TemporaryFile | null>
+	createTextFile(name: string, text: string): Promise<TemporaryFile>
+	/** Downloads `source` and opens the system's share sheet. */
+	shareDownload(source: AuthorizedSource, name: string, mimeType: string): Promise<void>
+	shareText(text: string): Promise<void>
+	printHtml(html: string): Promise<void>
+}
+
+/** Everything outside JavaScript that the app uses. The entry point supplies it. */
+export interface Services {
+	apiUrl: string
+	httpAdapter: AxiosAdapter
+	connectSocket(accessToken: string, listeners: SocketListeners): SocketConnection
+	storage: KeyValueStorage
+	network: NetworkStatus
+	files: FileStore
+	documents: Documents
+}

@@ -1,0 +1,106 @@
+import uuid from "react-native-uuid"
+import { v5 as createNameBasedUuid } from "uuid"
+import { getAttachment } from "../../helpers/writes"
+import type { ApiClient } from "../../services/api/client"
+import type { KeyValueStorage } from "../../services/types"
+import type { Write } from "../../types/writes"
+import type { SessionEvents } from "../sessionEvents"
+import type { UserFiles } from "../userFiles"
+import type { UserStore } from "../userStore"
+import { openItemStore } from "./itemStore"
+import type { QueueItem } from "./slice"
+import { createUploadWorker } from "./worker"
+
+interface QueueContext {
+	storage: KeyValueStorage
+	userId: string
+	store: UserStore
+	api: ApiClient
+	files: UserFiles
+	events: SessionEvents
+}
+
+export interface EnqueueOptions {
+	/** How long the write is held on the phone, so that `undo` can take it back. At most 10 s. */
+	holdMs?: number
+	/** The item that this write is an edit of. It keeps that item's position. */
+	replacedItemId?: string
+}
+
+export interface UploadQueue {
+	/** Resolves when the item is on disk. Rejects with `StorageError`, and queues nothing. */
+	enqueue(write: Write, options?: EnqueueOptions): Promise<QueueItem>
+	retry(itemId: string): Promise<void>
+	/** Stops sending the item until `retry`, so that later items go through. */
+	setAside(itemId: string): Promise<void>
+	discard(itemId: string): Promise<void>
+	/** Discards the item and returns true, unless the server may have applied it. */
+	undo(itemId: string): Promise<boolean>
+	start(): void
+	stop(): void
+	clear(): Promise<void>
+}
+
+export async function openUploadQueue(context: QueueContext): Promise<UploadQueue> {
+	const { storage, userId, store, files } = context
+	const items = await openItemStore(storage, userId, store)
+	const worker = createUploadWorker({ ...context, items })
+	let lastSequence = items.list().at(-1)?.sequence ?? 0
+
+	async function releaseAttachment(item: QueueItem | undefined): Promise<void> {
+		const attachment = item && getAttachment(item.write)
+		if (attachment) await files.release(attachment.fileName)
+	}
+
+	async function discardItem(itemId: string): Promise<void> {
+		const item = items.find(itemId)
+		worker.abortTransfer(itemId)
+		await items.remove(itemId)
+		await releaseAttachment(item)
+		worker.wake()
+	}
+
+	return {
+		async enqueue(write, { holdMs = 0, replacedItemId } = {}) {
+			const replacedItem = replacedItemId ? items.find(replacedItemId) : undefined
+			const idempotencyKey = uuid.v4()
+			const item: QueueItem = {
+				id: replacedItem?.id ?? idempotencyKey,
+				sequence: replacedItem?.sequence ?? ++lastSequence,
+				write,
+				idempotencyKey,
+				// The server derives the same id. The `v5` of react-native-uuid is not RFC 4122's.
+				recordId: createNameBasedUuid(idempotencyKey, userId),
+				queuedAt: new Date().toISOString(),
+				notBefore: Date.now() + holdMs,
+				status: "waiting",
+				mediaKey: null,
+				mayBeApplied: false,
+				failureMessage: null,
+			}
+			await items.save(item)
+			worker.wake()
+			await releaseAttachment(replacedItem)
+			return item
+		},
+		async retry(itemId) {
+			if (items.find(itemId)?.status === "applied") return
+			await items.update(itemId, { status: "waiting", failureMessage: null }).finally(worker.wake)
+		},
+		async setAside(itemId) {
+			if (items.find(itemId)?.status !== "waiting") return
+			worker.abortTransfer(itemId)
+			await items.update(itemId, { status: "setAside" }).finally(worker.wake)
+		},
+		discard: discardItem,
+		async undo(itemId) {
+			const item = items.find(itemId)
+			if (!item || item.mayBeApplied) return false
+			await discardItem(itemId)
+			return true
+		},
+		start: worker.wake,
+		stop: worker.stop,
+		clear: items.clear,
+	}
+}

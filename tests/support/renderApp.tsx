@@ -1,0 +1,23 @@
+import { fireEvent, render, screen } from "@testing-library/react-native"
+import { App } from "../../App"
+import type { Profile } from "../../types/records"
+import type { TestEnvironment } from "./testEnvironment"
+
+/** Starts the whole app, signed in as `user` if one is given. Call it again for a cold start. */
+export async function renderApp(environment: TestEnvironment, user?: Profile): Promise<void> {
+	if (user) await environment.saveCredentials(user)
+	render(<App services={environment.services} />)
+	await screen.findAllByRole("button")
+}
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+	fireEvent.press(await screen.findByRole("button", { name }))
+}
+
+export async function pressTab(name: string | RegExp): Promise<void> {
+	fireEvent.press(await screen.findByRole("tab", { name }))
+}
+
+export async function fillField(label: string, text: string): Promise<void> {
+	fireEvent.changeText(await screen.findByLabelText(label), text)
+}

@@ -1,0 +1,28 @@
+import "react-native-gesture-handler/jestSetup"
+import { configure } from "@testing-library/react-native"
+
+configure({ asyncUtilTimeout: 10_000 })
+
+jest.mock("expo-font", () => ({
+	...jest.requireActual("expo-font"),
+	isLoaded: () => true,
+	useFonts: () => [true, null],
+}))
+jest.mock("react-native-keyboard-controller", () =>
+	jest.requireActual("react-native-keyboard-controller/jest"),
+)
+jest.mock(
+	"react-native-safe-area-context",
+	() => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+)
+
+// Jest has no layout, and FlashList renders only the rows that fit in its measured size.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+	const viewport = { x: 0, y: 0, width: 390, height: 844 }
+	return {
+		...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+		measureParentSize: () => viewport,
+		measureFirstChildLayout: () => viewport,
+		measureItemLayout: () => ({ ...viewport, height: 100 }),
+	}
+})

@@ -1,0 +1,72 @@
+import type { NavigatorScreenParams } from "@react-navigation/native"
+import type { NativeStackScreenProps } from "@react-navigation/native-stack"
+import type { LocalMedia, Media } from "./records"
+
+export type TabParams = {
+	Mural: undefined
+	Missions: undefined
+	Journey: { valueId?: string } | undefined
+	Media: undefined
+	Lessons: undefined
+	Teaching: { section?: "missions" | "review" } | undefined
+	Roster: undefined
+	Admin: undefined
+	Profile: undefined
+}
+
+/** `queueItemId` opens a form on a queued write, to edit it. A form without an id creates. */
+export type RootParams = {
+	// Accounts
+	SignIn: undefined
+	AcceptInvite: { code?: string }
+	ResetPassword: undefined
+	Tabs: NavigatorScreenParams<TabParams> | undefined
+	ClassPicker: undefined
+	EditProfile: { queueItemId?: string }
+	Settings: undefined
+	Uploads: undefined
+
+	// Mural
+	Compose: { classId: string; postId?: string; queueItemId?: string; source?: "camera" | "gallery" }
+	PostDetail: { postId: string; queueItemId?: string }
+	Reports: undefined
+
+	// Media and inbox
+	MediaViewer: { media: Media | LocalMedia; title?: string }
+	Inbox: undefined
+
+	// Student missions
+	MissionDetail: { classId: string; releaseId: string; queueItemId?: string }
+
+	// Teaching
+	SendMission: { classId: string; missionId: string; queueItemId?: string }
+	Review: { classId?: string; submissionId: string; queueItemId?: string }
+	StudentProfile: { classId: string; userId: string }
+
+	// People admin
+	ClassList: undefined
+	ClassForm: { classId?: string }
+	UserList: undefined
+	UserDetail: { userId: string }
+	InviteForm: { classId?: string }
+	AuditLog: undefined
+
+	// Content admin
+	ValueList: undefined
+	ValueForm: { valueId?: string }
+	MissionList: undefined
+	PatchList: undefined
+	LessonList: undefined
+	LessonForm: { lessonId?: string; classId?: string }
+	MediaItemList: undefined
+}
+
+export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>
+
+declare global {
+	namespace ReactNavigation {
+		// React Navigation reads this interface to type `useNavigation`.
+		// eslint-disable-next-line @typescript-eslint/no-empty-object-type
+		interface RootParamList extends RootParams {}
+	}
+}
