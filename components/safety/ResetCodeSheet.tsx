@@ -1,0 +1,69 @@
+import { useState } from "react"
+import { formatDateTime } from "../../helpers/dates"
+import { getFirstName } from "../../helpers/text"
+import { useSession } from "../../hooks/useSession"
+import { getErrorMessage } from "../../services/api/errors"
+import type { Schemas } from "../../types/records"
+import { Button } from "../ui/Button"
+import { CodeDisplay } from "../ui/CodeDisplay"
+import { ErrorNotice } from "../ui/Notice"
+import { Sheet } from "../ui/Sheet"
+import { Column } from "../ui/Stack"
+import { Text } from "../ui/Text"
+
+interface ResetCodeSheetProps {
+	userId: string
+	userName: string
+	isOpen: boolean
+	onClose: () => void
+}
+
+interface IssueState {
+	isLoading?: boolean
+	issuedCode?: Schemas["IssuedResetCode"]
+	errorMessage?: string
+}
+
+/** Issues a password reset code. The code is forgotten when the sheet closes. */
+export function ResetCodeSheet({ userId, userName, isOpen, onClose }: ResetCodeSheetProps) {
+	const { api } = useSession()
+	const [{ isLoading, issuedCode, errorMessage }, setState] = useState<IssueState>({})
+	const firstName = getFirstName(userName)
+
+	function issueCode(): void {
+		setState({ isLoading: true })
+		api.request("post", "/users/{user_id}/password-reset", { path: { user_id: userId } }).then(
+			(code) => setState({ issuedCode: code }),
+			(error: unknown) => setState({ errorMessage: getErrorMessage(error) }),
+		)
+	}
+
+	function handleClose(): void {
+		setState({})
+		onClose()
+	}
+
+	return (
+		<Sheet title={`Reset code for ${userName}`} isOpen={isOpen} onClose={handleClose}>
+			{issuedCode ? (
+				<Column gap="md">
+					<CodeDisplay code={issuedCode.code} />
+					<Text color="textMuted">
+						{firstName} taps “Forgot your password?” and types this code. It works once, until{" "}
+						{formatDateTime(issuedCode.expiresAt)}.
+					</Text>
+					<Button label="Done" onPress={handleClose} />
+				</Column>
+			) : (
+				<Column gap="md">
+					<Text color="textMuted">
+						With a code, {firstName} chooses a new password. Give it to nobody else. Earlier codes
+						stop working.
+					</Text>
+					<ErrorNotice message={errorMessage} />
+					<Button label="Create code" icon="key" isLoading={isLoading} onPress={issueCode} />
+				</Column>
+			)}
+		</Sheet>
+	)
+}
