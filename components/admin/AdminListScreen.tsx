@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from "react"
+import type { PagedQuery, Query } from "../../hooks/useApiQuery"
+import { DetailScreen } from "../layout/DetailScreen"
+import { Toolbar } from "../layout/TabScreen"
+import { Button } from "../ui/Button"
+import type { EmptyStateProps } from "../ui/EmptyState"
+import { List } from "../ui/List"
+import { QueryContent } from "../ui/QueryContent"
+import { SearchField } from "../ui/SearchField"
+
+const NO_MATCH: EmptyStateProps = {
+	icon: "search",
+	accent: "neutral",
+	title: "Nothing matches",
+	message: "Try another search.",
+}
+
+interface AdminListScreenProps<Item> {
+	title: string
+	headerRight?: ReactNode
+	search: { label: string; value: string; onChange: (search: string) => void }
+	/** Chips or a segmented control under the search field. */
+	filters?: ReactNode
+	/** Supplies the loading and error states, refreshing and paging. */
+	query: Query<unknown> | PagedQuery<unknown>
+	/** The rows to show, already searched and filtered. */
+	items: Item[] | undefined
+	renderItem: (item: Item, index: number) => ReactElement
+	listHeader?: ReactElement
+	/** Shown when there are no rows and no search. */
+	empty: EmptyStateProps
+	createAction: { label: string; onPress: () => void }
+}
+
+export function AdminListScreen<Item extends { id: string }>({
+	title,
+	headerRight,
+	search,
+	filters,
+	query,
+	items,
+	renderItem,
+	listHeader,
+	empty,
+	createAction,
+}: AdminListScreenProps<Item>) {
+	return (
+		<DetailScreen
+			title={title}
+			headerRight={headerRight}
+			footer={<Button icon="add" {...createAction} />}
+		>
+			<Toolbar>
+				<SearchField {...search} />
+				{filters}
+			</Toolbar>
+			<QueryContent query={query} skeleton="rows">
+				{() => (
+					<List
+						query={query}
+						data={items}
+						keyExtractor={({ id }) => id}
+						header={listHeader}
+						empty={search.value.trim() ? NO_MATCH : empty}
+						renderItem={({ item, index }) => renderItem(item, index)}
+					/>
+				)}
+			</QueryContent>
+		</DetailScreen>
+	)
+}

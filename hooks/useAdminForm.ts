@@ -1,0 +1,66 @@
+import { useNavigation } from "@react-navigation/native"
+import type { DefaultValues, FieldValues } from "react-hook-form"
+import type { ObjectSchema } from "yup"
+import { useDiscardGuard } from "./useDiscardGuard"
+import { useToast } from "./useOverlays"
+import { useServerForm } from "./useServerForm"
+import { useSession } from "./useSession"
+
+interface AdminFormOptions<Values extends FieldValues, Result> {
+	schema: ObjectSchema<Values>
+	defaultValues: DefaultValues<Values>
+	/** The URL prefixes of the reads that a save or a deletion changes. */
+	affectedUrls: string[]
+	onSave(values: Values): Promise<Result>
+	/** The toast after a save. */
+	getSavedMessage(result: Result): string
+	/** Replaces going back after a save. */
+	onSaved?(result: Result): void
+}
+
+/** What `AdminFormScreen` needs of a form. */
+export interface AdminFormState {
+	submit(): void
+	isSubmitting: boolean
+	formError: string | undefined
+	hasFieldErrors: boolean
+	/** Goes back without the discard question, and refetches the affected reads. */
+	finishDeletion(): void
+}
+
+/** A server form that guards its edits, and closes its screen once it is saved. */
+export function useAdminForm<Values extends FieldValues, Result>({
+	schema,
+	defaultValues,
+	affectedUrls,
+	onSave,
+	getSavedMessage,
+	onSaved,
+}: AdminFormOptions<Values, Result>) {
+	const navigation = useNavigation()
+	const { invalidate } = useSession()
+	const showToast = useToast()
+	const form = useServerForm({ schema, defaultValues, onSubmit: saveValues })
+	const allowLeaving = useDiscardGuard(form.formState.isDirty)
+
+	// The user can leave while a request runs, and a second `goBack` would close another screen.
+	function leaveScreen(navigate: () => void): void {
+		allowLeaving()
+		if (navigation.isFocused()) navigate()
+	}
+
+	async function saveValues(values: Values): Promise<void> {
+		const result = await onSave(values)
+		await invalidate(...affectedUrls, "/school/summary")
+		showToast({ message: getSavedMessage(result) })
+		leaveScreen(onSaved ? () => onSaved(result) : navigation.goBack)
+	}
+
+	function finishDeletion(): void {
+		leaveScreen(navigation.goBack)
+		void invalidate(...affectedUrls, "/school/summary")
+	}
+
+	const hasFieldErrors = Object.keys(form.formState.errors).some((name) => name !== "root")
+	return { ...form, hasFieldErrors, finishDeletion }
+}
