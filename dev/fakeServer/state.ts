@@ -15,6 +15,8 @@ export interface FakeState {
 	patches: Schemas["PatchRecord"][]
 	releases: Schemas["ReleaseDetail"][]
 	submissions: Schemas["SubmissionDetail"][]
+	/** The ids of the patches that each approval awarded, by submission id, until it is seen. */
+	unseenApprovals: Map<string, string[]>
 	posts: Schemas["MuralPost"][]
 	comments: Schemas["PostComment"][]
 	media: Schemas["Media"][]
@@ -77,6 +79,7 @@ export function createFakeState(): FakeState {
 		patches: [],
 		releases: [],
 		submissions: [],
+		unseenApprovals: new Map(),
 		posts: [],
 		comments: [],
 		media: [],
