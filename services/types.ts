@@ -1,4 +1,5 @@
 import type { AxiosAdapter } from "axios"
+import type { LocalMedia, MediaType } from "../types/records"
 
 export type Unsubscribe = () => void
 
@@ -78,6 +79,51 @@ export interface Documents {
 	printHtml(html: string): Promise<void>
 }
 
+export type PickSource = "camera" | "gallery"
+
+export interface PickRequest {
+	source: PickSource
+	mediaTypes: MediaType[]
+	/** Limits recording only. A longer video can still come from the gallery. */
+	maxDurationSec?: number
+}
+
+/** A photo or video in a temporary file. */
+export interface TemporaryMedia extends Omit<LocalMedia, "fileName"> {
+	uri: string
+}
+
+export interface PreparedMedia extends TemporaryMedia {
+	byteCount: number
+}
+
+export interface PreparationControls {
+	signal: AbortSignal
+	onProgress(fraction: number): void
+}
+
+export interface MediaPicker {
+	pickMedia(request: PickRequest): Promise<TemporaryMedia | "cancelled" | "denied">
+	/** The result of a pick during which Android killed the activity. It is returned once. */
+	getPendingMedia(): Promise<TemporaryMedia | null>
+	/** Resizes a photo or compresses a video. Rejects if `media` cannot be decoded. */
+	prepareMedia(media: TemporaryMedia, controls: PreparationControls): Promise<PreparedMedia>
+	deleteTemporaryFile(uri: string): void
+	openPermissionSettings(): Promise<void>
+}
+
+export interface PlayerSource {
+	uri: string
+	headers?: Record<string, string>
+}
+
+export interface Videos {
+	/** Returns a source from which the player can stream the server's video. */
+	resolveSource(source: AuthorizedSource): Promise<PlayerSource>
+	/** Returns the URI of an image of a local video's first frame. */
+	createPoster(videoUri: string): Promise<string>
+}
+
 /** Everything outside JavaScript that the app uses. The entry point supplies it. */
 export interface Services {
 	apiUrl: string
@@ -87,4 +133,6 @@ export interface Services {
 	network: NetworkStatus
 	files: FileStore
 	documents: Documents
+	mediaPicker: MediaPicker
+	videos: Videos
 }

@@ -5,6 +5,7 @@ import type { NetworkStatus, Services } from "../../services/types"
 import { createFakeServer } from "../fakeServer/createFakeServer"
 import { browserDocuments } from "./browserDocuments"
 import { browserFileStore } from "./browserFileStore"
+import { browserMediaPicker, browserVideos } from "./browserMedia"
 
 const browserNetwork: NetworkStatus = {
 	subscribe(listener) {
@@ -34,5 +35,7 @@ export function createBrowserServices(apiUrl: string): Services {
 		network: browserNetwork,
 		files: browserFileStore,
 		documents: browserDocuments,
+		mediaPicker: browserMediaPicker,
+		videos: browserVideos,
 	}
 }

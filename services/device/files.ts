@@ -9,6 +9,8 @@ const CLEARED_DIRECTORY_NAMES = [
 	"DocumentPicker",
 	"ImageManipulator",
 	"ImagePicker",
+	// react-native-compressor writes video posters here.
+	"thumbnails",
 ]
 
 // iOS moves the document directory on an app update, so only file names are ever stored.

@@ -4,7 +4,9 @@ import { connectSocket } from "../socket"
 import type { Services } from "../types"
 import { documents } from "./documents"
 import { fileStore } from "./files"
+import { mediaPicker } from "./mediaPicker"
 import { createNetworkStatus } from "./network"
+import { videos } from "./videos"
 
 export function createNativeServices(configuredApiUrl: string | undefined): Services {
 	if (!configuredApiUrl) throw new Error("EXPO_PUBLIC_API_URL must be set to the server's address")
@@ -18,5 +20,7 @@ export function createNativeServices(configuredApiUrl: string | undefined): Serv
 		network: createNetworkStatus(apiUrl),
 		files: fileStore,
 		documents,
+		mediaPicker,
+		videos,
 	}
 }

@@ -8,6 +8,7 @@ jest.mock("expo-font", () => ({
 	isLoaded: () => true,
 	useFonts: () => [true, null],
 }))
+jest.mock("expo-video", () => jest.requireActual("./mockExpoVideo"))
 jest.mock("react-native-keyboard-controller", () =>
 	jest.requireActual("react-native-keyboard-controller/jest"),
 )

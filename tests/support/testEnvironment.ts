@@ -5,6 +5,7 @@ import { createRecordStore } from "../../services/storage/recordStore"
 import type { Services } from "../../services/types"
 import type { Profile } from "../../types/records"
 import { createMemoryFileStore, createMemoryNetwork, createMemoryStorage } from "./memoryDevice"
+import { createMemoryMediaPicker, createMemoryVideos } from "./memoryMedia"
 
 /** Stands between the app and the fake server. `forward` passes the request on. */
 type Interceptor = (
@@ -19,6 +20,7 @@ export function createTestEnvironment() {
 	const server = createFakeServer()
 	const [student, classmate] = server.state.users.filter(({ role }) => role === "student")
 	const network = createMemoryNetwork()
+	const files = createMemoryFileStore()
 	const interceptors = new Map<string, Interceptor>()
 	/** Each request as "POST /posts", in order. */
 	const requestLines: string[] = []
@@ -37,7 +39,9 @@ export function createTestEnvironment() {
 		httpAdapter,
 		network,
 		storage: createMemoryStorage(),
-		files: createMemoryFileStore(),
+		files,
+		mediaPicker: createMemoryMediaPicker(files),
+		videos: createMemoryVideos(),
 		documents: {
 			pickDocument: jest.fn(),
 			createTextFile: jest.fn(),

@@ -1,0 +1,95 @@
+import { View } from "react-native"
+import { formatMediaTypes, getFrameAspectRatio } from "../../helpers/media"
+import { radius, spacing } from "../../helpers/theme"
+import type { MediaPickerHandle } from "../../hooks/useMediaPicker"
+import { createThemedStyles } from "../../hooks/useTheme"
+import type { LocalMedia, Media } from "../../types/records"
+import { FieldMessage } from "../ui/FieldMessage"
+import { IconButton } from "../ui/IconButton"
+import { IconTile } from "../ui/IconTile"
+import { Column, Row } from "../ui/Stack"
+import { Text } from "../ui/Text"
+import { Touchable } from "../ui/Touchable"
+import { MediaPickerPanel } from "./MediaPickerPanel"
+import { MediaView } from "./MediaView"
+
+interface AttachmentFieldProps {
+	picker: MediaPickerHandle
+	value: LocalMedia | Media | null
+	onRemove: () => void
+	error?: string
+	/** Set it to false where text cannot replace the attachment. */
+	allowsText?: boolean
+}
+
+// A taller preview would push the rest of the form off a small screen.
+const MIN_PREVIEW_ASPECT_RATIO = 4 / 3
+
+export function AttachmentField({
+	picker,
+	value,
+	onRemove,
+	error,
+	allowsText,
+}: AttachmentFieldProps) {
+	const styles = useStyles()
+	const { mediaTypes } = picker
+	const addLabel = `Add a ${formatMediaTypes(mediaTypes)}`
+	return (
+		<Column gap="xs">
+			{value && (
+				<View>
+					<MediaView
+						media={value}
+						label={`attached ${value.mediaType}`}
+						style={{ aspectRatio: Math.max(getFrameAspectRatio(value), MIN_PREVIEW_ASPECT_RATIO) }}
+					/>
+					<IconButton
+						icon="close"
+						label={`Remove ${value.mediaType}`}
+						color="onMedia"
+						onPress={onRemove}
+						style={styles.removeButton}
+					/>
+				</View>
+			)}
+			{!value && !picker.isPreparing && (
+				<Touchable
+					aria-label={addLabel}
+					onPress={picker.openSheet}
+					style={[styles.addButton, !!error && styles.invalid]}
+				>
+					<Row>
+						{mediaTypes.includes("photo") && <IconTile icon="camera" accent="rose" size={48} />}
+						{mediaTypes.includes("video") && <IconTile icon="videocam" accent="violet" size={48} />}
+					</Row>
+					<Text weight="extraBold" color="primary" align="center">
+						{addLabel}
+					</Text>
+				</Touchable>
+			)}
+			<MediaPickerPanel picker={picker} allowsText={allowsText} />
+			<FieldMessage error={error} />
+		</Column>
+	)
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+	addButton: {
+		alignItems: "center",
+		gap: spacing.xs,
+		padding: spacing.md,
+		borderRadius: radius.button,
+		borderWidth: 2,
+		borderStyle: "dashed",
+		borderColor: colors.inputOutline,
+		backgroundColor: colors.surface,
+	},
+	invalid: { borderColor: colors.error },
+	removeButton: {
+		position: "absolute",
+		top: spacing.xs,
+		right: spacing.xs,
+		backgroundColor: colors.mediaScrim,
+	},
+}))
