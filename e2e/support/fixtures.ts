@@ -38,6 +38,7 @@ export async function signIn(page: Page, { email, password }: Credentials): Prom
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
 	previewUrl: [
+		// eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
 		async ({}, provide) => provide(new URL(process.env.KINDPATCH_PREVIEW_URL ?? "")),
 		{ scope: "worker" },
 	],

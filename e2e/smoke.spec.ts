@@ -1,0 +1,23 @@
+import testLogins from "../dev/testLogins.json"
+import { expect, test } from "./support/fixtures"
+
+for (const login of testLogins.filter(({ role }) => role === "student")) {
+	test(`${login.name} of the demo school signs in`, async ({ server, openApp }) => {
+		await server.loadDemoSchool()
+
+		const page = await openApp(login)
+		await page.getByRole("tab", { name: "Profile" }).click()
+
+		await expect(page.getByText(login.email)).toBeVisible()
+	})
+}
+
+test("a student stays signed in after a reload", async ({ school, openApp }) => {
+	const student = await school.createUser("student", [await school.createClass()])
+	const page = await openApp(student)
+
+	await page.reload()
+	await page.getByRole("tab", { name: "Profile" }).click()
+
+	await expect(page.getByText(student.email)).toBeVisible()
+})
