@@ -1,5 +1,6 @@
 import { useCallback } from "react"
 import { shallowEqual } from "react-redux"
+import { WRITE_RULES } from "../helpers/writes"
 import { getErrorMessage } from "../services/api/errors"
 import type { EnqueueOptions } from "../store/uploadQueue/queue"
 import type { QueueItem } from "../store/uploadQueue/slice"
@@ -36,6 +37,17 @@ export function useQueueItems<Type extends WriteType>(
 			uploadQueue.items
 				.filter((item): item is QueueItemOf<Type> => item.write.type === type)
 				.filter((item) => matches(item.write)),
+		shallowEqual,
+	)
+}
+
+/** Everything that the user has queued and the server does not have yet. */
+export function useUnsentItems(): QueueItem[] {
+	return useUserSelector(
+		({ uploadQueue }) =>
+			uploadQueue.items.filter(
+				({ status, write }) => status !== "applied" && !WRITE_RULES[write.type].isBookkeeping,
+			),
 		shallowEqual,
 	)
 }

@@ -1,4 +1,9 @@
 import { ClassPickerScreen } from "../screens/classes/ClassPickerScreen"
+import { AuditLogScreen } from "../screens/safety/AuditLogScreen"
+import { ReportsScreen } from "../screens/safety/ReportsScreen"
+import { ChangePasswordScreen } from "../screens/settings/ChangePasswordScreen"
+import { SettingsScreen } from "../screens/settings/SettingsScreen"
+import { UploadsScreen } from "../screens/uploads/UploadsScreen"
 import { RoleTabs } from "./RoleTabs"
 import { Stack, STACK_OPTIONS } from "./stack"
 
@@ -7,6 +12,11 @@ export function SignedInStack() {
 		<Stack.Navigator screenOptions={STACK_OPTIONS}>
 			<Stack.Screen name="Tabs" component={RoleTabs} />
 			<Stack.Screen name="ClassPicker" component={ClassPickerScreen} />
+			<Stack.Screen name="Settings" component={SettingsScreen} />
+			<Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+			<Stack.Screen name="Uploads" component={UploadsScreen} />
+			<Stack.Screen name="Reports" component={ReportsScreen} />
+			<Stack.Screen name="AuditLog" component={AuditLogScreen} />
 		</Stack.Navigator>
 	)
 }

@@ -24,6 +24,7 @@ export type RootParams = {
 	ClassPicker: undefined
 	EditProfile: { queueItemId?: string }
 	Settings: undefined
+	ChangePassword: undefined
 	Uploads: undefined
 
 	// Mural

@@ -10,6 +10,7 @@ import { EmptyState } from "../ui/EmptyState"
 import { Notice } from "../ui/Notice"
 import { PointsBadge } from "../ui/PointsBadge"
 import { ScrollContent } from "../ui/ScrollContent"
+import { UploadsBanner } from "../uploads/UploadsBanner"
 import { OfflineBanner } from "./OfflineBanner"
 import { TabHeader, type TabHeaderProps } from "./TabHeader"
 
@@ -20,6 +21,7 @@ export function TabScreen({ children, ...headerProps }: TabHeaderProps & { child
 		<View style={styles.screen}>
 			<TabHeader {...headerProps} />
 			<OfflineBanner />
+			<UploadsBanner />
 			{children}
 		</View>
 	)

@@ -8,6 +8,9 @@ export interface FakeState {
 	users: Profile[]
 	passwordsByUserId: Map<string, string>
 	userIdsByToken: Map<string, string>
+	userIdsByResetCode: Map<string, string>
+	auditEntries: Schemas["AuditEntryDetail"][]
+	openReports: Schemas["OpenReport"][]
 	classes: Schemas["ClassSummary"][]
 	notifications: (Schemas["InboxItem"] & { userId: string })[]
 	values: Schemas["ValueRecord"][]
@@ -72,6 +75,9 @@ export function createFakeState(): FakeState {
 		users: [],
 		passwordsByUserId: new Map(),
 		userIdsByToken: new Map(),
+		userIdsByResetCode: new Map(),
+		auditEntries: [],
+		openReports: [],
 		classes: [],
 		notifications: [],
 		values: [],

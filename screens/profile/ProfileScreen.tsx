@@ -3,20 +3,19 @@ import { TabScreen } from "../../components/layout/TabScreen"
 import { PatchGrid } from "../../components/profile/PatchGrid"
 import { ProfileCard } from "../../components/profile/ProfileCard"
 import { ProgressCard } from "../../components/profile/ProgressCard"
-import { Button } from "../../components/ui/Button"
+import { SignOutButton } from "../../components/profile/SignOutButton"
+import { ReportsRow } from "../../components/safety/ReportsRow"
 import { IconButton } from "../../components/ui/IconButton"
 import { ScrollContent } from "../../components/ui/ScrollContent"
 import { useDisplayedProfile } from "../../hooks/useDisplayedProfile"
 import { useRefreshControl } from "../../hooks/useRefreshControl"
 import { useSession } from "../../hooks/useSession"
-import { useSignOut } from "../../hooks/useSignOut"
 
 export function ProfileScreen() {
 	const navigation = useNavigation()
 	const { invalidate } = useSession()
 	const { profile, localPhotoUri } = useDisplayedProfile()
 	const refreshControl = useRefreshControl(() => invalidate("/me"))
-	const confirmSignOut = useSignOut()
 	return (
 		<TabScreen
 			title="Profile"
@@ -48,12 +47,8 @@ export function ProfileScreen() {
 						<PatchGrid patches={profile.patches} progress={profile.progress} />
 					</>
 				)}
-				<Button
-					label="Sign out"
-					icon="log-out-outline"
-					variant="surface"
-					onPress={confirmSignOut}
-				/>
+				{profile.role !== "student" && <ReportsRow />}
+				<SignOutButton />
 			</ScrollContent>
 		</TabScreen>
 	)

@@ -51,8 +51,12 @@ export function createUploadWorker(context: WorkerContext): UploadWorker {
 	}
 
 	/** Returns the delay before the next try. */
-	async function recordFailure({ id }: QueueItem, error: unknown): Promise<number> {
+	async function recordFailure({ id, write }: QueueItem, error: unknown): Promise<number> {
 		const failureMessage = getErrorMessage(error)
+		if (isRefusal(error) && WRITE_RULES[write.type].isBookkeeping) {
+			await items.remove(id).catch(ignoreStorageError)
+			return 0
+		}
 		if (isRefusal(error)) {
 			const changes = { status: "refused", mayBeApplied: false, failureMessage } as const
 			await items.update(id, changes).catch(ignoreStorageError)

@@ -1,4 +1,5 @@
 import type { FakeRoute } from "../route"
+import { ACCOUNT_ROUTES } from "./account"
 import { NOTIFICATION_ROUTES } from "./notifications"
 import { RELEASE_ROUTES } from "./releases"
 import { SESSION_ROUTES } from "./session"
@@ -8,6 +9,7 @@ import { SUBMISSION_ROUTES } from "./submissions"
 export const FAKE_ROUTES: FakeRoute[] = [
 	// One entry per file in this directory.
 	...SESSION_ROUTES,
+	...ACCOUNT_ROUTES,
 	...RELEASE_ROUTES,
 	...SUBMISSION_ROUTES,
 	...STUDENT_MISSION_ROUTES,

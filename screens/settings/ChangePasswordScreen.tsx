@@ -1,0 +1,64 @@
+import { object, string } from "yup"
+import { DetailScreen } from "../../components/layout/DetailScreen"
+import { Button } from "../../components/ui/Button"
+import { Card } from "../../components/ui/Card"
+import { FormTextField } from "../../components/ui/FormTextField"
+import { ErrorNotice, Notice } from "../../components/ui/Notice"
+import { ScrollContent } from "../../components/ui/ScrollContent"
+import { newPasswordSchema } from "../../helpers/validation"
+import { useToast } from "../../hooks/useOverlays"
+import { useServerForm } from "../../hooks/useServerForm"
+import { useSession } from "../../hooks/useSession"
+import type { ScreenProps } from "../../types/navigation"
+
+const passwordChangeSchema = object({
+	currentPassword: string().required("Enter your current password"),
+	newPassword: newPasswordSchema,
+})
+
+export function ChangePasswordScreen({ navigation }: ScreenProps<"ChangePassword">) {
+	const { api } = useSession()
+	const showToast = useToast()
+	const { control, setFocus, submit, isSubmitting, formError } = useServerForm({
+		schema: passwordChangeSchema,
+		defaultValues: { currentPassword: "", newPassword: "" },
+		async onSubmit(body) {
+			await api.request("post", "/me/password", { body })
+			showToast({ message: "Your password is changed" })
+			navigation.goBack()
+		},
+	})
+	return (
+		<DetailScreen
+			title="Change password"
+			footer={<Button label="Save password" isLoading={isSubmitting} onPress={submit} />}
+		>
+			<ScrollContent>
+				<Card>
+					<FormTextField
+						control={control}
+						name="currentPassword"
+						label="Current password"
+						isPassword
+						autoComplete="current-password"
+						returnKeyType="next"
+						submitBehavior="submit"
+						onSubmitEditing={() => setFocus("newPassword")}
+					/>
+					<FormTextField
+						control={control}
+						name="newPassword"
+						label="New password"
+						hint="At least 8 characters"
+						isPassword
+						autoComplete="new-password"
+						returnKeyType="go"
+						onSubmitEditing={submit}
+					/>
+					<ErrorNotice message={formError} />
+					<Notice icon="phone-portrait" message="You will be signed out on your other phones." />
+				</Card>
+			</ScrollContent>
+		</DetailScreen>
+	)
+}
