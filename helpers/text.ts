@@ -19,6 +19,10 @@ export function formatCount(count: number, singular: string, plural = `${singula
 	return `${formatNumber(count)} ${count === 1 ? singular : plural}`
 }
 
+export function capitalizeFirstLetter(text: string): string {
+	return text.charAt(0).toUpperCase() + text.slice(1)
+}
+
 export function getFirstName(name: string): string {
 	return name.trim().split(/\s+/, 1).join("")
 }

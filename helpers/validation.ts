@@ -9,6 +9,7 @@ export const MAX_LENGTHS = {
 	proof: 2000,
 	feedback: 500,
 	password: 128,
+	phone: 30,
 }
 
 const MIN_PASSWORD_LENGTH = 8
@@ -32,4 +33,9 @@ export const newPasswordSchema = createLimitedString(MAX_LENGTHS.password).test(
 	"minLength",
 	`Use at least ${MIN_PASSWORD_LENGTH} characters`,
 	(password) => countCharacters(password) >= MIN_PASSWORD_LENGTH,
+)
+
+export const phoneSchema = createTextSchema(MAX_LENGTHS.phone).matches(
+	/^[0-9+()./ -]*$/,
+	"Use only numbers, spaces and + ( ) - . /",
 )

@@ -1,14 +1,15 @@
 import { useEffect, useLayoutEffect, useRef, useState } from "react"
 import type { PickSource } from "../services/types"
+import { saveCaptureToDraft, trackCapture } from "../store/captureRecovery"
 import { getImportErrorMessage, importMedia } from "../store/mediaImport"
 import type { LocalMedia, MediaType } from "../types/records"
 import { useServices } from "./useAppRuntime"
-import { useSession } from "./useSession"
+import { useSession, useSessionEvent } from "./useSession"
 
 interface MediaPickerOptions {
 	mediaTypes: MediaType[]
 	maxDurationSec?: number
-	/** The `DraftKey` that receives the capture if Android kills the app during the pick. */
+	/** The `DraftKey` that receives the capture if the form closes or Android kills the app. */
 	recoveryKey?: string
 	/** `media` is already in the user's file store. */
 	onPicked(media: LocalMedia): void
@@ -39,10 +40,11 @@ const IDLE: PickerStatus = { type: "idle" }
 export function useMediaPicker({
 	mediaTypes,
 	maxDurationSec,
+	recoveryKey,
 	onPicked,
 }: MediaPickerOptions): MediaPickerHandle {
-	const { mediaPicker } = useServices()
-	const { files } = useSession()
+	const { mediaPicker, storage } = useServices()
+	const session = useSession()
 	const [status, setStatus] = useState<PickerStatus>(IDLE)
 	const [isSheetOpen, setIsSheetOpen] = useState(false)
 	const activePick = useRef<AbortController>(undefined)
@@ -51,18 +53,28 @@ export function useMediaPicker({
 	useLayoutEffect(() => {
 		onPickedRef.current = onPicked
 	})
-	useEffect(() => () => activePick.current?.abort(), [])
+	const isMounted = useRef(false)
+	useEffect(() => {
+		isMounted.current = true
+		return () => {
+			isMounted.current = false
+			if (!recoveryKey) activePick.current?.abort()
+		}
+	}, [recoveryKey])
+	useSessionEvent((event) => {
+		if (event.type === "captureSaved" && event.draftKey === recoveryKey) onPicked(event.media)
+	})
 
 	async function runPick(
 		source: PickSource,
 		captureType: MediaType,
 		signal: AbortSignal,
 	): Promise<PickerStatus> {
-		const result = await mediaPicker.pickMedia({
-			source,
-			mediaTypes: source === "camera" ? [captureType] : mediaTypes,
-			maxDurationSec,
-		})
+		const requestedTypes = source === "camera" ? [captureType] : mediaTypes
+		const target = { userId: session.initialProfile.id, draftKey: recoveryKey, maxDurationSec }
+		const result = await trackCapture(storage, target, () =>
+			mediaPicker.pickMedia({ source, mediaTypes: requestedTypes, maxDurationSec }),
+		)
 		if (result === "cancelled") return IDLE
 		if (result === "denied") return { type: "denied", source }
 
@@ -71,12 +83,13 @@ export function useMediaPicker({
 			if (!signal.aborted) setStatus({ type: "preparing", mediaType: result.mediaType, percent })
 		}
 		onProgress(0)
-		const media = await importMedia(mediaPicker, files, result, {
+		const media = await importMedia(mediaPicker, session.files, result, {
 			maxDurationSec,
 			signal,
 			onProgress,
 		})
-		if (media) onPickedRef.current(media)
+		if (media && isMounted.current) onPickedRef.current(media)
+		else if (media && recoveryKey) await saveCaptureToDraft(session, recoveryKey, media)
 		return IDLE
 	}
 

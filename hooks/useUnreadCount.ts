@@ -1,5 +1,5 @@
-import { useApiQuery } from "./useApiQuery"
+import { useInbox } from "./useInbox"
 
 export function useUnreadCount(): number {
-	return useApiQuery("/notifications", { query: { limit: 1 } }).data?.unreadCount ?? 0
+	return useInbox().unreadCount
 }

@@ -135,4 +135,6 @@ export interface Services {
 	documents: Documents
 	mediaPicker: MediaPicker
 	videos: Videos
+	/** Loads an image into the cache. Resolves with false on failure. */
+	prefetchImage(source: AuthorizedSource): Promise<boolean>
 }

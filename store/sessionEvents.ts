@@ -1,5 +1,6 @@
 import type { Emitter } from "../helpers/emitter"
 import type { SocketEvent } from "../services/types"
+import type { LocalMedia } from "../types/records"
 import type { Write } from "../types/writes"
 
 export type SessionEvent =
@@ -7,6 +8,8 @@ export type SessionEvent =
 	| { type: "invalidated"; urlPrefixes: readonly string[] }
 	/** The server applied a queued write. `result` is its response body, if there was one. */
 	| { type: "writeApplied"; write: Write; result: unknown }
+	/** A capture outlived its form, and is now the attachment of the draft `draftKey`. */
+	| { type: "captureSaved"; draftKey: string; media: LocalMedia }
 	| ({ type: "socket" } & SocketEvent)
 
 export type SessionEvents = Emitter<SessionEvent>

@@ -1,5 +1,7 @@
+import { useState } from "react"
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native"
 import { formatDuration } from "../../helpers/dates"
+import { getMediaId } from "../../helpers/media"
 import { radius, spacing } from "../../helpers/theme"
 import { useIsOnline } from "../../hooks/useSession"
 import { createThemedStyles } from "../../hooks/useTheme"
@@ -18,15 +20,27 @@ interface MediaThumbnailProps {
 export function MediaThumbnail({ media, style }: MediaThumbnailProps) {
 	const styles = useStyles()
 	const isOnline = useIsOnline()
+	const [failedMediaId, setFailedMediaId] = useState<string>()
+	const mediaId = getMediaId(media)
+	const hasFailed = failedMediaId === mediaId
 	return (
 		<View aria-hidden style={[styles.frame, style]}>
-			<Icon
-				name={media.mediaType === "video" ? "videocam" : "image"}
-				size={28}
-				color="inputOutline"
-			/>
-			{/* The key reloads an image that failed while the phone was offline. */}
-			<MediaImage key={String(isOnline)} media={media} style={styles.image} />
+			{hasFailed && (
+				<Icon
+					name={media.mediaType === "video" ? "videocam" : "image"}
+					size={28}
+					color="inputOutline"
+				/>
+			)}
+			{/* An image that failed offline mounts again, and so reloads, when the connection returns. */}
+			{(isOnline || !hasFailed) && (
+				<MediaImage
+					media={media}
+					onLoad={() => setFailedMediaId(undefined)}
+					onError={() => setFailedMediaId(mediaId)}
+					style={styles.image}
+				/>
+			)}
 			{media.durationSec !== null && (
 				<View style={styles.badge}>
 					<Text variant="caption" weight="extraBold" color="onMedia" maxFontSizeMultiplier={1.3}>

@@ -37,5 +37,11 @@ export function createBrowserServices(apiUrl: string): Services {
 		documents: browserDocuments,
 		mediaPicker: browserMediaPicker,
 		videos: browserVideos,
+		// In a browser, expo-image prefetches without the headers.
+		prefetchImage: ({ uri, headers }) =>
+			fetch(uri, { headers }).then(
+				({ ok }) => ok,
+				() => false,
+			),
 	}
 }

@@ -26,7 +26,7 @@ function convertAsset(asset: ImagePickerAsset): TemporaryMedia {
 }
 
 export const mediaPicker: MediaPicker = {
-	async pickMedia({ source, mediaTypes, maxDurationSec }) {
+	async pickMedia({ source, mediaTypes, maxDurationSec = 0 }) {
 		// The gallery is the system's own picker, which needs no permission.
 		if (source === "camera" && !(await requestCameraPermissionsAsync()).granted) return "denied"
 		const options: ImagePickerOptions = {
@@ -35,8 +35,14 @@ export const mediaPicker: MediaPicker = {
 			shouldDownloadFromNetwork: true,
 		}
 		const launchPicker = source === "camera" ? launchCameraAsync : launchImageLibraryAsync
-		const asset = (await launchPicker(options)).assets?.[0]
-		return asset ? convertAsset(asset) : "cancelled"
+		try {
+			const asset = (await launchPicker(options)).assets?.[0]
+			return asset ? convertAsset(asset) : "cancelled"
+		} catch (error) {
+			// Before Android 10 the camera also asks for the storage permission.
+			if ((error as { code?: string }).code === "ERR_USER_REJECTED_PERMISSIONS") return "denied"
+			throw error
+		}
 	},
 
 	async getPendingMedia() {

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 import { getAdapter } from "axios"
+import { Image } from "expo-image"
 import { connectSocket } from "../socket"
 import type { Services } from "../types"
 import { documents } from "./documents"
@@ -22,5 +23,6 @@ export function createNativeServices(configuredApiUrl: string | undefined): Serv
 		documents,
 		mediaPicker,
 		videos,
+		prefetchImage: ({ uri, headers }) => Image.prefetch(uri, { headers }),
 	}
 }

@@ -41,5 +41,9 @@ export async function compressVideo(
 export const videos: Videos = {
 	// The native players send the headers with every range request.
 	resolveSource: async (source) => source,
-	createPoster: async (videoUri) => (await createVideoThumbnail(videoUri)).path,
+	async createPoster(videoUri) {
+		// Android returns a URI, and iOS a bare path.
+		const { path } = await createVideoThumbnail(videoUri)
+		return path.startsWith("file://") ? path : `file://${path}`
+	},
 }

@@ -42,6 +42,7 @@ export function createTestEnvironment() {
 		files,
 		mediaPicker: createMemoryMediaPicker(files),
 		videos: createMemoryVideos(),
+		prefetchImage: jest.fn(async () => true),
 		documents: {
 			pickDocument: jest.fn(),
 			createTextFile: jest.fn(),

@@ -1,5 +1,6 @@
 import type { FakeRoute } from "../route"
 import { ACCOUNT_ROUTES } from "./account"
+import { MEDIA_ROUTES } from "./media"
 import { NOTIFICATION_ROUTES } from "./notifications"
 import { RELEASE_ROUTES } from "./releases"
 import { SESSION_ROUTES } from "./session"
@@ -14,4 +15,5 @@ export const FAKE_ROUTES: FakeRoute[] = [
 	...SUBMISSION_ROUTES,
 	...STUDENT_MISSION_ROUTES,
 	...NOTIFICATION_ROUTES,
+	...MEDIA_ROUTES,
 ]

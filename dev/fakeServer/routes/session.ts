@@ -24,5 +24,7 @@ export const SESSION_ROUTES = [
 
 	defineRoute("get", "/me", ({ user }) => user),
 
+	defineRoute("patch", "/me", ({ user, body }) => Object.assign(user, body)),
+
 	defineRoute("get", "/classes", ({ state }) => createSinglePage(state.classes)),
 ]

@@ -1,0 +1,40 @@
+import { View } from "react-native"
+import { formatTimeAgo } from "../../helpers/dates"
+import { describeNotification, type InboxItem } from "../../helpers/notifications"
+import { radius } from "../../helpers/theme"
+import { useClassSelection } from "../../hooks/useActiveClass"
+import { createThemedStyles } from "../../hooks/useTheme"
+import { Card } from "../ui/Card"
+import { NotificationSummary } from "./NotificationSummary"
+
+interface InboxRowProps {
+	item: InboxItem
+	isUnread: boolean
+	onPress: () => void
+}
+
+export function InboxRow({ item, isUnread, onPress }: InboxRowProps) {
+	const styles = useStyles()
+	const hasSeveralClasses = useClassSelection().classes.length > 1
+	const { title, detail } = describeNotification(item)
+	const caption = [hasSeveralClasses && item.className, formatTimeAgo(item.createdAt)]
+		.filter(Boolean)
+		.join(" · ")
+	return (
+		<Card
+			aria-label={`${isUnread ? "Unread: " : ""}${title}, ${detail}, ${caption}`}
+			onPress={onPress}
+			style={[styles.row, isUnread && styles.unread]}
+		>
+			<NotificationSummary item={item} caption={caption} />
+			<View style={[styles.dot, isUnread && styles.unreadDot]} />
+		</Card>
+	)
+}
+
+const useStyles = createThemedStyles(({ colors, accents }) => ({
+	row: { flexDirection: "row", alignItems: "center" },
+	unread: { borderColor: accents.rose.fill },
+	dot: { width: 12, height: 12, borderRadius: radius.pill },
+	unreadDot: { backgroundColor: colors.primary },
+}))
