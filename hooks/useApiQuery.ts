@@ -1,8 +1,8 @@
-import { useCallback, useMemo } from "react"
-import useSWR, { type KeyedMutator, type SWRConfiguration } from "swr"
-import useSWRInfinite, { type SWRInfiniteKeyedMutator } from "swr/infinite"
+import { useCallback, useMemo, useState } from "react"
+import useSWR, { useSWRConfig, type KeyedMutator, type SWRConfiguration } from "swr"
 import { buildUrl, type UrlParameters } from "../services/api/client"
 import { ApiError, isRefusal } from "../services/api/errors"
+import { getPagedKey } from "../services/storage/readCache"
 import type { EndpointInput, EndpointOutput, PathFor } from "../types/endpoints"
 import { useSession, useSessionEvent } from "./useSession"
 
@@ -71,46 +71,83 @@ export function useApiQuery<P extends GetPath>(
 	return { data: isRefusal(error) ? undefined : data, error, refresh, mutate }
 }
 
-/** Reads a keyset-paged list. `mutate` changes the loaded pages. */
+interface PagedQueryOptions<Item> {
+	keepPreviousData?: boolean
+	/** A refetch loads as many items as were loaded before, not counting those that match this. */
+	isExtraItem?(item: Item): boolean
+}
+
+/**
+ * Reads a keyset-paged list. All loaded pages are one cache entry, so a change to an item is made
+ * once. `useSWRInfinite` would keep a second copy of each page, and refetch any that differs.
+ */
 export function usePagedQuery<P extends PagedPath>(
 	path: P,
 	input: EndpointInput<"get", P> | null,
-	options?: { keepPreviousData?: boolean },
+	{ keepPreviousData = false, isExtraItem }: PagedQueryOptions<ItemOf<P>> = {},
 ): PagedQuery<ItemOf<P>> & {
 	firstPage: PageOf<P> | undefined
-	mutate: SWRInfiniteKeyedMutator<PageOf<P>[]>
+	mutate: KeyedMutator<PageOf<P>[]>
 } {
 	const { api } = useSession()
+	const { cache, mutate: mutateKey } = useSWRConfig()
 	const parameters = input as UrlParameters | null
+	const key = parameters && getPagedKey(buildUrl(path, parameters))
+	const [loadingCursor, setLoadingCursor] = useState<string>()
+	const getCacheState = () => (key === null ? undefined : cache.get(key))
+	const getCachedPages = (): PageOf<P>[] => getCacheState()?.data ?? []
 
-	function getPageUrl(_pageIndex: number, previousPage: Page | null): string | null {
-		if (!parameters || previousPage?.nextCursor === null) return null
-		const query = { ...parameters.query, cursor: previousPage?.nextCursor }
-		return buildUrl(path, { ...parameters, query })
+	function fetchPage(cursor: string | null | undefined): Promise<PageOf<P>> {
+		return api.getUrl(buildUrl(path, { ...parameters, query: { ...parameters?.query, cursor } }))
 	}
 
-	const { data, error, size, setSize, mutate } = useSWRInfinite<PageOf<P>>(getPageUrl, api.getUrl, {
-		revalidateFirstPage: false,
-		revalidateOnMount: true,
-		...options,
-	})
-	const pages = isRefusal(error) ? undefined : (data as Page[] | undefined)
-	const items = useMemo(() => pages?.flatMap((page) => page.items as ItemOf<P>[]), [pages])
-	const pageCount = pages?.length ?? 0
-	const hasMore = !!pages?.at(-1)?.nextCursor
+	async function fetchLoadedPages(): Promise<PageOf<P>[]> {
+		const countItems = (pages: Page[]) =>
+			flattenPages<ItemOf<P>>(pages).filter((item) => !isExtraItem?.(item)).length
+		const previousCount = countItems(getCachedPages())
+		const pages: PageOf<P>[] = []
+		do pages.push(await fetchPage(getNextCursor(pages)))
+		while (getNextCursor(pages) && countItems(pages) < previousCount)
+		return pages
+	}
+
+	async function loadNextPage(): Promise<void> {
+		const cursor = getNextCursor(getCachedPages())
+		if (!cursor || cursor === loadingCursor) return
+		setLoadingCursor(cursor)
+		// After a failure `hasMore` stays true, so the list offers "Show more" again.
+		const page = await fetchPage(cursor).catch(() => undefined)
+		if (page && getNextCursor(getCachedPages()) === cursor) {
+			// SWR discards a refetch that is in flight during a mutation, so it is started again.
+			const revalidate = !!getCacheState()?.isValidating
+			await mutateKey(key, [...getCachedPages(), page], { revalidate })
+		}
+		setLoadingCursor((current) => (current === cursor ? undefined : current))
+	}
+
+	const { data, error, mutate } = useSWR(key, fetchLoadedPages, { keepPreviousData })
+	const pages = isRefusal(error) ? undefined : data
+	const items = useMemo(() => pages && flattenPages<ItemOf<P>>(pages), [pages])
+	const nextCursor = pages && getNextCursor(pages)
 	const refresh = useCallback(() => mutate(), [mutate])
-	const loadMore = useCallback(() => void setSize(pageCount + 1), [pageCount, setSize])
-	// The suffix keeps this apart from a plain query of the same URL.
-	useInvalidation(parameters && `${getPageUrl(0, null)}#pages`, refresh)
+	useInvalidation(key, refresh)
 
 	return {
 		data: items,
-		firstPage: pages?.[0] as PageOf<P> | undefined,
+		firstPage: pages?.[0],
 		error,
 		refresh,
 		mutate,
-		hasMore,
-		isLoadingMore: hasMore && size > pageCount && !error,
-		loadMore,
+		hasMore: !!nextCursor,
+		isLoadingMore: !!nextCursor && nextCursor === loadingCursor,
+		loadMore: () => void loadNextPage(),
 	}
+}
+
+function flattenPages<Item>(pages: Page[]): Item[] {
+	return pages.flatMap((page) => page.items as Item[])
+}
+
+function getNextCursor(pages: Page[]): string | null | undefined {
+	return pages.at(-1)?.nextCursor
 }

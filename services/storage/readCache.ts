@@ -7,8 +7,8 @@ import { createRecordStore } from "./recordStore"
 export const MAX_CACHE_BYTES = 2_500_000
 export const MAX_ENTRY_BYTES = 1_000_000
 
-const INFINITE_KEY_PREFIX = "$inf$"
-const TRANSIENT_KEY_PATTERN = /[?&](cursor|search)=/
+const PAGED_KEY_SUFFIX = "#pages"
+const TRANSIENT_KEY_PATTERN = /[?&]search=/
 
 interface CacheEntry {
 	data: unknown
@@ -23,6 +23,11 @@ export interface ReadCache {
 	/** Stops saving, so that a late response cannot refill a cleared cache. */
 	close(): void
 	clear(): Promise<void>
+}
+
+/** The key of the array of loaded pages of the list at `url`. */
+export function getPagedKey(url: string): string {
+	return `${url}${PAGED_KEY_SUFFIX}`
 }
 
 /** One user's SWR cache, saved to storage. The least recently saved entries are evicted. */
@@ -64,7 +69,7 @@ export async function openReadCache(storage: KeyValueStorage, userId: string): P
 		const isResponse = previous?.isValidating && !state.isValidating && !state.error
 		if (state.data === previous?.data && !isResponse) return
 		// Only the first page of a paged list is saved.
-		saveEntry(key, key.startsWith(INFINITE_KEY_PREFIX) ? state.data.slice(0, 1) : state.data)
+		saveEntry(key, key.endsWith(PAGED_KEY_SUFFIX) ? state.data.slice(0, 1) : state.data)
 	}
 
 	return {
