@@ -1,7 +1,10 @@
+import { useMuralSync } from "../hooks/useMuralCache"
 import { ClassPickerScreen } from "../screens/classes/ClassPickerScreen"
 import { MediaViewerScreen } from "../screens/media/MediaViewerScreen"
 import { InboxScreen } from "../screens/notifications/InboxScreen"
 import { EditProfileScreen } from "../screens/profile/EditProfileScreen"
+import { ComposeScreen } from "../screens/mural/ComposeScreen"
+import { PostDetailScreen } from "../screens/mural/PostDetailScreen"
 import { AuditLogScreen } from "../screens/safety/AuditLogScreen"
 import { ReportsScreen } from "../screens/safety/ReportsScreen"
 import { ChangePasswordScreen } from "../screens/settings/ChangePasswordScreen"
@@ -12,6 +15,7 @@ import { SignedInLayout } from "./SignedInLayout"
 import { Stack, STACK_OPTIONS } from "./stack"
 
 export function SignedInStack() {
+	useMuralSync()
 	return (
 		<Stack.Navigator
 			screenOptions={STACK_OPTIONS}
@@ -19,6 +23,8 @@ export function SignedInStack() {
 		>
 			<Stack.Screen name="Tabs" component={RoleTabs} />
 			<Stack.Screen name="ClassPicker" component={ClassPickerScreen} />
+			<Stack.Screen name="Compose" component={ComposeScreen} />
+			<Stack.Screen name="PostDetail" component={PostDetailScreen} />
 			<Stack.Screen name="Settings" component={SettingsScreen} />
 			<Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
 			<Stack.Screen name="Uploads" component={UploadsScreen} />

@@ -11,7 +11,8 @@ interface ListProps<Item> extends FlashListProps<Item> {
 	/** Supplies pull to refresh, and endless paging if it is a paged query. */
 	query: Pick<Query<unknown>, "refresh"> | PagedQuery<unknown>
 	header?: ReactElement
-	empty: EmptyStateProps
+	/** Omit it only for a list that always has a row. */
+	empty?: EmptyStateProps
 	ref?: Ref<FlashListRef<Item>>
 }
 
@@ -23,7 +24,7 @@ function Separator() {
 export function List<Item>({ query, header, empty, ...props }: ListProps<Item>) {
 	const refreshControl = useRefreshControl(query.refresh)
 	const paging = "loadMore" in query && query.hasMore ? query : undefined
-	if (props.data?.length === 0 && !paging) {
+	if (empty && props.data?.length === 0 && !paging) {
 		return (
 			<ScrollView
 				refreshControl={refreshControl}

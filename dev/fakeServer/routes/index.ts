@@ -1,6 +1,7 @@
 import type { FakeRoute } from "../route"
 import { ACCOUNT_ROUTES } from "./account"
 import { MEDIA_ROUTES } from "./media"
+import { MURAL_ROUTES } from "./mural"
 import { NOTIFICATION_ROUTES } from "./notifications"
 import { RELEASE_ROUTES } from "./releases"
 import { SESSION_ROUTES } from "./session"
@@ -14,6 +15,7 @@ export const FAKE_ROUTES: FakeRoute[] = [
 	...RELEASE_ROUTES,
 	...SUBMISSION_ROUTES,
 	...STUDENT_MISSION_ROUTES,
+	...MURAL_ROUTES,
 	...NOTIFICATION_ROUTES,
 	...MEDIA_ROUTES,
 ]

@@ -1,0 +1,44 @@
+import { useEffect, useReducer } from "react"
+import { StyleSheet } from "react-native"
+import { formatTimeAgo } from "../../helpers/dates"
+import { spacing } from "../../helpers/theme"
+import type { Person } from "../../types/records"
+import { RoleBadge } from "../ui/RoleBadge"
+import { Column, Row } from "../ui/Stack"
+import { Text } from "../ui/Text"
+
+const CLOCK_INTERVAL_MS = 60_000
+
+interface AuthorLineProps {
+	author: Person
+	createdAt: string
+	isEdited?: boolean
+}
+
+/** The author's name and role, above how long ago they wrote. */
+export function AuthorLine({ author, createdAt, isEdited }: AuthorLineProps) {
+	const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0)
+	useEffect(() => {
+		const timer = setInterval(forceRender, CLOCK_INTERVAL_MS)
+		return () => clearInterval(timer)
+	}, [])
+	return (
+		<Column fill>
+			<Row wrap style={styles.nameRow}>
+				<Text weight="extraBold" numberOfLines={2} style={styles.name}>
+					{author.name}
+				</Text>
+				<RoleBadge userRole={author.role} />
+			</Row>
+			<Text variant="caption" color="textMuted">
+				{formatTimeAgo(createdAt)}
+				{isEdited && " · Edited"}
+			</Text>
+		</Column>
+	)
+}
+
+const styles = StyleSheet.create({
+	nameRow: { rowGap: 0, columnGap: spacing.xs },
+	name: { flexShrink: 1 },
+})

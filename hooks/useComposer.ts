@@ -1,0 +1,68 @@
+import { useRef, useState } from "react"
+import { ValidationError } from "yup"
+import { createTextSchema } from "../helpers/validation"
+import type { Draft, DraftKey } from "../store/draftsSlice"
+import type { Write } from "../types/writes"
+import { useDraft } from "./useDraft"
+import { useEnqueue } from "./useUploadQueue"
+
+const EMPTY_DRAFT: Draft = { text: "", attachment: null }
+
+interface ComposerOptions {
+	draftKey: DraftKey
+	maxLength: number
+	/** What the composer starts with when no draft is stored. */
+	defaultDraft?: Draft
+	/** The queue item that the write replaces. */
+	replacedItemId?: string
+}
+
+interface Composer {
+	draft: Draft
+	/** `draft.text` without the surrounding whitespace, as it is sent. */
+	trimmedText: string
+	textError: string | undefined
+	updateDraft(changes: Partial<Draft>): void
+	/** Queues `write` and empties the composer. Resolves with false if nothing was queued. */
+	submitWrite(write: Write): Promise<boolean>
+}
+
+function getTextError(text: string, maxLength: number): string | undefined {
+	try {
+		createTextSchema(maxLength).validateSync(text)
+		return undefined
+	} catch (error) {
+		if (!ValidationError.isError(error)) throw error
+		return error.message
+	}
+}
+
+/** The state of a post or comment being written. Key the component by `draftKey`. */
+export function useComposer(options: ComposerOptions): Composer {
+	const { draftKey, maxLength, defaultDraft = EMPTY_DRAFT, replacedItemId } = options
+	const enqueue = useEnqueue()
+	const { initialDraft, saveDraft, removeDraft } = useDraft(draftKey)
+	const [draft, setDraft] = useState(initialDraft ?? defaultDraft)
+	const isSubmitting = useRef(false)
+
+	return {
+		draft,
+		trimmedText: draft.text.trim(),
+		textError: getTextError(draft.text, maxLength),
+		updateDraft(changes) {
+			const nextDraft = { ...draft, ...changes }
+			setDraft(nextDraft)
+			saveDraft(nextDraft)
+		},
+		async submitWrite(write) {
+			if (isSubmitting.current) return false
+			isSubmitting.current = true
+			const queueItem = await enqueue(write, { replacedItemId })
+			isSubmitting.current = false
+			if (!queueItem) return false
+			removeDraft()
+			setDraft(EMPTY_DRAFT)
+			return true
+		},
+	}
+}

@@ -1,0 +1,71 @@
+import { useRef } from "react"
+import type { TextInput } from "react-native"
+import { DetailScreen } from "../../components/layout/DetailScreen"
+import { Toolbar } from "../../components/layout/TabScreen"
+import { CommentBar } from "../../components/mural/CommentBar"
+import { CommentThread } from "../../components/mural/CommentThread"
+import { MutedNotice } from "../../components/mural/MutedNotice"
+import { PostCard } from "../../components/mural/PostCard"
+import { Notice } from "../../components/ui/Notice"
+import { QueryContent } from "../../components/ui/QueryContent"
+import { UploadCard } from "../../components/uploads/UploadCard"
+import { useClass } from "../../hooks/useActiveClass"
+import { usePost } from "../../hooks/usePost"
+import { useQueueItems } from "../../hooks/useUploadQueue"
+import type { ScreenProps } from "../../types/navigation"
+
+export function PostDetailScreen(props: ScreenProps<"PostDetail">) {
+	// A notification can replace the parameters of the open screen.
+	return <PostDetail key={props.route.params.postId} {...props} />
+}
+
+function PostDetail({ navigation, route }: ScreenProps<"PostDetail">) {
+	const { postId, queueItemId } = route.params
+	const query = usePost(postId)
+	const schoolClass = useClass(query.data?.classId)
+	const inputRef = useRef<TextInput>(null)
+	const unsentComments = useQueueItems("createComment", (write) => write.postId === postId)
+	const editedItem = unsentComments.find(({ id }) => id === queueItemId)
+
+	function renderFooter() {
+		if (!schoolClass) return null
+		if (schoolClass.archived) {
+			return (
+				<Notice icon="archive" accent="amber" message="This class is archived. It is read-only." />
+			)
+		}
+		if (schoolClass.isMuted) return <MutedNotice />
+		return (
+			<CommentBar
+				key={editedItem?.id}
+				postId={postId}
+				editedItem={editedItem}
+				inputRef={inputRef}
+				onSent={() => navigation.setParams({ queueItemId: undefined })}
+			/>
+		)
+	}
+
+	const detail = { onCommentPress: () => inputRef.current?.focus(), onDeleted: navigation.goBack }
+	return (
+		<DetailScreen title="Post" footer={renderFooter()}>
+			{!query.data && unsentComments.length > 0 && (
+				<Toolbar>
+					{unsentComments.map((item) => (
+						<UploadCard key={item.id} item={item} />
+					))}
+				</Toolbar>
+			)}
+			<QueryContent query={query} skeleton="cards">
+				{(post) => (
+					<CommentThread
+						postId={postId}
+						schoolClass={schoolClass}
+						postCard={<PostCard post={post} detail={detail} />}
+						refreshPost={query.refresh}
+					/>
+				)}
+			</QueryContent>
+		</DetailScreen>
+	)
+}
