@@ -16,6 +16,8 @@ interface AdminFormOptions<Values extends FieldValues, Result> {
 	getSavedMessage(result: Result): string
 	/** Replaces going back after a save. */
 	onSaved?(result: Result): void
+	/** Replaces going back after a deletion. */
+	onDeleted?(): void
 }
 
 /** What `AdminFormScreen` needs of a form. */
@@ -36,6 +38,7 @@ export function useAdminForm<Values extends FieldValues, Result>({
 	onSave,
 	getSavedMessage,
 	onSaved,
+	onDeleted,
 }: AdminFormOptions<Values, Result>) {
 	const navigation = useNavigation()
 	const { invalidate } = useSession()
@@ -57,7 +60,7 @@ export function useAdminForm<Values extends FieldValues, Result>({
 	}
 
 	function finishDeletion(): void {
-		leaveScreen(navigation.goBack)
+		leaveScreen(onDeleted ?? navigation.goBack)
 		void invalidate(...affectedUrls, "/school/summary")
 	}
 

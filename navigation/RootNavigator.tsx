@@ -9,6 +9,7 @@ import { useAuthSnapshot } from "../hooks/useAppRuntime"
 import { useTheme } from "../hooks/useTheme"
 import { SignedInStack } from "./SignedInStack"
 import { SignedOutStack } from "./SignedOutStack"
+import { SignedInInviteLink, SignedOutInviteLink, useInviteLink } from "./inviteLinks"
 
 /** Sheets, dialogs and toasts render in here, so that they can navigate and end with the session. */
 function NavigationRoot({ children }: { children: ReactNode }) {
@@ -27,10 +28,12 @@ function NavigationRoot({ children }: { children: ReactNode }) {
 
 export function RootNavigator() {
 	const { session } = useAuthSnapshot()
+	const inviteLink = useInviteLink()
 	if (!session) {
 		return (
 			<NavigationRoot>
 				<SignedOutStack />
+				<SignedOutInviteLink {...inviteLink} />
 			</NavigationRoot>
 		)
 	}
@@ -38,6 +41,7 @@ export function RootNavigator() {
 		<SessionProvider session={session}>
 			<NavigationRoot>
 				<SignedInStack />
+				<SignedInInviteLink {...inviteLink} />
 			</NavigationRoot>
 		</SessionProvider>
 	)

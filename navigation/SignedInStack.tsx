@@ -12,6 +12,7 @@ import { SettingsScreen } from "../screens/settings/SettingsScreen"
 import { UploadsScreen } from "../screens/uploads/UploadsScreen"
 import { RoleTabs } from "./RoleTabs"
 import { SignedInLayout } from "./SignedInLayout"
+import { PEOPLE_ADMIN_SCREENS } from "./peopleAdminScreens"
 import { Stack, STACK_OPTIONS } from "./stack"
 
 export function SignedInStack() {
@@ -25,6 +26,7 @@ export function SignedInStack() {
 			<Stack.Screen name="ClassPicker" component={ClassPickerScreen} />
 			<Stack.Screen name="Compose" component={ComposeScreen} />
 			<Stack.Screen name="PostDetail" component={PostDetailScreen} />
+			{PEOPLE_ADMIN_SCREENS}
 			<Stack.Screen name="Settings" component={SettingsScreen} />
 			<Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
 			<Stack.Screen name="Uploads" component={UploadsScreen} />

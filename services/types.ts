@@ -124,12 +124,18 @@ export interface Videos {
 	createPoster(videoUri: string): Promise<string>
 }
 
+export interface Links {
+	/** Reports the URL that launched the app, to the first subscriber only, then each later URL. */
+	subscribe(listener: (url: string) => void): Unsubscribe
+}
+
 /** Everything outside JavaScript that the app uses. The entry point supplies it. */
 export interface Services {
 	apiUrl: string
 	httpAdapter: AxiosAdapter
 	connectSocket(accessToken: string, listeners: SocketListeners): SocketConnection
 	storage: KeyValueStorage
+	links: Links
 	network: NetworkStatus
 	files: FileStore
 	documents: Documents

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
-import type { LocalMedia, Media } from "./records"
+import type { LocalMedia, Media, Schemas } from "./records"
+import type { RosterUpload } from "./rosterImport"
 
 export type TabParams = {
 	Mural: undefined
@@ -47,9 +48,17 @@ export type RootParams = {
 	// People admin
 	ClassList: undefined
 	ClassForm: { classId?: string }
-	UserList: undefined
+	ClassDetail: { classId: string }
+	MemberPicker: { classId: string }
+	UserList: { filter: "erasure" } | undefined
+	UserForm: { userId: string }
 	UserDetail: { userId: string }
+	InviteList: { classId?: string }
 	InviteForm: { classId?: string }
+	InviteDetail: { inviteId: string }
+	RosterImport: { classId?: string }
+	RosterPreview: { upload: RosterUpload; preview: Schemas["ImportResult"] }
+	RosterResult: Pick<Schemas["ImportResult"], "classes" | "counts">
 	AuditLog: undefined
 
 	// Content admin

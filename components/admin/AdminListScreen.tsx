@@ -29,7 +29,7 @@ interface AdminListScreenProps<Item> {
 	listHeader?: ReactElement
 	/** Shown when there are no rows and no search. */
 	empty: EmptyStateProps
-	createAction: { label: string; onPress: () => void }
+	createAction?: { label: string; onPress: () => void }
 }
 
 export function AdminListScreen<Item extends { id: string }>({
@@ -48,7 +48,7 @@ export function AdminListScreen<Item extends { id: string }>({
 		<DetailScreen
 			title={title}
 			headerRight={headerRight}
-			footer={<Button icon="add" {...createAction} />}
+			footer={createAction && <Button icon="add" {...createAction} />}
 		>
 			<Toolbar>
 				<SearchField {...search} />

@@ -23,9 +23,9 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
 		<Sheet {...sheetProps}>
 			{actions
 				.filter((action) => action !== false)
-				.map(({ label, description, icon, accent = "sky", onPress }) => (
+				.map(({ label, description, icon, accent = "sky", onPress }, index) => (
 					<ListRow
-						key={label}
+						key={index}
 						title={label}
 						subtitle={description}
 						titleColor={accent === "red" ? "error" : "text"}

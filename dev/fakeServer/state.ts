@@ -12,6 +12,7 @@ export interface FakeState {
 	auditEntries: Schemas["AuditEntryDetail"][]
 	openReports: Schemas["OpenReport"][]
 	classes: Schemas["ClassSummary"][]
+	invites: Schemas["InviteDetails"][]
 	notifications: (Schemas["InboxItem"] & { userId: string })[]
 	values: Schemas["ValueRecord"][]
 	missions: Schemas["MissionRecord"][]
@@ -75,6 +76,7 @@ export function createFakeState(): FakeState {
 		users: [],
 		passwordsByUserId: new Map(),
 		userIdsByToken: new Map(),
+		invites: [],
 		userIdsByResetCode: new Map(),
 		auditEntries: [],
 		openReports: [],

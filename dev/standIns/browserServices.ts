@@ -5,6 +5,7 @@ import type { NetworkStatus, Services } from "../../services/types"
 import { createFakeServer } from "../fakeServer/createFakeServer"
 import { browserDocuments } from "./browserDocuments"
 import { browserFileStore } from "./browserFileStore"
+import { browserLinks } from "./browserLinks"
 import { browserMediaPicker, browserVideos } from "./browserMedia"
 
 const browserNetwork: NetworkStatus = {
@@ -32,6 +33,7 @@ export function createBrowserServices(apiUrl: string): Services {
 	return {
 		...(apiUrl === "fake" ? createFakeServer().connection : connectToServer(apiUrl)),
 		storage: AsyncStorage,
+		links: browserLinks,
 		network: browserNetwork,
 		files: browserFileStore,
 		documents: browserDocuments,

@@ -6,6 +6,9 @@ import { Share } from "react-native"
 import type { Documents } from "../types"
 import { TRANSFER_DIRECTORY_NAME } from "./files"
 
+/** 10 mm, in points. */
+const PAGE_MARGINS = { top: 28, right: 28, bottom: 28, left: 28 }
+
 function getTransferFile(name: string): File {
 	const directory = new Directory(Paths.cache, TRANSFER_DIRECTORY_NAME)
 	directory.create({ idempotent: true })
@@ -40,5 +43,10 @@ export const documents: Documents = {
 		await Share.share({ message })
 	},
 
-	printHtml: (html) => printAsync({ html }),
+	async printHtml(html) {
+		// iOS takes the page margins from this option, and rejects when the user closes its dialog.
+		await printAsync({ html, margins: PAGE_MARGINS }).catch((error: { code?: string }) => {
+			if (error.code !== "ERR_PRINT_INCOMPLETE") throw error
+		})
+	},
 }

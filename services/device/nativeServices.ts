@@ -5,6 +5,7 @@ import { connectSocket } from "../socket"
 import type { Services } from "../types"
 import { documents } from "./documents"
 import { fileStore } from "./files"
+import { createLinks } from "./links"
 import { mediaPicker } from "./mediaPicker"
 import { createNetworkStatus } from "./network"
 import { videos } from "./videos"
@@ -18,6 +19,7 @@ export function createNativeServices(configuredApiUrl: string | undefined): Serv
 		httpAdapter: getAdapter("xhr"),
 		connectSocket: (accessToken, listeners) => connectSocket(apiUrl, accessToken, listeners),
 		storage: AsyncStorage,
+		links: createLinks(),
 		network: createNetworkStatus(apiUrl),
 		files: fileStore,
 		documents,

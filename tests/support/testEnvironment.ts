@@ -5,6 +5,7 @@ import { createRecordStore } from "../../services/storage/recordStore"
 import type { Services } from "../../services/types"
 import type { Profile } from "../../types/records"
 import { createMemoryFileStore, createMemoryNetwork, createMemoryStorage } from "./memoryDevice"
+import { createMemoryLinks } from "./memoryLinks"
 import { createMemoryMediaPicker, createMemoryVideos } from "./memoryMedia"
 
 /** Stands between the app and the fake server. `forward` passes the request on. */
@@ -37,6 +38,7 @@ export function createTestEnvironment() {
 	const services = {
 		...server.connection,
 		httpAdapter,
+		links: createMemoryLinks(),
 		network,
 		storage: createMemoryStorage(),
 		files,

@@ -1,0 +1,62 @@
+import type { Profile, Schemas } from "../../../types/records"
+import { defineRoute, FakeRefusal, findRecord } from "../route"
+import { addClass, enrollUser, toPerson, type FakeState } from "../state"
+
+const MEMBER_PATH = "/classes/{class_id}/members/{user_id}"
+
+export function isMember(user: Profile, classId: string | null | undefined): boolean {
+	return user.classes.some(({ id }) => id === classId)
+}
+
+export function removeMember(state: FakeState, user: Profile, classId: string | undefined): void {
+	if (!isMember(user, classId)) return
+	user.classes = user.classes.filter(({ id }) => id !== classId)
+	const schoolClass = findRecord(state.classes, classId, "class")
+	schoolClass[user.role === "student" ? "studentCount" : "teacherCount"] -= 1
+}
+
+function getClassDetail(state: FakeState, classId: string | undefined): Schemas["ClassDetail"] {
+	const members = state.users.filter((user) => isMember(user, classId) && !user.deactivatedAt)
+	const staff = members.filter(({ role }) => role !== "student")
+	const students = members.filter(({ role }) => role === "student")
+	return {
+		...findRecord(state.classes, classId, "class"),
+		teacherIds: staff.map(({ id }) => id),
+		studentIds: students.map(({ id }) => id),
+		members: [...staff, ...students].map(toPerson),
+	}
+}
+
+export const CLASS_ROUTES = [
+	defineRoute("post", "/classes", ({ state, body }) =>
+		getClassDetail(state, addClass(state, body).id),
+	),
+
+	defineRoute("get", "/classes/{class_id}", ({ state, path }) =>
+		getClassDetail(state, path.class_id),
+	),
+
+	defineRoute("patch", "/classes/{class_id}", ({ state, path, body }) => {
+		const copies = [...state.classes, ...state.users.flatMap((user) => user.classes)]
+		for (const copy of copies) if (copy.id === path.class_id) Object.assign(copy, body)
+		return getClassDetail(state, path.class_id)
+	}),
+
+	defineRoute("delete", "/classes/{class_id}", ({ state, path }) => {
+		const memberCount = getClassDetail(state, path.class_id).members.length
+		if (memberCount > 0) throw new FakeRefusal(409, "in_use", `Used by ${memberCount} members`)
+		state.classes = state.classes.filter(({ id }) => id !== path.class_id)
+	}),
+
+	defineRoute("put", MEMBER_PATH, ({ state, path, body }) => {
+		const user = findRecord(state.users, path.user_id, "user")
+		const schoolClass = findRecord(state.classes, path.class_id, "class")
+		removeMember(state, user, body?.movedFromClassId ?? undefined)
+		if (!isMember(user, schoolClass.id)) enrollUser(user, schoolClass)
+		return getClassDetail(state, schoolClass.id)
+	}),
+
+	defineRoute("delete", MEMBER_PATH, ({ state, path }) =>
+		removeMember(state, findRecord(state.users, path.user_id, "user"), path.class_id),
+	),
+]

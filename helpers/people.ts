@@ -1,0 +1,32 @@
+import { string } from "yup"
+import type { Role, Schemas } from "../types/records"
+import { formatCount, ROLE_LABELS } from "./text"
+import { createTextSchema } from "./validation"
+
+const MAX_EMAIL_LENGTH = 254
+
+/** The URL prefixes of the reads that show classes, users or invites. */
+export const PEOPLE_URLS = ["/classes", "/users", "/invites", "/me", "/roster", "/school/summary"]
+
+export const ROLE_OPTIONS = (["student", "teacher", "coordinator"] as const).map((role) => ({
+	value: role,
+	label: ROLE_LABELS[role],
+}))
+
+export const roleSchema = string<Role>()
+	.oneOf(ROLE_OPTIONS.map(({ value }) => value))
+	.defined()
+
+/** Catches slips only: the server decides what is a valid address. */
+export const emailSchema = createTextSchema(MAX_EMAIL_LENGTH).matches(/^\S+@\S+\.\S+$/, {
+	message: "Enter an address like name@school.org",
+	excludeEmptyString: true,
+})
+
+export function describeClassSize({ studentCount, teacherCount }: Schemas["ClassSummary"]): string {
+	return `${formatCount(studentCount, "student")} · ${formatCount(teacherCount, "teacher")}`
+}
+
+export function describeUser({ role, classNames, email }: Schemas["UserSummary"]): string {
+	return `${[ROLE_LABELS[role], ...classNames].join(" · ")}\n${email}`
+}

@@ -1,0 +1,47 @@
+import { useState } from "react"
+import { AdminListScreen } from "../../../components/admin/AdminListScreen"
+import { AdminRow } from "../../../components/admin/AdminRow"
+import { Badge } from "../../../components/ui/Badge"
+import { IconTile } from "../../../components/ui/IconTile"
+import { describeClassSize } from "../../../helpers/people"
+import { formatClassName, matchesSearch } from "../../../helpers/text"
+import { useApiQuery } from "../../../hooks/useApiQuery"
+import type { ScreenProps } from "../../../types/navigation"
+
+export function ClassListScreen({ navigation }: ScreenProps<"ClassList">) {
+	const query = useApiQuery("/classes", {})
+	const [search, setSearch] = useState("")
+	return (
+		<AdminListScreen
+			title="Classes"
+			search={{ label: "Search classes", value: search, onChange: setSearch }}
+			query={query}
+			items={query.data?.items.filter((item) => matchesSearch(formatClassName(item), search))}
+			empty={{
+				icon: "school",
+				title: "No classes yet",
+				message: "Create one, or load the whole school from a spreadsheet.",
+				action: {
+					label: "Import a class list",
+					onPress: () => navigation.navigate("RosterImport", {}),
+				},
+			}}
+			createAction={{ label: "New class", onPress: () => navigation.navigate("ClassForm", {}) }}
+			renderItem={(schoolClass) => (
+				<AdminRow
+					title={formatClassName(schoolClass)}
+					subtitle={describeClassSize(schoolClass)}
+					leading={
+						schoolClass.archived ? (
+							<IconTile icon="archive" accent="neutral" />
+						) : (
+							<IconTile icon="school" accent="sky" />
+						)
+					}
+					trailing={schoolClass.archived ? <Badge label="Archived" /> : undefined}
+					onPress={() => navigation.navigate("ClassDetail", { classId: schoolClass.id })}
+				/>
+			)}
+		/>
+	)
+}

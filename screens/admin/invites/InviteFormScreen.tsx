@@ -1,0 +1,130 @@
+import { useController } from "react-hook-form"
+import { object, string } from "yup"
+import { AdminFormScreen } from "../../../components/admin/AdminFormScreen"
+import { ClassSelectField } from "../../../components/invites/ClassSelectField"
+import { Button } from "../../../components/ui/Button"
+import { Card } from "../../../components/ui/Card"
+import { FieldMessage } from "../../../components/ui/FieldMessage"
+import { FormTextField } from "../../../components/ui/FormTextField"
+import { SegmentedControl } from "../../../components/ui/SegmentedControl"
+import { getInviteeName } from "../../../helpers/invites"
+import { emailSchema, PEOPLE_URLS, ROLE_OPTIONS, roleSchema } from "../../../helpers/people"
+import { createTextSchema, MAX_LENGTHS } from "../../../helpers/validation"
+import { useClassSelection } from "../../../hooks/useActiveClass"
+import { useAdminForm } from "../../../hooks/useAdminForm"
+import { useSession } from "../../../hooks/useSession"
+import type { ScreenProps } from "../../../types/navigation"
+import type { Schemas } from "../../../types/records"
+
+const inviteSchema = object({
+	role: roleSchema,
+	name: createTextSchema(MAX_LENGTHS.name).when(["role", "email"], ([role, email], name) =>
+		role === "student" && !email ? name.required("Enter a name or an e-mail address") : name,
+	),
+	email: emailSchema.when("role", ([role], email) =>
+		role === "student" ? email : email.required("Enter an e-mail address"),
+	),
+	classId: string()
+		.nullable()
+		.defined()
+		.when("role", ([role], classId) =>
+			role === "student" ? classId.required("Choose a class") : classId,
+		),
+})
+
+function describeOutcome(invite: Schemas["InviteResult"]): string {
+	const name = getInviteeName(invite)
+	if (invite.outcome === "invite") return "The invite is ready"
+	if (invite.outcome === "enroll") return `${name} has an account and joined ${invite.className}`
+	return `${name} ${invite.status === "open" ? "already has this invite" : "has already joined"}`
+}
+
+export function InviteFormScreen({ navigation, route }: ScreenProps<"InviteForm">) {
+	const { api } = useSession()
+	const hasActiveClass = useClassSelection().classes.some(({ archived }) => !archived)
+	const form = useAdminForm({
+		schema: inviteSchema,
+		defaultValues: {
+			role: "student" as const,
+			name: "",
+			email: "",
+			classId: route.params.classId ?? null,
+		},
+		affectedUrls: PEOPLE_URLS,
+		onSave: ({ name, email, ...body }) =>
+			api.request("post", "/invites", {
+				body: { ...body, name: name || null, email: email || null },
+			}),
+		getSavedMessage: describeOutcome,
+		onSaved: ({ id, status }) =>
+			status === "open"
+				? navigation.replace("InviteDetail", { inviteId: id })
+				: navigation.goBack(),
+	})
+	const { control } = form
+	const role = useController({ control, name: "role" })
+	const classId = useController({ control, name: "classId" })
+	const isStudent = role.field.value === "student"
+
+	function handleRoleChange(value: string): void {
+		role.field.onChange(value)
+		form.clearErrors()
+	}
+
+	return (
+		<AdminFormScreen title="Invite someone" form={form} saveLabel="Create invite">
+			<SegmentedControl
+				segments={ROLE_OPTIONS}
+				value={role.field.value}
+				onChange={handleRoleChange}
+			/>
+			<FieldMessage error={role.fieldState.error?.message} />
+			<Card>
+				<FormTextField
+					control={control}
+					name="name"
+					label="Name"
+					characterLimit={MAX_LENGTHS.name}
+					autoCapitalize="words"
+					autoComplete="off"
+					autoCorrect={false}
+					returnKeyType="next"
+					submitBehavior="submit"
+					onSubmitEditing={() => form.setFocus("email")}
+				/>
+				<FormTextField
+					control={control}
+					name="email"
+					label="E-mail"
+					hint={isStudent ? "No e-mail? Leave it empty to get a sign-in address." : undefined}
+					inputMode="email"
+					autoCapitalize="none"
+					autoComplete="off"
+					autoCorrect={false}
+					returnKeyType="done"
+				/>
+				{hasActiveClass ? (
+					<ClassSelectField
+						label="Class"
+						emptyLabel={isStudent ? undefined : "No class"}
+						value={classId.field.value}
+						onChange={classId.field.onChange}
+						error={classId.fieldState.error?.message}
+					/>
+				) : (
+					<>
+						<Button
+							label="Create a class"
+							variant="tonal"
+							onPress={() => navigation.navigate("ClassForm", {})}
+						/>
+						<FieldMessage
+							error={classId.fieldState.error?.message}
+							hint="Students need a class to join."
+						/>
+					</>
+				)}
+			</Card>
+		</AdminFormScreen>
+	)
+}

@@ -1,0 +1,96 @@
+import { useState } from "react"
+import { AdminListScreen } from "../../../components/admin/AdminListScreen"
+import { AdminRow } from "../../../components/admin/AdminRow"
+import { InviteStatusBadge } from "../../../components/invites/InviteStatusBadge"
+import { MailFailureCard } from "../../../components/invites/MailFailureCard"
+import { Avatar } from "../../../components/ui/Avatar"
+import { Button } from "../../../components/ui/Button"
+import { Chip, ChipRow } from "../../../components/ui/Chip"
+import { getInviteeName } from "../../../helpers/invites"
+import { ROLE_LABELS } from "../../../helpers/text"
+import { useClass } from "../../../hooks/useActiveClass"
+import { usePagedQuery } from "../../../hooks/useApiQuery"
+import { useDebouncedValue } from "../../../hooks/useDebouncedValue"
+import type { ScreenProps } from "../../../types/navigation"
+
+const FILTERS = [
+	{ status: "not_joined", label: "Not joined", emptyTitle: "Nobody is waiting to join" },
+	{ status: "expired", label: "Expired", emptyTitle: "No expired invites" },
+	{ status: "used", label: "Joined", emptyTitle: "Nobody has joined yet" },
+	{ status: "revoked", label: "Revoked", emptyTitle: "No revoked invites" },
+] as const
+
+export function InviteListScreen({ navigation, route }: ScreenProps<"InviteList">) {
+	const { classId } = route.params
+	const schoolClass = useClass(classId)
+	const isWritable = !schoolClass?.archived
+	const [search, setSearch] = useState("")
+	const [filter, setFilter] = useState<(typeof FILTERS)[number]>(FILTERS[0])
+	const query = usePagedQuery(
+		"/invites",
+		{ query: { classId, status: filter.status, search: useDebouncedValue(search.trim()) } },
+		{ keepPreviousData: true },
+	)
+	const hasFailedMail = query.data?.some(
+		({ status, mailStatus }) => status === "open" && mailStatus === "failed",
+	)
+	return (
+		<AdminListScreen
+			title={schoolClass ? `Invites to ${schoolClass.name}` : "Invites"}
+			headerRight={
+				isWritable && (
+					<Button
+						label="Import"
+						icon="document-text"
+						variant="tonal"
+						isCompact
+						onPress={() => navigation.navigate("RosterImport", { classId })}
+					/>
+				)
+			}
+			search={{ label: "Search invites", value: search, onChange: setSearch }}
+			filters={
+				<ChipRow>
+					{FILTERS.map((option) => (
+						<Chip
+							key={option.status}
+							label={option.label}
+							isSelected={option === filter}
+							onPress={() => setFilter(option)}
+						/>
+					))}
+				</ChipRow>
+			}
+			query={query}
+			items={query.data}
+			listHeader={
+				hasFailedMail && isWritable ? (
+					<MailFailureCard message="Some e-mails could not be sent. The codes still work." />
+				) : undefined
+			}
+			empty={{
+				icon: "ticket",
+				accent: "amber",
+				title: filter.emptyTitle,
+				message: isWritable ? "Invite one person, or import a whole list." : undefined,
+			}}
+			createAction={
+				isWritable
+					? {
+							label: "Invite someone",
+							onPress: () => navigation.navigate("InviteForm", { classId }),
+						}
+					: undefined
+			}
+			renderItem={(invite) => (
+				<AdminRow
+					title={getInviteeName(invite)}
+					subtitle={[ROLE_LABELS[invite.role], invite.className].filter(Boolean).join(" · ")}
+					leading={<Avatar person={{ name: getInviteeName(invite) }} />}
+					trailing={<InviteStatusBadge invite={invite} />}
+					onPress={() => navigation.navigate("InviteDetail", { inviteId: invite.id })}
+				/>
+			)}
+		/>
+	)
+}

@@ -1,0 +1,145 @@
+import { useIsFocused } from "@react-navigation/native"
+import { useController } from "react-hook-form"
+import { StyleSheet } from "react-native"
+import { object, string } from "yup"
+import { ClassSelectField } from "../../../components/invites/ClassSelectField"
+import { PatchHeading } from "../../../components/invites/PatchHeading"
+import { DetailScreen } from "../../../components/layout/DetailScreen"
+import { Button } from "../../../components/ui/Button"
+import { Card } from "../../../components/ui/Card"
+import { FormTextField } from "../../../components/ui/FormTextField"
+import { ErrorNotice } from "../../../components/ui/Notice"
+import { ScrollContent } from "../../../components/ui/ScrollContent"
+import { SegmentedControl } from "../../../components/ui/SegmentedControl"
+import { createTextSchema, MAX_LENGTHS } from "../../../helpers/validation"
+import { useServices } from "../../../hooks/useAppRuntime"
+import { useDiscardGuard } from "../../../hooks/useDiscardGuard"
+import { useServerForm } from "../../../hooks/useServerForm"
+import { useSession } from "../../../hooks/useSession"
+import { sendRoster } from "../../../services/api/rosterImport"
+import type { ScreenProps } from "../../../types/navigation"
+import type { RosterUpload } from "../../../types/rosterImport"
+
+// Android's providers give a CSV file any of these types. The server reads the content.
+const ROSTER_MIME_TYPES = [
+	"text/*",
+	"text/csv",
+	"text/plain",
+	"text/tab-separated-values",
+	"application/csv",
+	"application/vnd.ms-excel",
+	"application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+]
+
+const SOURCE_SEGMENTS = [
+	{ value: "file", label: "File" },
+	{ value: "text", label: "Paste" },
+] as const
+
+const importSchema = object({
+	sourceType: string<"file" | "text">().defined(),
+	text: string()
+		.defined()
+		.when("sourceType", {
+			is: "text",
+			then: (text) => text.matches(/\S/, "Paste the rows of your spreadsheet"),
+		}),
+	classId: string().nullable().defined(),
+	term: createTextSchema(MAX_LENGTHS.name),
+})
+
+export function RosterImportScreen({ navigation, route }: ScreenProps<"RosterImport">) {
+	const { api } = useSession()
+	const { documents, files } = useServices()
+
+	async function pickFile(): Promise<RosterUpload["source"] | null> {
+		const file = await documents.pickDocument(ROSTER_MIME_TYPES)
+		return file && { file }
+	}
+
+	const { control, formState, submit, isSubmitting, formError } = useServerForm({
+		schema: importSchema,
+		defaultValues: {
+			sourceType: "file",
+			text: "",
+			classId: route.params.classId ?? null,
+			term: "",
+		},
+		async onSubmit({ sourceType, text, classId, term }) {
+			const source = sourceType === "text" ? { text } : await pickFile()
+			if (!source) return
+			const upload = { source, classId, term }
+			const preview = await sendRoster(api, files, upload, { dryRun: true })
+			navigation.navigate("RosterPreview", { upload, preview })
+		},
+	})
+	const sourceType = useController({ control, name: "sourceType" }).field
+	const classId = useController({ control, name: "classId" }).field
+	const isPasting = sourceType.value === "text"
+	// A finished import removes this screen from under the preview, without a question.
+	useDiscardGuard(useIsFocused() && !!formState.dirtyFields.text)
+
+	return (
+		<DetailScreen
+			title="Import a class list"
+			footer={
+				<>
+					<ErrorNotice message={formError} />
+					<Button
+						label={isPasting ? "Preview" : "Choose a file"}
+						icon={isPasting ? "eye" : "folder-open"}
+						isLoading={isSubmitting}
+						onPress={submit}
+					/>
+				</>
+			}
+		>
+			<ScrollContent>
+				<SegmentedControl
+					segments={SOURCE_SEGMENTS}
+					value={sourceType.value}
+					onChange={sourceType.onChange}
+				/>
+				{isPasting ? (
+					<Card>
+						<FormTextField
+							control={control}
+							name="text"
+							label="Rows from your spreadsheet"
+							hint="One person on each line. Columns: name, e-mail, role, class."
+							multiline
+							numberOfLines={8}
+							autoCapitalize="none"
+							autoCorrect={false}
+							contentStyle={styles.pastedText}
+						/>
+					</Card>
+				) : (
+					<PatchHeading
+						icon="document-text"
+						accent="green"
+						title="A CSV or Excel file"
+						message="Only names are needed. Add e-mail, role and class columns to load the whole school. Exports from Google, Microsoft, Moodle, Clever and OneRoster work as they are."
+					/>
+				)}
+				<Card>
+					<ClassSelectField
+						label="Class"
+						emptyLabel="As named in the list"
+						value={classId.value}
+						onChange={classId.onChange}
+					/>
+					<FormTextField
+						control={control}
+						name="term"
+						label="Term for new classes (optional)"
+						hint="You will see a preview before anything is saved."
+						characterLimit={MAX_LENGTHS.name}
+					/>
+				</Card>
+			</ScrollContent>
+		</DetailScreen>
+	)
+}
+
+const styles = StyleSheet.create({ pastedText: { maxHeight: 220 } })

@@ -1,0 +1,93 @@
+import { useMemo, useState } from "react"
+import { ImportRowCard } from "../../../components/invites/ImportRowCard"
+import { ImportSummary } from "../../../components/invites/ImportSummary"
+import {
+	OUTCOME_BADGES,
+	OUTCOME_ORDER,
+	type ImportOutcome,
+} from "../../../components/invites/importOutcomes"
+import { DetailScreen } from "../../../components/layout/DetailScreen"
+import { Toolbar } from "../../../components/layout/TabScreen"
+import { Button } from "../../../components/ui/Button"
+import { Chip, ChipRow } from "../../../components/ui/Chip"
+import { List } from "../../../components/ui/List"
+import { formatCount, formatNumber } from "../../../helpers/text"
+import { useServices } from "../../../hooks/useAppRuntime"
+import { useServerAction } from "../../../hooks/useServerAction"
+import { useSession } from "../../../hooks/useSession"
+import { sendRoster } from "../../../services/api/rosterImport"
+import type { ScreenProps } from "../../../types/navigation"
+
+export function RosterPreviewScreen({ navigation, route }: ScreenProps<"RosterPreview">) {
+	const { upload, preview } = route.params
+	const { api, invalidate } = useSession()
+	const { files } = useServices()
+	const { isRunning, runAction } = useServerAction()
+	const [outcomeFilter, setOutcomeFilter] = useState<ImportOutcome>()
+	const changeCount = preview.counts.invite + preview.counts.enroll
+	const rows = useMemo(
+		() =>
+			(outcomeFilter ? [outcomeFilter] : OUTCOME_ORDER).flatMap((outcome) =>
+				preview.rows.filter((row) => row.outcome === outcome),
+			),
+		[preview, outcomeFilter],
+	)
+
+	async function refreshPreview(): Promise<void> {
+		navigation.setParams({ preview: await sendRoster(api, files, upload, { dryRun: true }) })
+	}
+
+	async function confirmImport(): Promise<void> {
+		const { classes, counts } = await sendRoster(api, files, upload, { dryRun: false })
+		void invalidate("/")
+		if (!navigation.isFocused()) return
+		// Back from the result skips both steps of the import.
+		navigation.pop(2)
+		navigation.navigate("RosterResult", { classes, counts })
+	}
+
+	return (
+		<DetailScreen
+			title="Check the list"
+			footer={
+				<Button
+					label={
+						changeCount
+							? `Import ${formatCount(changeCount, "person", "people")}`
+							: "Nothing to import"
+					}
+					disabled={changeCount === 0}
+					isLoading={isRunning}
+					onPress={() => runAction(confirmImport)}
+				/>
+			}
+		>
+			<Toolbar>
+				<ChipRow>
+					<Chip
+						label="All"
+						isSelected={!outcomeFilter}
+						onPress={() => setOutcomeFilter(undefined)}
+					/>
+					{OUTCOME_ORDER.filter((outcome) => preview.counts[outcome] > 0).map((outcome) => (
+						<Chip
+							key={outcome}
+							label={`${OUTCOME_BADGES[outcome].label} ${formatNumber(preview.counts[outcome])}`}
+							icon={OUTCOME_BADGES[outcome].icon}
+							isSelected={outcome === outcomeFilter}
+							onPress={() => setOutcomeFilter(outcome)}
+						/>
+					))}
+				</ChipRow>
+			</Toolbar>
+			<List
+				key={outcomeFilter}
+				query={{ refresh: () => runAction(refreshPreview) }}
+				data={rows}
+				header={outcomeFilter ? undefined : <ImportSummary preview={preview} />}
+				empty={{ icon: "document-text", title: "No rows here" }}
+				renderItem={({ item }) => <ImportRowCard row={item} />}
+			/>
+		</DetailScreen>
+	)
+}

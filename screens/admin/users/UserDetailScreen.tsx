@@ -1,0 +1,86 @@
+import { useState } from "react"
+import { DeleteButton } from "../../../components/admin/DeleteButton"
+import { DetailScreen } from "../../../components/layout/DetailScreen"
+import { AccountClosureCard } from "../../../components/people/AccountClosureCard"
+import { AccountHelpCard } from "../../../components/people/AccountHelpCard"
+import { ProfileCard } from "../../../components/profile/ProfileCard"
+import { IconButton } from "../../../components/ui/IconButton"
+import { ErrorNotice, Notice } from "../../../components/ui/Notice"
+import { QueryContent } from "../../../components/ui/QueryContent"
+import { ScrollContent } from "../../../components/ui/ScrollContent"
+import { formatDate } from "../../../helpers/dates"
+import { PEOPLE_URLS } from "../../../helpers/people"
+import { useApiQuery } from "../../../hooks/useApiQuery"
+import { useProfile } from "../../../hooks/useProfile"
+import { useRefreshControl } from "../../../hooks/useRefreshControl"
+import { useSession } from "../../../hooks/useSession"
+import type { ScreenProps } from "../../../types/navigation"
+
+export function UserDetailScreen({ navigation, route }: ScreenProps<"UserDetail">) {
+	const { userId } = route.params
+	const path = { user_id: userId }
+	const { api, invalidate } = useSession()
+	const query = useApiQuery("/users/{user_id}", { path })
+	const refreshControl = useRefreshControl(query.refresh)
+	const isOwnAccount = useProfile().id === userId
+	const [deletionError, setDeletionError] = useState<string>()
+
+	function closeScreen(): void {
+		if (navigation.isFocused()) navigation.goBack()
+	}
+
+	function handleDeleted(): void {
+		closeScreen()
+		void invalidate(...PEOPLE_URLS)
+	}
+
+	return (
+		<DetailScreen
+			title="User"
+			headerRight={
+				query.data && (
+					<IconButton
+						icon="create-outline"
+						label="Edit user"
+						variant="disc"
+						onPress={() => navigation.navigate("UserForm", { userId })}
+					/>
+				)
+			}
+			footer={deletionError && <ErrorNotice message={deletionError} />}
+		>
+			<QueryContent query={query} skeleton="cards">
+				{(user) => (
+					<ScrollContent refreshControl={refreshControl}>
+						{!!user.erasureRequestedAt && (
+							<Notice
+								accent="amber"
+								icon="hourglass"
+								message={`Asked to be erased on ${formatDate(user.erasureRequestedAt)}.${isOwnAccount ? " Another coordinator confirms it." : ""}`}
+							/>
+						)}
+						{!!user.deactivatedAt && (
+							<Notice
+								icon="pause-circle"
+								message={`Deactivated on ${formatDate(user.deactivatedAt)}. They can’t sign in.`}
+							/>
+						)}
+						<ProfileCard profile={user} />
+						<AccountHelpCard user={user} />
+						{!isOwnAccount && (
+							<>
+								<AccountClosureCard user={user} onErased={closeScreen} />
+								<DeleteButton
+									noun="user"
+									onDelete={() => api.request("delete", "/users/{user_id}", { path })}
+									onDeleted={handleDeleted}
+									onErrorChange={setDeletionError}
+								/>
+							</>
+						)}
+					</ScrollContent>
+				)}
+			</QueryContent>
+		</DetailScreen>
+	)
+}
