@@ -13,6 +13,7 @@ import {
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "dist")
 const PLATFORMS = ["ios", "android"] as const
+const ENVIRONMENT = { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: "https://school.example" }
 // Hermes ships its compiler for Linux on x86-64 only.
 const CAN_COMPILE_BYTECODE = process.platform !== "linux" || process.arch === "x64"
 
@@ -23,11 +24,20 @@ function readJson<Content>(filePath: string): Content {
 	return JSON.parse(readFileSync(filePath, "utf8"))
 }
 
-function checkBundle(platform: Platform): void {
+function exportBundles(...flags: string[]): void {
+	runOrExit(EXPO_PATH, ["export", `--output-dir=${OUTPUT_DIRECTORY}`, "--source-maps", ...flags], {
+		env: ENVIRONMENT,
+	})
+}
+
+function getBundlePath(platform: Platform): string {
 	const metadata = readJson<ExportMetadata>(path.join(OUTPUT_DIRECTORY, "metadata.json"))
-	const bundlePath = path.join(OUTPUT_DIRECTORY, metadata.fileMetadata[platform].bundle)
+	return path.join(OUTPUT_DIRECTORY, metadata.fileMetadata[platform].bundle)
+}
+
+function checkSources(platform: Platform): void {
 	// Sources are relative to the project root, with a leading slash.
-	const { sources } = readJson<{ sources: string[] }>(`${bundlePath}.map`)
+	const { sources } = readJson<{ sources: string[] }>(`${getBundlePath(platform)}.map`)
 	if (!sources.includes("/App.tsx")) {
 		exitWithMessage(`The ${platform} source map does not list /App.tsx, so it cannot be checked.`)
 	}
@@ -35,31 +45,22 @@ function checkBundle(platform: Platform): void {
 	if (devSources.length > 0) {
 		exitWithMessage(`The ${platform} bundle holds modules from dev/: ${devSources.join(", ")}`)
 	}
-	const megabytes = (statSync(bundlePath).size / 1e6).toFixed(2)
-	const format = CAN_COMPILE_BYTECODE ? "bytecode" : "JavaScript"
-	console.log(
-		`${platform}: ${megabytes} MB of ${format}, ${sources.length} modules, none from dev/`,
-	)
+	console.log(`${platform}: ${sources.length} modules, none from dev/`)
 }
 
-const env = { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: "https://school.example" }
+// The source map of a bytecode bundle omits JSON modules, such as the test logins.
+exportBundles("--no-bytecode", ...PLATFORMS.map((platform) => `--platform=${platform}`))
+PLATFORMS.forEach(checkSources)
 
-runOrExit(
-	EXPO_PATH,
-	[
-		"export",
-		...PLATFORMS.map((platform) => `--platform=${platform}`),
-		`--output-dir=${OUTPUT_DIRECTORY}`,
-		"--source-maps",
-		...(CAN_COMPILE_BYTECODE ? [] : ["--no-bytecode"]),
-	],
-	{ env },
-)
-PLATFORMS.forEach(checkBundle)
+if (CAN_COMPILE_BYTECODE) {
+	exportBundles("--platform=android")
+	const megabytes = statSync(getBundlePath("android")).size / 1e6
+	console.log(`android: ${megabytes.toFixed(2)} MB of bytecode`)
+}
 
 execFileSync(EXPO_PATH, ["config", "--type", "introspect"], {
 	cwd: ROOT_DIRECTORY,
-	env: { ...process.env, ...env },
+	env: { ...process.env, ...ENVIRONMENT },
 	stdio: ["ignore", "ignore", "inherit"],
 })
 console.log("The config plugins run for both platforms.")
