@@ -5,7 +5,11 @@ import path from "node:path"
 export const ROOT_DIRECTORY = path.resolve(__dirname, "../..")
 export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, "server")
 export const PYTHON_PATH = path.join(SERVER_DIRECTORY, ".venv/bin/python")
-export const KINDPATCH_PATH = path.join(SERVER_DIRECTORY, ".venv/bin/kindpatch")
+/**
+ * Python's arguments for the `kindpatch` command. `poetry -C server install` writes scripts with
+ * a relative interpreter path, so .venv/bin/kindpatch runs only from server/.
+ */
+export const KINDPATCH_MODULE = ["-m", "kindpatch"]
 export const EXPO_PATH = path.join(ROOT_DIRECTORY, "node_modules/.bin/expo")
 
 export const DATABASE_URL =
@@ -33,7 +37,7 @@ export function runOrExit(command: string, args: string[], options: CommandOptio
 }
 
 export function requireServerPackages(): void {
-	if (existsSync(KINDPATCH_PATH)) return
+	if (existsSync(path.join(SERVER_DIRECTORY, ".venv/bin/kindpatch"))) return
 	if (spawnSync("poetry", ["--version"]).error) {
 		exitWithMessage(
 			"Poetry is not on PATH: install Python 3.11 or newer and Poetry 2, then run `poetry -C server install`.",

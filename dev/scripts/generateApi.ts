@@ -6,7 +6,8 @@ import path from "node:path"
 import { parseArgs } from "node:util"
 import {
 	exitWithMessage,
-	KINDPATCH_PATH,
+	KINDPATCH_MODULE,
+	PYTHON_PATH,
 	requireServerPackages,
 	ROOT_DIRECTORY,
 	runOrExit,
@@ -17,7 +18,9 @@ const DOCUMENT_PATH = path.join(ROOT_DIRECTORY, "server/openapi.json")
 const { values } = parseArgs({ options: { check: { type: "boolean" } } })
 
 requireServerPackages()
-const document = execFileSync(KINDPATCH_PATH, ["export-openapi"], { maxBuffer: Infinity })
+const document = execFileSync(PYTHON_PATH, [...KINDPATCH_MODULE, "export-openapi"], {
+	maxBuffer: Infinity,
+})
 if (!values.check) {
 	writeFileSync(DOCUMENT_PATH, document)
 } else if (!document.equals(readFileSync(DOCUMENT_PATH))) {

@@ -11,7 +11,7 @@ import {
 	DATABASE_URL,
 	EXPO_ENVIRONMENT,
 	exitWithMessage,
-	KINDPATCH_PATH,
+	KINDPATCH_MODULE,
 	PYTHON_PATH,
 	requireDatabaseServer,
 	ROOT_DIRECTORY,
@@ -96,14 +96,14 @@ async function startDevelopment(isPreviewOnly: boolean): Promise<void> {
 	const apiUrl = `http://${phone?.host ?? "localhost"}:${apiPort}`
 
 	const serverEnvironment = createServerEnvironment(apiUrl, previewPort)
-	runOrExit(KINDPATCH_PATH, ["migrate"], { env: serverEnvironment })
+	runOrExit(PYTHON_PATH, [...KINDPATCH_MODULE, "migrate"], { env: serverEnvironment })
 	runOrExit(PYTHON_PATH, ["-m", "dev.demo_school"], { env: serverEnvironment })
 
 	const apiHost = phone ? "0.0.0.0" : LOOPBACK_ADDRESS
 	const commands = [
 		{
 			name: "server",
-			command: `server/.venv/bin/kindpatch serve --host ${apiHost} --port ${apiPort}`,
+			command: `server/.venv/bin/python -m kindpatch serve --host ${apiHost} --port ${apiPort}`,
 			env: serverEnvironment,
 		},
 		createBundlerCommand("preview", `--localhost --port ${previewPort} ./dev`, {

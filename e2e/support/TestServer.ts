@@ -5,7 +5,7 @@ import { existsSync } from "node:fs"
 import { cp, mkdir, mkdtemp, readdir, rename, rm } from "node:fs/promises"
 import { tmpdir } from "node:os"
 import path from "node:path"
-import { KINDPATCH_PATH, PYTHON_PATH, ROOT_DIRECTORY } from "../../dev/scripts/environment"
+import { KINDPATCH_MODULE, PYTHON_PATH, ROOT_DIRECTORY } from "../../dev/scripts/environment"
 import { LOOPBACK_ADDRESS, probePort, waitForUrl } from "../../dev/scripts/network"
 import {
 	createDatabase,
@@ -64,7 +64,7 @@ export class TestServer {
 	/** Starts the process, unless it is running, and resolves when it answers requests. */
 	async start(): Promise<void> {
 		if (this.process) return
-		this.process = spawn(KINDPATCH_PATH, ["serve", `--port=${this.port}`], {
+		this.process = spawn(PYTHON_PATH, [...KINDPATCH_MODULE, "serve", `--port=${this.port}`], {
 			env: this.environment,
 		})
 		this.process.stdout?.on("data", (chunk) => (this.log += chunk))
@@ -104,7 +104,9 @@ export class TestServer {
 
 	/** Runs `kindpatch` with `args` and returns the last line of its output. */
 	async runCommand(...args: string[]): Promise<string> {
-		const { stdout } = await runProgram(KINDPATCH_PATH, args, { env: this.environment })
+		const { stdout } = await runProgram(PYTHON_PATH, [...KINDPATCH_MODULE, ...args], {
+			env: this.environment,
+		})
 		return stdout.trimEnd().split("\n").at(-1) ?? ""
 	}
 

@@ -34,7 +34,7 @@ async def test_wheel_migrates_and_serves_outside_the_checkout(
     options = {"cwd": tmp_path, "env": environment}
     run_program(installed_program, "migrate", **options)
     output = run_program(installed_program, "invite-coordinator", "a@school.example", **options)
-    server = ServerProcess(tmp_path, environment, program_path=installed_program)
+    server = ServerProcess(tmp_path, environment, program=[installed_program])
 
     try:
         await server.start()

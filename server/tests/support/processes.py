@@ -14,7 +14,7 @@ import httpx
 
 from kindpatch.settings import Settings
 
-KINDPATCH_PATH = Path(sys.executable).with_name("kindpatch")
+KINDPATCH_COMMAND = (sys.executable, "-m", "kindpatch")
 PROCESS_TIMEOUT_SECONDS = 90
 POLL_INTERVAL_SECONDS = 0.05
 
@@ -104,10 +104,10 @@ class ServerProcess(ChildProcess):
         directory: Path,
         environment: Mapping[str, str],
         *arguments: str,
-        program_path: Path = KINDPATCH_PATH,
+        program: Sequence[str | Path] = KINDPATCH_COMMAND,
     ) -> None:
         port = find_free_port()
-        command: list[str | Path] = [program_path, "serve", f"--port={port}", *arguments]
+        command = [*program, "serve", f"--port={port}", *arguments]
         super().__init__(command, port, directory, environment)
         self.url = f"http://127.0.0.1:{port}"
 
