@@ -1,6 +1,6 @@
 """Server-side sessions and the access tokens that refer to them."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 import jwt
@@ -37,14 +37,20 @@ def load_signing_key(settings: Settings) -> jwt.Key:
     return jwt.Key.load(settings.jwt_secret.get_secret_value(), TOKEN_ALGORITHM)
 
 
+def encode_access_token(
+    settings: Settings, user_id: UUID, session_id: UUID, expires_at: datetime
+) -> str:
+    claims = {"sub": str(user_id), "sid": str(session_id), "exp": expires_at}
+    return jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM)
+
+
 async def start_session(session: AsyncSession, settings: Settings, user_id: UUID) -> str:
     """Store a session for `user_id` and return its access token."""
     expires_at = get_current_time() + timedelta(days=settings.session_lifetime_days)
     auth_session = AuthSession(id=uuid4(), user_id=user_id, expires_at=expires_at)
     session.add(auth_session)
     await session.flush()
-    claims = {"sub": str(user_id), "sid": str(auth_session.id), "exp": expires_at}
-    return jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM)
+    return encode_access_token(settings, user_id, auth_session.id, expires_at)
 
 
 async def end_session(session: AsyncSession, actor: Actor) -> None:
