@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
+import { useEffect, useEffectEvent } from "react"
 import type { DefaultValues, FieldValues } from "react-hook-form"
 import type { ObjectSchema } from "yup"
 import { useDiscardGuard } from "./useDiscardGuard"
@@ -8,7 +9,8 @@ import { useSession } from "./useSession"
 
 interface AdminFormOptions<Values extends FieldValues, Result> {
 	schema: ObjectSchema<Values>
-	defaultValues: DefaultValues<Values>
+	/** When these change, the fields that the user has not edited follow. */
+	defaultValues: NoInfer<DefaultValues<Values>>
 	/** The URL prefixes of the reads that a save or a deletion changes. */
 	affectedUrls: string[]
 	onSave(values: Values): Promise<Result>
@@ -45,6 +47,14 @@ export function useAdminForm<Values extends FieldValues, Result>({
 	const showToast = useToast()
 	const form = useServerForm({ schema, defaultValues, onSubmit: saveValues })
 	const allowLeaving = useDiscardGuard(form.formState.isDirty)
+
+	// A form can open from the cache. Without this, a save would write the stale fields back.
+	const resetUneditedFields = useEffectEvent(() => {
+		if (form.isSubmitting) return
+		form.reset(defaultValues, { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true })
+	})
+	const defaultsFingerprint = JSON.stringify(defaultValues)
+	useEffect(() => resetUneditedFields(), [defaultsFingerprint])
 
 	// The user can leave while a request runs, and a second `goBack` would close another screen.
 	function leaveScreen(navigate: () => void): void {

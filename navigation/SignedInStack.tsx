@@ -1,10 +1,26 @@
 import { useMuralSync } from "../hooks/useMuralCache"
+import { MissionFormScreen } from "../screens/admin/journey/MissionFormScreen"
+import { MissionListScreen } from "../screens/admin/journey/MissionListScreen"
+import { MissionOrderScreen } from "../screens/admin/journey/MissionOrderScreen"
+import { PatchFormScreen } from "../screens/admin/journey/PatchFormScreen"
+import { PatchListScreen } from "../screens/admin/journey/PatchListScreen"
+import { ValueFormScreen } from "../screens/admin/journey/ValueFormScreen"
+import { ValueListScreen } from "../screens/admin/journey/ValueListScreen"
+import { ValueOrderScreen } from "../screens/admin/journey/ValueOrderScreen"
+import { LessonCopyScreen } from "../screens/admin/lessons/LessonCopyScreen"
+import { LessonFormScreen } from "../screens/admin/lessons/LessonFormScreen"
+import { LessonListScreen } from "../screens/admin/lessons/LessonListScreen"
+import { ScheduleCopyScreen } from "../screens/admin/lessons/ScheduleCopyScreen"
+import { MediaItemFormScreen } from "../screens/admin/library/MediaItemFormScreen"
+import { MediaItemListScreen } from "../screens/admin/library/MediaItemListScreen"
 import { ClassPickerScreen } from "../screens/classes/ClassPickerScreen"
+import { LessonPlanScreen } from "../screens/lessons/LessonPlanScreen"
+import { MediaItemScreen } from "../screens/library/MediaItemScreen"
 import { MediaViewerScreen } from "../screens/media/MediaViewerScreen"
-import { InboxScreen } from "../screens/notifications/InboxScreen"
-import { EditProfileScreen } from "../screens/profile/EditProfileScreen"
 import { ComposeScreen } from "../screens/mural/ComposeScreen"
 import { PostDetailScreen } from "../screens/mural/PostDetailScreen"
+import { InboxScreen } from "../screens/notifications/InboxScreen"
+import { EditProfileScreen } from "../screens/profile/EditProfileScreen"
 import { AuditLogScreen } from "../screens/safety/AuditLogScreen"
 import { ReportsScreen } from "../screens/safety/ReportsScreen"
 import { ChangePasswordScreen } from "../screens/settings/ChangePasswordScreen"
@@ -39,6 +55,22 @@ export function SignedInStack() {
 				component={MediaViewerScreen}
 				options={{ animation: "fade" }}
 			/>
+			<Stack.Screen name="LessonPlan" component={LessonPlanScreen} />
+			<Stack.Screen name="MediaItem" component={MediaItemScreen} />
+			<Stack.Screen name="ValueList" component={ValueListScreen} />
+			<Stack.Screen name="ValueForm" component={ValueFormScreen} />
+			<Stack.Screen name="ValueOrder" component={ValueOrderScreen} />
+			<Stack.Screen name="MissionList" component={MissionListScreen} />
+			<Stack.Screen name="MissionForm" component={MissionFormScreen} />
+			<Stack.Screen name="MissionOrder" component={MissionOrderScreen} />
+			<Stack.Screen name="PatchList" component={PatchListScreen} />
+			<Stack.Screen name="PatchForm" component={PatchFormScreen} />
+			<Stack.Screen name="LessonList" component={LessonListScreen} />
+			<Stack.Screen name="LessonForm" component={LessonFormScreen} />
+			<Stack.Screen name="LessonCopy" component={LessonCopyScreen} />
+			<Stack.Screen name="ScheduleCopy" component={ScheduleCopyScreen} />
+			<Stack.Screen name="MediaItemList" component={MediaItemListScreen} />
+			<Stack.Screen name="MediaItemForm" component={MediaItemFormScreen} />
 		</Stack.Navigator>
 	)
 }

@@ -1,11 +1,15 @@
 import type { ComponentType } from "react"
-import { MuralScreen } from "../screens/mural/MuralScreen"
 import { AdminScreen } from "../screens/admin/AdminScreen"
+import { LessonsScreen } from "../screens/lessons/LessonsScreen"
+import { MediaScreen } from "../screens/library/MediaScreen"
+import { MuralScreen } from "../screens/mural/MuralScreen"
 import { ProfileScreen } from "../screens/profile/ProfileScreen"
 import type { TabParams } from "../types/navigation"
 
 export const TAB_SCREENS: Partial<Record<keyof TabParams, ComponentType>> = {
 	Mural: MuralScreen,
 	Admin: AdminScreen,
+	Media: MediaScreen,
+	Lessons: LessonsScreen,
 	Profile: ProfileScreen,
 }

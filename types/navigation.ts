@@ -45,6 +45,10 @@ export type RootParams = {
 	Review: { classId?: string; submissionId: string; queueItemId?: string }
 	StudentProfile: { classId: string; userId: string }
 
+	// Lessons and library
+	LessonPlan: { classId: string; lessonId: string }
+	MediaItem: { item: Schemas["MediaItemRecord"] }
+
 	// People admin
 	ClassList: undefined
 	ClassForm: { classId?: string }
@@ -64,11 +68,18 @@ export type RootParams = {
 	// Content admin
 	ValueList: undefined
 	ValueForm: { valueId?: string }
+	ValueOrder: undefined
 	MissionList: undefined
+	MissionForm: { missionId?: string; valueId?: string }
+	MissionOrder: { valueId: string }
 	PatchList: undefined
+	PatchForm: { patchId?: string; valueId?: string }
 	LessonList: undefined
-	LessonForm: { lessonId?: string; classId?: string }
+	LessonForm: { classId: string; lessonId: string } | { classId?: string; lessonId?: undefined }
+	LessonCopy: { lessonId: string }
+	ScheduleCopy: { classId: string }
 	MediaItemList: undefined
+	MediaItemForm: { itemId?: string }
 }
 
 export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>

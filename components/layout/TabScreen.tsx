@@ -27,19 +27,30 @@ export function TabScreen({ children, ...headerProps }: TabHeaderProps & { child
 	)
 }
 
-interface ClassTabScreenProps extends Omit<TabHeaderProps, "subtitle"> {
+interface ClassContentProps {
 	/** Mounted anew for each class. */
 	children: (activeClass: ActiveClass) => ReactNode
 }
 
-/** The frame of a class's tab, with its archived and no-class states and a student's points. */
+type ClassTabScreenProps = ClassContentProps & Omit<TabHeaderProps, "subtitle">
+
+/** The frame of a class's tab, with a student's points. */
 export function ClassTabScreen({ title, actions, children }: ClassTabScreenProps) {
-	const styles = useStyles()
-	const activeClass = useActiveClass()
 	const { role, totalPoints } = useProfile()
 	const points = role === "student" && <PointsBadge points={totalPoints} isLarge />
 	return (
 		<TabScreen title={title} actions={actions ?? points}>
+			<ClassContent>{children}</ClassContent>
+		</TabScreen>
+	)
+}
+
+/** Content of the active class, with the archived and no-class states. */
+export function ClassContent({ children }: ClassContentProps) {
+	const styles = useStyles()
+	const activeClass = useActiveClass()
+	return (
+		<>
 			{activeClass?.archived && (
 				<View style={styles.toolbar}>
 					<Notice
@@ -54,7 +65,7 @@ export function ClassTabScreen({ title, actions, children }: ClassTabScreenProps
 			) : (
 				<NoClass />
 			)}
-		</TabScreen>
+		</>
 	)
 }
 

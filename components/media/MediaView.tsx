@@ -3,11 +3,10 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native"
 import { getFrameAspectRatio, getMediaId } from "../../helpers/media"
 import { radius } from "../../helpers/theme"
 import { useExclusivePlayback } from "../../hooks/useExclusivePlayback"
-import { createThemedStyles } from "../../hooks/useTheme"
 import type { LocalMedia, Media } from "../../types/records"
-import { Icon } from "../ui/Icon"
 import { Touchable } from "../ui/Touchable"
 import { MediaThumbnail } from "./MediaThumbnail"
+import { PlayDisc } from "./PlayDisc"
 import { VideoPlayer } from "./VideoPlayer"
 
 interface MediaViewProps {
@@ -18,22 +17,18 @@ interface MediaViewProps {
 }
 
 function InlineVideo({ media, label }: MediaViewProps) {
-	const styles = useStyles()
 	const { isActive, startPlayback } = useExclusivePlayback()
 	if (isActive) return <VideoPlayer media={media} label={label} />
 	return (
 		<Touchable aria-label={`Play ${label}`} onPress={startPlayback} style={styles.button}>
 			<MediaThumbnail media={media} style={StyleSheet.absoluteFill} />
-			<View style={styles.playDisc}>
-				<Icon name="play" size={30} color="primary" />
-			</View>
+			<PlayDisc />
 		</Touchable>
 	)
 }
 
 /** A photo that opens the viewer, or a video that plays inline. Its size is known before it loads. */
 export function MediaView({ media, label, style }: MediaViewProps) {
-	const styles = useStyles()
 	const navigation = useNavigation()
 	return (
 		<View style={[styles.frame, { aspectRatio: getFrameAspectRatio(media) }, style]}>
@@ -53,18 +48,7 @@ export function MediaView({ media, label, style }: MediaViewProps) {
 	)
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
+const styles = StyleSheet.create({
 	frame: { width: "100%", overflow: "hidden", borderRadius: radius.button },
 	button: { position: "absolute", inset: 0, alignItems: "center" },
-	playDisc: {
-		alignItems: "center",
-		justifyContent: "center",
-		width: 64,
-		height: 64,
-		// A triangle looks centred only when it is offset towards its tip.
-		paddingLeft: 4,
-		borderRadius: radius.pill,
-		backgroundColor: colors.surface,
-		boxShadow: shadows.raised,
-	},
-}))
+})

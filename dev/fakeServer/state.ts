@@ -1,6 +1,7 @@
 import uuid from "react-native-uuid"
 import type { Person, Profile, Schemas } from "../../types/records"
 import testLogins from "../testLogins.json"
+import type { StoredLesson, StoredMediaItem } from "./contentRecords"
 
 /** Records in the API's own shapes. */
 export interface FakeState {
@@ -24,6 +25,8 @@ export interface FakeState {
 	posts: Schemas["MuralPost"][]
 	comments: Schemas["PostComment"][]
 	media: Schemas["Media"][]
+	lessons: StoredLesson[]
+	mediaItems: StoredMediaItem[]
 }
 
 export function addClass(
@@ -91,6 +94,8 @@ export function createFakeState(): FakeState {
 		posts: [],
 		comments: [],
 		media: [],
+		lessons: [],
+		mediaItems: [],
 	}
 	const schoolClass = addClass(state)
 	for (const { name, email, role, password } of testLogins) {

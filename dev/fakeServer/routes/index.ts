@@ -2,7 +2,10 @@ import type { FakeRoute } from "../route"
 import { ACCOUNT_ROUTES } from "./account"
 import { CLASS_ROUTES } from "./classes"
 import { INVITE_ROUTES } from "./invites"
+import { JOURNEY_ADMIN_ROUTES } from "./journeyAdmin"
+import { LESSON_ROUTES } from "./lessons"
 import { MEDIA_ROUTES } from "./media"
+import { MEDIA_ITEM_ROUTES } from "./mediaItems"
 import { MURAL_ROUTES } from "./mural"
 import { NOTIFICATION_ROUTES } from "./notifications"
 import { RELEASE_ROUTES } from "./releases"
@@ -26,6 +29,9 @@ export const FAKE_ROUTES: FakeRoute[] = [
 	...SUBMISSION_ROUTES,
 	...STUDENT_MISSION_ROUTES,
 	...MURAL_ROUTES,
+	...JOURNEY_ADMIN_ROUTES,
+	...LESSON_ROUTES,
+	...MEDIA_ITEM_ROUTES,
 	...NOTIFICATION_ROUTES,
 	...MEDIA_ROUTES,
 ]

@@ -1,0 +1,92 @@
+import { useController, type Control } from "react-hook-form"
+import { CONTENT_LIMITS, type LessonValues } from "../../helpers/contentSchemas"
+import { getDefaultLessonStart } from "../../helpers/schedule"
+import { formatClassName } from "../../helpers/text"
+import { MAX_LENGTHS } from "../../helpers/validation"
+import { useClassSelection } from "../../hooks/useActiveClass"
+import { DateTimeField } from "../ui/DateTimeField"
+import { FormTextField } from "../ui/FormTextField"
+import { SelectField } from "../ui/SelectField"
+import { AttachedVideo } from "./AttachedVideo"
+import { FormCard } from "./FormCard"
+import { UploadField } from "./UploadField"
+import { ValueField } from "./ValueField"
+
+interface LessonFieldsProps {
+	control: Control<LessonValues>
+	/** A saved lesson stays in its class. Other classes get a copy. */
+	isClassFixed: boolean
+}
+
+export function LessonFields({ control, isClassFixed }: LessonFieldsProps) {
+	const classes = useClassSelection().classes.filter(({ archived }) => !archived)
+	const classId = useController({ control, name: "classId" })
+	const start = useController({ control, name: "startsAt" })
+	const { value: videos, onChange: setVideos } = useController({ control, name: "videos" }).field
+	return (
+		<>
+			<FormCard>
+				<FormTextField
+					control={control}
+					name="title"
+					label="Title"
+					characterLimit={MAX_LENGTHS.name}
+				/>
+				<SelectField
+					label="Class"
+					options={classes.map((each) => ({ value: each.id, label: formatClassName(each) }))}
+					value={classId.field.value}
+					onChange={classId.field.onChange}
+					error={classId.fieldState.error?.message}
+					disabled={isClassFixed}
+				/>
+				<DateTimeField
+					dateLabel="Date"
+					timeLabel="Time"
+					value={start.field.value ?? null}
+					onChange={start.field.onChange}
+					getDefaultTime={getDefaultLessonStart}
+					error={start.fieldState.error?.message}
+				/>
+				<FormTextField control={control} name="durationMin" label="Minutes" inputMode="numeric" />
+				<ValueField control={control} name="valueId" isOptional />
+			</FormCard>
+			<FormCard title="Plan" hint="Start a new line for each objective and each step.">
+				<FormTextField
+					control={control}
+					name="objectives"
+					label="Objectives"
+					multiline
+					characterLimit={CONTENT_LIMITS.objectivesLength}
+				/>
+				<FormTextField
+					control={control}
+					name="steps"
+					label="Steps"
+					multiline
+					characterLimit={CONTENT_LIMITS.stepsLength}
+				/>
+			</FormCard>
+			<FormCard
+				title="Activity videos"
+				hint={`Up to ${CONTENT_LIMITS.lessonVideoCount}. Only staff can watch them.`}
+			>
+				{videos.map((video, index) => (
+					<AttachedVideo
+						key={video.mediaKey}
+						video={video}
+						title={`Video ${index + 1}`}
+						onRemove={() => setVideos(videos.filter((other) => other !== video))}
+					/>
+				))}
+				<UploadField
+					control={control}
+					name="hasPendingUpload"
+					mediaType="video"
+					isFull={videos.length >= CONTENT_LIMITS.lessonVideoCount}
+					onUploaded={(video) => setVideos([...videos, video])}
+				/>
+			</FormCard>
+		</>
+	)
+}

@@ -1,0 +1,78 @@
+import { useState } from "react"
+import { AdminListScreen } from "../../../components/admin/AdminListScreen"
+import { AdminRow } from "../../../components/admin/AdminRow"
+import { DateTile } from "../../../components/lessons/DateTile"
+import { Button } from "../../../components/ui/Button"
+import { FilterChips } from "../../../components/ui/FilterChips"
+import { IconButton } from "../../../components/ui/IconButton"
+import { formatDateTime } from "../../../helpers/dates"
+import { useClassSelection } from "../../../hooks/useActiveClass"
+import { usePagedQuery } from "../../../hooks/useApiQuery"
+import { useDebouncedValue } from "../../../hooks/useDebouncedValue"
+import type { ScreenProps } from "../../../types/navigation"
+import type { Schemas } from "../../../types/records"
+
+export function LessonListScreen({ navigation }: ScreenProps<"LessonList">) {
+	const { classes } = useClassSelection()
+	const [search, setSearch] = useState("")
+	const [classId, setClassId] = useState<string>()
+	const debouncedSearch = useDebouncedValue(search.trim())
+	const query = usePagedQuery("/lessons", { query: { classId, search: debouncedSearch } })
+
+	function renderLesson(lesson: Schemas["LessonRecord"]) {
+		const { id: lessonId, title, startsAt, value, className, isClassArchived } = lesson
+		const params = { lessonId, classId: lesson.classId }
+		return (
+			<AdminRow
+				title={title}
+				subtitle={`${className}${isClassArchived ? " (archived)" : ""} · ${formatDateTime(startsAt)}`}
+				leading={<DateTile instant={startsAt} accent={value?.accentColor} />}
+				trailing={null}
+				onPress={() =>
+					isClassArchived
+						? navigation.navigate("LessonPlan", params)
+						: navigation.navigate("LessonForm", params)
+				}
+				controls={
+					<IconButton
+						icon="copy-outline"
+						label={`Copy ${title}`}
+						color="primary"
+						onPress={() => navigation.navigate("LessonCopy", { lessonId })}
+					/>
+				}
+			/>
+		)
+	}
+
+	return (
+		<AdminListScreen
+			title="Lessons"
+			headerRight={
+				classId && (
+					<Button
+						label="Copy schedule"
+						variant="text"
+						isCompact
+						onPress={() => navigation.navigate("ScheduleCopy", { classId })}
+					/>
+				)
+			}
+			search={{ label: "Search lessons", value: search, onChange: setSearch }}
+			filters={<FilterChips options={classes} selectedId={classId} onSelect={setClassId} />}
+			query={query}
+			items={query.data}
+			renderItem={renderLesson}
+			empty={{
+				icon: "calendar",
+				accent: "green",
+				title: "No lessons yet",
+				message: "Plan one class’s lessons, then copy them to the others.",
+			}}
+			createAction={{
+				label: "New lesson",
+				onPress: () => navigation.navigate("LessonForm", { classId }),
+			}}
+		/>
+	)
+}

@@ -1,0 +1,62 @@
+import dayjs from "dayjs"
+import { useState } from "react"
+import { StyleSheet } from "react-native"
+import { AdminListScreen } from "../../../components/admin/AdminListScreen"
+import { AdminRow } from "../../../components/admin/AdminRow"
+import { MediaThumbnail } from "../../../components/media/MediaThumbnail"
+import { Badge } from "../../../components/ui/Badge"
+import { FilterChips } from "../../../components/ui/FilterChips"
+import { usePagedQuery } from "../../../hooks/useApiQuery"
+import { useDebouncedValue } from "../../../hooks/useDebouncedValue"
+import type { ScreenProps } from "../../../types/navigation"
+
+const FILTERS = [
+	{ id: "drafts", name: "Drafts", query: { published: false } },
+	{ id: "value", name: "Value videos", query: { section: "value" as const } },
+	{ id: "technical", name: "Technical content", query: { section: "technical" as const } },
+]
+
+/** Undefined for a published item, which keeps the row's chevron. */
+function renderStatusBadge(publishedAt: string | null) {
+	if (!publishedAt) return <Badge label="Draft" accent="amber" />
+	return dayjs().isBefore(publishedAt) ? <Badge label="Scheduled" accent="sky" /> : undefined
+}
+
+export function MediaItemListScreen({ navigation }: ScreenProps<"MediaItemList">) {
+	const [search, setSearch] = useState("")
+	const [filterId, setFilterId] = useState<string>()
+	const debouncedSearch = useDebouncedValue(search.trim())
+	const filter = FILTERS.find(({ id }) => id === filterId)
+	const query = usePagedQuery("/media-items", {
+		query: { ...filter?.query, search: debouncedSearch },
+	})
+	return (
+		<AdminListScreen
+			title="Media"
+			search={{ label: "Search media", value: search, onChange: setSearch }}
+			filters={<FilterChips options={FILTERS} selectedId={filterId} onSelect={setFilterId} />}
+			query={query}
+			items={query.data}
+			renderItem={({ id, title, section, value, video, publishedAt }) => (
+				<AdminRow
+					title={title}
+					subtitle={[section === "value" ? "Value video" : "Technical", value?.name]
+						.filter(Boolean)
+						.join(" · ")}
+					leading={<MediaThumbnail media={video} style={styles.thumbnail} />}
+					trailing={renderStatusBadge(publishedAt)}
+					onPress={() => navigation.navigate("MediaItemForm", { itemId: id })}
+				/>
+			)}
+			empty={{
+				icon: "play",
+				accent: "violet",
+				title: filterId === "drafts" ? "No drafts" : "No videos yet",
+				message: "Published videos show in everyone’s Media tab.",
+			}}
+			createAction={{ label: "New video", onPress: () => navigation.navigate("MediaItemForm", {}) }}
+		/>
+	)
+}
+
+const styles = StyleSheet.create({ thumbnail: { width: 84, height: 60 } })
