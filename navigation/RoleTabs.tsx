@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
+import { StudentSync } from "../components/missions/StudentSync"
 import { useActiveClass } from "../hooks/useActiveClass"
 import { useProfile } from "../hooks/useProfile"
 import type { TabParams } from "../types/navigation"
@@ -20,15 +21,18 @@ export function RoleTabs() {
 	const { role } = useProfile()
 	const isTeaching = useActiveClass()?.isTeaching ?? false
 	return (
-		<Tabs.Navigator
-			initialRouteName={role === "coordinator" && TAB_SCREENS.Admin ? "Admin" : undefined}
-			tabBar={(props) => <TabBar {...props} />}
-			screenOptions={{ headerShown: false }}
-		>
-			{getTabNames(role, isTeaching).map((name) => {
-				const component = TAB_SCREENS[name]
-				return component && <Tabs.Screen key={name} name={name} component={component} />
-			})}
-		</Tabs.Navigator>
+		<>
+			{role === "student" && <StudentSync />}
+			<Tabs.Navigator
+				initialRouteName={role === "coordinator" && TAB_SCREENS.Admin ? "Admin" : undefined}
+				tabBar={(props) => <TabBar {...props} />}
+				screenOptions={{ headerShown: false }}
+			>
+				{getTabNames(role, isTeaching).map((name) => {
+					const component = TAB_SCREENS[name]
+					return component && <Tabs.Screen key={name} name={name} component={component} />
+				})}
+			</Tabs.Navigator>
+		</>
 	)
 }

@@ -17,6 +17,11 @@ import { ClassPickerScreen } from "../screens/classes/ClassPickerScreen"
 import { LessonPlanScreen } from "../screens/lessons/LessonPlanScreen"
 import { MediaItemScreen } from "../screens/library/MediaItemScreen"
 import { MediaViewerScreen } from "../screens/media/MediaViewerScreen"
+import { CelebrationScreen } from "../screens/journey/CelebrationScreen"
+import { MediaViewerScreen } from "../screens/media/MediaViewerScreen"
+import { MissionDetailScreen } from "../screens/missions/MissionDetailScreen"
+import { InboxScreen } from "../screens/notifications/InboxScreen"
+import { EditProfileScreen } from "../screens/profile/EditProfileScreen"
 import { ComposeScreen } from "../screens/mural/ComposeScreen"
 import { PostDetailScreen } from "../screens/mural/PostDetailScreen"
 import { InboxScreen } from "../screens/notifications/InboxScreen"
@@ -43,6 +48,12 @@ export function SignedInStack() {
 			<Stack.Screen name="Compose" component={ComposeScreen} />
 			<Stack.Screen name="PostDetail" component={PostDetailScreen} />
 			{PEOPLE_ADMIN_SCREENS}
+			<Stack.Screen name="MissionDetail" component={MissionDetailScreen} />
+			<Stack.Screen
+				name="Celebration"
+				component={CelebrationScreen}
+				options={{ animation: "fade" }}
+			/>
 			<Stack.Screen name="Settings" component={SettingsScreen} />
 			<Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
 			<Stack.Screen name="Uploads" component={UploadsScreen} />

@@ -129,6 +129,10 @@ export interface Links {
 	subscribe(listener: (url: string) => void): Unsubscribe
 }
 
+export interface Haptics {
+	notifySuccess(): void
+}
+
 /** Everything outside JavaScript that the app uses. The entry point supplies it. */
 export interface Services {
 	apiUrl: string
@@ -139,6 +143,7 @@ export interface Services {
 	network: NetworkStatus
 	files: FileStore
 	documents: Documents
+	haptics: Haptics
 	mediaPicker: MediaPicker
 	videos: Videos
 	/** Loads an image into the cache. Resolves with false on failure. */

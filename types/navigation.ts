@@ -39,6 +39,7 @@ export type RootParams = {
 
 	// Student missions
 	MissionDetail: { classId: string; releaseId: string; queueItemId?: string }
+	Celebration: { celebrations: Schemas["Celebration"][] }
 
 	// Teaching
 	SendMission: { classId: string; missionId: string; queueItemId?: string }

@@ -8,6 +8,7 @@ import {
 	type ViewStyle,
 } from "react-native"
 import { Portal } from "react-native-paper"
+import { useOverlayRegistration } from "../../hooks/useOpenOverlays"
 import { createThemedStyles } from "../../hooks/useTheme"
 
 interface OverlayProps {
@@ -24,6 +25,7 @@ interface OverlayProps {
 export function Overlay({ label, onClose, style, children }: OverlayProps) {
 	const styles = useStyles()
 
+	useOverlayRegistration()
 	useEffect(() => Keyboard.dismiss(), [])
 	useEffect(() => {
 		const subscription = BackHandler.addEventListener("hardwareBackPress", () => {

@@ -37,6 +37,7 @@ export function createBrowserServices(apiUrl: string): Services {
 		network: browserNetwork,
 		files: browserFileStore,
 		documents: browserDocuments,
+		haptics: { notifySuccess: () => undefined },
 		mediaPicker: browserMediaPicker,
 		videos: browserVideos,
 		// In a browser, expo-image prefetches without the headers.

@@ -5,6 +5,7 @@ import { connectSocket } from "../socket"
 import type { Services } from "../types"
 import { documents } from "./documents"
 import { fileStore } from "./files"
+import { haptics } from "./haptics"
 import { createLinks } from "./links"
 import { mediaPicker } from "./mediaPicker"
 import { createNetworkStatus } from "./network"
@@ -23,6 +24,7 @@ export function createNativeServices(configuredApiUrl: string | undefined): Serv
 		network: createNetworkStatus(apiUrl),
 		files: fileStore,
 		documents,
+		haptics,
 		mediaPicker,
 		videos,
 		prefetchImage: ({ uri, headers }) => Image.prefetch(uri, { headers }),

@@ -45,6 +45,7 @@ export function createTestEnvironment() {
 		mediaPicker: createMemoryMediaPicker(files),
 		videos: createMemoryVideos(),
 		prefetchImage: jest.fn(async () => true),
+		haptics: { notifySuccess: jest.fn() },
 		documents: {
 			pickDocument: jest.fn(),
 			createTextFile: jest.fn(),

@@ -1,0 +1,34 @@
+import { StyleSheet } from "react-native"
+import { formatDueStatus } from "../../helpers/studentMissions"
+import type { DisplayedMission } from "../../hooks/useStudentMissions"
+import { Card } from "../ui/Card"
+import { Icon } from "../ui/Icon"
+import { PointsBadge } from "../ui/PointsBadge"
+import { Column, Row } from "../ui/Stack"
+import { Text } from "../ui/Text"
+
+export function MissionBrief({ mission }: { mission: DisplayedMission }) {
+	const { title, instructions, points, value, status, dueAt } = mission
+	const { accentColor } = value
+	return (
+		<Card accent={accentColor}>
+			<Column gap="xs">
+				<Row>
+					<Icon name={value.icon} size={16} accent={accentColor} />
+					<Text variant="small" weight="extraBold" accent={accentColor} style={styles.overline}>
+						{dueAt && status !== "done"
+							? `${value.name} · ${formatDueStatus(status, dueAt)}`
+							: value.name}
+					</Text>
+					<PointsBadge points={points} isReward />
+				</Row>
+				<Text role="heading" variant="title">
+					{title}
+				</Text>
+				<Text selectable>{instructions}</Text>
+			</Column>
+		</Card>
+	)
+}
+
+const styles = StyleSheet.create({ overline: { flex: 1 } })

@@ -1,0 +1,100 @@
+import { yupResolver } from "@hookform/resolvers/yup"
+import { useEffect, useRef } from "react"
+import { useForm } from "react-hook-form"
+import { boolean, mixed, object } from "yup"
+import { describeRequiredProof, hasRequiredProof, type ProofType } from "../helpers/proof"
+import { createTextSchema, MAX_LENGTHS } from "../helpers/validation"
+import type { Draft } from "../store/draftsSlice"
+import type { LocalMedia } from "../types/records"
+import { useDraft } from "./useDraft"
+import { useSession } from "./useSession"
+import type { DisplayedMission } from "./useStudentMissions"
+import { useEnqueue } from "./useUploadQueue"
+
+type ProofValues = Required<Draft>
+
+interface ProofFormCallbacks {
+	onQueued(): void
+	onInvalid(): void
+}
+
+function createProofSchema(proofTypes: ProofType[]) {
+	const path = proofTypes.includes("text") ? "text" : "attachment"
+	return object({
+		text: createTextSchema(MAX_LENGTHS.proof),
+		attachment: mixed<LocalMedia>().nullable().defined(),
+		shareOnMural: boolean().defined(),
+	}).test(
+		({ text, attachment }, { createError }) =>
+			hasRequiredProof(proofTypes, text, attachment?.mediaType) ||
+			createError({ path, message: describeRequiredProof(proofTypes) }),
+	)
+}
+
+/** The draft wins over the queued submission, which wins over the previous attempt's text. */
+function getInitialValues(mission: DisplayedMission, draft: Draft | undefined): ProofValues {
+	const previousAttempt = mission.attempts.at(-1)
+	const saved = draft ?? mission.queuedSubmission?.write
+	return {
+		text: saved?.text ?? previousAttempt?.text ?? "",
+		attachment: saved?.attachment ?? null,
+		shareOnMural: saved?.shareOnMural ?? previousAttempt?.shareOnMural ?? false,
+	}
+}
+
+/** Saves every change as a draft. Submitting replaces the mission's queued submission, if any. */
+export function useProofForm(
+	mission: DisplayedMission,
+	{ onQueued, onInvalid }: ProofFormCallbacks,
+) {
+	const { classId, releaseId, title, proofTypes, queuedSubmission } = mission
+	const { files } = useSession()
+	const enqueue = useEnqueue()
+	const draftKey = `submission:${releaseId}` as const
+	const { initialDraft, saveDraft, removeDraft } = useDraft(draftKey)
+	const isQueuing = useRef(false)
+	const { control, formState, getValues, handleSubmit, setValue, subscribe, trigger } =
+		useForm<ProofValues>({
+			defaultValues: getInitialValues(mission, initialDraft),
+			resolver: yupResolver(createProofSchema(proofTypes)),
+		})
+
+	useEffect(
+		() =>
+			subscribe({
+				formState: { values: true },
+				// An event without `name` is a change of state, such as the end of a submit.
+				callback: ({ name, values }) => name && saveDraft({ ...values }),
+			}),
+		[saveDraft, subscribe],
+	)
+
+	function setAttachment(attachment: LocalMedia | null): void {
+		const previousAttachment = getValues("attachment")
+		setValue("attachment", attachment)
+		// An attachment can also clear the error of the text field.
+		if (formState.isSubmitted) void trigger()
+		if (previousAttachment) void files.release(previousAttachment.fileName)
+	}
+
+	async function queueSubmission(values: ProofValues): Promise<void> {
+		if (isQueuing.current) return
+		isQueuing.current = true
+		const item = await enqueue(
+			{ type: "createSubmission", classId, releaseId, missionTitle: title, ...values },
+			{ replacedItemId: queuedSubmission?.id },
+		)
+		isQueuing.current = item !== undefined
+		if (!item) return
+		removeDraft()
+		onQueued()
+	}
+
+	return {
+		control,
+		draftKey,
+		isSubmitting: formState.isSubmitting,
+		setAttachment,
+		submitProof: () => handleSubmit(queueSubmission, onInvalid)(),
+	}
+}

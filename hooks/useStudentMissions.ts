@@ -1,0 +1,81 @@
+import { useMemo } from "react"
+import { useSWRConfig } from "swr"
+import {
+	addPendingAttempt,
+	hasAttempt,
+	removePendingAttempt,
+	type Attempt,
+	type StudentMission,
+} from "../helpers/studentMissions"
+import type { Schemas } from "../types/records"
+import { useApiQuery, type Query } from "./useApiQuery"
+import { useSessionEvent } from "./useSession"
+import { isPendingOrApplied, useQueueItems, type QueueItemOf } from "./useUploadQueue"
+
+export type QueuedSubmission = QueueItemOf<"createSubmission">
+type QueuedWithdrawal = QueueItemOf<"withdrawSubmission">
+
+/** A mission as it will be once the upload queue is empty. */
+export interface DisplayedMission extends StudentMission {
+	/** An attempt that the server does not have yet, in any queue status. */
+	queuedSubmission: QueuedSubmission | undefined
+	/** A withdrawal of one of the server's attempts, in any queue status. */
+	queuedWithdrawal: QueuedWithdrawal | undefined
+}
+
+function applyQueue(
+	serverMission: StudentMission,
+	submissions: QueuedSubmission[],
+	withdrawals: QueuedWithdrawal[],
+): DisplayedMission {
+	const queuedSubmission = submissions.findLast(
+		({ write, recordId }) =>
+			write.releaseId === serverMission.releaseId && !hasAttempt(serverMission, recordId),
+	)
+	const queuedWithdrawal = withdrawals.findLast(({ write }) =>
+		hasAttempt(serverMission, write.submissionId),
+	)
+	const mission =
+		queuedWithdrawal && isPendingOrApplied(queuedWithdrawal)
+			? removePendingAttempt(serverMission, queuedWithdrawal.write.submissionId)
+			: serverMission
+	const isQueuedForReview =
+		mission.status === "available" && !!queuedSubmission && isPendingOrApplied(queuedSubmission)
+	const status = isQueuedForReview ? "in_review" : mission.status
+	return { ...mission, status, queuedSubmission, queuedWithdrawal }
+}
+
+export function useStudentMissions(classId: string): Query<DisplayedMission[]> {
+	const { data: page, error, refresh } = useApiQuery("/me/missions", { query: { classId } })
+	const submissions = useQueueItems("createSubmission")
+	const withdrawals = useQueueItems("withdrawSubmission")
+	const data = useMemo(
+		() => page?.items.map((mission) => applyQueue(mission, submissions, withdrawals)),
+		[page, submissions, withdrawals],
+	)
+	return { data, error, refresh }
+}
+
+/** Writes applied submissions and withdrawals to the cache, in case the refetch after them fails. */
+export function useMissionCacheUpdates(): void {
+	const { mutate } = useSWRConfig()
+
+	function updateMissions(update: (mission: StudentMission) => StudentMission): Promise<unknown> {
+		return mutate<Schemas["Page_StudentMission_"]>(
+			(key) => String(key).startsWith("/me/missions"),
+			(page) => page && { ...page, items: page.items.map(update) },
+			{ revalidate: false },
+		)
+	}
+
+	useSessionEvent((event) => {
+		if (event.type !== "writeApplied") return
+		const { write, result } = event
+		if (write.type === "createSubmission" && result) {
+			return updateMissions((mission) => addPendingAttempt(mission, result as Attempt))
+		}
+		if (write.type === "withdrawSubmission") {
+			return updateMissions((mission) => removePendingAttempt(mission, write.submissionId))
+		}
+	})
+}

@@ -1,0 +1,27 @@
+import { MissingMission } from "../../components/missions/MissingMission"
+import { MissionOutcome } from "../../components/missions/MissionOutcome"
+import { ProofForm } from "../../components/missions/ProofForm"
+import { useClass } from "../../hooks/useActiveClass"
+import { useStudentMission } from "../../hooks/useStudentMission"
+import type { ScreenProps } from "../../types/navigation"
+
+export function MissionDetailScreen({ navigation, route }: ScreenProps<"MissionDetail">) {
+	const { classId, releaseId, queueItemId } = route.params
+	const query = useStudentMission(classId, releaseId)
+	const isArchived = useClass(classId)?.archived
+	const mission = query.data
+	if (!mission) return <MissingMission releaseId={releaseId} query={query} />
+
+	const { status, queuedSubmission } = mission
+	const hasUneditedUpload = queuedSubmission !== undefined && queuedSubmission.id !== queueItemId
+	if (status !== "available" || isArchived || hasUneditedUpload) {
+		return <MissionOutcome mission={mission} refresh={query.refresh} />
+	}
+	return (
+		<ProofForm
+			key={releaseId}
+			mission={mission}
+			onQueued={() => navigation.setParams({ queueItemId: undefined })}
+		/>
+	)
+}
