@@ -1,6 +1,6 @@
 import uuid from "react-native-uuid"
 import type { Media, MediaType } from "../../../types/records"
-import { defineRoute } from "../route"
+import { defineRoute, FakeRefusal } from "../route"
 import type { FakeState } from "../state"
 
 export function addMedia(state: FakeState, mediaType: MediaType): Media {
@@ -8,6 +8,13 @@ export function addMedia(state: FakeState, mediaType: MediaType): Media {
 	const media = { mediaKey: uuid.v4(), mediaType, width: 1280, height: 720, durationSec }
 	state.media.push(media)
 	return media
+}
+
+export function findAttachedMedia(state: FakeState, mediaKey?: string | null): Media | null {
+	if (!mediaKey) return null
+	const media = state.media.find((candidate) => candidate.mediaKey === mediaKey)
+	if (media) return media
+	throw new FakeRefusal(422, "unknown_media", `mediaKey ${mediaKey} is not one of your uploads`)
 }
 
 export const MEDIA_ROUTES = [

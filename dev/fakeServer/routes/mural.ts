@@ -3,6 +3,7 @@ import type { Post, PostComment } from "../../../helpers/posts"
 import type { Profile } from "../../../types/records"
 import { createPage, defineRoute, FakeRefusal, findRecord, type FakeRequest } from "../route"
 import { toPerson, type FakeState } from "../state"
+import { findAttachedMedia } from "./media"
 
 const MAX_PINNED_COUNT = 3
 
@@ -85,7 +86,7 @@ function findPost(request: FakeRequest): Post {
 }
 
 function getMediaFields(state: FakeState, mediaKey: string | null = null) {
-	const media = state.media.find((each) => each.mediaKey === mediaKey) ?? null
+	const media = findAttachedMedia(state, mediaKey)
 	return { mediaKey, media, mediaType: media?.mediaType ?? null }
 }
 

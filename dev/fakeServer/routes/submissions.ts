@@ -3,6 +3,7 @@ import { applyReview, getMissionIds, listMemberIds, notifyAboutMission } from ".
 import { addSubmission } from "../missionRecords"
 import { getMissionStatus, listAttempts } from "../progress"
 import { createPage, defineRoute, FakeRefusal, findRecord } from "../route"
+import { findAttachedMedia } from "./media"
 import { isReleaseOpen } from "./releases"
 
 const REFUSALS_BY_STATUS = {
@@ -37,7 +38,7 @@ export const SUBMISSION_ROUTES = [
 		const status = getMissionStatus(listAttempts(state, user.id, release.missionId))
 		if (status !== "available") throw REFUSALS_BY_STATUS[status]
 		const { proofTypes } = findRecord(state.missions, release.missionId, "mission")
-		const media = state.media.find(({ mediaKey }) => mediaKey === body.mediaKey) ?? null
+		const media = findAttachedMedia(state, body.mediaKey)
 		if (!hasRequiredProof(proofTypes, body.text ?? "", media?.mediaType)) {
 			throw new FakeRefusal(422, "proof_required", describeRequiredProof(proofTypes))
 		}

@@ -1,0 +1,57 @@
+import { AxiosError } from "axios"
+import { startAppRuntime, type AppRuntime } from "../../store/appRuntime"
+import type { LocalMedia } from "../../types/records"
+import { createTestEnvironment } from "../support/testEnvironment"
+
+export const PICKED_PHOTO_URI = "file:///cache/picked.jpg"
+
+export const dropConnection = () => Promise.reject(new AxiosError("Network Error"))
+export const neverRespond = () => new Promise<never>(() => undefined)
+
+/** Runs every pending promise, and every timer that is due within `durationMs`. */
+export const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs)
+
+export type QueueHarness = Awaited<ReturnType<typeof createQueueHarness>>
+
+/** A signed-in student's runtime without any screens. It needs Jest's fake timers. */
+export async function createQueueHarness() {
+	const environment = createTestEnvironment()
+	await environment.saveCredentials(environment.student)
+	let runtime: AppRuntime = await startAppRuntime(environment.services)
+	const getSession = () => runtime.getSnapshot().session!
+
+	return {
+		...environment,
+		getRuntime: () => runtime,
+		getSession,
+		listItems: () => getSession().store.getState().uploadQueue.items,
+		/** The texts of the server's posts, oldest first. */
+		listPostTexts: () => environment.state.posts.map(({ text }) => text).reverse(),
+		async restartApp() {
+			runtime.stop()
+			runtime = await startAppRuntime(environment.services)
+			await advanceTime()
+		},
+		pickPhoto() {
+			environment.services.files.uris.add(PICKED_PHOTO_URI)
+			return getSession().files.saveMedia(PICKED_PHOTO_URI, {
+				mediaType: "photo",
+				mimeType: "image/jpeg",
+				width: 400,
+				height: 300,
+				durationSec: null,
+			})
+		},
+		async queuePost(text: string, attachment: LocalMedia | null = null) {
+			const classId = environment.schoolClass.id
+			const item = await getSession().queue.enqueue({
+				type: "createPost",
+				classId,
+				text,
+				attachment,
+			})
+			await advanceTime()
+			return item
+		},
+	}
+}
