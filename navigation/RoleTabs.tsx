@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import { StudentSync } from "../components/missions/StudentSync"
 import { useActiveClass } from "../hooks/useActiveClass"
 import { useProfile } from "../hooks/useProfile"
+import { useReviewQueue } from "../hooks/useReviewQueue"
 import type { TabParams } from "../types/navigation"
 import type { Role } from "../types/records"
 import { TabBar } from "./TabBar"
@@ -20,6 +21,8 @@ function getTabNames(role: Role, isTeaching: boolean): (keyof TabParams)[] {
 export function RoleTabs() {
 	const { role } = useProfile()
 	const isTeaching = useActiveClass()?.isTeaching ?? false
+	// This read also keeps the review queue cached for offline use.
+	const { pendingCount } = useReviewQueue()
 	return (
 		<>
 			{role === "student" && <StudentSync />}
@@ -30,7 +33,16 @@ export function RoleTabs() {
 			>
 				{getTabNames(role, isTeaching).map((name) => {
 					const component = TAB_SCREENS[name]
-					return component && <Tabs.Screen key={name} name={name} component={component} />
+					return (
+						component && (
+							<Tabs.Screen
+								key={name}
+								name={name}
+								component={component}
+								options={{ tabBarBadge: name === "Teaching" ? pendingCount : undefined }}
+							/>
+						)
+					)
 				})}
 			</Tabs.Navigator>
 		</>

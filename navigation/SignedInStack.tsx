@@ -14,19 +14,24 @@ import { ScheduleCopyScreen } from "../screens/admin/lessons/ScheduleCopyScreen"
 import { MediaItemFormScreen } from "../screens/admin/library/MediaItemFormScreen"
 import { MediaItemListScreen } from "../screens/admin/library/MediaItemListScreen"
 import { ClassPickerScreen } from "../screens/classes/ClassPickerScreen"
+import { CelebrationScreen } from "../screens/journey/CelebrationScreen"
 import { LessonPlanScreen } from "../screens/lessons/LessonPlanScreen"
 import { MediaItemScreen } from "../screens/library/MediaItemScreen"
 import { MediaViewerScreen } from "../screens/media/MediaViewerScreen"
 import { CelebrationScreen } from "../screens/journey/CelebrationScreen"
 import { MissionDetailScreen } from "../screens/missions/MissionDetailScreen"
-import { InboxScreen } from "../screens/notifications/InboxScreen"
-import { EditProfileScreen } from "../screens/profile/EditProfileScreen"
 import { ComposeScreen } from "../screens/mural/ComposeScreen"
 import { PostDetailScreen } from "../screens/mural/PostDetailScreen"
+import { InboxScreen } from "../screens/notifications/InboxScreen"
+import { EditProfileScreen } from "../screens/profile/EditProfileScreen"
+import { ReviewScreen } from "../screens/review/ReviewScreen"
+import { StudentProfileScreen } from "../screens/roster/StudentProfileScreen"
 import { AuditLogScreen } from "../screens/safety/AuditLogScreen"
 import { ReportsScreen } from "../screens/safety/ReportsScreen"
 import { ChangePasswordScreen } from "../screens/settings/ChangePasswordScreen"
 import { SettingsScreen } from "../screens/settings/SettingsScreen"
+import { ReleaseDetailScreen } from "../screens/teaching/ReleaseDetailScreen"
+import { SendMissionScreen } from "../screens/teaching/SendMissionScreen"
 import { UploadsScreen } from "../screens/uploads/UploadsScreen"
 import { RoleTabs } from "./RoleTabs"
 import { SignedInLayout } from "./SignedInLayout"
@@ -51,6 +56,10 @@ export function SignedInStack() {
 				component={CelebrationScreen}
 				options={{ animation: "fade" }}
 			/>
+			<Stack.Screen name="SendMission" component={SendMissionScreen} />
+			<Stack.Screen name="ReleaseDetail" component={ReleaseDetailScreen} />
+			<Stack.Screen name="Review" component={ReviewScreen} />
+			<Stack.Screen name="StudentProfile" component={StudentProfileScreen} />
 			<Stack.Screen name="Settings" component={SettingsScreen} />
 			<Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
 			<Stack.Screen name="Uploads" component={UploadsScreen} />

@@ -1,11 +1,13 @@
 import type { ComponentType } from "react"
 import { AdminScreen } from "../screens/admin/AdminScreen"
+import { JourneyScreen } from "../screens/journey/JourneyScreen"
 import { LessonsScreen } from "../screens/lessons/LessonsScreen"
 import { MediaScreen } from "../screens/library/MediaScreen"
-import { MuralScreen } from "../screens/mural/MuralScreen"
-import { JourneyScreen } from "../screens/journey/JourneyScreen"
 import { MissionsScreen } from "../screens/missions/MissionsScreen"
+import { MuralScreen } from "../screens/mural/MuralScreen"
 import { ProfileScreen } from "../screens/profile/ProfileScreen"
+import { RosterScreen } from "../screens/roster/RosterScreen"
+import { TeachingScreen } from "../screens/teaching/TeachingScreen"
 import type { TabParams } from "../types/navigation"
 
 export const TAB_SCREENS: Partial<Record<keyof TabParams, ComponentType>> = {
@@ -15,5 +17,7 @@ export const TAB_SCREENS: Partial<Record<keyof TabParams, ComponentType>> = {
 	Lessons: LessonsScreen,
 	Missions: MissionsScreen,
 	Journey: JourneyScreen,
+	Teaching: TeachingScreen,
+	Roster: RosterScreen,
 	Profile: ProfileScreen,
 }

@@ -3,13 +3,15 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 import type { LocalMedia, Media, Schemas } from "./records"
 import type { RosterUpload } from "./rosterImport"
 
+export type TeachingSection = "missions" | "review" | "roster"
+
 export type TabParams = {
 	Mural: undefined
 	Missions: undefined
 	Journey: { valueId?: string } | undefined
 	Media: undefined
 	Lessons: undefined
-	Teaching: { section?: "missions" | "review" } | undefined
+	Teaching: { section?: TeachingSection } | undefined
 	Roster: undefined
 	Admin: undefined
 	Profile: undefined
@@ -43,7 +45,9 @@ export type RootParams = {
 
 	// Teaching
 	SendMission: { classId: string; missionId: string; queueItemId?: string }
-	Review: { classId?: string; submissionId: string; queueItemId?: string }
+	ReleaseDetail: { classId: string; missionId: string }
+	/** `classId` and `releaseId` limit the submissions that follow. */
+	Review: { classId?: string; releaseId?: string; submissionId: string; queueItemId?: string }
 	StudentProfile: { classId: string; userId: string }
 
 	// Lessons and library

@@ -14,6 +14,7 @@ import { SCHOOL_ROUTES } from "./school"
 import { SESSION_ROUTES } from "./session"
 import { STUDENT_MISSION_ROUTES } from "./studentMissions"
 import { SUBMISSION_ROUTES } from "./submissions"
+import { TEACHING_ROUTES } from "./teaching"
 import { USER_ROUTES } from "./users"
 
 export const FAKE_ROUTES: FakeRoute[] = [
@@ -27,6 +28,7 @@ export const FAKE_ROUTES: FakeRoute[] = [
 	...ACCOUNT_ROUTES,
 	...RELEASE_ROUTES,
 	...SUBMISSION_ROUTES,
+	...TEACHING_ROUTES,
 	...STUDENT_MISSION_ROUTES,
 	...MURAL_ROUTES,
 	...JOURNEY_ADMIN_ROUTES,

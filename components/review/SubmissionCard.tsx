@@ -1,0 +1,56 @@
+import { formatDateTime, formatTimeAgo } from "../../helpers/dates"
+import { MAX_ATTEMPT_COUNT } from "../../helpers/proof"
+import { getFirstName } from "../../helpers/text"
+import { useTeachingClasses } from "../../hooks/useTeachingClasses"
+import type { Schemas } from "../../types/records"
+import { MediaView } from "../media/MediaView"
+import { Avatar } from "../ui/Avatar"
+import { Badge } from "../ui/Badge"
+import { Card } from "../ui/Card"
+import { PointsBadge } from "../ui/PointsBadge"
+import { Column, Row } from "../ui/Stack"
+import { Text } from "../ui/Text"
+
+/** A shorter gap between pressing Send and receipt is an ordinary upload. */
+const MIN_NOTABLE_DELAY_MS = 60_000
+
+export function SubmissionCard({ submission }: { submission: Schemas["SubmissionDetail"] }) {
+	const { student, mission, media, text, attempt, queuedAt, submittedAt } = submission
+	const hasSeveralClasses = useTeachingClasses().length > 1
+	const wasDelayed = Date.parse(submittedAt) - Date.parse(queuedAt) >= MIN_NOTABLE_DELAY_MS
+	return (
+		<Card>
+			<Row gap="sm">
+				<Avatar person={student} />
+				<Column fill>
+					<Text role="heading" weight="extraBold">
+						{student.name}
+					</Text>
+					<Text variant="caption" color="textMuted">
+						{mission.title} · {formatTimeAgo(submittedAt)}
+					</Text>
+				</Column>
+				<PointsBadge points={mission.points} isReward />
+			</Row>
+			{media && (
+				<MediaView media={media} label={`${getFirstName(student.name)}’s ${media.mediaType}`} />
+			)}
+			{!!text && <Text selectable>{text}</Text>}
+			<Row wrap>
+				<Badge
+					label={`Attempt ${attempt} of ${MAX_ATTEMPT_COUNT}`}
+					icon="time-outline"
+					accent={attempt < MAX_ATTEMPT_COUNT ? "neutral" : "amber"}
+				/>
+				{submission.isLate && <Badge label="Late" accent="red" />}
+				{submission.shareOnMural && <Badge label="Goes on mural" icon="chatbubbles" accent="sky" />}
+				{hasSeveralClasses && <Badge label={submission.className} icon="school" />}
+			</Row>
+			{wasDelayed && (
+				<Text variant="caption" color="textMuted">
+					Sent {formatDateTime(queuedAt)} · Received {formatDateTime(submittedAt)}
+				</Text>
+			)}
+		</Card>
+	)
+}

@@ -1,0 +1,36 @@
+import { formatProofTypes } from "../../helpers/proof"
+import type { Schemas } from "../../types/records"
+import { Badge } from "../ui/Badge"
+import { Card } from "../ui/Card"
+import { IconTile } from "../ui/IconTile"
+import { PointsBadge } from "../ui/PointsBadge"
+import { Column, Row } from "../ui/Stack"
+import { Text } from "../ui/Text"
+
+interface MissionSummaryCardProps {
+	mission: Omit<Schemas["SubmissionMission"], "id">
+}
+
+export function MissionSummaryCard({ mission }: MissionSummaryCardProps) {
+	const { title, instructions, points, proofTypes, value } = mission
+	return (
+		<Card>
+			<Row gap="sm">
+				<IconTile icon={value.icon} accent={value.accentColor} />
+				<Column fill>
+					<Text variant="caption" weight="extraBold" accent={value.accentColor}>
+						{value.name}
+					</Text>
+					<Text role="heading" variant="subtitle">
+						{title}
+					</Text>
+				</Column>
+			</Row>
+			<Text color="textMuted">{instructions}</Text>
+			<Row wrap>
+				<PointsBadge points={points} isReward />
+				<Badge label={formatProofTypes(proofTypes)} icon="attach" />
+			</Row>
+		</Card>
+	)
+}

@@ -1,0 +1,55 @@
+import { useEffect, useState } from "react"
+import type { RootParams } from "../types/navigation"
+import type { Schemas } from "../types/records"
+import { useApiQuery, type Query } from "./useApiQuery"
+import { usePrefetchMedia } from "./usePrefetchMedia"
+import { useReviewQueue, type ReviewQueue } from "./useReviewQueue"
+
+/** The next page is requested when fewer submissions than this follow the open one. */
+const LOOKAHEAD_COUNT = 5
+
+interface ReviewSequence {
+	queue: ReviewQueue
+	/** Null when no loaded submission is left. */
+	submissionId: string | null
+	submission: Query<Schemas["SubmissionDetail"]>
+	/** Includes the open submission while it has no review. */
+	pendingCount: number
+	hasNext: boolean
+	openNext(): void
+	openSubmission(submissionId: string): void
+}
+
+/** Steps through the review queue. A refetch never replaces the submission that is open. */
+export function useReviewSequence(params: RootParams["Review"]): ReviewSequence {
+	const { classId, releaseId } = params
+	const queue = useReviewQueue(classId)
+	const [submissionId, setSubmissionId] = useState<string | null>(params.submissionId)
+	const pending = queue.data?.filter((each) => !releaseId || each.releaseId === releaseId) ?? []
+	const index = pending.findIndex(({ id }) => id === submissionId)
+	const next = pending[index + 1] ?? pending.find(({ id }) => id !== submissionId)
+	if (submissionId === null && next) setSubmissionId(next.id)
+
+	const listed = pending[index] ?? queue.reviewedSubmissions.find(({ id }) => id === submissionId)
+	const detail = useApiQuery(
+		"/submissions/{submission_id}",
+		submissionId && !listed ? { path: { submission_id: submissionId } } : null,
+	)
+	usePrefetchMedia(next?.media)
+
+	const { hasMore, isLoadingMore, error, loadMore } = queue
+	const needsPage = hasMore && !isLoadingMore && !error && pending.length - index <= LOOKAHEAD_COUNT
+	useEffect(() => {
+		if (needsPage) loadMore()
+	}, [needsPage, loadMore])
+
+	return {
+		queue,
+		submissionId,
+		submission: { ...detail, data: listed ?? detail.data },
+		pendingCount: releaseId ? pending.length : queue.pendingCount,
+		hasNext: next !== undefined,
+		openNext: () => setSubmissionId(next?.id ?? null),
+		openSubmission: setSubmissionId,
+	}
+}

@@ -1,0 +1,119 @@
+import { useState } from "react"
+import { DetailScreen } from "../../components/layout/DetailScreen"
+import { SubmissionReview } from "../../components/review/SubmissionReview"
+import { UnsentFeedback } from "../../components/review/UnsentFeedback"
+import { Button } from "../../components/ui/Button"
+import { EmptyState } from "../../components/ui/EmptyState"
+import { QueryContent } from "../../components/ui/QueryContent"
+import { ScrollContent } from "../../components/ui/ScrollContent"
+import { Text } from "../../components/ui/Text"
+import { formatCount, getFirstName } from "../../helpers/text"
+import { useToast } from "../../hooks/useOverlays"
+import { UNDO_WINDOW_MS } from "../../hooks/useReviewForm"
+import { useReviewSequence } from "../../hooks/useReviewSequence"
+import { useServerAction } from "../../hooks/useServerAction"
+import { useSession } from "../../hooks/useSession"
+import { isRefusal } from "../../services/api/errors"
+import type { ScreenProps } from "../../types/navigation"
+import type { WriteOf } from "../../types/writes"
+
+type Review = WriteOf<"reviewSubmission">
+
+/** A notification can change the params of the open screen, which starts a new run. */
+export function ReviewScreen(props: ScreenProps<"Review">) {
+	const { submissionId, queueItemId } = props.route.params
+	return <ReviewRun key={`${submissionId}:${queueItemId}`} {...props} />
+}
+
+function ReviewRun({ navigation, route: { params } }: ScreenProps<"Review">) {
+	const { queue: uploadQueue, drafts } = useSession()
+	const showToast = useToast()
+	const { runAction } = useServerAction()
+	const sequence = useReviewSequence(params)
+	const { queue, submissionId, submission, pendingCount } = sequence
+	const [reviewedCount, setReviewedCount] = useState(0)
+
+	async function undoReview(review: Review, queueItemId: string): Promise<void> {
+		if (!(await uploadQueue.undo(queueItemId))) {
+			return showToast({ message: "Too late to undo. This review was already sent." })
+		}
+		// The draft is in memory at once, so the form that opens below starts from it.
+		const draft = { text: review.feedback, attachment: null }
+		const draftSave = drafts.save(`review:${review.submissionId}`, draft)
+		setReviewedCount((count) => count - 1)
+		if (navigation.isFocused()) sequence.openSubmission(review.submissionId)
+		else navigation.navigate("Review", { ...params, submissionId: review.submissionId })
+		await draftSave
+	}
+
+	function handleQueued(review: Review, queueItemId: string): void {
+		const firstName = getFirstName(review.studentName)
+		setReviewedCount((count) => count + 1)
+		sequence.openNext()
+		showToast({
+			message:
+				review.outcome === "approve"
+					? `Approved ${firstName}’s work`
+					: `Asked ${firstName} to redo`,
+			action: { label: "Undo", onPress: () => runAction(() => undoReview(review, queueItemId)) },
+			durationMs: UNDO_WINDOW_MS,
+		})
+	}
+
+	const nextButton = sequence.hasNext && (
+		<Button label="Next submission" icon="arrow-forward" onPress={sequence.openNext} />
+	)
+
+	if (submission.data) {
+		return (
+			<SubmissionReview
+				key={submission.data.id}
+				submission={submission.data}
+				queueItemId={params.queueItemId}
+				progress={
+					<Text variant="small" weight="bold" color="textMuted" maxFontSizeMultiplier={1.5}>
+						{reviewedCount + 1} of {reviewedCount + Math.max(pendingCount, 1)}
+					</Text>
+				}
+				nextButton={nextButton}
+				onQueued={handleQueued}
+			/>
+		)
+	}
+
+	if (submissionId && isRefusal(submission.error)) {
+		return (
+			<DetailScreen title="Review" footer={nextButton}>
+				<ScrollContent>
+					<EmptyState
+						icon="arrow-undo"
+						accent="amber"
+						title="This work is no longer here"
+						message="The student may have taken it back to change it."
+					/>
+					<UnsentFeedback submissionId={submissionId} />
+				</ScrollContent>
+			</DetailScreen>
+		)
+	}
+
+	// Without an open submission, the run is over only once the queue's last page has loaded.
+	const remainder = { ...queue, data: queue.hasMore ? undefined : queue.data }
+	return (
+		<DetailScreen title="Review">
+			<QueryContent<unknown> query={submissionId ? submission : remainder} skeleton="media">
+				{() => (
+					<ScrollContent>
+						<EmptyState
+							icon="checkmark-done"
+							accent="green"
+							title="All done!"
+							message={`You reviewed ${formatCount(reviewedCount, "submission")}.`}
+							action={{ label: "Finish", onPress: navigation.goBack }}
+						/>
+					</ScrollContent>
+				)}
+			</QueryContent>
+		</DetailScreen>
+	)
+}
