@@ -3,12 +3,12 @@
 from dataclasses import dataclass
 from uuid import UUID, uuid4, uuid5
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Text, Uuid, bindparam, column, select, table
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kindpatch.core.errors import ConflictError
+from kindpatch.core.errors import ConflictError, UnauthorizedError
 from kindpatch.core.models import Base, CreationTime
 
 
@@ -36,7 +36,30 @@ class WriteClaim:
     is_replay: bool
 
 
-INSERT_KEY = insert(IdempotencyKey).on_conflict_do_nothing().returning(IdempotencyKey.key)
+USERS = table("users", column("id", Uuid), column("erased_at"))
+# An erasure conflicts with this key-share lock. It either waits for the write and then deletes
+# what the write stored, or commits first, and then this statement finds no row.
+LOCK_ACCOUNT = (
+    select(USERS.c.id)
+    .where(USERS.c.id == bindparam("account_id"), USERS.c.erased_at.is_(None))
+    .with_for_update(read=True, key_share=True)
+)
+INSERT_KEY = (
+    insert(IdempotencyKey)
+    .from_select(
+        ["user_id", "key", "request_line"],
+        LOCK_ACCOUNT.add_columns(bindparam("new_key", type_=Text), bindparam("line", type_=Text)),
+        include_defaults=False,
+    )
+    .on_conflict_do_nothing()
+    .returning(IdempotencyKey.key)
+)
+
+
+async def lock_account(session: AsyncSession, user_id: UUID) -> None:
+    """Raise 401 if the account was erased after the request authenticated."""
+    if await session.scalar(LOCK_ACCOUNT, {"account_id": user_id}) is None:
+        raise UnauthorizedError("invalid_token", "The account of the access token was erased")
 
 
 async def claim_write(
@@ -44,12 +67,14 @@ async def claim_write(
 ) -> WriteClaim:
     """Claim `key`. A concurrent request with the same key blocks until this transaction ends."""
     if key is None:
+        await lock_account(session, user_id)
         return WriteClaim(uuid4(), is_replay=False)
     connection = await session.connection()
     inserted_key = await connection.scalar(
-        INSERT_KEY, {"user_id": user_id, "key": key, "request_line": request_line}
+        INSERT_KEY, {"account_id": user_id, "new_key": key, "line": request_line}
     )
     if inserted_key is None:
+        await lock_account(session, user_id)
         stored_key = await session.get_one(IdempotencyKey, (user_id, key))
         if stored_key.request_line != request_line:
             raise ConflictError(

@@ -13,6 +13,7 @@ from sqlalchemy import select
 from kindpatch.auth.actor import Actor
 from kindpatch.core.database import Database
 from kindpatch.core.errors import ApiError, NotFoundError
+from kindpatch.core.idempotency import lock_account
 from kindpatch.media.models import MediaFile
 from kindpatch.media.permissions import IS_MEDIA_VISIBLE, MEDIA_KEY
 from kindpatch.media.processing import import_media_file
@@ -68,6 +69,7 @@ async def create_media_file(
     try:
         async with database.begin_transaction() as session:
             await claim_upload_quota(session, actor)
+            await lock_account(session, actor.id)
             session.add(media_file)
     except ApiError:
         # Only a refusal proves a rollback: a COMMIT whose connection drops can have succeeded.

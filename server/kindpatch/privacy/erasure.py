@@ -14,7 +14,6 @@ from kindpatch.auth.sessions import revoke_sessions
 from kindpatch.classes.models import ClassMember
 from kindpatch.content_reports.models import ContentReport
 from kindpatch.core.database import Database
-from kindpatch.core.events import get_class_room, queue_event
 from kindpatch.core.idempotency import IdempotencyKey
 from kindpatch.core.mail import GENERATED_EMAIL_DOMAIN
 from kindpatch.core.models import get_current_time
@@ -22,6 +21,7 @@ from kindpatch.journey.models import PatchAward
 from kindpatch.media.cleanup import delete_unreferenced_rows
 from kindpatch.media.models import MediaFile
 from kindpatch.media.storage import delete_media_files
+from kindpatch.mural.events import queue_content_change
 from kindpatch.mural.models import Comment, Like, Post
 from kindpatch.notifications.delivery import notify_users
 from kindpatch.notifications.models import Notification
@@ -75,12 +75,8 @@ async def clear_erasure_request(session: AsyncSession, user_id: UUID) -> None:
 
 
 async def queue_post_removals(session: AsyncSession, user_id: UUID) -> None:
-    posts = await session.execute(
-        select(Post.id, Post.class_id).where(Post.author_id == user_id, ~Post.hidden)
-    )
-    for post_id, class_id in posts:
-        ids = {"classId": class_id, "postId": post_id}
-        queue_event(session, "post:changed", [get_class_room(class_id)], ids)
+    for post in await session.scalars(select(Post).where(Post.author_id == user_id)):
+        await queue_content_change(session, post)
 
 
 def anonymize_user(user: User) -> None:
@@ -100,7 +96,7 @@ async def erase_user(
         user = await get_visible_user(session, actor, user_id, lock=True)
         await delete_invites(session, user)
         anonymize_user(user)
-        # Changing the unique `email` waits for each open transaction that refers to the user.
+        # Changing the unique `email` waits for each write that holds `lock_account`.
         await session.flush()
         await queue_post_removals(session, user.id)
         for owner_column in OWNER_COLUMNS:

@@ -38,10 +38,7 @@ async def update_profile(session: AsyncSession, actor: Actor, changes: ProfileCh
     if changes.photo_key:
         await get_attachable_media(session, actor, changes.photo_key, "photo")
     if values:
-        # The condition keeps a request that races an erasure from restoring contact data.
-        await session.execute(
-            update(User).where(User.id == actor.id, User.erased_at.is_(None)).values(values)
-        )
+        await session.execute(update(User).where(User.id == actor.id).values(values))
 
 
 async def remove_photo(session: AsyncSession, actor: Actor, user_id: UUID) -> None:

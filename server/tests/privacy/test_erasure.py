@@ -131,6 +131,18 @@ async def test_open_murals_learn_of_removed_posts(
     assert await socket.list_event_names() == ["post:changed"]
 
 
+async def test_open_murals_learn_of_removed_shares(
+    coordinator_client, outsider_client, factory, post, student, teacher, other_class,
+    connect_socket,
+):  # fmt: skip
+    await factory.create_post(other_class, teacher, shared_from_post_id=post.id)
+    socket = await connect_socket(outsider_client, other_class)
+
+    await erase_user(coordinator_client, student)
+
+    assert await socket.list_event_names() == ["post:changed"]
+
+
 async def test_erased_user_is_not_listed(coordinator_client, student):
     await erase_user(coordinator_client, student)
 
