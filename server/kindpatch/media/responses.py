@@ -7,8 +7,10 @@ from pathlib import Path
 
 from fastapi import Request, Response
 from fastapi.responses import FileResponse
+from starlette.datastructures import Headers
+from starlette.types import Message, Receive, Scope, Send
 
-from kindpatch.core.errors import NotFoundError
+from kindpatch.core.errors import ApiError, InvalidInputError, NotFoundError
 from kindpatch.media.formats import MEBIBYTE
 
 # `FileResponse` makes separate worker thread calls to open, seek, read and close, which cost more
@@ -19,8 +21,28 @@ CLOSED_RANGE_PATTERN = re.compile(r"bytes=([0-9]{1,12})-([0-9]{1,12})")
 logger = logging.getLogger(__name__)
 
 
+class UnsatisfiableRangeError(ApiError):
+    status_code = 416
+
+    def __init__(self, content_range: str) -> None:
+        super().__init__("range_not_satisfiable", "Range must start before the end of the file")
+        self.headers["Content-Range"] = content_range
+
+
 class StreamedFileResponse(FileResponse):
+    """Raises an `ApiError` where `FileResponse` would refuse a Range header in plain text."""
+
     chunk_size = 512 * 1024
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_unless_refused(message: Message) -> None:
+            if message.get("status") == 400:
+                raise InvalidInputError("invalid_range", "Range must be like bytes=0-1023")
+            if message.get("status") == 416:
+                raise UnsatisfiableRangeError(Headers(raw=message["headers"])["content-range"])
+            await send(message)
+
+        await super().__call__(scope, receive, send_unless_refused)
 
 
 def get_buffered_range(request: Request, file_size: int) -> range | None:

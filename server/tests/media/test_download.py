@@ -42,9 +42,19 @@ async def test_large_file_is_streamed_whole(student_client, media_directory, key
 
 @pytest.mark.parametrize("byte_range", ["999999-", "999998-999999"])
 async def test_range_past_the_end_is_unsatisfiable(student_client, key, byte_range):
+    content = (await student_client.get(f"/media/{key}")).content
+
     response = await student_client.get(f"/media/{key}", headers={"Range": f"bytes={byte_range}"})
 
-    assert response.status_code == 416
+    assert (response.status_code, response.json()["code"]) == (416, "range_not_satisfiable")
+    assert response.headers["Content-Range"] == f"bytes */{len(content)}"
+
+
+@pytest.mark.parametrize("header", ["bytes", "bytes=a-b", "bytes=9-2"])
+async def test_malformed_range_is_refused_in_the_error_format(student_client, key, header):
+    response = await student_client.get(f"/media/{key}", headers={"Range": header})
+
+    assert (response.status_code, response.json()["code"]) == (422, "invalid_range")
 
 
 async def test_head_describes_the_file(student_client, key):
