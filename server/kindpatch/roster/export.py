@@ -1,5 +1,6 @@
 """The roster as a CSV file, with each student's points and progress per value."""
 
+import codecs
 import csv
 import io
 import re
@@ -84,8 +85,12 @@ def escape_formula(cell: Cell) -> Cell:
 
 
 def encode_csv(rows: list[list[Cell]]) -> bytes:
+    """Write Excel's "Unicode Text" format, which it splits at tabs in every locale.
+
+    Excel splits UTF-8 at the locale's list separator, and a `sep=` line makes it ignore the byte
+    order mark.
+    """
     output = io.StringIO()
-    writer = csv.writer(output, quoting=csv.QUOTE_NONNUMERIC)
+    writer = csv.writer(output, csv.excel_tab, quoting=csv.QUOTE_NONNUMERIC)
     writer.writerows(map(escape_formula, row) for row in rows)
-    # Excel reads a CSV file as UTF-8 only if it starts with a byte order mark.
-    return output.getvalue().encode("utf-8-sig")
+    return codecs.BOM_UTF16_LE + output.getvalue().encode("utf-16-le")

@@ -35,4 +35,4 @@ async def export_roster(class_id: ClassId, actor: CurrentActor, database: AppDat
         file = await export.export_roster(session, actor, class_id)
     disposition = f"attachment; filename=\"roster.csv\"; filename*=UTF-8''{quote(file.filename)}"
     headers = {"Content-Disposition": disposition, "Cache-Control": "no-store"}
-    return Response(file.content, media_type=CSV_MEDIA_TYPE, headers=headers)
+    return Response(file.content, media_type=f"{CSV_MEDIA_TYPE}; charset=utf-16", headers=headers)

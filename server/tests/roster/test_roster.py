@@ -1,3 +1,4 @@
+import codecs
 import csv
 import io
 from datetime import datetime
@@ -19,7 +20,7 @@ def export_roster(teacher_client, school_class):
 
 
 def parse_rows(response):
-    return list(csv.reader(io.StringIO(response.content.decode("utf-8-sig"), newline="")))
+    return list(csv.reader(io.StringIO(response.text, newline=""), csv.excel_tab))
 
 
 async def test_roster_lists_the_class_students_with_their_totals(
@@ -91,12 +92,12 @@ async def test_export_has_points_and_progress_per_value(
     ]
 
 
-async def test_export_is_utf8_with_a_byte_order_mark(export_roster, factory, student):
+async def test_export_is_utf16_with_a_byte_order_mark(export_roster, factory, student):
     await factory.save_record(student, name='João "Jô", Conceição')
 
     response = await export_roster()
 
-    assert response.content.startswith(b"\xef\xbb\xbf")
+    assert response.content.startswith(codecs.BOM_UTF16_LE)
     assert parse_rows(response)[1][0] == 'João "Jô", Conceição'
 
 
