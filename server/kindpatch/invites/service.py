@@ -86,7 +86,8 @@ async def create_invite(
         "class_id": new_invite.class_id,
     }
     invite = await session.scalar(select(Invite).filter_by(**identity).where(IS_INVITE_OUTSTANDING))
-    if invite and invite.expires_at > get_current_time():
+    is_open = invite is not None and invite.expires_at > get_current_time()
+    if invite and is_open and await find_invitee(session, invite) is None:
         return await get_invite_result(session, settings, invite, "unchanged")
     invite = invite or Invite(id=uuid4(), **identity)
     invite.name = new_invite.name or invite.name

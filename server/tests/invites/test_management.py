@@ -124,6 +124,14 @@ async def test_existing_user_is_enrolled_at_once(post_invite, outsider, factory,
     assert len(await factory.list_records(ClassMember, ClassMember.user_id == outsider.id)) == 2
 
 
+async def test_existing_user_with_an_open_invite_is_enrolled(
+    post_invite, create_invite, school_class, outsider
+):
+    await create_invite(school_class, email=outsider.email)
+
+    assert (await post_invite(email=outsider.email)).json()["outcome"] == "enroll"
+
+
 async def test_existing_member_is_unchanged(post_invite, student):
     assert (await post_invite(email=student.email)).json()["outcome"] == "unchanged"
 
