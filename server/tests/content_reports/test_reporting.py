@@ -47,6 +47,17 @@ async def test_staff_author_learns_nothing(
     assert await list_items(author_client, "/notifications") == []
 
 
+async def test_report_about_the_only_staff_member_waits_for_another(
+    report_post, classmate_client, post, factory, coordinator, create_client
+):
+    await factory.save_record(post, author_id=coordinator.id)
+    await report_post(classmate_client)
+
+    new_coordinator_client = await create_client(await factory.create_user("coordinator"))
+
+    assert len(await list_reports(new_coordinator_client)) == 1
+
+
 async def test_snapshot_survives_an_edit(
     report_post, classmate_client, student_client, teacher_client, post
 ):
