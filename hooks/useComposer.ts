@@ -23,6 +23,8 @@ interface Composer {
 	trimmedText: string
 	textError: string | undefined
 	updateDraft(changes: Partial<Draft>): void
+	/** Deletes the stored draft and empties the composer. */
+	clearDraft(): void
 	/** Queues `write` and empties the composer. Resolves with false if nothing was queued. */
 	submitWrite(write: Write): Promise<boolean>
 }
@@ -45,6 +47,11 @@ export function useComposer(options: ComposerOptions): Composer {
 	const [draft, setDraft] = useState(initialDraft ?? defaultDraft)
 	const isSubmitting = useRef(false)
 
+	function clearDraft(): void {
+		removeDraft()
+		setDraft(EMPTY_DRAFT)
+	}
+
 	return {
 		draft,
 		trimmedText: draft.text.trim(),
@@ -54,15 +61,14 @@ export function useComposer(options: ComposerOptions): Composer {
 			setDraft(nextDraft)
 			saveDraft(nextDraft)
 		},
+		clearDraft,
 		async submitWrite(write) {
 			if (isSubmitting.current) return false
 			isSubmitting.current = true
 			const queueItem = await enqueue(write, { replacedItemId })
 			isSubmitting.current = false
-			if (!queueItem) return false
-			removeDraft()
-			setDraft(EMPTY_DRAFT)
-			return true
+			if (queueItem) clearDraft()
+			return !!queueItem
 		},
 	}
 }

@@ -38,7 +38,6 @@ export function useFeed(classId: string): Feed {
 	const [cutoffTime, setCutoffTime] = useState<number>()
 	const isAfterCutoff = (post: Post) =>
 		cutoffTime !== undefined && getCreationTime(post) > cutoffTime
-	const isWithheld = (post: Post) => isAfterCutoff(post) && post.authorId !== userId
 
 	const query = usePagedQuery("/posts", { query: { classId } }, { isExtraItem: isAfterCutoff })
 	const pinnedQuery = usePagedQuery("/posts", { query: { classId, pinned: true } })
@@ -57,6 +56,10 @@ export function useFeed(classId: string): Feed {
 		)
 	const isKept = (post: Post) => !hasPendingWrite("deletePost", post)
 	const posts = (query.data ?? []).filter(isKept)
+	// Once every post up to the cutoff is gone, there is no reading position left to keep.
+	const isWithholding = !posts.every(isAfterCutoff)
+	const isWithheld = (post: Post) =>
+		isWithholding && isAfterCutoff(post) && post.authorId !== userId
 
 	const unsentRows = queueItems
 		.filter(({ write }) => isFeedWrite(write, classId))

@@ -45,15 +45,29 @@ export interface MuralCache {
 export function createMuralCache(cache: Cache, mutate: ScopedMutator): MuralCache {
 	const getPostListKeys = () => [...cache.keys()].filter((key) => key.startsWith(POST_LIST_PREFIX))
 
-	async function updateEntry<Data>(key: string, update: (data: Data) => Data | undefined) {
-		const { data, isValidating = false } = cache.get(key) ?? {}
-		if (data === undefined && !isValidating) return
-		// A response in flight may predate this change. SWR discards it, so it is requested again.
-		await mutate(key, data && update(data), { revalidate: isValidating })
+	// A response in flight may predate the change. SWR discards it, so it is requested again.
+	function setEntry(key: string, data: unknown): Promise<unknown> {
+		return mutate(key, data, { revalidate: !!cache.get(key)?.isValidating })
 	}
 
-	const updatePosts = (key: string, update: PagesUpdate<Post>) => updateEntry(key, update)
-	const updateSinglePost = (post: Post) => updateEntry(getPostUrl(post.id), () => post)
+	async function updatePages<Item>(key: string, update: PagesUpdate<Item>): Promise<void> {
+		const { data, isValidating } = cache.get(key) ?? {}
+		if (data || isValidating) await setEntry(key, data && update(data))
+	}
+
+	const updatePosts = updatePages<Post>
+
+	/** Only a post whose detail screen has been opened has an entry of its own. */
+	async function updateSinglePost(post: Post): Promise<void> {
+		const key = getPostUrl(post.id)
+		if (cache.get(key)) await setEntry(key, post)
+	}
+
+	function findPost(postId: string): Post | undefined {
+		const pages = getPostListKeys().flatMap<ListPage<Post>>((key) => cache.get(key)?.data ?? [])
+		const listedPost = pages.flatMap(({ items }) => items).find(({ id }) => id === postId)
+		return listedPost ?? cache.get(getPostUrl(postId))?.data
+	}
 
 	function replaceInLists(post: Post): Promise<unknown> {
 		const keys = [getPostListKey(post.classId), getPostListKey(post.classId, true)]
@@ -68,13 +82,10 @@ export function createMuralCache(cache: Cache, mutate: ScopedMutator): MuralCach
 	}
 
 	return {
-		findPost(postId) {
-			const pages = getPostListKeys().flatMap<ListPage<Post>>((key) => cache.get(key)?.data ?? [])
-			const listedPost = pages.flatMap(({ items }) => items).find(({ id }) => id === postId)
-			return listedPost ?? cache.get(getPostUrl(postId))?.data
-		},
+		findPost,
 		replaceInLists,
-		replacePost: (post) => Promise.all([replaceInLists(post), updateSinglePost(post)]),
+		replacePost: (post) =>
+			Promise.all([replaceInLists(post), findPost(post.id) && updateSinglePost(post)]),
 		savePost: (post) =>
 			Promise.all([
 				updatePosts(getPostListKey(post.classId), (pages) => upsertPost(pages, post)),
@@ -90,9 +101,9 @@ export function createMuralCache(cache: Cache, mutate: ScopedMutator): MuralCach
 				removeFromLists(postId),
 				...detailKeys
 					.filter((key) => cache.get(key)?.data !== undefined)
-					.map((key) => updateEntry(key, () => undefined)),
+					.map((key) => setEntry(key, undefined)),
 			])
 		},
-		updateComments: (postId, update) => updateEntry(getPagedKey(getCommentsUrl(postId)), update),
+		updateComments: (postId, update) => updatePages(getPagedKey(getCommentsUrl(postId)), update),
 	}
 }

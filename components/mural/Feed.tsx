@@ -1,7 +1,6 @@
 import { useNavigation, useScrollToTop } from "@react-navigation/native"
 import type { FlashListRef } from "@shopify/flash-list"
 import { useEffect, useRef } from "react"
-import { useReducedMotion } from "react-native-reanimated"
 import type { ActiveClass } from "../../hooks/useActiveClass"
 import { useFeed, type FeedRow } from "../../hooks/useFeed"
 import { Toolbar } from "../layout/TabScreen"
@@ -33,7 +32,6 @@ export function Feed({ schoolClass }: { schoolClass: ActiveClass }) {
 	const navigation = useNavigation()
 	const { query, rows, pinnedPosts, withheldCount, isScrolled, setIsScrolled } = useFeed(classId)
 	const listRef = useRef<FlashListRef<FeedRow>>(null)
-	const isMotionReduced = useReducedMotion()
 	useScrollToTop(listRef)
 
 	// The user's own new post is brought into view.
@@ -43,9 +41,10 @@ export function Feed({ schoolClass }: { schoolClass: ActiveClass }) {
 		if (unsentRowId) listRef.current?.scrollToOffset({ offset: 0, animated: false })
 	}, [unsentRowId])
 
+	// Inserting the new rows would cancel an animated scroll.
 	function showNewPosts(): void {
+		listRef.current?.scrollToOffset({ offset: 0, animated: false })
 		setIsScrolled(false)
-		listRef.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced })
 	}
 
 	if (!query.data && rows.length === 0) {

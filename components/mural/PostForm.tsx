@@ -6,8 +6,10 @@ import { MAX_LENGTHS } from "../../helpers/validation"
 import { useClass } from "../../hooks/useActiveClass"
 import { useComposer } from "../../hooks/useComposer"
 import { useMediaPicker } from "../../hooks/useMediaPicker"
+import { useConfirm } from "../../hooks/useOverlays"
 import type { DisplayedPost } from "../../hooks/usePost"
 import { useProfile } from "../../hooks/useProfile"
+import { useUserSelector } from "../../hooks/useSession"
 import type { Draft, DraftKey } from "../../store/draftsSlice"
 import type { RootParams } from "../../types/navigation"
 import { DetailScreen } from "../layout/DetailScreen"
@@ -15,6 +17,7 @@ import { AttachmentField } from "../media/AttachmentField"
 import { Avatar } from "../ui/Avatar"
 import { Button } from "../ui/Button"
 import { Card } from "../ui/Card"
+import { IconButton } from "../ui/IconButton"
 import { ListRow } from "../ui/ListRow"
 import { Notice } from "../ui/Notice"
 import { ScrollContent } from "../ui/ScrollContent"
@@ -34,9 +37,11 @@ export function PostForm(props: PostFormProps) {
 	const { classId, postId, queueItemId, source, draftKey, defaultDraft, currentMedia } = props
 	const navigation = useNavigation()
 	const profile = useProfile()
+	const confirm = useConfirm()
 	const schoolClass = useClass(classId)
+	const hasDraft = useUserSelector(({ drafts }) => draftKey in drafts)
 	const [removesMedia, setRemovesMedia] = useState(props.initiallyRemovesMedia)
-	const { draft, trimmedText, textError, updateDraft, submitWrite } = useComposer({
+	const { draft, trimmedText, textError, updateDraft, clearDraft, submitWrite } = useComposer({
 		draftKey,
 		maxLength: MAX_LENGTHS.post,
 		defaultDraft,
@@ -59,6 +64,18 @@ export function PostForm(props: PostFormProps) {
 		updateDraft({ attachment: null })
 	}
 
+	async function discardDraft(): Promise<void> {
+		const isConfirmed = await confirm({
+			title: postId ? "Discard your changes?" : "Discard this draft?",
+			confirmLabel: "Discard",
+			cancelLabel: "Keep writing",
+			isDestructive: true,
+		})
+		if (!isConfirmed) return
+		clearDraft()
+		navigation.goBack()
+	}
+
 	async function submitPost(): Promise<void> {
 		const content = { classId, text: trimmedText, attachment: draft.attachment }
 		const isQueued = await submitWrite(
@@ -72,6 +89,16 @@ export function PostForm(props: PostFormProps) {
 	return (
 		<DetailScreen
 			title={postId ? "Edit post" : "New post"}
+			headerRight={
+				hasDraft && (
+					<IconButton
+						icon="trash-outline"
+						label="Discard draft"
+						variant="disc"
+						onPress={discardDraft}
+					/>
+				)
+			}
 			footer={
 				<Button
 					label={postId ? "Save" : "Post"}

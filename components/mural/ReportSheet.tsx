@@ -41,7 +41,7 @@ export function ReportSheet({ target, onClose }: ReportSheetProps) {
 
 	async function reportContent(reason: Reason): Promise<void> {
 		const queueItem = await enqueue({ type: "reportContent", report: { ...target, reason } })
-		if (queueItem) showToast({ message: "Thank you for telling us. A grown-up will take a look." })
+		if (queueItem) showToast({ message: "Thank you for telling us. Your school will take a look." })
 	}
 
 	return (

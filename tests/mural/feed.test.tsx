@@ -83,13 +83,26 @@ describe("cards", () => {
 })
 
 describe("live changes", () => {
-	test("a new post appears by itself at the top of the list", async () => {
+	test("a new post appears by itself for a reader at the top", async () => {
 		addPosts(environment, 2)
 		await openFeed("Post 2")
 
 		await emitPostEvent(environment, "post:new", addTeacherPost("Post 3"))
 
-		expect(listPostTexts()).toEqual(["Post 3", "Post 2", "Post 1"])
+		expect(await screen.findByText("Post 3")).toBeOnTheScreen()
+		expect(screen.queryByRole("button", { name: "New posts" })).toBeNull()
+	})
+
+	test("a new post appears by itself once every post that was being read is gone", async () => {
+		addPosts(environment, 10)
+		await openFeed("Post 10")
+		await scrollFeed(100)
+		environment.state.posts = []
+
+		addTeacherPost("Fresh start")
+		await act(async () => environment.sockets.reconnectAll())
+
+		expect(await screen.findByText("Fresh start")).toBeOnTheScreen()
 	})
 
 	test("a new post waits behind the pill while the reader is scrolled", async () => {

@@ -110,6 +110,18 @@ describe("composing", () => {
 		expect(await screen.findByLabelText(POST_FIELD)).toHaveDisplayValue("Half a thought")
 	})
 
+	test("a discarded draft is deleted from the phone", async () => {
+		await renderApp(environment, environment.student)
+		await pressButton("Share with your class…")
+		await fillField(POST_FIELD, "Half a thought")
+
+		await pressButton("Discard draft")
+		await pressButton("Discard")
+
+		await screen.findByRole("button", { name: "Share with your class…" })
+		expect(getStoredText(environment)).not.toContain("Half a thought")
+	})
+
 	test("a full phone keeps the text in the composer", async () => {
 		await renderApp(environment, environment.student)
 		environment.services.storage.isFull = true
