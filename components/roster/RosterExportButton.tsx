@@ -7,6 +7,11 @@ import { buildUrl } from "../../services/api/client"
 import { IconButton } from "../ui/IconButton"
 
 /** Shares the active class's points and progress as a CSV file. */
+/** Excel splits a CSV file at semicolons where the locale writes a decimal comma. */
+function getListSeparator(): string {
+	return (1.5).toLocaleString().includes(",") ? ";" : ","
+}
+
 export function RosterExportButton() {
 	const activeClass = useActiveClass()
 	const { api } = useSession()
@@ -19,7 +24,7 @@ export function RosterExportButton() {
 
 	function exportRoster(): void {
 		if (!isOnline) return showToast({ message: "Connect to the internet to export the roster." })
-		const source = api.getSource(buildUrl("/roster/export", { query: { classId } }))
+		const source = api.getSource(buildUrl("/roster/export", { query: { classId, delimiter: getListSeparator() } }))
 		void runAction(() => documents.shareDownload(source, `${name} roster.csv`, "text/csv"))
 	}
 

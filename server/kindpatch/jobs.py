@@ -11,6 +11,7 @@ from kindpatch.invites.mailing import send_pending_invite_mails
 from kindpatch.media.cleanup import delete_expired_media
 from kindpatch.releases.notifications import notify_opened_releases
 from kindpatch.settings import Settings
+from kindpatch.submissions.transfers import transfer_archived_submissions
 
 
 def create_scheduler(database: Database, settings: Settings) -> AsyncIOScheduler:
@@ -25,4 +26,5 @@ def create_scheduler(database: Database, settings: Settings) -> AsyncIOScheduler
         delete_expired_media, args=[database, settings.media_directory], hours=1, **options
     )
     scheduler.add_job(notify_opened_releases, args=[database], seconds=3, **options)
+    scheduler.add_job(transfer_archived_submissions, args=[database], minutes=1, **options)
     return scheduler

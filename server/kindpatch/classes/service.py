@@ -10,15 +10,14 @@ from kindpatch.classes.models import ClassMember, SchoolClass
 from kindpatch.classes.permissions import is_class_readable, require_class_reader
 from kindpatch.classes.schemas import ClassCreate, ClassDetail, ClassSummary, ClassUpdate
 from kindpatch.content_reports.models import ContentReport
-from kindpatch.core.errors import ConflictError, NotFoundError
+from kindpatch.core.errors import NotFoundError
 from kindpatch.core.models import apply_changes
 from kindpatch.core.records import lock_record
-from kindpatch.core.references import format_count, require_unreferenced
+from kindpatch.core.references import require_unreferenced
 from kindpatch.invites.models import IS_INVITE_OUTSTANDING, Invite
 from kindpatch.lessons.models import Lesson
 from kindpatch.mural.models import Post
 from kindpatch.releases.models import Release
-from kindpatch.submissions.models import Submission
 from kindpatch.users.models import User
 from kindpatch.users.schemas import Person
 
@@ -54,13 +53,6 @@ SELECT_MEMBERS = (
     .order_by(User.role == "student", func.lower(User.name), User.id)
 )
 
-# FOR UPDATE conflicts with the key-share lock that a new submission takes on its class.
-LOCK_AGAINST_SUBMISSIONS = (
-    select(SchoolClass.id).where(SchoolClass.id == bindparam("class_id")).with_for_update()
-)
-COUNT_PENDING_SUBMISSIONS = select(func.count()).where(
-    Submission.class_id == bindparam("class_id"), Submission.status == "submitted"
-)
 DELETE_DEACTIVATED_MEMBERS = delete(ClassMember).where(
     ClassMember.class_id == bindparam("class_id"),
     ClassMember.user_id == User.id,
@@ -102,20 +94,7 @@ async def create_class(session: AsyncSession, body: ClassCreate) -> UUID:
     return school_class.id
 
 
-async def require_no_pending_reviews(session: AsyncSession, class_id: UUID) -> None:
-    """A pending submission in an archived class would block its mission in every other class."""
-    await session.execute(LOCK_AGAINST_SUBMISSIONS, {"class_id": class_id})
-    if pending_count := await session.scalar(COUNT_PENDING_SUBMISSIONS, {"class_id": class_id}):
-        raise ConflictError(
-            "reviews_pending",
-            f"This class has {format_count(pending_count, 'submission')} waiting for review. "
-            "Archive it once its teachers have finished.",
-        )
-
-
 async def update_class(session: AsyncSession, class_id: UUID, body: ClassUpdate) -> None:
-    if body.archived:
-        await require_no_pending_reviews(session, class_id)
     school_class = await lock_record(session, SchoolClass, class_id, "class")
     apply_changes(school_class, body.model_dump(exclude_unset=True))
 

@@ -1,11 +1,11 @@
 """The roster as a CSV file, with each student's points and progress per value."""
 
-import codecs
 import csv
 import io
 import re
 from collections import defaultdict
 from dataclasses import dataclass
+from typing import Literal
 from uuid import UUID
 
 from sqlalchemy import and_, select, true
@@ -20,6 +20,8 @@ from kindpatch.journey.progress import SELECT_VALUE_PROGRESS, VALUE_ORDER
 from kindpatch.roster.service import list_roster
 from kindpatch.submissions.models import Submission
 
+# Excel splits at semicolons in locales that write a decimal comma.
+Delimiter = Literal[",", ";"]
 Cell = str | int
 
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r", "\n")
@@ -50,12 +52,14 @@ class RosterFile:
     content: bytes
 
 
-async def export_roster(session: AsyncSession, actor: Actor, class_id: UUID) -> RosterFile:
+async def export_roster(
+    session: AsyncSession, actor: Actor, class_id: UUID, delimiter: Delimiter
+) -> RosterFile:
     rows = await build_rows(session, actor, class_id)
     school_class = await session.get_one(SchoolClass, class_id)
     record_staff_action(session, actor, "roster_exported", class_id=class_id)
     name_words = re.findall(r"\w+", school_class.name[:50])
-    return RosterFile("-".join(["roster", *name_words]) + ".csv", encode_csv(rows))
+    return RosterFile("-".join(["roster", *name_words]) + ".csv", encode_csv(rows, delimiter))
 
 
 async def build_rows(session: AsyncSession, actor: Actor, class_id: UUID) -> list[list[Cell]]:
@@ -84,13 +88,9 @@ def escape_formula(cell: Cell) -> Cell:
     return f"'{cell}" if isinstance(cell, str) and cell.startswith(FORMULA_PREFIXES) else cell
 
 
-def encode_csv(rows: list[list[Cell]]) -> bytes:
-    """Write Excel's "Unicode Text" format, which it splits at tabs in every locale.
-
-    Excel splits UTF-8 at the locale's list separator, and a `sep=` line makes it ignore the byte
-    order mark.
-    """
+def encode_csv(rows: list[list[Cell]], delimiter: Delimiter) -> bytes:
     output = io.StringIO()
-    writer = csv.writer(output, csv.excel_tab, quoting=csv.QUOTE_NONNUMERIC)
+    writer = csv.writer(output, delimiter=delimiter, quoting=csv.QUOTE_NONNUMERIC)
     writer.writerows(map(escape_formula, row) for row in rows)
-    return codecs.BOM_UTF16_LE + output.getvalue().encode("utf-16-le")
+    # Excel reads a CSV file as UTF-8 only if it starts with a byte order mark.
+    return output.getvalue().encode("utf-8-sig")

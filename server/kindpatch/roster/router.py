@@ -29,10 +29,12 @@ async def list_roster(
     response_class=Response,
     responses={200: {"content": {CSV_MEDIA_TYPE: {"schema": {"type": "string"}}}}},
 )
-async def export_roster(class_id: ClassId, actor: CurrentActor, database: AppDatabase) -> Response:
+async def export_roster(
+    class_id: ClassId, actor: CurrentActor, database: AppDatabase, delimiter: export.Delimiter = ","
+) -> Response:
     # A transaction, because the export writes an audit entry.
     async with database.begin_transaction() as session:
-        file = await export.export_roster(session, actor, class_id)
+        file = await export.export_roster(session, actor, class_id, delimiter)
     disposition = f"attachment; filename=\"roster.csv\"; filename*=UTF-8''{quote(file.filename)}"
     headers = {"Content-Disposition": disposition, "Cache-Control": "no-store"}
-    return Response(file.content, media_type=f"{CSV_MEDIA_TYPE}; charset=utf-16", headers=headers)
+    return Response(file.content, media_type=CSV_MEDIA_TYPE, headers=headers)

@@ -8,8 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.auth.actor import ACTOR_ID, Actor
 from kindpatch.classes.members import list_teacher_ids
-from kindpatch.classes.models import SchoolClass
-from kindpatch.classes.permissions import require_unarchived, require_writable_class
+from kindpatch.classes.permissions import require_writable_class
 from kindpatch.core.errors import ConflictError, ForbiddenError, NotFoundError
 from kindpatch.core.events import get_user_room, queue_event
 from kindpatch.core.models import get_current_time
@@ -26,21 +25,18 @@ from kindpatch.submissions.schemas import MissionStatus, SubmissionCreate
 
 MAX_QUEUE_DELAY = timedelta(hours=72)
 
-# The key-share locks keep the release from being cancelled or rescheduled, and the class from being
-# archived, before the commit.
+# The key-share lock keeps the release from being cancelled or rescheduled before the commit.
 # Concurrent attempts by one student compute the same number, and a unique constraint refuses one.
 SELECT_RELEASE_STATE = (
     select(
         Release.mission_id,
         Release.class_id,
         Release.opens_at,
-        SchoolClass.archived.label("is_class_archived"),
         Mission.proof_types,
         Submission.status.label("latest_status"),
         func.coalesce(Submission.attempt, 0).label("attempt_count"),
     )
     .join_from(Release, Mission)
-    .join(SchoolClass, SchoolClass.id == Release.class_id)
     .outerjoin(
         Submission,
         and_(
@@ -50,7 +46,7 @@ SELECT_RELEASE_STATE = (
         ),
     )
     .where(Release.id == bindparam("release_id"), IS_RELEASE_VISIBLE)
-    .with_for_update(read=True, key_share=True, of=[Release, SchoolClass])
+    .with_for_update(read=True, key_share=True, of=Release)
 )
 
 LOCK_VISIBLE_SUBMISSION = (
@@ -68,7 +64,7 @@ async def create_submission(
     release = (await session.execute(SELECT_RELEASE_STATE, parameters)).first()
     if release is None:
         raise NotFoundError("mission")
-    require_unarchived(release.is_class_archived)
+    await require_writable_class(session, actor, release.class_id)
     require_available(get_mission_status(release.latest_status, release.attempt_count))
     media = await get_attachable_media(session, actor, body.media_key) if body.media_key else None
     validate_proof(release.proof_types, body.text, media)

@@ -74,6 +74,27 @@ async def test_unknown_class_is_not_found(coordinator_client, method):
     assert (response.status_code, response.json()["code"]) == (404, "class_not_found")
 
 
+@pytest.mark.parametrize("archived", [True, False])
+async def test_archiving_is_reversible(coordinator_client, factory, archived):
+    school_class = await factory.create_class(archived=not archived)
+
+    response = await coordinator_client.patch(
+        f"/classes/{school_class.id}", json={"archived": archived}
+    )
+
+    assert (response.json()["archived"], response.json()["name"]) == (archived, "Class 5A")
+
+
+async def test_archiving_keeps_earned_points(
+    coordinator_client, student_client, factory, release, student
+):
+    await factory.create_submission(release, student, status="approved")
+
+    await coordinator_client.patch(f"/classes/{release.class_id}", json={"archived": True})
+
+    assert (await student_client.get("/me")).json()["totalPoints"] == 20
+
+
 @pytest.mark.parametrize("name", [None, " ", "x" * 101, "a\x00"])
 async def test_invalid_name_is_refused(coordinator_client, school_class, name):
     response = await coordinator_client.patch(f"/classes/{school_class.id}", json={"name": name})

@@ -1,4 +1,3 @@
-import codecs
 import csv
 import io
 from datetime import datetime
@@ -20,7 +19,7 @@ def export_roster(teacher_client, school_class):
 
 
 def parse_rows(response):
-    return list(csv.reader(io.StringIO(response.text, newline=""), csv.excel_tab))
+    return list(csv.reader(io.StringIO(response.content.decode("utf-8-sig"), newline="")))
 
 
 async def test_roster_lists_the_class_students_with_their_totals(
@@ -92,12 +91,12 @@ async def test_export_has_points_and_progress_per_value(
     ]
 
 
-async def test_export_is_utf16_with_a_byte_order_mark(export_roster, factory, student):
+async def test_export_is_utf8_with_a_byte_order_mark(export_roster, factory, student):
     await factory.save_record(student, name='João "Jô", Conceição')
 
     response = await export_roster()
 
-    assert response.content.startswith(codecs.BOM_UTF16_LE)
+    assert response.content.startswith(b"\xef\xbb\xbf")
     assert parse_rows(response)[1][0] == 'João "Jô", Conceição'
 
 
@@ -125,3 +124,11 @@ async def test_export_is_audited(export_roster, factory, teacher, school_class):
     [entry] = await factory.list_records(AuditEntry)
     assert entry.action == "roster_exported"
     assert (entry.staff_id, entry.class_id) == (teacher.id, school_class.id)
+
+
+async def test_export_can_use_semicolons(teacher_client, school_class):
+    query = {"classId": str(school_class.id), "delimiter": ";"}
+
+    response = await teacher_client.get("/roster/export", params=query)
+
+    assert response.content.decode("utf-8-sig").startswith('"Name";"Points";')
