@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import { StudentSync } from "../components/missions/StudentSync"
+import { StaffSync } from "../components/session/StaffSync"
 import { useActiveClass } from "../hooks/useActiveClass"
 import { useProfile } from "../hooks/useProfile"
 import { useReviewQueue } from "../hooks/useReviewQueue"
@@ -25,25 +26,20 @@ export function RoleTabs() {
 	const { pendingCount } = useReviewQueue()
 	return (
 		<>
-			{role === "student" && <StudentSync />}
+			{role === "student" ? <StudentSync /> : <StaffSync />}
 			<Tabs.Navigator
-				initialRouteName={role === "coordinator" && TAB_SCREENS.Admin ? "Admin" : undefined}
+				initialRouteName={role === "coordinator" ? "Admin" : undefined}
 				tabBar={(props) => <TabBar {...props} />}
 				screenOptions={{ headerShown: false }}
 			>
-				{getTabNames(role, isTeaching).map((name) => {
-					const component = TAB_SCREENS[name]
-					return (
-						component && (
-							<Tabs.Screen
-								key={name}
-								name={name}
-								component={component}
-								options={{ tabBarBadge: name === "Teaching" ? pendingCount : undefined }}
-							/>
-						)
-					)
-				})}
+				{getTabNames(role, isTeaching).map((name) => (
+					<Tabs.Screen
+						key={name}
+						name={name}
+						component={TAB_SCREENS[name]}
+						options={{ tabBarBadge: name === "Teaching" ? pendingCount : undefined }}
+					/>
+				))}
 			</Tabs.Navigator>
 		</>
 	)

@@ -10,7 +10,7 @@ import { RosterScreen } from "../screens/roster/RosterScreen"
 import { TeachingScreen } from "../screens/teaching/TeachingScreen"
 import type { TabParams } from "../types/navigation"
 
-export const TAB_SCREENS: Partial<Record<keyof TabParams, ComponentType>> = {
+export const TAB_SCREENS: Record<keyof TabParams, ComponentType> = {
 	Mural: MuralScreen,
 	Admin: AdminScreen,
 	Media: MediaScreen,

@@ -7,7 +7,7 @@ import { SectionHeader } from "../ui/SectionHeader"
 import { Text } from "../ui/Text"
 
 const ARCHIVE_EFFECTS =
-	"Nobody can post, join or send missions. Reviews that are waiting are frozen until the class is unarchived. Points and patches stay."
+	"Nobody can post, join or send missions. Work that is waiting for review moves on when the student’s next class gets the same mission. Points and patches stay."
 
 /** Archives an active class, and unarchives an archived one. */
 export function ArchiveCard({ schoolClass }: { schoolClass: Schemas["ClassSummary"] }) {

@@ -24,7 +24,9 @@ export function RosterExportButton() {
 
 	function exportRoster(): void {
 		if (!isOnline) return showToast({ message: "Connect to the internet to export the roster." })
-		const source = api.getSource(buildUrl("/roster/export", { query: { classId, delimiter: getListSeparator() } }))
+		const source = api.getSource(
+			buildUrl("/roster/export", { query: { classId, delimiter: getListSeparator() } }),
+		)
 		void runAction(() => documents.shareDownload(source, `${name} roster.csv`, "text/csv"))
 	}
 
