@@ -22,6 +22,7 @@ from kindpatch.auth.throttling import (
 from kindpatch.core.database import Database
 from kindpatch.core.errors import ConflictError, InvalidInputError
 from kindpatch.core.mail import Mail, can_send_mail, send_mails
+from kindpatch.core.records import lock_record
 from kindpatch.settings import Settings
 from kindpatch.users.models import User
 from kindpatch.users.permissions import lock_supervised_user
@@ -39,10 +40,6 @@ If you did not ask for a code, ignore this message. Your password stays the same
 def create_current_password_error() -> InvalidInputError:
     message = "That is not your current password"
     return InvalidInputError("wrong_password", message, {"currentPassword": message})
-
-
-async def lock_user(session: AsyncSession, user_id: UUID) -> User:
-    return await session.get_one(User, user_id, with_for_update={"key_share": True})
 
 
 async def set_password(
@@ -65,7 +62,7 @@ async def change_password(
         if not await verify_password(change.current_password, verified_user.password_hash):
             raise create_current_password_error()
     password_hash = await hash_password(change.new_password)
-    user = await lock_user(session, actor.id)
+    user = await lock_record(session, User, actor.id, "user")
     if user.password_hash != verified_user.password_hash:
         raise create_current_password_error()
     await set_password(session, user, password_hash, except_session_id=actor.session_id)
@@ -120,7 +117,7 @@ async def reset_password(
     session: AsyncSession, settings: Settings, user_id: UUID, acceptance: PasswordResetAcceptance
 ) -> None:
     password_hash = await hash_password(acceptance.password)
-    user = await lock_user(session, user_id)
+    user = await lock_record(session, User, user_id, "user")
     # Checked again under the lock: a concurrent request may have used or revoked the code.
     await get_code_owner_id(session, settings, acceptance.code)
     await set_password(session, user, password_hash)

@@ -42,7 +42,7 @@ def compute_checksums(backup_directory: Path) -> dict[str, str]:
 
 
 def copy_file(source: Path, destination: Path) -> None:
-    """Keeps the modification time, from which responses derive ETag and Last-Modified."""
+    """Keeps the modification time, which Last-Modified and the clean-up job depend on."""
     destination.parent.mkdir(parents=True, exist_ok=True)
     shutil.copy2(source, destination)
 

@@ -46,21 +46,6 @@ async def delete_unreferenced_rows(
     return list(deleted_keys)
 
 
-async def delete_unreferenced_media(
-    database: Database, media_directory: Path, condition: ColumnElement[bool]
-) -> None:
-    async with database.begin_transaction() as session:
-        keys = await delete_unreferenced_rows(session, condition)
-    await asyncio.to_thread(delete_media_files, media_directory, keys)
-
-
-async def delete_unreferenced_uploads(
-    database: Database, media_directory: Path, owner_id: UUID
-) -> None:
-    """Delete the unreferenced files of `owner_id` at any age. Call it after erasure commits."""
-    await delete_unreferenced_media(database, media_directory, MediaFile.owner_id == owner_id)
-
-
 def is_modified_between(path: Path, start: datetime, end: datetime) -> bool:
     try:
         return start <= datetime.fromtimestamp(path.stat().st_mtime, UTC) < end
@@ -104,6 +89,8 @@ async def delete_files_without_row(
 
 async def delete_expired_media(database: Database, media_directory: Path) -> None:
     cutoff = get_current_time() - RETENTION_PERIOD
-    await delete_unreferenced_media(database, media_directory, MediaFile.created_at < cutoff)
+    async with database.begin_transaction() as session:
+        keys = await delete_unreferenced_rows(session, MediaFile.created_at < cutoff)
+    await asyncio.to_thread(delete_media_files, media_directory, keys)
     await delete_files_without_row(database, media_directory, cutoff)
     await asyncio.to_thread(delete_stale_work_directories, media_directory, cutoff)

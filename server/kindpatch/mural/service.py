@@ -16,6 +16,7 @@ from kindpatch.mural.locks import lock_visible_post
 from kindpatch.mural.models import Like, Post
 from kindpatch.mural.permissions import require_author, require_contributor, require_moderator
 from kindpatch.mural.schemas import PostCreate, PostUpdate
+from kindpatch.submissions.models import Submission
 
 INSERT_LIKE = insert(Like).on_conflict_do_nothing()
 DELETE_LIKE = delete(Like).where(
@@ -43,6 +44,18 @@ async def create_post(session: AsyncSession, actor: Actor, post_id: UUID, body: 
     await require_contributor(session, actor, body.class_id)
     await validate_content(session, actor, body.text, body.media_key)
     await publish_post(session, Post(id=post_id, author_id=actor.id, **body.model_dump()))
+
+
+async def create_submission_card(session: AsyncSession, submission: Submission) -> UUID:
+    """Post the card of an approved `submission`, and return the post id."""
+    card = Post(
+        class_id=submission.class_id,
+        author_id=submission.student_id,
+        kind="submission",
+        submission_id=submission.id,
+    )
+    await publish_post(session, card)
+    return card.id
 
 
 async def update_post(session: AsyncSession, actor: Actor, post_id: UUID, body: PostUpdate) -> None:

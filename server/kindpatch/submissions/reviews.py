@@ -15,7 +15,7 @@ from kindpatch.core.models import get_current_time
 from kindpatch.core.records import lock_record
 from kindpatch.journey.awards import award_patches
 from kindpatch.journey.models import Mission
-from kindpatch.mural.submission_cards import create_submission_card
+from kindpatch.mural.service import create_submission_card
 from kindpatch.notifications.delivery import notify_users
 from kindpatch.submissions.models import Submission
 from kindpatch.submissions.permissions import require_reviewer

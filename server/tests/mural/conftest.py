@@ -1,7 +1,7 @@
 import pytest
 
 from kindpatch.classes.models import ClassMember
-from kindpatch.mural.submission_cards import create_submission_card
+from kindpatch.mural.service import create_submission_card
 
 
 @pytest.fixture

@@ -8,6 +8,7 @@ from kindpatch.media.storage import get_media_path
 from kindpatch.mural.models import Like, Post
 from kindpatch.notifications.models import Notification
 from kindpatch.submissions.models import Submission
+from tests.support.responses import get_error
 from tests.support.sign_in import issue_reset_code, sign_in
 from tests.support.sockets import wait_until
 
@@ -91,6 +92,16 @@ async def test_files_and_thumbnails_are_deleted(
     await erase_user(coordinator_client, student)
 
     assert list(settings.media_directory.glob("*/*")) == []
+
+
+async def test_unattached_upload_of_another_user_is_kept(
+    coordinator_client, factory, settings, store_file, student, classmate
+):
+    key = store_file(await factory.create_photo(classmate))
+
+    await erase_user(coordinator_client, student)
+
+    assert get_media_path(settings.media_directory, key).exists()
 
 
 async def test_erasure_works_in_an_archived_class(
@@ -200,4 +211,4 @@ async def test_report_outlives_its_reporter(
 async def test_last_coordinator_cannot_be_erased(coordinator_client, coordinator):
     response = await coordinator_client.post(f"/users/{coordinator.id}/erase")
 
-    assert (response.status_code, response.json()["code"]) == (409, "last_coordinator")
+    assert get_error(response) == (409, "last_coordinator")
