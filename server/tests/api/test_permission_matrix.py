@@ -4,6 +4,7 @@ from sqlalchemy import update
 from kindpatch.classes.models import SchoolClass
 from tests.api.route_table import EVERYONE, ROUTES
 from tests.api.routes import OPENAPI_DOCUMENT
+from tests.support.responses import get_error
 
 # A refusal is 404 where 403 would reveal that the record exists.
 REFUSAL_STATUSES = (403, 404)
@@ -80,4 +81,4 @@ async def test_archived_class_refuses_a_share_into_it(archived_scenario):
         f"/posts/{post.json()['id']}/share", json={"classId": str(values["class_id"])}
     )
 
-    assert (response.status_code, response.json()["code"]) == (403, "class_archived")
+    assert get_error(response) == (403, "class_archived")

@@ -10,6 +10,7 @@ from kindpatch.auth.passwords import verify_password
 from kindpatch.auth.reset_codes import delete_expired_reset_codes
 from kindpatch.core.models import get_current_time
 from tests.support.factory import PASSWORD
+from tests.support.responses import get_error
 from tests.support.sign_in import (
     NEW_PASSWORD,
     accept_reset_code,
@@ -138,7 +139,7 @@ async def test_deactivated_user_gets_no_code(coordinator_client, factory, studen
 
     response = await coordinator_client.post(f"/users/{student.id}/password-reset")
 
-    assert (response.status_code, response.json()["code"]) == (409, "user_deactivated")
+    assert get_error(response) == (409, "user_deactivated")
 
 
 @pytest.fixture

@@ -3,6 +3,7 @@ from datetime import timedelta
 from kindpatch.auth.models import AuthSession
 from kindpatch.auth.passwords import hash_password
 from kindpatch.core.models import get_current_time
+from tests.support.responses import get_error
 from tests.support.sign_in import sign_in
 
 
@@ -23,13 +24,13 @@ async def test_email_ignores_case_and_surrounding_spaces(anonymous_client, stude
 async def test_wrong_password_is_401(anonymous_client, student):
     response = await sign_in(anonymous_client, student.email, "wrong password")
 
-    assert (response.status_code, response.json()["code"]) == (401, "wrong_credentials")
+    assert get_error(response) == (401, "wrong_credentials")
 
 
 async def test_unknown_email_gets_the_wrong_password_response(anonymous_client):
     response = await sign_in(anonymous_client, "nobody@school.example")
 
-    assert (response.status_code, response.json()["code"]) == (401, "wrong_credentials")
+    assert get_error(response) == (401, "wrong_credentials")
 
 
 async def test_last_character_of_a_long_password_counts(anonymous_client, factory):
@@ -62,4 +63,4 @@ async def test_expired_session_is_401(student_client, factory):
 async def test_malformed_token_is_401(anonymous_client):
     response = await anonymous_client.get("/me", headers={"Authorization": "Bearer nonsense"})
 
-    assert (response.status_code, response.json()["code"]) == (401, "invalid_token")
+    assert get_error(response) == (401, "invalid_token")

@@ -15,6 +15,7 @@ from kindpatch.auth.throttling import (
 from kindpatch.core.errors import ThrottledError
 from kindpatch.core.models import get_current_time
 from kindpatch.main import create_app
+from tests.support.responses import get_error
 from tests.support.sign_in import exhaust_client_limit, fail_sign_ins, sign_in
 
 SINGLE_ATTEMPT_LIMIT = Limit("test", "subject", max_count=1, window=timedelta(minutes=1))
@@ -36,7 +37,7 @@ async def test_ten_failures_block_the_right_password_for_five_minutes(anonymous_
 
     response = await sign_in(anonymous_client, student.email)
 
-    assert (response.status_code, response.json()["code"]) == (429, "throttled")
+    assert get_error(response) == (429, "throttled")
     assert 240 < int(response.headers["Retry-After"]) <= 300
 
 

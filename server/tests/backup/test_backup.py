@@ -52,15 +52,22 @@ async def test_write_after_the_snapshot_is_left_out(
     assert (count_rows(settings, "classes"), count_rows(target_settings, "classes")) == (2, 1)
 
 
-async def test_lost_file_is_reported_and_the_rest_is_saved(
-    photo_key, settings, run_command, backup_directory, run_restore
-):
+async def test_lost_file_is_reported(photo_key, settings, run_command, backup_directory):
     get_media_path(settings.media_directory, UUID(photo_key)).unlink()
 
     result = await run_command("backup", backup_directory)
 
     assert result.exit_code == 1
     assert f"{photo_key}.media" in result.stderr
+
+
+async def test_backup_with_a_lost_file_restores_the_rest(
+    photo_key, settings, run_command, backup_directory, run_restore
+):
+    get_media_path(settings.media_directory, UUID(photo_key)).unlink()
+
+    await run_command("backup", backup_directory)
+
     assert len(list_files(backup_directory / MEDIA_NAME)) == 1
     assert (await run_restore()).exit_code == 0
 

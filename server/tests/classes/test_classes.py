@@ -6,6 +6,7 @@ import pytest
 from kindpatch.classes.models import ClassMember
 from kindpatch.core.models import get_current_time
 from kindpatch.invites.models import Invite
+from tests.support.responses import get_error
 
 
 @pytest.fixture
@@ -71,7 +72,7 @@ async def test_outsider_cannot_read_a_class(outsider_client, school_class):
 async def test_unknown_class_is_not_found(coordinator_client, method):
     response = await coordinator_client.request(method, f"/classes/{uuid4()}", json={})
 
-    assert (response.status_code, response.json()["code"]) == (404, "class_not_found")
+    assert get_error(response) == (404, "class_not_found")
 
 
 @pytest.mark.parametrize("archived", [True, False])

@@ -5,6 +5,7 @@ import pytest
 from kindpatch.classes.models import ClassMember
 from kindpatch.core.events import get_class_room, queue_event
 from kindpatch.core.models import get_current_time
+from tests.support.responses import get_error
 
 
 def get_member_path(school_class, user):
@@ -78,7 +79,7 @@ async def test_move_from_an_archived_class_changes_nothing(
 async def test_move_to_the_same_class_is_refused(coordinator_client, student, school_class):
     response = await move_member(coordinator_client, student, school_class, school_class)
 
-    assert (response.status_code, response.json()["code"]) == (422, "same_class")
+    assert get_error(response) == (422, "same_class")
 
 
 @pytest.mark.parametrize("method", ["PUT", "DELETE"])
@@ -89,7 +90,7 @@ async def test_archived_class_refuses_membership_changes(
 
     response = await coordinator_client.request(method, get_member_path(school_class, student))
 
-    assert (response.status_code, response.json()["code"]) == (403, "class_archived")
+    assert get_error(response) == (403, "class_archived")
 
 
 async def test_deactivated_user_cannot_be_added(coordinator_client, factory, school_class):
@@ -97,13 +98,13 @@ async def test_deactivated_user_cannot_be_added(coordinator_client, factory, sch
 
     response = await coordinator_client.put(get_member_path(school_class, user))
 
-    assert (response.status_code, response.json()["code"]) == (409, "user_deactivated")
+    assert get_error(response) == (409, "user_deactivated")
 
 
 async def test_unknown_user_cannot_be_added(coordinator_client, school_class):
     response = await coordinator_client.put(f"/classes/{school_class.id}/members/{uuid4()}")
 
-    assert (response.status_code, response.json()["code"]) == (404, "user_not_found")
+    assert get_error(response) == (404, "user_not_found")
 
 
 async def test_removed_member_loses_access(

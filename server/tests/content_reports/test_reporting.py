@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.mural import get_error, list_items
+from tests.support.responses import get_error, list_items
 
 
 async def list_reports(client):

@@ -4,7 +4,8 @@ import pytest
 
 from kindpatch.audit.models import AuditEntry
 from kindpatch.content_reports.models import ContentReport
-from tests.support.mural import get_error, list_items, list_posts
+from tests.support.mural import list_posts
+from tests.support.responses import get_error, list_items
 
 
 async def resolve_report(client, report_id, resolution):

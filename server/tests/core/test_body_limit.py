@@ -2,6 +2,7 @@ import json
 
 from kindpatch.core.body_limit import MAX_BODY_BYTES
 from tests.media.samples import PHOTO, upload_file
+from tests.support.responses import get_error
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 CHUNK_BYTES = MAX_BODY_BYTES // 4
@@ -28,7 +29,7 @@ async def test_declared_oversized_body_is_refused_unread(anonymous_client):
 
     response = await anonymous_client.post("/auth/login", content=body, headers=headers)
 
-    assert (response.status_code, response.json()["code"]) == (413, "body_too_large")
+    assert get_error(response) == (413, "body_too_large")
     assert body.read_byte_count == 0
 
 
@@ -37,7 +38,7 @@ async def test_chunked_body_is_refused_once_it_passes_the_limit(anonymous_client
 
     response = await anonymous_client.post("/auth/login", content=body)
 
-    assert (response.status_code, response.json()["code"]) == (413, "body_too_large")
+    assert get_error(response) == (413, "body_too_large")
     assert body.read_byte_count == MAX_BODY_BYTES + CHUNK_BYTES
 
 

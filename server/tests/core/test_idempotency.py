@@ -4,7 +4,7 @@ from uuid import uuid5
 import pytest
 
 from kindpatch.mural.models import Post
-from tests.support.mural import get_error, list_items
+from tests.support.responses import get_error, list_items
 
 HEADERS = {"Idempotency-Key": "key-1"}
 

@@ -6,6 +6,7 @@ from kindpatch.core.models import get_current_time
 from kindpatch.invites import acceptance
 from kindpatch.users.models import User
 from tests.support.factory import PASSWORD
+from tests.support.responses import get_error
 
 
 @pytest.fixture
@@ -61,7 +62,7 @@ async def test_closed_invite_is_gone(
     body = {"code": invite.code, "name": "Ana", "password": "new password"}
     response = await anonymous_client.post(f"/auth/invite/{route}", json=body)
 
-    assert (response.status_code, response.json()["code"]) == (410, expected_code)
+    assert get_error(response) == (410, expected_code)
 
 
 @pytest.mark.parametrize("code", ["AAAA-AAAA-AAAA", "", "%"])
@@ -132,7 +133,7 @@ async def test_existing_account_is_never_changed(
 
     response = await accept_code(invite.code)
 
-    assert (response.status_code, response.json()["code"]) == (409, "account_exists")
+    assert get_error(response) == (409, "account_exists")
     assert [user.name for user in await factory.list_records(User)] == ["Maya Okafor"]
     credentials = {"email": student.email, "password": PASSWORD}
     assert (await anonymous_client.post("/auth/login", json=credentials)).status_code == 200

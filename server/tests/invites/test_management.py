@@ -10,6 +10,7 @@ from kindpatch.core.models import get_current_time
 from kindpatch.invites.addresses import get_local_part
 from kindpatch.invites.links import get_invite_link
 from kindpatch.invites.models import Invite
+from tests.support.responses import get_error
 
 
 @pytest.fixture
@@ -140,7 +141,7 @@ async def test_role_mismatch_is_a_conflict(post_invite, student, invite):
     for email in (student.email, invite.email):
         response = await post_invite(email=email, role="teacher")
 
-        assert (response.status_code, response.json()["code"]) == (409, "role_mismatch")
+        assert get_error(response) == (409, "role_mismatch")
 
 
 async def test_deactivated_user_is_a_conflict(post_invite, outsider, factory):

@@ -2,6 +2,8 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.responses import get_error
+
 
 async def list_value_names(client):
     return [item["name"] for item in (await client.get("/values")).json()["items"]]
@@ -84,7 +86,7 @@ async def test_order_must_hold_each_value_once(coordinator_client, value, indexe
         "/values/order", json={"ids": [ids[index] for index in indexes]}
     )
 
-    assert (response.status_code, response.json()["code"]) == (409, "stale_order")
+    assert get_error(response) == (409, "stale_order")
 
 
 @pytest.mark.parametrize("path", ["/values", "/missions", "/patches"])

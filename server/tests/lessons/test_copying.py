@@ -2,6 +2,7 @@ import asyncio
 from uuid import uuid4
 
 from kindpatch.lessons import copying
+from tests.support.responses import get_error
 
 STARTS_AT = "2027-03-01T09:00:00Z"
 
@@ -59,7 +60,7 @@ async def test_archived_target_refuses_the_whole_copy(
         coordinator_client, lesson, create_target(other_class), create_target(archived_class)
     )
 
-    assert (response.status_code, response.json()["code"]) == (403, "class_archived")
+    assert get_error(response) == (403, "class_archived")
     assert await list_lessons(coordinator_client, other_class) == []
 
 
@@ -163,7 +164,7 @@ async def test_schedule_copy_over_the_limit_is_refused(
 
     response = await copy_schedule(coordinator_client, school_class, other_class)
 
-    assert (response.status_code, response.json()["code"]) == (422, "too_many_copies")
+    assert get_error(response) == (422, "too_many_copies")
 
 
 async def test_target_accepts_any_utc_offset(coordinator_client, lesson, other_class):

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support.responses import get_error
+
 
 @pytest.fixture
 def lesson_body(school_class):
@@ -96,7 +98,7 @@ async def test_archived_class_takes_no_new_lesson(coordinator_client, lesson_bod
         "/lessons", json=lesson_body | {"classId": str(archived_class.id)}
     )
 
-    assert (response.status_code, response.json()["code"]) == (403, "class_archived")
+    assert get_error(response) == (403, "class_archived")
 
 
 async def test_lesson_cannot_move_to_an_archived_class(coordinator_client, lesson, archived_class):
@@ -104,7 +106,7 @@ async def test_lesson_cannot_move_to_an_archived_class(coordinator_client, lesso
         f"/lessons/{lesson.id}", json={"classId": str(archived_class.id)}
     )
 
-    assert (response.status_code, response.json()["code"]) == (403, "class_archived")
+    assert get_error(response) == (403, "class_archived")
 
 
 @pytest.mark.parametrize("method", ["PATCH", "DELETE"])
@@ -115,4 +117,4 @@ async def test_lesson_of_an_archived_class_is_read_only(
 
     response = await coordinator_client.request(method, f"/lessons/{lesson.id}", json={})
 
-    assert (response.status_code, response.json()["code"]) == (403, "class_archived")
+    assert get_error(response) == (403, "class_archived")

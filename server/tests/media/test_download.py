@@ -5,6 +5,7 @@ import pytest
 
 from kindpatch.media.responses import MAX_BUFFERED_BYTE_COUNT
 from kindpatch.media.storage import delete_media_files, get_media_path
+from tests.support.responses import get_error
 
 
 @pytest.mark.parametrize(
@@ -46,7 +47,7 @@ async def test_range_past_the_end_is_unsatisfiable(student_client, key, byte_ran
 
     response = await student_client.get(f"/media/{key}", headers={"Range": f"bytes={byte_range}"})
 
-    assert (response.status_code, response.json()["code"]) == (416, "range_not_satisfiable")
+    assert get_error(response) == (416, "range_not_satisfiable")
     assert response.headers["Content-Range"] == f"bytes */{len(content)}"
 
 
@@ -54,7 +55,7 @@ async def test_range_past_the_end_is_unsatisfiable(student_client, key, byte_ran
 async def test_malformed_range_is_refused_in_the_error_format(student_client, key, header):
     response = await student_client.get(f"/media/{key}", headers={"Range": header})
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_range")
+    assert get_error(response) == (422, "invalid_range")
 
 
 async def test_head_describes_the_file(student_client, key):

@@ -11,6 +11,7 @@ from tests.media.samples import (
     upload_and_download,
     upload_file,
 )
+from tests.support.responses import get_error
 
 RED = pytest.approx((255, 0, 0), abs=40)
 SRGB_PROFILE = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
@@ -166,4 +167,4 @@ async def test_huge_image_is_refused_before_decoding(student_client, edge_length
 
     response = await upload_file(student_client, header)
 
-    assert (response.status_code, response.json()["code"]) == (422, "too_many_pixels")
+    assert get_error(response) == (422, "too_many_pixels")

@@ -18,6 +18,7 @@ from tests.media.samples import (
     read_fixture,
     upload_file,
 )
+from tests.support.responses import get_error
 
 MULTIPART_HEADERS = {"Content-Type": "multipart/form-data; boundary=boundary"}
 PART_START = b'--boundary\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n'
@@ -54,7 +55,7 @@ class StreamedBody:
 async def test_refused_file_leaves_nothing(student_client, media_directory, content, expected_code):
     response = await upload_file(student_client, content)
 
-    assert (response.status_code, response.json()["code"]) == (422, expected_code)
+    assert get_error(response) == (422, expected_code)
     assert list_files(media_directory) == []
 
 
@@ -129,7 +130,7 @@ async def test_other_fields_are_ignored(student_client):
 async def test_invalid_body_is_refused(student_client, media_directory, request_options):
     response = await student_client.post("/media", **request_options)
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_multipart")
+    assert get_error(response) == (422, "invalid_multipart")
     assert list_files(media_directory) == []
 
 
@@ -162,7 +163,7 @@ async def test_full_disk_stores_nothing(
 
     response = await upload_file(student_client)
 
-    assert (response.status_code, response.json()["code"]) == (507, "storage_full")
+    assert get_error(response) == (507, "storage_full")
     assert list_files(media_directory) == await factory.list_records(MediaFile) == []
 
 

@@ -12,6 +12,7 @@ from tests.media.samples import (
     upload_and_download,
     upload_file,
 )
+from tests.support.responses import get_error
 
 
 async def test_index_is_moved_before_the_data(student_client):
@@ -97,7 +98,7 @@ async def test_truncated_video_with_intact_index_is_refused(student_client):
 
     response = await upload_file(student_client, stored[:-2000])
 
-    assert (response.status_code, response.json()["code"]) == (422, "corrupt_file")
+    assert get_error(response) == (422, "corrupt_file")
 
 
 async def test_undecodable_video_is_refused(student_client):
@@ -106,7 +107,7 @@ async def test_undecodable_video_is_refused(student_client):
 
     response = await upload_file(student_client, stored[:data_offset].ljust(len(stored), b"\0"))
 
-    assert (response.status_code, response.json()["code"]) == (422, "corrupt_file")
+    assert get_error(response) == (422, "corrupt_file")
 
 
 @pytest.mark.parametrize(
@@ -120,7 +121,7 @@ async def test_video_past_a_limit_is_refused(
 
     response = await upload_file(student_client, encode_video())
 
-    assert (response.status_code, response.json()["code"]) == (422, expected_code)
+    assert get_error(response) == (422, expected_code)
 
 
 async def test_full_disk_is_not_reported_as_a_corrupt_video(student_client, monkeypatch):

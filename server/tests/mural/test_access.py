@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.mural import get_error
+from tests.support.responses import get_error
 
 TEACHER_ROUTES = [
     f"{method} {path}"

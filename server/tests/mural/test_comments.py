@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.mural import get_error, list_items
+from tests.support.responses import get_error, list_items
 
 
 async def list_comments(client, post):

@@ -4,7 +4,8 @@ import pytest
 
 from kindpatch.audit.models import AuditEntry
 from kindpatch.core.models import get_current_time
-from tests.support.mural import get_error, list_posts
+from tests.support.mural import list_posts
+from tests.support.responses import get_error
 
 
 @pytest.fixture

@@ -1,7 +1,8 @@
 import pytest
 
 from kindpatch.mural.models import Comment, Like
-from tests.support.mural import get_error, list_posts
+from tests.support.mural import list_posts
+from tests.support.responses import get_error
 
 
 async def send_post(client, school_class, **fields):

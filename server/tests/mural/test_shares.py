@@ -1,5 +1,6 @@
 from kindpatch.classes.models import ClassMember
-from tests.support.mural import get_error, list_posts
+from tests.support.mural import list_posts
+from tests.support.responses import get_error
 
 
 async def send_share(client, post, school_class):

@@ -1,4 +1,4 @@
-from tests.support.mural import get_error
+from tests.support.responses import get_error
 
 
 async def test_card_shows_the_mission_and_the_proof(classmate_client, card_id, submission):

@@ -5,6 +5,7 @@ from aiohttp import ClientSession, WSServerHandshakeError
 from sqlalchemy import exc as database_errors
 
 from kindpatch.realtime import server
+from tests.support.responses import get_error
 from tests.support.sockets import wait_until
 
 
@@ -21,7 +22,7 @@ async def test_websocket_without_a_socket_io_handshake_is_403(server_url, path):
 async def test_polling_transport_is_404_in_the_error_format(anonymous_client, method):
     response = await anonymous_client.request(method, "/socket.io/?EIO=4&transport=polling")
 
-    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+    assert get_error(response) == (404, "not_found")
 
 
 async def test_socket_is_dropped_when_its_access_cannot_be_checked(

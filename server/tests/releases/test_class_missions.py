@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.missions import add_member, get_relative_time, list_items, remove_memberships
+from tests.support.missions import add_member, get_relative_time, remove_memberships
+from tests.support.responses import list_items
 
 COUNT_FIELDS = ("studentCount", "submittedCount", "pendingCount", "approvedCount")
 

@@ -8,7 +8,8 @@ from kindpatch.notifications.models import Notification
 from kindpatch.releases import notifications
 from kindpatch.releases.models import Release
 from kindpatch.releases.notifications import notify_opened_releases
-from tests.support.missions import add_member, get_error, get_relative_time, list_items
+from tests.support.missions import add_member, get_relative_time
+from tests.support.responses import get_error, list_items
 
 
 @pytest.fixture

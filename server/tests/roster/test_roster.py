@@ -5,7 +5,8 @@ from datetime import datetime
 import pytest
 
 from kindpatch.audit.models import AuditEntry
-from tests.support.missions import get_relative_time, list_items, mute_student, post_review
+from tests.support.missions import get_relative_time, mute_student, post_review
+from tests.support.responses import list_items
 
 
 @pytest.fixture

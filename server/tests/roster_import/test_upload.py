@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from kindpatch.roster_import.limits import MAX_FILE_BYTES, MAX_ROW_COUNT
+from tests.support.responses import get_error
 
 MULTIPART_HEADERS = {"Content-Type": "multipart/form-data; boundary=b"}
 
@@ -29,7 +30,7 @@ async def test_endless_body_is_refused(coordinator_client):
         "/invites/import", content=stream_endless_file(), headers=MULTIPART_HEADERS
     )
 
-    assert (response.status_code, response.json()["code"]) == (413, "file_too_large")
+    assert get_error(response) == (413, "file_too_large")
 
 
 async def test_file_one_byte_over_the_limit_is_refused(import_file):
@@ -57,7 +58,7 @@ async def test_pasted_rows_can_be_a_text_part(coordinator_client, school_class):
 async def test_missing_file_is_refused(coordinator_client):
     response = await coordinator_client.post("/invites/import", json={})
 
-    assert (response.status_code, response.json()["code"]) == (422, "file_required")
+    assert get_error(response) == (422, "file_required")
 
 
 async def test_malformed_body_is_refused(coordinator_client):

@@ -2,7 +2,7 @@
 
 import pytest
 
-from tests.support.missions import list_items
+from tests.support.responses import list_items
 
 # The expected status for a student and for a teacher of another class, and for a classmate.
 CLASS_ROUTES = {

@@ -6,7 +6,8 @@ from dataclasses import dataclass, field
 import pytest
 
 from kindpatch.releases.models import Release
-from tests.support.missions import get_profile, list_items, post_review, post_submission
+from tests.support.missions import get_profile, post_review, post_submission
+from tests.support.responses import list_items
 
 MISSION_POINTS = (5, 20, 100)
 PATCH_RULES = (1, 2, 3)

@@ -1,4 +1,5 @@
-from tests.support.missions import list_items, post_review
+from tests.support.missions import post_review
+from tests.support.responses import list_items
 
 
 async def test_celebration_has_the_points_feedback_and_progress(

@@ -4,7 +4,8 @@ from kindpatch.journey.models import PatchAward
 from kindpatch.mural.models import Post
 from kindpatch.releases.models import Release
 from kindpatch.submissions.models import Submission
-from tests.support.missions import add_member, get_error, get_profile, post_review, post_submission
+from tests.support.missions import add_member, get_profile, post_review, post_submission
+from tests.support.responses import get_error
 
 
 async def gather_statuses(*requests):

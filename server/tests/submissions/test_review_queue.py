@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.missions import add_member, get_relative_time, list_items
+from tests.support.missions import add_member, get_relative_time
+from tests.support.responses import list_items
 
 
 @pytest.fixture
@@ -72,18 +73,21 @@ async def test_release_filter_selects_one_mission(
     assert [item["id"] for item in items] == [str(submission.id)]
 
 
-async def test_item_embeds_the_student_mission_and_earlier_attempts(
-    teacher_client, factory, release, student, teacher, value
-):
+async def test_item_embeds_the_student_and_mission(teacher_client, submission, student, value):
+    [item] = await list_items(teacher_client, "/submissions", status="submitted")
+
+    assert (item["student"]["id"], item["reviewer"]) == (str(student.id), None)
+    assert item["mission"]["id"] == str(submission.mission_id)
+    assert item["mission"]["value"]["id"] == str(value.id)
+
+
+async def test_item_embeds_the_earlier_attempts(teacher_client, factory, release, student, teacher):
     await factory.create_submission(release, student, status="redo", reviewed_by=teacher.id)
     await factory.create_submission(release, student, attempt=2)
 
     [item] = await list_items(teacher_client, "/submissions", status="submitted")
 
     [earlier_attempt] = item["earlierAttempts"]
-    assert (item["student"]["id"], item["reviewer"]) == (str(student.id), None)
-    assert item["mission"]["id"] == str(release.mission_id)
-    assert item["mission"]["value"]["id"] == str(value.id)
     assert earlier_attempt["reviewer"]["name"] == "Helena Rocha"
 
 

@@ -4,14 +4,13 @@ from kindpatch.mural.models import Post
 from kindpatch.notifications.models import Notification
 from kindpatch.submissions.models import Submission
 from tests.support.missions import (
-    get_error,
     get_profile,
-    list_items,
     mute_student,
     post_review,
     post_submission,
     remove_memberships,
 )
+from tests.support.responses import get_error, list_items
 
 
 @pytest.fixture

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.missions import get_relative_time, list_items
+from tests.support.missions import get_relative_time
+from tests.support.responses import list_items
 
 
 @pytest.fixture

@@ -4,14 +4,8 @@ import pytest
 
 from kindpatch.notifications.models import Notification
 from kindpatch.submissions.models import Submission
-from tests.support.missions import (
-    add_member,
-    get_error,
-    get_relative_time,
-    list_items,
-    mute_student,
-    post_submission,
-)
+from tests.support.missions import add_member, get_relative_time, mute_student, post_submission
+from tests.support.responses import get_error, list_items
 
 
 async def test_submission_starts_pending_and_unshared(student_client, release):

@@ -1,19 +1,12 @@
-"""Fixtures for one post and one comment, and functions that read a list route."""
+"""Fixtures for one post and one comment, and a function that reads the feed."""
 
 import pytest
 
-
-async def list_items(client, path, **parameters):
-    response = await client.get(path, params=parameters)
-    return response.raise_for_status().json()["items"]
+from tests.support.responses import list_items
 
 
 async def list_posts(client, school_class, **parameters):
     return await list_items(client, "/posts", classId=str(school_class.id), **parameters)
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 @pytest.fixture

@@ -7,6 +7,7 @@ from kindpatch.invites.models import Invite
 from kindpatch.notifications.models import Notification
 from kindpatch.users.models import User
 from kindpatch.users.permissions import IS_ACTIVE_COORDINATOR
+from tests.support.responses import get_error
 from tests.support.sign_in import sign_in
 from tests.support.sockets import wait_until
 
@@ -106,7 +107,7 @@ async def test_last_active_coordinator_stays(
 
     response = await coordinator_client.request(method, f"/users/{coordinator.id}", json=body)
 
-    assert (response.status_code, response.json()["code"]) == (409, "last_coordinator")
+    assert get_error(response) == (409, "last_coordinator")
 
 
 async def test_concurrent_demotions_leave_one_coordinator(create_client, factory):
