@@ -1,18 +1,21 @@
-"""The `search` query parameter of a list, and the SQL condition that applies it."""
+"""The `search` query parameter of a list, and the SQL conditions that apply it."""
 
 from typing import Annotated
 
-from fastapi import Query
-from sqlalchemy import ColumnElement, Text, bindparam, func, or_
+from sqlalchemy import or_
 from sqlalchemy.orm import QueryableAttribute
 
+from kindpatch.core.pagination import SelectT
 from kindpatch.core.schemas import constrain_text
 
-SearchText = Annotated[str, constrain_text(max_length=100), Query()]
+SearchText = Annotated[str, constrain_text(max_length=100)]
 
 
-def match_search(*columns: QueryableAttribute[str]) -> ColumnElement[bool]:
-    """Match rows where a column contains the `search` parameter. An empty search matches all."""
-    search = func.lower(bindparam("search", type_=Text))
-    # `strpos` has no wildcards, so `%` and `_` in the search text are ordinary characters.
-    return or_(*(func.strpos(func.lower(column), search) > 0 for column in columns))
+def apply_search(
+    statement: SelectT, search: str, *columns: QueryableAttribute[str | None]
+) -> SelectT:
+    """Keep the rows where each word of `search` is in one of `columns`, ignoring case."""
+    for word in search.split():
+        matches = (column.icontains(word, autoescape=True) for column in columns)
+        statement = statement.where(or_(*matches))
+    return statement

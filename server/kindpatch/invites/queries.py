@@ -3,13 +3,14 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, or_, select
+from sqlalchemy import Row, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.classes.models import SchoolClass
 from kindpatch.core.errors import NotFoundError
 from kindpatch.core.mail import is_generated_email
 from kindpatch.core.pagination import Page, PageRequest, apply_keyset
+from kindpatch.core.search import apply_search
 from kindpatch.invites.links import get_invite_link
 from kindpatch.invites.models import INVITE_STATUS, IS_INVITE_OUTSTANDING, Invite
 from kindpatch.invites.schemas import InviteDetails, InviteFilter
@@ -51,13 +52,7 @@ async def list_invites(
         statement = statement.where(IS_INVITE_OUTSTANDING)
     elif invite_filter.status:
         statement = statement.where(INVITE_STATUS.in_([invite_filter.status]))
-    if invite_filter.search:
-        statement = statement.where(
-            or_(
-                Invite.name.icontains(invite_filter.search, autoescape=True),
-                Invite.email.icontains(invite_filter.search, autoescape=True),
-            )
-        )
+    statement = apply_search(statement, invite_filter.search, Invite.name, Invite.email)
     rows = await session.execute(statement, page.get_parameters("newest_first"))
     invites = [build_invite_details(settings, row) for row in rows]
     return page.create_page(invites, lambda invite: (invite.created_at, invite.id))

@@ -9,6 +9,7 @@ from kindpatch.auth.dependencies import CoordinatorActor, require_coordinator
 from kindpatch.classes.permissions import require_writable_class
 from kindpatch.core.dependencies import AppSettings, Session
 from kindpatch.core.pagination import Page, Pagination
+from kindpatch.core.search import SearchText
 from kindpatch.invites import cards, mailing, queries, service
 from kindpatch.invites.dependencies import SEND_MAIL_AFTER_COMMIT
 from kindpatch.invites.schemas import (
@@ -18,7 +19,6 @@ from kindpatch.invites.schemas import (
     InviteResult,
     MailRetryResult,
     NewInvite,
-    SearchText,
     StatusFilter,
 )
 

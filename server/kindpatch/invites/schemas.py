@@ -13,7 +13,6 @@ from kindpatch.users.models import Role
 
 Email = Annotated[str, constrain_text(max_length=254), AfterValidator(normalize_email)]
 InviteCode = Annotated[str, constrain_text(max_length=100), AfterValidator(format_code)]
-SearchText = Annotated[str, constrain_text(max_length=254)]
 StatusFilter = Literal[InviteStatus, "not_joined"]
 InviteOutcome = Literal["invite", "enroll", "unchanged"]
 

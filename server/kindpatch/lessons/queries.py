@@ -13,7 +13,7 @@ from kindpatch.classes.models import SchoolClass
 from kindpatch.classes.permissions import require_class_reader
 from kindpatch.core.errors import ForbiddenError, NotFoundError
 from kindpatch.core.pagination import Page, PageRequest, apply_keyset, create_single_page
-from kindpatch.core.search import match_search
+from kindpatch.core.search import apply_search
 from kindpatch.journey.models import Value
 from kindpatch.journey.value_references import VALUE_COLUMNS, parse_value_summary
 from kindpatch.lessons.models import Lesson, LessonVideo
@@ -41,15 +41,10 @@ SELECT_LESSONS = (
     .where(IS_LESSON_VISIBLE)
 )
 SELECT_LESSON = SELECT_LESSONS.where(Lesson.id == bindparam("lesson_id"))
-SELECT_SCHEDULE = SELECT_LESSONS.where(
-    Lesson.class_id == bindparam("class_id"), match_search(Lesson.title)
-).order_by(Lesson.starts_at, Lesson.id)
-SELECT_LESSON_PAGE = apply_keyset(
-    SELECT_LESSONS.where(match_search(Lesson.title, SchoolClass.name)),
-    Lesson.starts_at,
-    Lesson.id,
-    "oldest_first",
+SELECT_SCHEDULE = SELECT_LESSONS.where(Lesson.class_id == bindparam("class_id")).order_by(
+    Lesson.starts_at, Lesson.id
 )
+SELECT_LESSON_PAGE = apply_keyset(SELECT_LESSONS, Lesson.starts_at, Lesson.id, "oldest_first")
 SELECT_VIDEOS = (
     select(LessonVideo.lesson_id, *MEDIA_COLUMNS)
     .join_from(LessonVideo, MediaFile)
@@ -88,8 +83,9 @@ async def list_class_lessons(
     session: AsyncSession, actor: Actor, class_id: UUID, search: str
 ) -> Page[LessonRecord]:
     require_class_reader(actor, class_id)
-    parameters = actor.get_parameters(class_id=class_id, search=search)
-    rows = await session.execute(SELECT_SCHEDULE, parameters)
+    statement = apply_search(SELECT_SCHEDULE, search, Lesson.title)
+    parameters = actor.get_parameters(class_id=class_id)
+    rows = await session.execute(statement, parameters)
     return create_single_page(await build_records(session, rows))
 
 
@@ -98,6 +94,7 @@ async def list_school_lessons(
 ) -> Page[LessonRecord]:
     if not actor.is_coordinator:
         raise ForbiddenError("coordinator_only", "classId is required unless role is coordinator")
-    parameters = actor.get_parameters(search=search, **page.get_parameters("oldest_first"))
-    lessons = await build_records(session, await session.execute(SELECT_LESSON_PAGE, parameters))
+    statement = apply_search(SELECT_LESSON_PAGE, search, Lesson.title, SchoolClass.name)
+    parameters = actor.get_parameters(**page.get_parameters("oldest_first"))
+    lessons = await build_records(session, await session.execute(statement, parameters))
     return page.create_page(lessons, lambda lesson: (lesson.starts_at, lesson.id))

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kindpatch.auth.actor import Actor
 from kindpatch.core.errors import NotFoundError
 from kindpatch.core.pagination import PageRequest, apply_keyset
-from kindpatch.core.search import match_search
+from kindpatch.core.search import apply_search
 from kindpatch.journey.models import Value
 from kindpatch.journey.progress import VALUE_ORDER
 from kindpatch.journey.value_references import VALUE_COLUMNS, parse_value_summary
@@ -46,12 +46,7 @@ SELECT_ITEMS = (
 )
 SELECT_ITEM = SELECT_ITEMS.where(MediaItem.id == bindparam("item_id"))
 SELECT_ITEM_PAGE = apply_keyset(
-    SELECT_ITEMS.where(
-        MATCHES_SECTION,
-        MATCHES_VALUE,
-        MATCHES_PUBLISHED,
-        match_search(MediaItem.title, MediaItem.description),
-    ),
+    SELECT_ITEMS.where(MATCHES_SECTION, MATCHES_VALUE, MATCHES_PUBLISHED),
     MediaItem.listed_at,
     MediaItem.id,
     "newest_first",
@@ -91,7 +86,10 @@ async def list_media_items(
     parameters = actor.get_parameters(
         **item_filter.model_dump(), **page.get_parameters("newest_first")
     )
-    items = [parse_media_item(row) for row in await session.execute(SELECT_ITEM_PAGE, parameters)]
+    statement = apply_search(
+        SELECT_ITEM_PAGE, item_filter.search, MediaItem.title, MediaItem.description
+    )
+    items = [parse_media_item(row) for row in await session.execute(statement, parameters)]
     item_page = page.create_page(
         items, lambda item: (item.published_at or item.created_at, item.id)
     )

@@ -6,7 +6,8 @@ from uuid import UUID
 
 from pydantic import Field
 
-from kindpatch.core.schemas import Name, Schema, constrain_text, declare_omittable_field
+from kindpatch.core.schemas import Name, Schema, declare_omittable_field
+from kindpatch.core.search import SearchText
 from kindpatch.invites.schemas import Email
 from kindpatch.users.models import Role
 from kindpatch.users.schemas import Person
@@ -27,7 +28,7 @@ class UserSummary(Person):
 
 
 class UserQuery(Schema):
-    search: Annotated[str, constrain_text(max_length=254)] = ""
+    search: SearchText = ""
     role: Role | None = None
     class_id: UUID | None = None
     erasure_requested: bool | None = None

@@ -11,6 +11,7 @@ from kindpatch.classes.models import ClassMember, SchoolClass
 from kindpatch.core.errors import InvalidInputError
 from kindpatch.core.pagination import Page
 from kindpatch.core.schemas import Schema, constrain_text
+from kindpatch.core.search import apply_search
 from kindpatch.users.admin_schemas import UserQuery, UserSummary
 from kindpatch.users.models import User
 
@@ -58,10 +59,7 @@ def decode_cursor(cursor: str) -> UserCursor:
 
 
 def build_conditions(query: UserQuery) -> list[ColumnElement[bool]]:
-    conditions: list[ColumnElement[bool]] = [
-        User.name.icontains(word, autoescape=True) | User.email.icontains(word, autoescape=True)
-        for word in query.search.split()
-    ]
+    conditions: list[ColumnElement[bool]] = []
     if query.role:
         conditions.append(User.role == query.role)
     if query.class_id:
@@ -79,7 +77,8 @@ def build_conditions(query: UserQuery) -> list[ColumnElement[bool]]:
 
 
 async def list_users(session: AsyncSession, query: UserQuery) -> Page[UserSummary]:
-    statement = SELECT_USERS.where(*build_conditions(query)).limit(query.limit + 1)
+    statement = apply_search(SELECT_USERS, query.search, User.name, User.email)
+    statement = statement.where(*build_conditions(query)).limit(query.limit + 1)
     rows = (await session.execute(statement)).all()
     users = [UserSummary.model_validate(row) for row in rows[: query.limit]]
     next_cursor = encode_cursor(users[-1]) if len(rows) > query.limit else None

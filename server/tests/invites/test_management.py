@@ -212,6 +212,10 @@ async def test_search_is_literal_and_ignores_case(list_names, invite, search, ex
     assert await list_names(search=search) == expected_names
 
 
+async def test_search_matches_words_in_any_order(list_names, invite):
+    assert await list_names(search="reis ana") == ["Ana Reis"]
+
+
 async def test_search_refuses_nul(coordinator_client):
     assert (await coordinator_client.get("/invites", params={"search": "\0"})).status_code == 422
 
