@@ -6,7 +6,7 @@ import type { Write, WriteType } from "../types/writes"
 import { usePagedQuery, type PagedQuery } from "./useApiQuery"
 import { applyQueueItems, type DisplayedPost } from "./usePost"
 import { useProfile } from "./useProfile"
-import { useUserSelector } from "./useSession"
+import { useSession, useUserSelector } from "./useSession"
 import { isPendingOrApplied, needsAttention } from "./useUploadQueue"
 
 /** The writes that change which posts the feed or the pinned strip lists, or what a pin says. */
@@ -33,6 +33,7 @@ function isFeedWrite(write: Write, classId: string): boolean {
 }
 
 export function useFeed(classId: string): Feed {
+	const { invalidate } = useSession()
 	const userId = useProfile().id
 	// The creation time of the newest post when the reader scrolled away from the top.
 	const [cutoffTime, setCutoffTime] = useState<number>()
@@ -78,8 +79,11 @@ export function useFeed(classId: string): Feed {
 		.filter(({ pinned }) => pinned)
 		.sort((a, b) => getCreationTime(b) - getCreationTime(a))
 
+	// The profile says whether the user is muted, and unmuting emits no event.
+	const refresh = () => Promise.all([query.refresh(), pinnedQuery.refresh(), invalidate("/me")])
+
 	return {
-		query: { ...query, refresh: () => Promise.all([query.refresh(), pinnedQuery.refresh()]) },
+		query: { ...query, refresh },
 		rows: [...unsentRows, ...postRows],
 		pinnedPosts,
 		withheldCount: posts.length - postRows.length,

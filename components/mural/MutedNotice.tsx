@@ -4,7 +4,7 @@ export function MutedNotice() {
 	return (
 		<Notice
 			icon="volume-mute"
-			accent="amber"
+			accent="violet"
 			message="Your teacher has paused your posts and comments for now. You can still do missions."
 		/>
 	)

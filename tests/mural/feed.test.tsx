@@ -177,6 +177,17 @@ describe("live changes", () => {
 		expect(screen.queryByText("Rude")).toBeNull()
 	})
 
+	test("pulling to refresh restores the compose bar of an unmuted student", async () => {
+		addPosts(environment, 1)
+		environment.student.classes[0]!.isMuted = true
+		await openFeed("Post 1")
+		environment.student.classes[0]!.isMuted = false
+
+		await act(async () => screen.getByTestId("feed").props.refreshControl.props.onRefresh())
+
+		expect(await screen.findByText("Share with your class…")).toBeOnTheScreen()
+	})
+
 	test("a changed post is fetched alone, without any page", async () => {
 		const post = addTeacherPost("Before")
 		await openFeed("Before")
