@@ -1,4 +1,5 @@
 import { useController, type Control } from "react-hook-form"
+import { StyleSheet } from "react-native"
 import { CONTENT_LIMITS, type LessonValues } from "../../helpers/contentSchemas"
 import { getDefaultLessonStart } from "../../helpers/schedule"
 import { formatClassName } from "../../helpers/text"
@@ -65,6 +66,7 @@ export function LessonFields({ control, isClassFixed }: LessonFieldsProps) {
 					label="Steps"
 					multiline
 					characterLimit={CONTENT_LIMITS.stepsLength}
+					contentStyle={styles.steps}
 				/>
 			</FormCard>
 			<FormCard
@@ -90,3 +92,5 @@ export function LessonFields({ control, isClassFixed }: LessonFieldsProps) {
 		</>
 	)
 }
+
+const styles = StyleSheet.create({ steps: { minHeight: 208 } })

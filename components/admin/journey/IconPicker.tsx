@@ -61,6 +61,6 @@ export function IconPicker({ value, accent, onChange }: IconPickerProps) {
 
 const styles = StyleSheet.create({
 	grid: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.sm },
-	option: { flexBasis: "16.6%", alignItems: "center" },
+	option: { flexBasis: "16.6%", minWidth: 50, alignItems: "center" },
 	ring: { position: "absolute", width: 44, height: 44, borderWidth: 2, borderRadius: radius.input },
 })

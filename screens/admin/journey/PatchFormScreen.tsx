@@ -87,7 +87,7 @@ function PatchForm({ patch, initialValueId = "" }: PatchFormProps) {
 					control={control}
 					name="ruleMissionsApproved"
 					label="Approved missions needed"
-					hint="Students who already have this many get it at once"
+					hint="Past approvals count too"
 					inputMode="numeric"
 				/>
 				{value && requiredCount > value.missionCount && (

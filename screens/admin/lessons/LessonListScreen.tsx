@@ -6,6 +6,7 @@ import { Button } from "../../../components/ui/Button"
 import { FilterChips } from "../../../components/ui/FilterChips"
 import { IconButton } from "../../../components/ui/IconButton"
 import { formatDateTime } from "../../../helpers/dates"
+import { formatClassName } from "../../../helpers/text"
 import { useClassSelection } from "../../../hooks/useActiveClass"
 import { usePagedQuery } from "../../../hooks/useApiQuery"
 import { useDebouncedValue } from "../../../hooks/useDebouncedValue"
@@ -18,6 +19,11 @@ export function LessonListScreen({ navigation }: ScreenProps<"LessonList">) {
 	const [classId, setClassId] = useState<string>()
 	const debouncedSearch = useDebouncedValue(search.trim())
 	const query = usePagedQuery("/lessons", { query: { classId, search: debouncedSearch } })
+	// An archived class often has the name of an active one.
+	const classOptions = classes.map((each) => ({
+		id: each.id,
+		name: each.archived ? formatClassName(each) : each.name,
+	}))
 
 	function renderLesson(lesson: Schemas["LessonRecord"]) {
 		const { id: lessonId, title, startsAt, value, className, isClassArchived } = lesson
@@ -59,7 +65,7 @@ export function LessonListScreen({ navigation }: ScreenProps<"LessonList">) {
 				)
 			}
 			search={{ label: "Search lessons", value: search, onChange: setSearch }}
-			filters={<FilterChips options={classes} selectedId={classId} onSelect={setClassId} />}
+			filters={<FilterChips options={classOptions} selectedId={classId} onSelect={setClassId} />}
 			query={query}
 			items={query.data}
 			renderItem={renderLesson}

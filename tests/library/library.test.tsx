@@ -1,0 +1,144 @@
+import { screen } from "@testing-library/react-native"
+import { addMediaItem } from "../../dev/fakeServer/contentRecords"
+import { addValue } from "../../dev/fakeServer/missionRecords"
+import { confirmDeletion, openAdminArea, pressChoice, selectOption } from "../support/adminForms"
+import { attachMedia } from "../support/media"
+import { getVideoPlayers } from "../support/mockExpoVideo"
+import { fillField, pressButton, pressTab, renderApp } from "../support/renderApp"
+import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
+
+let environment: TestEnvironment
+
+beforeEach(() => {
+	environment = createTestEnvironment()
+})
+
+async function openLibrary() {
+	await renderApp(environment, environment.student)
+	await pressTab("Media")
+}
+
+describe("the library", () => {
+	test("says when nothing is published", async () => {
+		await openLibrary()
+
+		expect(await screen.findByText("No media published yet.")).toBeOnTheScreen()
+	})
+
+	test("shows only the selected value's videos", async () => {
+		const { state } = environment
+		addMediaItem(state, { title: "Thank you", valueId: addValue(state).id })
+		addMediaItem(state, { title: "Be brave", valueId: addValue(state, { name: "Courage" }).id })
+		await openLibrary()
+
+		await pressChoice("radio", "Courage")
+
+		const card = await screen.findByRole("button", { name: /^Play / })
+		expect(card).toHaveAccessibleName("Play Be brave, 0:12, Courage")
+	})
+
+	test("clears the value filter when the section changes", async () => {
+		addMediaItem(environment.state, { valueId: addValue(environment.state).id })
+		addMediaItem(environment.state, { title: "Sorting paper", section: "technical" })
+		await openLibrary()
+		await pressChoice("radio", "Kindness")
+
+		await pressTab("Technical content")
+
+		expect(await screen.findByText("Sorting paper")).toBeOnTheScreen()
+	})
+
+	test("plays a video on tap", async () => {
+		const { videoKey } = addMediaItem(environment.state, { description: "Try something new" })
+		await openLibrary()
+
+		await pressButton(/^Play The first step/)
+
+		await screen.findByTestId("video-view")
+		const source = { uri: expect.stringContaining(videoKey) }
+		expect(getVideoPlayers()).toMatchObject([{ playing: true, source }])
+	})
+
+	test("hides drafts from a coordinator too", async () => {
+		addMediaItem(environment.state, { publishedAt: null })
+		await renderApp(environment, environment.coordinator)
+		await pressTab("Lessons")
+
+		await pressTab("Media")
+
+		expect(await screen.findByText("No media published yet.")).toBeOnTheScreen()
+	})
+})
+
+describe("the media admin", () => {
+	test("saves a new video as a draft", async () => {
+		await openAdminArea(environment, "Media")
+		await pressButton("New video")
+		await attachMedia(environment, "video")
+		await screen.findByText("Tap to watch")
+		await fillField("Title", "After the rain")
+		await selectOption("Section", "Technical content")
+
+		await pressButton("Save as draft")
+
+		await screen.findByText("Draft")
+		expect(environment.state.mediaItems).toMatchObject([
+			{ section: "technical", publishedAt: null },
+		])
+	})
+
+	test("refuses an item whose video was removed", async () => {
+		addMediaItem(environment.state)
+		await openAdminArea(environment, "Media")
+		await pressButton(/The first step/)
+		await pressButton("Remove Video")
+
+		await pressButton("Save and publish")
+
+		expect(await screen.findByRole("alert", { name: "Add a video" })).toBeOnTheScreen()
+	})
+
+	test("publishes a draft", async () => {
+		const item = addMediaItem(environment.state, { publishedAt: null })
+		await openAdminArea(environment, "Media")
+		await pressButton(/The first step/)
+
+		await pressChoice("switch", /Published/)
+		await pressButton("Save and publish")
+
+		await screen.findByText("Video published")
+		expect(item.publishedAt).not.toBeNull()
+	})
+
+	test("keeps the publication time of an edited item", async () => {
+		const publishedAt = "2020-05-04T10:00:00Z"
+		const item = addMediaItem(environment.state, { publishedAt })
+		await openAdminArea(environment, "Media")
+		await pressButton(/The first step/)
+
+		await fillField("Title", "The next step")
+		await pressButton("Save and publish")
+
+		await screen.findByText("Video published")
+		expect(item).toMatchObject({ title: "The next step", publishedAt })
+	})
+
+	test("filters the drafts", async () => {
+		addMediaItem(environment.state)
+		await openAdminArea(environment, "Media")
+
+		await pressChoice("radio", "Drafts")
+
+		expect(await screen.findByText("No drafts")).toBeOnTheScreen()
+	})
+
+	test("deletes an item", async () => {
+		addMediaItem(environment.state)
+		await openAdminArea(environment, "Media")
+		await pressButton(/The first step/)
+
+		await confirmDeletion("video")
+
+		expect(await screen.findByText("No videos yet")).toBeOnTheScreen()
+	})
+})
