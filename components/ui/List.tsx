@@ -6,6 +6,7 @@ import type { PagedQuery, Query } from "../../hooks/useApiQuery"
 import { useRefreshControl } from "../../hooks/useRefreshControl"
 import { Button } from "./Button"
 import { EmptyState, type EmptyStateProps } from "./EmptyState"
+import { ListCell } from "./ListCell"
 
 interface ListProps<Item> extends FlashListProps<Item> {
 	/** Supplies pull to refresh, and endless paging if it is a paged query. */
@@ -44,6 +45,7 @@ export function List<Item>({ query, header, empty, ...props }: ListProps<Item>) 
 			// FlashList's default would scroll past rows that are inserted at the top.
 			maintainVisibleContentPosition={{ disabled: true }}
 			contentContainerStyle={styles.content}
+			CellRendererComponent={ListCell}
 			ItemSeparatorComponent={Separator}
 			ListHeaderComponent={header}
 			ListHeaderComponentStyle={styles.header}
