@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react"
+import { useEffect, useEffectEvent, useState } from "react"
 import type { RootParams } from "../types/navigation"
 import type { Schemas } from "../types/records"
 import { useApiQuery, type Query } from "./useApiQuery"
@@ -37,11 +37,13 @@ export function useReviewSequence(params: RootParams["Review"]): ReviewSequence 
 	)
 	usePrefetchMedia(next?.media)
 
-	const { hasMore, isLoadingMore, error, loadMore } = queue
-	const needsPage = hasMore && !isLoadingMore && !error && pending.length - index <= LOOKAHEAD_COUNT
+	const needsPage = queue.hasMore && pending.length - index <= LOOKAHEAD_COUNT
+	const lastLoadedId = queue.data?.at(-1)?.id
+	const loadPage = useEffectEvent(() => queue.loadMore())
+	// A failed page is requested again with the next submission.
 	useEffect(() => {
-		if (needsPage) loadMore()
-	}, [needsPage, loadMore])
+		if (needsPage) loadPage()
+	}, [needsPage, submissionId, lastLoadedId])
 
 	return {
 		queue,

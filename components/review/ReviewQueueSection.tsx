@@ -16,7 +16,7 @@ import { QueuedReviewRow, ReviewQueueRow } from "./ReviewQueueRow"
 type QueueRow = Schemas["SubmissionDetail"] | QueueItemOf<"reviewSubmission">
 
 function formatScope(label: string, pendingCount: number): string {
-	return pendingCount > 0 ? `${label} ${pendingCount}` : label
+	return pendingCount > 0 ? `${label} (${pendingCount})` : label
 }
 
 export function ReviewQueueSection({ classId }: { classId: string }) {

@@ -25,6 +25,13 @@ export function SubmissionCard({ submission }: { submission: Schemas["Submission
 				<Column fill>
 					<Text role="heading" weight="extraBold">
 						{student.name}
+						{hasSeveralClasses && (
+							<Text
+								variant="small"
+								weight="bold"
+								color="textMuted"
+							>{` · ${submission.className}`}</Text>
+						)}
 					</Text>
 					<Text variant="caption" color="textMuted">
 						{mission.title} · {formatTimeAgo(submittedAt)}
@@ -44,7 +51,6 @@ export function SubmissionCard({ submission }: { submission: Schemas["Submission
 				/>
 				{submission.isLate && <Badge label="Late" accent="red" />}
 				{submission.shareOnMural && <Badge label="Goes on mural" icon="chatbubbles" accent="sky" />}
-				{hasSeveralClasses && <Badge label={submission.className} icon="school" />}
 			</Row>
 			{wasDelayed && (
 				<Text variant="caption" color="textMuted">

@@ -14,7 +14,6 @@ import { GroupedRow } from "../ui/GroupedRow"
 import { List } from "../ui/List"
 import { ListRow } from "../ui/ListRow"
 import { QueryContent } from "../ui/QueryContent"
-import { ScrollContent } from "../ui/ScrollContent"
 import { SectionHeader } from "../ui/SectionHeader"
 
 type Entry = Schemas["ReleaseStudent"]
@@ -89,23 +88,20 @@ export function ReleaseStudentList({ classId, releaseId, header }: ReleaseStuden
 		)
 	}
 
-	if (!query.data) {
-		return (
-			<ScrollContent>
-				{header}
-				<QueryContent query={query} skeleton="rows">
-					{() => null}
-				</QueryContent>
-			</ScrollContent>
-		)
-	}
 	return (
 		<List
 			query={{ refresh: () => invalidate("/classes/", "/releases") }}
 			header={header}
 			ListHeaderComponentStyle={null}
 			ItemSeparatorComponent={null}
-			data={groupByStatus(query.data.items.map(applyQueuedReview))}
+			data={query.data && groupByStatus(query.data.items.map(applyQueuedReview))}
+			ListEmptyComponent={
+				<View style={styles.placeholder}>
+					<QueryContent query={query} skeleton="rows">
+						{() => null}
+					</QueryContent>
+				</View>
+			}
 			keyExtractor={(row) => ("title" in row ? row.title : row.student.id)}
 			getItemType={(row) => ("title" in row ? "title" : "student")}
 			renderItem={renderRow}
@@ -115,5 +111,6 @@ export function ReleaseStudentList({ classId, releaseId, header }: ReleaseStuden
 }
 
 const styles = StyleSheet.create({
+	placeholder: { minHeight: 360, marginHorizontal: -spacing.md },
 	groupTitle: { paddingTop: spacing.md, paddingBottom: spacing.xs, paddingHorizontal: spacing.xxs },
 })

@@ -1,5 +1,6 @@
 import { useState } from "react"
 import { DetailScreen } from "../../components/layout/DetailScreen"
+import { ReviewRunEnd } from "../../components/review/ReviewRunEnd"
 import { SubmissionReview } from "../../components/review/SubmissionReview"
 import { UnsentFeedback } from "../../components/review/UnsentFeedback"
 import { Button } from "../../components/ui/Button"
@@ -7,7 +8,7 @@ import { EmptyState } from "../../components/ui/EmptyState"
 import { QueryContent } from "../../components/ui/QueryContent"
 import { ScrollContent } from "../../components/ui/ScrollContent"
 import { Text } from "../../components/ui/Text"
-import { formatCount, getFirstName } from "../../helpers/text"
+import { getFirstName } from "../../helpers/text"
 import { useToast } from "../../hooks/useOverlays"
 import { UNDO_WINDOW_MS } from "../../hooks/useReviewForm"
 import { useReviewSequence } from "../../hooks/useReviewSequence"
@@ -19,7 +20,7 @@ import type { WriteOf } from "../../types/writes"
 
 type Review = WriteOf<"reviewSubmission">
 
-/** A notification can change the params of the open screen, which starts a new run. */
+/** Editing a queued review changes the params of the open screen, which starts a new run. */
 export function ReviewScreen(props: ScreenProps<"Review">) {
 	const { submissionId, queueItemId } = props.route.params
 	return <ReviewRun key={`${submissionId}:${queueItemId}`} {...props} />
@@ -97,22 +98,10 @@ function ReviewRun({ navigation, route: { params } }: ScreenProps<"Review">) {
 		)
 	}
 
-	// Without an open submission, the run is over only once the queue's last page has loaded.
-	const remainder = { ...queue, data: queue.hasMore ? undefined : queue.data }
 	return (
 		<DetailScreen title="Review">
-			<QueryContent<unknown> query={submissionId ? submission : remainder} skeleton="media">
-				{() => (
-					<ScrollContent>
-						<EmptyState
-							icon="checkmark-done"
-							accent="green"
-							title="All done!"
-							message={`You reviewed ${formatCount(reviewedCount, "submission")}.`}
-							action={{ label: "Finish", onPress: navigation.goBack }}
-						/>
-					</ScrollContent>
-				)}
+			<QueryContent<unknown> query={submissionId ? submission : queue} skeleton="media">
+				{() => <ReviewRunEnd queue={queue} reviewedCount={reviewedCount} />}
 			</QueryContent>
 		</DetailScreen>
 	)

@@ -1,0 +1,38 @@
+import { useNavigation } from "@react-navigation/native"
+import { formatCount } from "../../helpers/text"
+import type { ReviewQueue } from "../../hooks/useReviewQueue"
+import { EmptyState } from "../ui/EmptyState"
+import { ScrollContent } from "../ui/ScrollContent"
+import { Skeleton } from "../ui/Skeleton"
+
+interface ReviewRunEndProps {
+	queue: ReviewQueue
+	reviewedCount: number
+}
+
+/** Follows the last loaded submission. The queue can still have a page that failed to load. */
+export function ReviewRunEnd({ queue, reviewedCount }: ReviewRunEndProps) {
+	const navigation = useNavigation()
+	if (queue.isLoadingMore) return <Skeleton shape="media" />
+	return (
+		<ScrollContent>
+			{queue.hasMore ? (
+				<EmptyState
+					icon="cloud-offline"
+					accent="neutral"
+					title="The rest is not on this phone yet"
+					message="Connect to the internet to keep reviewing."
+					action={{ label: "Retry", icon: "refresh", onPress: queue.loadMore }}
+				/>
+			) : (
+				<EmptyState
+					icon="checkmark-done"
+					accent="green"
+					title="All done!"
+					message={`You reviewed ${formatCount(reviewedCount, "submission")}.`}
+					action={{ label: "Finish", onPress: navigation.goBack }}
+				/>
+			)}
+		</ScrollContent>
+	)
+}

@@ -1,0 +1,121 @@
+import type { Locator, Page } from "@playwright/test"
+import type { School, TestUser } from "./support/School"
+import { expect, test } from "./support/fixtures"
+
+const CLASS_SIZE = 30
+
+async function createTaughtClass(school: School) {
+	const schoolClass = await school.createClass()
+	const teacher = await school.createUser("teacher", [schoolClass])
+	const mission = await school.createMission(await school.createValue())
+	return { schoolClass, teacher, mission }
+}
+
+/** The students submit in the order of `studentNames`. */
+async function createReviewQueue(school: School, studentNames: string[]) {
+	const { schoolClass, teacher, mission } = await createTaughtClass(school)
+	const release = await school.createRelease(teacher, mission, schoolClass)
+	const students = await Promise.all(
+		studentNames.map((name) => school.createUser("student", [schoolClass], { name })),
+	)
+	for (const student of students) await school.createSubmission(student, release)
+	return teacher
+}
+
+async function listStudentNames(teacher: TestUser, status: "approved" | "submitted") {
+	const { items } = await teacher.api.send("get", "/submissions", { query: { status, limit: 100 } })
+	return items.map(({ student }) => student.name)
+}
+
+async function openReviewQueue(page: Page): Promise<void> {
+	await page.getByRole("tab", { name: /^Missions/ }).click()
+	await page.getByRole("tab", { name: /^Review queue/ }).click()
+}
+
+function getApproveButton(page: Page): Locator {
+	return page.getByRole("button", { name: "Approve", exact: true })
+}
+
+test("acceptance check 10: the roster lists only the class's students, with their points", async ({
+	school,
+	openApp,
+}) => {
+	const { schoolClass, teacher, mission } = await createTaughtClass(school)
+	const maya = await school.createUser("student", [schoolClass])
+	await school.createUser("student", [schoolClass], { name: "Theo Lima" })
+	const otherClass = await school.createClass({ name: "Class 5B" })
+	await school.createUser("student", [otherClass], { name: "Zoe Park" })
+	const release = await school.createRelease(teacher, mission, schoolClass)
+	await school.reviewSubmission(teacher, await school.createSubmission(maya, release))
+	const page = await openApp(teacher)
+
+	await page.getByRole("tab", { name: "Roster" }).click()
+
+	const rows = page.getByRole("button", { name: /\d+ points/ })
+	await expect(rows).toHaveCount(2)
+	await expect(rows.first()).toHaveAccessibleName(/^Maya Okafor, 20 points/)
+	await expect(rows.last()).toHaveAccessibleName(/^Theo Lima, 0 points/)
+})
+
+test("a class of 30 takes 31 taps from the queue", async ({ school, openApp }) => {
+	test.slow()
+	const names = Array.from({ length: CLASS_SIZE }, (_, index) => `Student ${index + 1}`)
+	const teacher = await createReviewQueue(school, names)
+	const page = await openApp(teacher)
+	await openReviewQueue(page)
+	let tapCount = 0
+	await page.exposeFunction("countTap", () => ++tapCount)
+	await page.evaluate("addEventListener('pointerdown', () => countTap(), true)")
+
+	await page.getByText("Student 1", { exact: true }).tap()
+	for (const name of names) {
+		await expect(page.getByRole("heading", { name, exact: true })).toBeVisible()
+		await getApproveButton(page).tap()
+	}
+
+	await expect(page.getByText("All done!")).toBeVisible()
+	await expect.poll(() => listStudentNames(teacher, "approved"), { timeout: 20_000 }).toEqual(names)
+	expect(tapCount).toBe(CLASS_SIZE + 1)
+})
+
+test("Undo leaves the submission pending", async ({ school, openApp }) => {
+	const teacher = await createReviewQueue(school, ["Ana Reis", "Ben Novak"])
+	const page = await openApp(teacher)
+	await openReviewQueue(page)
+	await page.getByRole("button", { name: /Ana Reis/ }).click()
+	await getApproveButton(page).click()
+
+	await page.getByRole("button", { name: "Undo" }).click()
+	await expect(page.getByRole("heading", { name: "Ana Reis" })).toBeVisible()
+
+	// Writes go out in order, so a later approval's arrival proves that the undone one is gone.
+	await page.getByRole("button", { name: "Back" }).click()
+	await page.getByRole("button", { name: /Ben Novak/ }).click()
+	await getApproveButton(page).click()
+	await expect
+		.poll(() => listStudentNames(teacher, "approved"), { timeout: 20_000 })
+		.toEqual(["Ben Novak"])
+	expect(await listStudentNames(teacher, "submitted")).toEqual(["Ana Reis"])
+})
+
+test("a mission due 10 March in São Paulo is due at the end of that day there", async ({
+	school,
+	openApp,
+}) => {
+	const { teacher, mission } = await createTaughtClass(school)
+	const year = new Date().getFullYear() + 1
+	const page = await openApp(teacher, { timezoneId: "America/Sao_Paulo" })
+	await page.getByRole("tab", { name: /^Missions/ }).click()
+	await page.getByRole("button", { name: `Send ${mission.title}` }).click()
+	await page.getByRole("button", { name: /^Due date/ }).click()
+	await page.getByRole("button", { name: "Type in date" }).click()
+	await page.getByRole("textbox").fill(`03/10/${year}`)
+	await page.getByRole("button", { name: "Save" }).click()
+
+	await page.getByRole("button", { name: "Send mission" }).click()
+
+	await expect(page.getByText(/^Due Mar 10/)).toBeVisible()
+	await expect
+		.poll(async () => (await teacher.api.send("get", "/releases")).items.map(({ dueAt }) => dueAt))
+		.toEqual([expect.stringMatching(`^${year}-03-11T02:59:59`)])
+})
