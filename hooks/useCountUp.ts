@@ -1,18 +1,24 @@
 import { useEffect, useState } from "react"
 import { useReducedMotion } from "react-native-reanimated"
 
-const STEP_COUNT = 20
-const STEP_DURATION_MS = 45
+const DURATION_MS = 900
+const TICK_INTERVAL_MS = 40
 
 /** Counts from 0 to `target` after mounting. With reduced motion it returns `target` at once. */
 export function useCountUp(target: number): number {
-	const [step, setStep] = useState(useReducedMotion() ? STEP_COUNT : 0)
+	const [fraction, setFraction] = useState(useReducedMotion() ? 1 : 0)
+	const isFinished = fraction === 1
 
+	// The fraction follows the elapsed time, so a slow phone skips numbers instead of lagging.
 	useEffect(() => {
-		if (step === STEP_COUNT) return
-		const timer = setTimeout(() => setStep(step + 1), STEP_DURATION_MS)
-		return () => clearTimeout(timer)
-	}, [step])
+		if (isFinished) return
+		const startTime = performance.now()
+		const timer = setInterval(
+			() => setFraction(Math.min(1, (performance.now() - startTime) / DURATION_MS)),
+			TICK_INTERVAL_MS,
+		)
+		return () => clearInterval(timer)
+	}, [isFinished])
 
-	return Math.round((target * step) / STEP_COUNT)
+	return Math.round(target * fraction)
 }

@@ -1,4 +1,5 @@
 import { useEffect } from "react"
+import { StyleSheet } from "react-native"
 import { formatCount, getFirstName } from "../../helpers/text"
 import { useAnnouncement } from "../../hooks/useAnnouncement"
 import { useServices } from "../../hooks/useAppRuntime"
@@ -50,7 +51,7 @@ export function CelebrationContent({ celebration }: { celebration: Celebration }
 	useEffect(() => haptics.notifySuccess(), [haptics])
 
 	return (
-		<ScrollContent>
+		<ScrollContent><Column gap="sm" justify="center" style={styles.content}>
 			<CelebrationHero
 				renderArtwork={(size) =>
 					mainPatch ? (
@@ -113,6 +114,8 @@ export function CelebrationContent({ celebration }: { celebration: Celebration }
 					/>
 				</Card>
 			))}
-		</ScrollContent>
+		</Column></ScrollContent>
 	)
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } })

@@ -11,7 +11,7 @@ import { createThemedStyles } from "../../hooks/useTheme"
 import { Confetti } from "./Confetti"
 
 const MAX_HERO_SIZE = 350
-const MAX_HEIGHT_FRACTION = 0.42
+const MAX_HEIGHT_FRACTION = 0.38
 const SPRING_DELAY_MS = 150
 
 interface CelebrationHeroProps {

@@ -36,7 +36,7 @@ export function JourneyPath({ classId, rows, refresh }: JourneyPathProps) {
 
 	const scrollToTarget = useEffectEvent((valueId: string | undefined, animated: boolean) => {
 		const index = valueId ? findValueProgressIndex(rows, valueId) : nextIndex
-		void listRef.current?.scrollToIndex({ index: Math.max(0, index), viewPosition: 0.6, animated })
+		void listRef.current?.scrollToIndex({ index: Math.max(0, index), viewPosition: 0.5, animated })
 	})
 
 	// Each navigation creates new `params`, so the same `valueId` scrolls again.

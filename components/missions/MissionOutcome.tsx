@@ -1,3 +1,5 @@
+import { useRef } from "react"
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller"
 import type { Attempt } from "../../helpers/studentMissions"
 import { useClass } from "../../hooks/useActiveClass"
 import { useRefreshControl } from "../../hooks/useRefreshControl"
@@ -37,6 +39,7 @@ interface MissionOutcomeProps {
 /** The detail screen of a mission that is queued, sent, finished or in an archived class. */
 export function MissionOutcome({ mission, refresh }: MissionOutcomeProps) {
 	const { classId, releaseId, status, attempts, queuedSubmission, queuedWithdrawal } = mission
+	const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
 	const refreshControl = useRefreshControl(refresh)
 	const isArchived = useClass(classId)?.archived
 	const isLimitReached = status === "attempt_limit_reached"
@@ -49,7 +52,7 @@ export function MissionOutcome({ mission, refresh }: MissionOutcomeProps) {
 			mission={mission}
 			footer={isLimitReached && <Button label="Send again" icon="paper-plane" disabled />}
 		>
-			<ScrollContent refreshControl={refreshControl}>
+			<ScrollContent ref={scrollRef} refreshControl={refreshControl}>
 				{isArchived && (
 					<Notice
 						icon="archive"
@@ -70,7 +73,7 @@ export function MissionOutcome({ mission, refresh }: MissionOutcomeProps) {
 						)}
 					</AttemptCard>
 				)}
-				<AttemptHistory
+				<AttemptHistory scrollRef={scrollRef}
 					attempts={attempts.filter((attempt) => attempt !== currentAttempt)}
 					classId={classId}
 				/>

@@ -117,7 +117,7 @@ export function ProofForm({ mission, onQueued }: ProofFormProps) {
 						onChange={sharingField.onChange}
 					/>
 				</Card>
-				<AttemptHistory attempts={attempts} classId={classId} />
+				<AttemptHistory attempts={attempts} classId={classId} scrollRef={scrollRef} />
 			</ScrollContent>
 		</MissionFrame>
 	)

@@ -99,6 +99,9 @@ export function NotificationBanner({ currentRoute }: NotificationBannerProps) {
 			Keyboard.isVisible() || ROUTES_WITHOUT_BANNER.includes(String(currentRoute?.name))
 		if (!isUserBusy) setNotificationId(event.ids.notificationId)
 	})
+	// A celebration opens just after its notification arrives, and replaces the banner.
+	if (notificationId && currentRoute?.name === "Celebration") dismissBanner()
+
 	const loadedId = item?.id
 	useEffect(() => {
 		if (!loadedId) return

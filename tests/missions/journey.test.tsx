@@ -135,6 +135,16 @@ describe("the celebration", () => {
 		expect(screen.getByText("Good Start")).toBeOnTheScreen()
 	})
 
+	test("no notification banner covers it", async () => {
+		const submission = submitMission("Help out")
+		await renderApp(environment, environment.student)
+
+		await approveSubmission(environment, submission)
+
+		await screen.findByText("+20")
+		expect(screen.queryByRole("button", { name: /^Notification/ })).toBeNull()
+	})
+
 	test("several approvals show one after another and end on the journey", async () => {
 		await approveSubmission(environment, submitMission("Greet"))
 		await approveSubmission(environment, submitMission("Help"))
