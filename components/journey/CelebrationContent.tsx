@@ -51,70 +51,72 @@ export function CelebrationContent({ celebration }: { celebration: Celebration }
 	useEffect(() => haptics.notifySuccess(), [haptics])
 
 	return (
-		<ScrollContent><Column gap="sm" justify="center" style={styles.content}>
-			<CelebrationHero
-				renderArtwork={(size) =>
-					mainPatch ? (
-						renderPatch(mainPatch, size)
-					) : (
-						<PointsMedal points={countedPoints} size={size} />
-					)
-				}
-			/>
-			<Column gap="xxs">
-				<Text weight="extraBold" color="primary" align="center">
-					{overline}
-				</Text>
-				<Text role="heading" variant="display" align="center">
-					{title}
-				</Text>
-				<Text color="textMuted" align="center">
-					{message}
-				</Text>
-			</Column>
-			<Card>
-				<Row gap="sm">
-					<Column fill>
-						<Text weight="extraBold">{missionTitle}</Text>
-						<Text variant="small" color="textMuted">
-							{value.name} · {value.approvedCount} of {value.missionCount}
-						</Text>
-					</Column>
-					<Badge
-						label={`+${countedPoints}`}
-						spokenLabel={formatCount(points, "point")}
-						icon="star"
-						accent="amber"
-						isLarge
-					/>
-				</Row>
-				<ProgressBar
-					percent={countedPoints === points ? value.percent : previousPercent}
-					label={value.name}
-					accent={value.accentColor}
+		<ScrollContent>
+			<Column gap="sm" justify="center" style={styles.content}>
+				<CelebrationHero
+					renderArtwork={(size) =>
+						mainPatch ? (
+							renderPatch(mainPatch, size)
+						) : (
+							<PointsMedal points={countedPoints} size={size} />
+						)
+					}
 				/>
-				{!!feedback && (
+				<Column gap="xxs">
+					<Text weight="extraBold" color="primary" align="center">
+						{overline}
+					</Text>
+					<Text role="heading" variant="display" align="center">
+						{title}
+					</Text>
+					<Text color="textMuted" align="center">
+						{message}
+					</Text>
+				</Column>
+				<Card>
 					<Row gap="sm">
-						{reviewer && <Avatar person={reviewer} size={36} />}
 						<Column fill>
-							<Text>“{feedback}”</Text>
-							<Text variant="caption" weight="bold" color="textMuted">
-								{reviewer?.name ?? "Your teacher"}
+							<Text weight="extraBold">{missionTitle}</Text>
+							<Text variant="small" color="textMuted">
+								{value.name} · {value.approvedCount} of {value.missionCount}
 							</Text>
 						</Column>
+						<Badge
+							label={`+${countedPoints}`}
+							spokenLabel={formatCount(points, "point")}
+							icon="star"
+							accent="amber"
+							isLarge
+						/>
 					</Row>
-				)}
-			</Card>
-			{otherPatches.map((patch) => (
-				<Card key={patch.id}>
-					<ListRow
-						title={patch.name}
-						subtitle="Another new patch!"
-						leading={renderPatch(patch, 56)}
+					<ProgressBar
+						percent={countedPoints === points ? value.percent : previousPercent}
+						label={value.name}
+						accent={value.accentColor}
 					/>
+					{!!feedback && (
+						<Row gap="sm">
+							{reviewer && <Avatar person={reviewer} size={36} />}
+							<Column fill>
+								<Text>“{feedback}”</Text>
+								<Text variant="caption" weight="bold" color="textMuted">
+									{reviewer?.name ?? "Your teacher"}
+								</Text>
+							</Column>
+						</Row>
+					)}
 				</Card>
-			))}
-		</Column></ScrollContent>
+				{otherPatches.map((patch) => (
+					<Card key={patch.id}>
+						<ListRow
+							title={patch.name}
+							subtitle="Another new patch!"
+							leading={renderPatch(patch, 56)}
+						/>
+					</Card>
+				))}
+			</Column>
+		</ScrollContent>
 	)
 }
 

@@ -73,7 +73,8 @@ export function MissionOutcome({ mission, refresh }: MissionOutcomeProps) {
 						)}
 					</AttemptCard>
 				)}
-				<AttemptHistory scrollRef={scrollRef}
+				<AttemptHistory
+					scrollRef={scrollRef}
 					attempts={attempts.filter((attempt) => attempt !== currentAttempt)}
 					classId={classId}
 				/>

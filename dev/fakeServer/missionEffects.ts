@@ -35,8 +35,9 @@ export function notifyAboutMission(
 ): void {
 	const mission = findRecord(state.missions, ids.missionId, "mission")
 	for (const userId of userIds) {
+		const notificationId = uuid.v4()
 		state.notifications.unshift({
-			id: uuid.v4(),
+			id: notificationId,
 			userId,
 			kind,
 			sender: toPerson(user),
@@ -52,8 +53,8 @@ export function notifyAboutMission(
 			readAt: null,
 			createdAt: new Date().toISOString(),
 		})
+		emit("notification:new", { classId: ids.classId, notificationId }, [userId])
 	}
-	emit("notification:new", { classId: ids.classId }, userIds)
 }
 
 function shareOnMural({ state, emit }: Context, submission: Submission): void {

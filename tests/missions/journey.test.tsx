@@ -1,10 +1,22 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native"
 import dayjs from "dayjs"
-import { addMission, addPatch, addRelease, addSubmission, addValue } from "../../dev/fakeServer/missionRecords"
+import {
+	addMission,
+	addPatch,
+	addRelease,
+	addSubmission,
+	addValue,
+} from "../../dev/fakeServer/missionRecords"
 import { addClass } from "../../dev/fakeServer/state"
 import { fillField, pressButton, pressTab, renderApp } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
-import { approveSubmission, openMission, releaseMission, restartApp, setOnline } from "./missionScenarios"
+import {
+	approveSubmission,
+	openMission,
+	releaseMission,
+	restartApp,
+	setOnline,
+} from "./missionScenarios"
 
 const NODE_LABEL_PATTERN = /, \d+ points|Coming soon| patch, /
 const CELEBRATION_TITLE = "Well done, Maya!"

@@ -255,7 +255,9 @@ describe("attempts", () => {
 		await pressButton("Take it back")
 		await pressButton("Yes, take it back")
 
-		expect(await screen.findByLabelText(TEXT_LABEL)).toHaveDisplayValue("I made a card for the cook.")
+		expect(await screen.findByLabelText(TEXT_LABEL)).toHaveDisplayValue(
+			"I made a card for the cook.",
+		)
 		await waitFor(() => expect(environment.state.submissions).toEqual([]))
 	})
 
