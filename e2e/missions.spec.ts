@@ -38,7 +38,7 @@ function getButton(page: Page, name: string | RegExp) {
 }
 
 function getMissionCard(page: Page) {
-	return getButton(page, new RegExp(TITLE))
+	return getButton(page, new RegExp(`^Kindness.*${TITLE}`))
 }
 
 function openTab(page: Page, name: string) {
