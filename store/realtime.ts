@@ -44,7 +44,8 @@ export function startRealtime(
 		onReject: () => invalidate(["/me"]),
 		onEvent(event) {
 			void events.emit({ type: "socket", ...event })
-			void invalidate(AFFECTED_URLS[event.name])
+			// A newer server can send an event that this release does not know.
+			void invalidate(AFFECTED_URLS[event.name] ?? [])
 		},
 	})
 	const appStateSubscription = AppState.addEventListener("change", (appState) => {

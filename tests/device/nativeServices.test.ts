@@ -1,0 +1,197 @@
+import NetInfo, { type NetInfoState } from "@react-native-community/netinfo"
+import { getDocumentAsync } from "expo-document-picker"
+import { Image } from "expo-image"
+import { printAsync } from "expo-print"
+import { shareAsync } from "expo-sharing"
+import { Share } from "react-native"
+import { createNativeServices } from "../../services/device/nativeServices"
+import { connectSocket } from "../../services/socket"
+import type { Services, SocketListeners } from "../../services/types"
+import { calls, entries } from "./mockFileSystem"
+
+jest.mock("expo-file-system", () => jest.requireActual("./mockFileSystem"))
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }))
+jest.mock("expo-print", () => ({ printAsync: jest.fn() }))
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }))
+jest.mock("expo-image", () => ({
+	Image: { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn(), prefetch: jest.fn() },
+}))
+jest.mock("@react-native-async-storage/async-storage", () => ({}))
+jest.mock("@react-native-community/netinfo", () => ({ configure: jest.fn(), addEventListener: jest.fn() }))
+jest.mock("axios", () => ({ getAdapter: (name: string) => `${name} adapter` }))
+jest.mock("../../services/device/mediaPicker", () => ({}))
+jest.mock("../../services/device/videos", () => ({}))
+jest.mock("../../services/socket", () => ({ connectSocket: jest.fn() }))
+
+const API_URL = "https://school.example"
+const USER_DIRECTORY = "file:///documents/uploads/maya"
+const SOURCE = { uri: `${API_URL}/file`, headers: { Authorization: "Bearer token" } }
+
+let services: Services
+
+beforeEach(() => {
+	jest.clearAllMocks()
+	entries.clear()
+	calls.length = 0
+	services = createNativeServices(`${API_URL}/`)
+})
+
+describe("native services", () => {
+	test("a missing server address is an error that names the variable", () => {
+		expect(() => createNativeServices(undefined)).toThrow("EXPO_PUBLIC_API_URL")
+	})
+
+	test("requests go through XHR to the address without its trailing slash", () => {
+		expect(services).toMatchObject({ apiUrl: API_URL, httpAdapter: "xhr adapter" })
+	})
+
+	test("the socket connects to the same address", () => {
+		const listeners: SocketListeners = { onConnect() {}, onReject() {}, onEvent() {} }
+
+		services.connectSocket("token", listeners)
+
+		expect(connectSocket).toHaveBeenCalledWith(API_URL, "token", listeners)
+	})
+
+	test("a prefetch sends the headers", async () => {
+		await services.prefetchImage(SOURCE)
+
+		expect(Image.prefetch).toHaveBeenCalledWith(SOURCE.uri, { headers: SOURCE.headers })
+	})
+})
+
+describe("file store", () => {
+	test("saving copies into the user's document directory", async () => {
+		await services.files.saveFile("maya", "a.jpg", "file:///cache/source.jpg")
+
+		expect(calls).toEqual([
+			["create", USER_DIRECTORY, { intermediates: true, idempotent: true }],
+			["copy", "file:///cache/source.jpg", services.files.getUri("maya", "a.jpg")],
+		])
+	})
+
+	test("each user lists only their own files", async () => {
+		entries.set(USER_DIRECTORY, 0).set(`${USER_DIRECTORY}/a.jpg`, 1)
+
+		expect(await services.files.listFileNames("maya")).toEqual(["a.jpg"])
+		expect(await services.files.listFileNames("theo")).toEqual([])
+	})
+
+	test("deleting skips a missing file", async () => {
+		entries.set(`${USER_DIRECTORY}/a.jpg`, 1)
+
+		await services.files.deleteFile("maya", "a.jpg")
+		await services.files.deleteFile("maya", "missing.jpg")
+
+		expect(calls).toEqual([["delete", `${USER_DIRECTORY}/a.jpg`]])
+	})
+
+	test("a form gets a part that streams from disk", async () => {
+		const form = new FormData()
+		const append = jest.spyOn(form, "append").mockImplementation()
+		entries.set("file:///a.jpg", 1)
+
+		await services.files.appendToForm(form, { uri: "file:///a.jpg", name: "a.jpg", mimeType: "image/jpeg" })
+
+		expect(append).toHaveBeenCalledWith("file", { uri: "file:///a.jpg", name: "a.jpg", type: "image/jpeg" })
+	})
+
+	test("a missing file is not added to a form", async () => {
+		const file = { uri: "file:///a.jpg", name: "a.jpg", mimeType: "image/jpeg" }
+
+		await expect(services.files.appendToForm(new FormData(), file)).rejects.toThrow(file.uri)
+	})
+
+	test("clearing caches deletes cached images, picker files and posters", async () => {
+		entries.set("file:///cache/ImagePicker", 0).set("file:///cache/thumbnails", 0)
+
+		await services.files.clearCaches()
+
+		expect(Image.clearMemoryCache).toHaveBeenCalled()
+		expect(Image.clearDiskCache).toHaveBeenCalled()
+		expect(calls).toEqual([...entries.keys()].map((uri) => ["delete", uri]))
+	})
+})
+
+describe("documents", () => {
+	test("a picked document without a type gets the generic one", async () => {
+		const asset = { uri: "file:///roster", name: "roster", lastModified: 0 }
+		jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] })
+
+		const file = await services.documents.pickDocument(["text/csv"])
+
+		expect(getDocumentAsync).toHaveBeenCalledWith({ type: ["text/csv"] })
+		expect(file).toEqual({ uri: asset.uri, name: asset.name, mimeType: "application/octet-stream" })
+	})
+
+	test("a cancelled pick resolves with null", async () => {
+		jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null })
+
+		expect(await services.documents.pickDocument([])).toBeNull()
+	})
+
+	test("a text file's name is not read as a path", async () => {
+		await services.documents.createTextFile("5/A #1.txt", "Maya")
+
+		expect(calls.at(-1)).toEqual(["write", "file:///cache/Transfers/5-A-1.txt", "Maya"])
+	})
+
+	test("a download sends the headers, then opens the share sheet", async () => {
+		const fileUri = "file:///cache/Transfers/points.csv"
+
+		await services.documents.shareDownload(SOURCE, "points.csv", "text/csv")
+
+		const options = { headers: SOURCE.headers, idempotent: true }
+		expect(calls.at(-1)).toEqual(["download", SOURCE.uri, fileUri, options])
+		expect(shareAsync).toHaveBeenCalledWith(fileUri, { mimeType: "text/csv" })
+	})
+
+	test("text goes to the share sheet", async () => {
+		const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" })
+
+		await services.documents.shareText("ABCD")
+
+		expect(share).toHaveBeenCalledWith({ message: "ABCD" })
+	})
+
+	test("HTML goes to the print dialog", async () => {
+		await services.documents.printHtml("<p>Card</p>")
+
+		expect(printAsync).toHaveBeenCalledWith({ html: "<p>Card</p>" })
+	})
+})
+
+describe("network status", () => {
+	test("reachability is checked against the school's server only", () => {
+		expect(NetInfo.configure).toHaveBeenCalledWith({
+			reachabilityUrl: `${API_URL}/health`,
+			reachabilityMethod: "GET",
+			reachabilityTest: expect.any(Function),
+			useNativeReachability: false,
+		})
+	})
+
+	test.each([
+		[true, '{"service":"kindpatch"}', true],
+		[true, "<html>Sign in to Wi-Fi</html>", false],
+		[false, '{"service":"kindpatch"}', false],
+	])("a response with ok=%s and body %s gives reachable=%s", async (ok, body, expected) => {
+		const { reachabilityTest } = jest.mocked(NetInfo.configure).mock.calls[0]![0]
+
+		expect(await reachabilityTest?.({ ok, text: async () => body } as Response)).toBe(expected)
+	})
+
+	test.each([
+		[null, null, true],
+		[true, true, true],
+		[true, false, false],
+		[false, null, false],
+	])("connected=%s and reachable=%s give online=%s", (isConnected, isInternetReachable, expected) => {
+		const listener = jest.fn()
+		services.network.subscribe(listener)
+
+		jest.mocked(NetInfo.addEventListener).mock.calls[0]![0]({ isConnected, isInternetReachable } as NetInfoState)
+
+		expect(listener).toHaveBeenCalledWith(expected)
+	})
+})
