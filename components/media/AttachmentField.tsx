@@ -4,8 +4,8 @@ import { radius, spacing } from "../../helpers/theme"
 import type { MediaPickerHandle } from "../../hooks/useMediaPicker"
 import { createThemedStyles } from "../../hooks/useTheme"
 import type { LocalMedia, Media } from "../../types/records"
+import { Button } from "../ui/Button"
 import { FieldMessage } from "../ui/FieldMessage"
-import { IconButton } from "../ui/IconButton"
 import { IconTile } from "../ui/IconTile"
 import { Column, Row } from "../ui/Stack"
 import { Text } from "../ui/Text"
@@ -37,6 +37,7 @@ export function AttachmentField({
 	const addLabel = `Add a ${formatMediaTypes(mediaTypes)}`
 	return (
 		<Column gap="xs">
+			<MediaPickerPanel picker={picker} allowsText={allowsText} />
 			{value && (
 				<View>
 					<MediaView
@@ -44,10 +45,11 @@ export function AttachmentField({
 						label={`attached ${value.mediaType}`}
 						style={{ aspectRatio: Math.max(getFrameAspectRatio(value), MIN_PREVIEW_ASPECT_RATIO) }}
 					/>
-					<IconButton
-						icon="close"
+					<Button
 						label={`Remove ${value.mediaType}`}
-						color="onMedia"
+						icon="trash-outline"
+						variant="text"
+						isCompact
 						onPress={onRemove}
 						style={styles.removeButton}
 					/>
@@ -68,7 +70,6 @@ export function AttachmentField({
 					</Text>
 				</Touchable>
 			)}
-			<MediaPickerPanel picker={picker} allowsText={allowsText} />
 			<FieldMessage error={error} />
 		</Column>
 	)
@@ -86,10 +87,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
 		backgroundColor: colors.surface,
 	},
 	invalid: { borderColor: colors.error },
-	removeButton: {
-		position: "absolute",
-		top: spacing.xs,
-		right: spacing.xs,
-		backgroundColor: colors.mediaScrim,
-	},
+	// Below the preview, since a native player has controls in every corner.
+	removeButton: { alignSelf: "flex-end" },
 }))

@@ -11,7 +11,7 @@ import { calls, entries } from "./mockFileSystem"
 
 jest.mock("expo-file-system", () => jest.requireActual("./mockFileSystem"))
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }))
-jest.mock("expo-print", () => ({ printAsync: jest.fn() }))
+jest.mock("expo-print", () => ({ printAsync: jest.fn(async () => undefined) }))
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }))
 jest.mock("expo-image", () => ({
 	Image: { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn(), prefetch: jest.fn() },
@@ -157,7 +157,19 @@ describe("documents", () => {
 	test("HTML goes to the print dialog", async () => {
 		await services.documents.printHtml("<p>Card</p>")
 
-		expect(printAsync).toHaveBeenCalledWith({ html: "<p>Card</p>" })
+		expect(printAsync).toHaveBeenCalledWith({ html: "<p>Card</p>", margins: expect.any(Object) })
+	})
+
+	test("closing the print dialog on iOS is not an error", async () => {
+		jest.mocked(printAsync).mockRejectedValueOnce({ code: "ERR_PRINT_INCOMPLETE" })
+
+		await expect(services.documents.printHtml("")).resolves.toBeUndefined()
+	})
+
+	test("any other print failure rejects", async () => {
+		jest.mocked(printAsync).mockRejectedValueOnce(new Error("No printer"))
+
+		await expect(services.documents.printHtml("")).rejects.toThrow("No printer")
 	})
 })
 

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { useState, type ComponentType } from "react"
 import { Dimensions } from "react-native"
+import { State } from "react-native-gesture-handler"
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils"
 import { getAnimatedStyle } from "react-native-reanimated"
 import { AttachmentField } from "../../components/media/AttachmentField"
@@ -54,6 +55,12 @@ function ClosableForm({ recoveryKey = DRAFT_KEY }) {
 			{isOpen && <AttachmentForm recoveryKey={recoveryKey} />}
 		</>
 	)
+}
+
+/** Also flushes the state updates of promises that the press resolves at once. */
+async function pressAndSettle(name: string) {
+	const button = await screen.findByRole("button", { name })
+	await act(async () => fireEvent.press(button))
 }
 
 function listFileUris() {
@@ -207,7 +214,7 @@ describe("capture recovery", () => {
 		await openDraftStore().save(DRAFT_KEY, { text: "My bean", attachment: null })
 		await interruptCapture()
 
-		await renderInApp(() => null)
+		await renderInApp(() => <Button label="Other screen" />)
 
 		await screen.findByText("We kept your photo. It is waiting in your post.")
 		const draft = (await openDraftStore().loadAll()).get(DRAFT_KEY)
@@ -267,7 +274,7 @@ describe("video playback", () => {
 	}
 
 	async function playVideo(label = "first video") {
-		await pressButton(`Play ${label}`)
+		await pressAndSettle(`Play ${label}`)
 		await screen.findByLabelText(label)
 	}
 
@@ -330,18 +337,18 @@ describe("video playback", () => {
 		await playVideo()
 		act(() => getVideoPlayers()[0]?.emitStatus("error"))
 
-		await pressButton("Retry")
+		await pressAndSettle("Retry")
 
 		await waitFor(() => expect(getVideoPlayers()).toMatchObject([{ playing: true }]))
 	})
 
 	test("offline, a video asks for a connection and starts when it returns", async () => {
 		act(() => environment.services.network.setOnline(false))
-		await pressButton("Play first video")
+		await pressAndSettle("Play first video")
 		await screen.findByText("This video needs a connection")
 		expect(getVideoPlayers()).toEqual([])
 
-		act(() => environment.services.network.setOnline(true))
+		await act(async () => environment.services.network.setOnline(true))
 
 		await waitFor(() => expect(getVideoPlayers()).toHaveLength(1))
 	})
@@ -352,7 +359,7 @@ test("an attached video plays offline from its file", async () => {
 	await attachMedia(environment, "video")
 	act(() => environment.services.network.setOnline(false))
 
-	await pressButton("Play attached video")
+	await pressAndSettle("Play attached video")
 
 	expect(getVideoPlayers()).toMatchObject([{ source: { uri: listFileUris()[0] }, playing: true }])
 })
@@ -362,7 +369,7 @@ test("prefetching requests the thumbnail with the user's token", async () => {
 
 	await renderInApp(function Prefetcher() {
 		usePrefetchMedia(photo)
-		return null
+		return <Button label="Next" />
 	})
 
 	expect(environment.services.prefetchImage).toHaveBeenCalledWith({
@@ -376,7 +383,7 @@ describe("photo viewer", () => {
 	const center = { x: width / 2, y: height / 2 }
 
 	function tapTwice() {
-		fireGestureHandler(getByGestureTestId("photo-double-tap"), [center])
+		fireGestureHandler(getByGestureTestId("photo-double-tap"), [{ ...center, state: State.ACTIVE }])
 	}
 
 	function waitForTransform(translateX: number, scale: number) {
