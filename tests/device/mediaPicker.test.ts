@@ -33,8 +33,18 @@ jest.mock("react-native-compressor", () => ({
 const MEBIBYTE = 2 ** 20
 const OUTPUT_URI = "file:///cache/output"
 const ASSET = { uri: "file:///cache/source", width: 1920, height: 1080 }
-const PHOTO: TemporaryMedia = { ...ASSET, mediaType: "photo", mimeType: "image/heic", durationSec: null }
-const VIDEO: TemporaryMedia = { ...ASSET, mediaType: "video", mimeType: "video/quicktime", durationSec: 60 }
+const PHOTO: TemporaryMedia = {
+	...ASSET,
+	mediaType: "photo",
+	mimeType: "image/heic",
+	durationSec: null,
+}
+const VIDEO: TemporaryMedia = {
+	...ASSET,
+	mediaType: "video",
+	mimeType: "video/quicktime",
+	durationSec: 60,
+}
 const controls = { signal: new AbortController().signal, onProgress: jest.fn() }
 
 beforeEach(() => {
@@ -46,13 +56,18 @@ beforeEach(() => {
 
 describe("picking", () => {
 	function setCameraPermission(granted: boolean) {
-		jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted } as CameraPermissionResponse)
+		jest
+			.mocked(requestCameraPermissionsAsync)
+			.mockResolvedValue({ granted } as CameraPermissionResponse)
 	}
 
 	test("the gallery opens without a permission request", async () => {
 		jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null })
 
-		const result = await mediaPicker.pickMedia({ source: "gallery", mediaTypes: ["photo", "video"] })
+		const result = await mediaPicker.pickMedia({
+			source: "gallery",
+			mediaTypes: ["photo", "video"],
+		})
 
 		expect(result).toBe("cancelled")
 		expect(requestCameraPermissionsAsync).not.toHaveBeenCalled()
@@ -68,7 +83,11 @@ describe("picking", () => {
 		const asset = { ...ASSET, type: "video" as const, mimeType: VIDEO.mimeType, duration: 60_000 }
 		jest.mocked(launchCameraAsync).mockResolvedValue({ canceled: false, assets: [asset] })
 
-		const result = await mediaPicker.pickMedia({ source: "camera", mediaTypes: ["video"], maxDurationSec: 180 })
+		const result = await mediaPicker.pickMedia({
+			source: "camera",
+			mediaTypes: ["video"],
+			maxDurationSec: 180,
+		})
 
 		expect(result).toEqual(VIDEO)
 		expect(launchCameraAsync).toHaveBeenCalledWith(
@@ -99,7 +118,10 @@ describe("picking", () => {
 	})
 
 	test.each([
-		[{ canceled: false as const, assets: [ASSET] }, { ...PHOTO, mimeType: "image/jpeg" }],
+		[
+			{ canceled: false as const, assets: [ASSET] },
+			{ ...PHOTO, mimeType: "image/jpeg" },
+		],
 		[{ code: "ERR_FAILED", message: "Failed" }, null],
 		[null, null],
 	])("the pending result %j becomes %j", async (result, expected) => {
@@ -138,13 +160,16 @@ describe("photos", () => {
 		[4032, 3024, [[{ width: 1600 }]]],
 		[3024, 4032, [[{ height: 1600 }]]],
 		[1600, 900, []],
-	])("a decoded size of %i x %i gives the resize calls %j", async (width, height, expectedCalls) => {
-		const { resize } = mockDecodedImage(width, height)
+	])(
+		"a decoded size of %i x %i gives the resize calls %j",
+		async (width, height, expectedCalls) => {
+			const { resize } = mockDecodedImage(width, height)
 
-		await mediaPicker.prepareMedia(PHOTO, controls)
+			await mediaPicker.prepareMedia(PHOTO, controls)
 
-		expect(resize.mock.calls).toEqual(expectedCalls)
-	})
+			expect(resize.mock.calls).toEqual(expectedCalls)
+		},
+	)
 
 	test.each([
 		["image/heic", "jpeg"],
@@ -156,7 +181,12 @@ describe("photos", () => {
 		const output = await mediaPicker.prepareMedia({ ...PHOTO, mimeType }, controls)
 
 		expect(saveAsync).toHaveBeenCalledWith({ format, compress: 0.8 })
-		expect(output).toMatchObject({ uri: OUTPUT_URI, mimeType: `image/${format}`, width: 800, byteCount: 1234 })
+		expect(output).toMatchObject({
+			uri: OUTPUT_URI,
+			mimeType: `image/${format}`,
+			width: 800,
+			byteCount: 1234,
+		})
 	})
 })
 
@@ -211,14 +241,23 @@ describe("videos", () => {
 	])("the compressor's result %s is described as %s", async (uri, mimeType, byteCount) => {
 		jest.mocked(Video.compress).mockResolvedValue(uri)
 
-		expect(await mediaPicker.prepareMedia(VIDEO, controls)).toMatchObject({ uri, mimeType, byteCount })
+		expect(await mediaPicker.prepareMedia(VIDEO, controls)).toMatchObject({
+			uri,
+			mimeType,
+			byteCount,
+		})
 	})
 
-	test.each(["/cache/poster.jpeg", "file:///cache/poster.jpeg"])("the poster at %s gets a file URI", async (path) => {
-		jest.mocked(createVideoThumbnail).mockResolvedValue({ path, size: 1, mime: "", width: 1, height: 1 })
+	test.each(["/cache/poster.jpeg", "file:///cache/poster.jpeg"])(
+		"the poster at %s gets a file URI",
+		async (path) => {
+			jest
+				.mocked(createVideoThumbnail)
+				.mockResolvedValue({ path, size: 1, mime: "", width: 1, height: 1 })
 
-		expect(await videos.createPoster(VIDEO.uri)).toBe("file:///cache/poster.jpeg")
-	})
+			expect(await videos.createPoster(VIDEO.uri)).toBe("file:///cache/poster.jpeg")
+		},
+	)
 
 	test("the player gets the headers, and no token in its URI", async () => {
 		const source = { uri: "https://school.example/media/1", headers: { Authorization: "Bearer a" } }

@@ -50,8 +50,13 @@ export class Directory extends Entry {
 	}
 
 	list() {
-		return [...entries.keys()].filter((uri) => uri.startsWith(`${this.uri}/`)).map((uri) => new File(uri))
+		return [...entries.keys()]
+			.filter((uri) => uri.startsWith(`${this.uri}/`))
+			.map((uri) => new File(uri))
 	}
 }
 
-export const Paths = { cache: new Directory("file:///cache"), document: new Directory("file:///documents") }
+export const Paths = {
+	cache: new Directory("file:///cache"),
+	document: new Directory("file:///documents"),
+}

@@ -17,7 +17,10 @@ jest.mock("expo-image", () => ({
 	Image: { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn(), prefetch: jest.fn() },
 }))
 jest.mock("@react-native-async-storage/async-storage", () => ({}))
-jest.mock("@react-native-community/netinfo", () => ({ configure: jest.fn(), addEventListener: jest.fn() }))
+jest.mock("@react-native-community/netinfo", () => ({
+	configure: jest.fn(),
+	addEventListener: jest.fn(),
+}))
 jest.mock("axios", () => ({ getAdapter: (name: string) => `${name} adapter` }))
 jest.mock("../../services/device/mediaPicker", () => ({}))
 jest.mock("../../services/device/videos", () => ({}))
@@ -91,9 +94,17 @@ describe("file store", () => {
 		const append = jest.spyOn(form, "append").mockImplementation()
 		entries.set("file:///a.jpg", 1)
 
-		await services.files.appendToForm(form, { uri: "file:///a.jpg", name: "a.jpg", mimeType: "image/jpeg" })
+		await services.files.appendToForm(form, {
+			uri: "file:///a.jpg",
+			name: "a.jpg",
+			mimeType: "image/jpeg",
+		})
 
-		expect(append).toHaveBeenCalledWith("file", { uri: "file:///a.jpg", name: "a.jpg", type: "image/jpeg" })
+		expect(append).toHaveBeenCalledWith("file", {
+			uri: "file:///a.jpg",
+			name: "a.jpg",
+			type: "image/jpeg",
+		})
 	})
 
 	test("a missing file is not added to a form", async () => {
@@ -198,12 +209,17 @@ describe("network status", () => {
 		[true, true, true],
 		[true, false, false],
 		[false, null, false],
-	])("connected=%s and reachable=%s give online=%s", (isConnected, isInternetReachable, expected) => {
-		const listener = jest.fn()
-		services.network.subscribe(listener)
+	])(
+		"connected=%s and reachable=%s give online=%s",
+		(isConnected, isInternetReachable, expected) => {
+			const listener = jest.fn()
+			services.network.subscribe(listener)
 
-		jest.mocked(NetInfo.addEventListener).mock.calls[0]![0]({ isConnected, isInternetReachable } as NetInfoState)
+			jest
+				.mocked(NetInfo.addEventListener)
+				.mock.calls[0]![0]({ isConnected, isInternetReachable } as NetInfoState)
 
-		expect(listener).toHaveBeenCalledWith(expected)
-	})
+			expect(listener).toHaveBeenCalledWith(expected)
+		},
+	)
 })

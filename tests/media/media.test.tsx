@@ -17,7 +17,7 @@ import type { Draft } from "../../store/draftsSlice"
 import type { LocalMedia, Media } from "../../types/records"
 import { attachMedia } from "../support/media"
 import { getVideoPlayers } from "../support/mockExpoVideo"
-import { pressButton, pressTab, renderApp } from "../support/renderApp"
+import { pressAndSettle, pressButton, pressTab, renderApp } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 
 const DRAFT_KEY = "post:test"
@@ -57,12 +57,6 @@ function ClosableForm({ recoveryKey = DRAFT_KEY }) {
 	)
 }
 
-/** Also flushes the state updates of promises that the press resolves at once. */
-async function pressAndSettle(name: string) {
-	const button = await screen.findByRole("button", { name })
-	await act(async () => fireEvent.press(button))
-}
-
 function listFileUris() {
 	return [...environment.services.files.uris]
 }
@@ -81,7 +75,8 @@ async function startCompression() {
 	})
 	await attachMedia(environment, "video")
 	await screen.findByText(/Getting your video ready/)
-	const finish = () => act(async () => resolve({ ...mediaPicker.createTemporaryMedia("video"), byteCount: 1 }))
+	const finish = () =>
+		act(async () => resolve({ ...mediaPicker.createTemporaryMedia("video"), byteCount: 1 }))
 	return { controls, finish }
 }
 

@@ -4,7 +4,11 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import uuid from "react-native-uuid"
 import { BANNER_DURATION_MS } from "../../components/notifications/NotificationBanner"
 import { addClass, enrollUser, toPerson } from "../../dev/fakeServer/state"
-import { describeNotification, getNotificationRoute, type InboxItem } from "../../helpers/notifications"
+import {
+	describeNotification,
+	getNotificationRoute,
+	type InboxItem,
+} from "../../helpers/notifications"
 import { pressButton, renderApp } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 
@@ -14,10 +18,6 @@ let environment: TestEnvironment
 
 beforeEach(() => {
 	environment = createTestEnvironment()
-})
-
-afterEach(() => {
-	jest.useRealTimers()
 })
 
 /** Stores an unread notification for the teacher, newer than all the earlier ones. */
@@ -49,7 +49,9 @@ function addNotification(overrides: Partial<InboxItem> = {}) {
 
 async function deliverNotification(overrides?: Partial<InboxItem>) {
 	const { id, userId } = addNotification(overrides)
-	await act(async () => environment.sockets.emit("notification:new", { notificationId: id }, [userId]))
+	await act(async () =>
+		environment.sockets.emit("notification:new", { notificationId: id }, [userId]),
+	)
 }
 
 function listUnreadIds() {
@@ -71,9 +73,24 @@ test.each([
 
 test.each([
 	["mission_released", { releaseId: "r" }, "MissionDetail", { classId: "c", releaseId: "r" }],
-	["submission_approved", { releaseId: "r", submissionId: "s" }, "MissionDetail", { classId: "c", releaseId: "r" }],
-	["submission_redo", { releaseId: "r", submissionId: "s" }, "MissionDetail", { classId: "c", releaseId: "r" }],
-	["submission_received", { releaseId: "r", submissionId: "s" }, "Review", { classId: "c", submissionId: "s" }],
+	[
+		"submission_approved",
+		{ releaseId: "r", submissionId: "s" },
+		"MissionDetail",
+		{ classId: "c", releaseId: "r" },
+	],
+	[
+		"submission_redo",
+		{ releaseId: "r", submissionId: "s" },
+		"MissionDetail",
+		{ classId: "c", releaseId: "r" },
+	],
+	[
+		"submission_received",
+		{ releaseId: "r", submissionId: "s" },
+		"Review",
+		{ classId: "c", submissionId: "s" },
+	],
 	["comment_added", { postId: "p" }, "PostDetail", { postId: "p" }],
 	["post_hidden", { postId: "p" }, "Tabs", { screen: "Mural" }],
 	["content_reported", {}, "Reports", undefined],
@@ -189,15 +206,6 @@ describe("banner", () => {
 		expect(screen.queryByRole("button", { name: BANNER_NAME })).toBeNull()
 	})
 
-	test("it disappears after its timeout", async () => {
-		jest.useFakeTimers()
-		await showBanner()
-
-		await act(() => jest.advanceTimersByTimeAsync(BANNER_DURATION_MS))
-
-		expect(screen.queryByRole("button", { name: BANNER_NAME })).toBeNull()
-	})
-
 	test("while the user types, only the badge changes", async () => {
 		const keyboardSpy = jest.spyOn(Keyboard, "isVisible").mockReturnValue(true)
 
@@ -225,6 +233,22 @@ describe("banner", () => {
 		await deliverNotification()
 
 		await screen.findByLabelText("Inbox, 1 unread", { includeHiddenElements: true })
+		expect(screen.queryByRole("button", { name: BANNER_NAME })).toBeNull()
+	})
+})
+
+describe("banner timeout", () => {
+	// The clock is replaced before the app starts, so that every timer runs on the same one.
+	beforeAll(() => jest.useFakeTimers())
+	afterAll(() => jest.useRealTimers())
+
+	test("an untouched banner disappears", async () => {
+		await renderApp(environment, environment.teacher)
+		await deliverNotification()
+		await screen.findByRole("button", { name: BANNER_NAME })
+
+		await act(() => jest.advanceTimersByTimeAsync(BANNER_DURATION_MS))
+
 		expect(screen.queryByRole("button", { name: BANNER_NAME })).toBeNull()
 	})
 })

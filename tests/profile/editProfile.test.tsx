@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native"
 import { addMedia } from "../../dev/fakeServer/routes/media"
 import { attachMedia } from "../support/media"
-import { fillField, pressButton, pressTab, renderApp } from "../support/renderApp"
+import { fillField, pressAndSettle, pressButton, pressTab, renderApp } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 
 let environment: TestEnvironment
@@ -21,7 +21,7 @@ test("saving a phone number keeps the photo", async () => {
 	await openForm()
 	await fillField("Phone", " +1 555 0142 ")
 
-	await pressButton("Save")
+	await pressAndSettle("Save")
 
 	await waitFor(() => expect(environment.student).toMatchObject({ phone: "+1 555 0142", photoKey }))
 })
@@ -33,7 +33,7 @@ test.each([
 	await openForm()
 	await fillField("Phone", phone)
 
-	await pressButton("Save")
+	await pressAndSettle("Save")
 
 	expect(await screen.findByText(expectedError)).toBeOnTheScreen()
 })
@@ -43,10 +43,12 @@ test("a picked photo is uploaded and becomes the profile photo", async () => {
 	await attachMedia(environment, "photo")
 	await screen.findByRole("button", { name: "Change photo" })
 
-	await pressButton("Save")
+	await pressAndSettle("Save")
 
 	await waitFor(() => expect(environment.state.media).toHaveLength(1))
-	await waitFor(() => expect(environment.student.photoKey).toBe(environment.state.media[0]?.mediaKey))
+	await waitFor(() =>
+		expect(environment.student.photoKey).toBe(environment.state.media[0]?.mediaKey),
+	)
 })
 
 test("the photo can be removed", async () => {
@@ -54,7 +56,7 @@ test("the photo can be removed", async () => {
 	await openForm()
 	await pressButton("Remove photo")
 
-	await pressButton("Save")
+	await pressAndSettle("Save")
 
 	await waitFor(() => expect(environment.student.photoKey).toBeNull())
 })
@@ -64,7 +66,7 @@ test("offline, the change shows on the profile at once", async () => {
 	act(() => environment.services.network.setOnline(false))
 	await fillField("Phone", "555 0142")
 
-	await pressButton("Save")
+	await pressAndSettle("Save")
 
 	expect(await screen.findByText("555 0142")).toBeOnTheScreen()
 	expect(screen.getByText(/when you are back online/)).toBeOnTheScreen()
@@ -85,7 +87,7 @@ test("a full device keeps the form open with its text", async () => {
 	await fillField("Phone", "555 0142")
 	environment.services.storage.isFull = true
 
-	await pressButton("Save")
+	await pressAndSettle("Save")
 
 	await screen.findByText(/out of space/)
 	expect(screen.getByLabelText("Phone")).toHaveDisplayValue("555 0142")

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from "@testing-library/react-native"
+import { act, fireEvent, render, screen } from "@testing-library/react-native"
 import { App } from "../../App"
 import type { Profile } from "../../types/records"
 import type { TestEnvironment } from "./testEnvironment"
@@ -12,6 +12,12 @@ export async function renderApp(environment: TestEnvironment, user?: Profile): P
 
 export async function pressButton(name: string | RegExp): Promise<void> {
 	fireEvent.press(await screen.findByRole("button", { name }))
+}
+
+/** Also flushes the state updates of promises that the press resolves at once. */
+export async function pressAndSettle(name: string): Promise<void> {
+	const button = await screen.findByRole("button", { name })
+	await act(async () => fireEvent.press(button))
 }
 
 export async function pressTab(name: string | RegExp): Promise<void> {
