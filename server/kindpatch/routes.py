@@ -25,20 +25,24 @@ from kindpatch.submissions.router import router as submissions_router
 from kindpatch.users.me_router import router as me_router
 from kindpatch.users.router import router as users_router
 
+# A request is matched against the routers in this order, so the busiest come first.
 ROUTERS = [
-    # Routers are matched in order, and a feed page or a video makes many media requests.
     media_router,
+    posts_router,
+    submissions_router,
+    me_router,
+    notifications_router,
+    comments_router,
+    releases_router,
+    roster_router,
     audit_router,
     auth_router,
     password_router,
     classes_router,
-    comments_router,
     content_reports_router,
     health_router,
     invites_router,
     mute_router,
-    notifications_router,
-    posts_router,
     public_invites_router,
     roster_import_router,
     journey_router,
@@ -46,9 +50,5 @@ ROUTERS = [
     media_items_router,
     school_summary_router,
     privacy_router,
-    me_router,
     users_router,
-    releases_router,
-    roster_router,
-    submissions_router,
 ]

@@ -1,5 +1,6 @@
 """Runs the application under Uvicorn."""
 
+import gc
 import logging
 import os
 
@@ -18,13 +19,20 @@ SHUTDOWN_TIMEOUT_SECONDS = 25
 # Longer than a reverse proxy keeps an idle connection, so that the proxy closes it first.
 KEEP_ALIVE_TIMEOUT_SECONDS = 130
 WORKER_HEALTH_TIMEOUT_SECONDS = 30
+# More objects than one request allocates, so that most are freed before any collection.
+GARBAGE_COLLECTION_THRESHOLD = 10_000
 
 
 def create_worker_app() -> ASGIApp:
     """The log wraps the whole application, so that a 500 response has a request id too."""
     # A warning can quote the value that caused it.
     logging.captureWarnings(True)
-    return RequestLogMiddleware(create_app())
+    app = RequestLogMiddleware(create_app())
+    # A full collection would otherwise pause all requests to visit every object of start-up.
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
+    return app
 
 
 def run_server(settings: Settings, host: str, port: int, worker_count: int) -> None:

@@ -38,5 +38,7 @@ class AuditEntry(Base):
     subject_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
-    class_id: Mapped[UUID | None] = mapped_column(ForeignKey("classes.id", ondelete="SET NULL"))
+    class_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("classes.id", ondelete="SET NULL"), index=True
+    )
     created_at: Mapped[CreationTime]

@@ -13,7 +13,8 @@ from kindpatch.users.models import Role
 # `Actor.get_parameters`.
 ACTOR_ID = bindparam("actor_id", type_=Uuid)
 ACTOR_IS_STAFF = bindparam("actor_is_staff", type_=Boolean)
-ACTOR_IS_COORDINATOR = bindparam("actor_is_coordinator", type_=Boolean)
+# Written into the SQL text, because it decides whether a statement reads all classes or a few.
+ACTOR_IS_COORDINATOR = bindparam("actor_is_coordinator", type_=Boolean, literal_execute=True)
 ACTOR_CLASS_IDS = bindparam("actor_class_ids", type_=ARRAY(Uuid))
 ACTOR_TAUGHT_CLASS_IDS = bindparam("actor_taught_class_ids", type_=ARRAY(Uuid))
 CURRENT_TIME = bindparam("current_instant", type_=DateTime(timezone=True))

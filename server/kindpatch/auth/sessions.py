@@ -1,9 +1,11 @@
 """Server-side sessions and the access tokens that refer to them."""
 
 from datetime import datetime, timedelta
+from functools import cache
 from uuid import UUID, uuid4
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -33,15 +35,16 @@ SELECT_ACTOR = (
 )
 
 
-def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.jwt_secret.get_secret_value(), TOKEN_ALGORITHM)
+@cache
+def load_signing_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), TOKEN_ALGORITHM)
 
 
 def encode_access_token(
     settings: Settings, user_id: UUID, session_id: UUID, expires_at: datetime
 ) -> str:
     claims = {"sub": str(user_id), "sid": str(session_id), "exp": expires_at}
-    return jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings.jwt_secret), TOKEN_ALGORITHM)
 
 
 async def start_session(session: AsyncSession, settings: Settings, user_id: UUID) -> str:
@@ -83,7 +86,7 @@ async def load_actor(database: Database, session_id: UUID) -> Actor:
 
 async def authenticate_token(database: Database, settings: Settings, token: str) -> Actor:
     try:
-        claims = jwt.decode(token, load_signing_key(settings), [TOKEN_ALGORITHM])
+        claims = jwt.decode(token, load_signing_key(settings.jwt_secret), [TOKEN_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("invalid_token", "The access token is not valid") from error
     return await load_actor(database, UUID(claims["sid"]))

@@ -14,6 +14,7 @@ from kindpatch.core.errors import NotFoundError
 from kindpatch.core.models import apply_changes
 from kindpatch.core.records import lock_record
 from kindpatch.core.references import require_unreferenced
+from kindpatch.core.rows import fetch_rows
 from kindpatch.invites.models import IS_INVITE_OUTSTANDING, Invite
 from kindpatch.lessons.models import Lesson
 from kindpatch.mural.models import Post
@@ -64,8 +65,8 @@ DELETE_CLOSED_INVITES = delete(Invite).where(
 
 
 async def list_classes(session: AsyncSession, actor: Actor) -> list[ClassSummary]:
-    rows = await session.execute(SELECT_CLASSES, actor.get_parameters())
-    return [ClassSummary(**row._asdict()) for row in rows]
+    rows = await fetch_rows(session, SELECT_CLASSES, actor.get_parameters())
+    return [ClassSummary.model_validate(row) for row in rows]
 
 
 async def get_class(session: AsyncSession, actor: Actor, class_id: UUID) -> ClassDetail:
@@ -73,7 +74,7 @@ async def get_class(session: AsyncSession, actor: Actor, class_id: UUID) -> Clas
     class_row = (await session.execute(SELECT_CLASS, {"class_id": class_id})).first()
     if class_row is None:
         raise NotFoundError("class")
-    member_rows = await session.execute(SELECT_MEMBERS, {"class_id": class_id})
+    member_rows = await fetch_rows(session, SELECT_MEMBERS, {"class_id": class_id})
     members = [Person.model_validate(row) for row in member_rows]
     teacher_ids = [member.id for member in members if member.role != "student"]
     student_ids = [member.id for member in members if member.role == "student"]

@@ -1,9 +1,8 @@
 """Lists open reports for staff, and resolves them."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, and_, bindparam, case, or_, select, update
+from sqlalchemy import and_, bindparam, case, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -17,7 +16,8 @@ from kindpatch.content_reports.schemas import OpenReport
 from kindpatch.core.errors import ConflictError, NotFoundError
 from kindpatch.core.models import get_current_time
 from kindpatch.core.pagination import Page, PageRequest, apply_keyset
-from kindpatch.media.attachments import MEDIA_COLUMNS, parse_media
+from kindpatch.core.rows import fetch_rows, nest_columns
+from kindpatch.media.attachments import MEDIA_COLUMNS
 from kindpatch.media.models import MediaFile
 from kindpatch.mural.models import Comment, Post
 from kindpatch.mural.moderation import apply_comment_hidden, apply_post_hidden
@@ -41,9 +41,9 @@ SELECT_OPEN_REPORTS = apply_keyset(
         ContentReport.created_at,
         CONTENT_ID.is_(None).label("is_content_deleted"),
         SchoolClass.name.label("class_name"),
-        select_person("author", User),
-        select_person("reporter", Reporter),
-        *MEDIA_COLUMNS,
+        *select_person("author", User),
+        *select_person("reporter", Reporter),
+        *nest_columns("media", *MEDIA_COLUMNS),
     )
     .select_from(ContentReport)
     .join(SchoolClass, SchoolClass.id == ContentReport.class_id)
@@ -60,16 +60,12 @@ SELECT_REPORT = select(ContentReport).where(
 )
 
 
-def parse_open_report(row: Row[*tuple[Any, ...]]) -> OpenReport:
-    return OpenReport(**row._asdict(), media=parse_media(row))
-
-
 async def list_open_reports(
     session: AsyncSession, actor: Actor, page: PageRequest
 ) -> Page[OpenReport]:
     parameters = actor.get_parameters(**page.get_parameters("oldest_first"))
-    rows = await session.execute(SELECT_OPEN_REPORTS, parameters)
-    reports = [parse_open_report(row) for row in rows]
+    rows = await fetch_rows(session, SELECT_OPEN_REPORTS, parameters)
+    reports = [OpenReport.model_validate(row) for row in rows]
     return page.create_page(reports, lambda report: (report.created_at, report.id))
 
 

@@ -16,12 +16,11 @@ from kindpatch.mural.feed import get_post
 from kindpatch.mural.locks import lock_visible_comment, lock_visible_post
 from kindpatch.notifications.delivery import notify_users
 from kindpatch.users.models import User
+from kindpatch.users.permissions import IS_ACTIVE_COORDINATOR
 
 # Unique indexes allow one open report per reporter and content.
 INSERT_REPORT = insert(ContentReport).on_conflict_do_nothing().returning(ContentReport.id)
-SELECT_COORDINATOR_IDS = select(User.id).where(
-    User.role == "coordinator", User.deactivated_at.is_(None)
-)
+SELECT_COORDINATOR_IDS = select(User.id).where(IS_ACTIVE_COORDINATOR)
 # A repeated report inserts no row, so its receipt is the earlier report of the same content.
 SELECT_OWN_REPORT = (
     select(ContentReport)

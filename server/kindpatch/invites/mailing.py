@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import case, func, or_, select, update
+from sqlalchemy import case, func, literal, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.core.database import Database
@@ -20,7 +20,7 @@ CLAIM_TIMEOUT = timedelta(minutes=10)
 CLAIMABLE_INVITES = (
     select(Invite.id)
     .where(
-        Invite.mail_status == "pending",
+        Invite.mail_status == literal("pending", literal_execute=True),
         or_(Invite.mail_claimed_at.is_(None), Invite.mail_claimed_at < func.now() - CLAIM_TIMEOUT),
     )
     .limit(BATCH_SIZE)
@@ -35,7 +35,7 @@ CLAIM_BATCH = (
 )
 REQUEUE_FAILED_MAILS = (
     update(Invite)
-    .where(Invite.mail_status == "failed", IS_INVITE_OPEN)
+    .where(Invite.mail_status == literal("failed", literal_execute=True), IS_INVITE_OPEN)
     .values(mail_status="pending", mail_claimed_at=None)
     .returning(Invite.id)
 )

@@ -20,7 +20,7 @@ class Invite(Base):
         CheckConstraint("email = lower(btrim(email))", name="email_normalized"),
         CheckConstraint("role <> 'student' OR class_id IS NOT NULL", name="student_has_class"),
         Index(None, "created_at", "id"),
-        Index(None, "mail_status", postgresql_where=text("mail_status = 'pending'")),
+        Index(None, "mail_status", postgresql_where=text("mail_status IN ('pending', 'failed')")),
     )
 
     id: Mapped[PrimaryKey]

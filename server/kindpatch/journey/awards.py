@@ -1,31 +1,40 @@
 """Awards patches to the students who qualify. Awards are never revoked."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, Uuid, bindparam, func, select
+from sqlalchemy import ColumnElement, Uuid, bindparam, exists, func, select
 from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.journey.models import Mission, Patch, PatchAward, Value
 from kindpatch.submissions.models import Submission
 
-SELECT_EARNED_PATCHES = (
-    select(
-        func.gen_random_uuid(),
-        Patch.id,
-        Submission.student_id,
-        bindparam("approved_submission_id", type_=Uuid),
+
+def build_award_insert(*submission_conditions: ColumnElement[bool]) -> Insert:
+    """Insert the missing awards of the students whose submissions meet the conditions."""
+    approvals = (
+        select(Submission.student_id, func.count().label("approved_count"))
+        .join_from(Submission, Mission)
+        .where(Submission.status == "approved", Mission.value_id == bindparam("value_id"))
+        .where(*submission_conditions)
+        .group_by(Submission.student_id)
+        .subquery()
     )
-    .join_from(Submission, Mission)
-    .join(Patch, Patch.value_id == Mission.value_id)
-    .where(Submission.status == "approved", Mission.value_id == bindparam("value_id"))
-    .group_by(Patch.id, Submission.student_id)
-    .having(func.count() >= Patch.rule_missions_approved)
-)
-
-
-def build_award_insert(earned_patches: Select[*tuple[Any, ...]]) -> Insert:
+    earned_patches = (
+        select(
+            func.gen_random_uuid(),
+            Patch.id,
+            approvals.c.student_id,
+            bindparam("approved_submission_id", type_=Uuid),
+        )
+        .join_from(approvals, Patch, Patch.rule_missions_approved <= approvals.c.approved_count)
+        .where(
+            Patch.value_id == bindparam("value_id"),
+            ~exists().where(
+                PatchAward.patch_id == Patch.id, PatchAward.student_id == approvals.c.student_id
+            ),
+        )
+    )
     column_names = ["id", "patch_id", "student_id", "submission_id"]
     return (
         insert(PatchAward)
@@ -34,10 +43,8 @@ def build_award_insert(earned_patches: Select[*tuple[Any, ...]]) -> Insert:
     )
 
 
-INSERT_VALUE_AWARDS = build_award_insert(SELECT_EARNED_PATCHES)
-INSERT_STUDENT_AWARDS = build_award_insert(
-    SELECT_EARNED_PATCHES.where(Submission.student_id == bindparam("awarded_student_id"))
-)
+INSERT_VALUE_AWARDS = build_award_insert()
+INSERT_STUDENT_AWARDS = build_award_insert(Submission.student_id == bindparam("awarded_student_id"))
 LOCK_VALUE = (
     select(Value.id).where(Value.id == bindparam("value_id")).with_for_update(key_share=True)
 )

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import and_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from kindpatch.core.rows import fetch_rows
 from kindpatch.journey.models import Mission, Patch, PatchAward, Value
 from kindpatch.journey.progress_schemas import PatchProgress, ValueProgress
 from kindpatch.submissions.models import Submission
@@ -12,7 +13,7 @@ from kindpatch.submissions.models import Submission
 VALUE_ORDER = (Value.order, Value.created_at, Value.id)
 MISSION_ORDER = (Mission.stage_order, Mission.created_at, Mission.id)
 
-APPROVED_COUNT = func.count(Submission.id)
+APPROVED_COUNT = func.count(Submission.mission_id)
 MISSION_COUNT = func.count(Mission.id)
 
 SELECT_VALUE_PROGRESS = (
@@ -23,7 +24,7 @@ SELECT_VALUE_PROGRESS = (
         Value.accent_color,
         APPROVED_COUNT.label("approved_count"),
         MISSION_COUNT.label("mission_count"),
-        func.coalesce(func.sum(Mission.points).filter(Submission.id.is_not(None)), 0).label(
+        func.coalesce(func.sum(Mission.points).filter(Submission.mission_id.is_not(None)), 0).label(
             "points"
         ),
         func.round(100 * APPROVED_COUNT / func.greatest(MISSION_COUNT, 1)).label("percent"),
@@ -62,10 +63,10 @@ SELECT_PATCH_PROGRESS = (
 
 
 async def list_value_progress(session: AsyncSession, student_id: UUID) -> list[ValueProgress]:
-    rows = await session.execute(SELECT_VALUE_PROGRESS, {"student_id": student_id})
+    rows = await fetch_rows(session, SELECT_VALUE_PROGRESS, {"student_id": student_id})
     return [ValueProgress.model_validate(row) for row in rows]
 
 
 async def list_patch_progress(session: AsyncSession, student_id: UUID) -> list[PatchProgress]:
-    rows = await session.execute(SELECT_PATCH_PROGRESS, {"student_id": student_id})
+    rows = await fetch_rows(session, SELECT_PATCH_PROGRESS, {"student_id": student_id})
     return [PatchProgress.model_validate(row) for row in rows]

@@ -9,6 +9,7 @@ from kindpatch.core.errors import NotFoundError
 from kindpatch.core.models import apply_changes
 from kindpatch.core.records import lock_record
 from kindpatch.core.references import require_unreferenced
+from kindpatch.core.rows import fetch_rows
 from kindpatch.journey.models import AccentColor, Icon, Mission, Patch, Value
 from kindpatch.journey.progress import VALUE_ORDER
 from kindpatch.journey.schemas import ValueCreate, ValueRecord, ValueUpdate
@@ -42,7 +43,7 @@ SELECT_COUNT_AND_NEXT_ORDER = select(func.count(), func.coalesce(func.max(Value.
 
 
 async def list_values(session: AsyncSession) -> list[ValueRecord]:
-    return [ValueRecord.model_validate(row) for row in await session.execute(SELECT_VALUES)]
+    return [ValueRecord.model_validate(row) for row in await fetch_rows(session, SELECT_VALUES)]
 
 
 async def get_value(session: AsyncSession, value_id: UUID) -> ValueRecord:

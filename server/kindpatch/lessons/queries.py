@@ -59,7 +59,7 @@ async def build_records(
     rows = list(lesson_rows)
     videos: defaultdict[UUID, list[Media]] = defaultdict(list)
     for video_row in await session.execute(SELECT_VIDEOS, {"lesson_ids": [row.id for row in rows]}):
-        videos[video_row.lesson_id].append(Media.model_validate(video_row))
+        videos[video_row.lesson_id].append(Media.model_validate(video_row._asdict()))
     return [
         LessonRecord(
             **row._asdict(),

@@ -1,9 +1,8 @@
 """Attaching an uploaded file to a record, and reading it back with that record."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, exists, or_, select
+from sqlalchemy import bindparam, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.auth.actor import ACTOR_ID, ACTOR_IS_COORDINATOR, Actor
@@ -13,7 +12,7 @@ from kindpatch.media.models import MediaFile, MediaType
 from kindpatch.media.schemas import Media
 from kindpatch.media_items.models import MediaItem
 
-# Select these from a join on `MediaFile`, and pass the row to `parse_media`.
+# The fields of `Media`.
 MEDIA_COLUMNS = (
     MediaFile.key.label("media_key"),
     MediaFile.media_type,
@@ -38,10 +37,6 @@ SELECT_ATTACHABLE_MEDIA = (
 )
 
 
-def parse_media(row: Row[*tuple[Any, ...]]) -> Media | None:
-    return Media.model_validate(row) if row.media_key else None
-
-
 async def get_attachable_media(
     session: AsyncSession, actor: Actor, media_key: UUID, media_type: MediaType | None = None
 ) -> Media:
@@ -54,4 +49,4 @@ async def get_attachable_media(
         raise InvalidInputError("unknown_media", f"mediaKey {media_key} is not one of your uploads")
     if media_type and row.media_type != media_type:
         raise InvalidInputError("wrong_media_type", f"Choose a {media_type}")
-    return Media.model_validate(row)
+    return Media.model_validate(row._asdict())

@@ -69,7 +69,7 @@ def parse_media_item(row: Row[*tuple[Any, ...]]) -> MediaItemRecord:
     return MediaItemRecord(
         **row._asdict(),
         value=parse_value_summary(row) if row.value_id else None,
-        video=Media.model_validate(row),
+        video=Media.model_validate(row._asdict()),
     )
 
 

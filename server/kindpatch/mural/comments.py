@@ -10,6 +10,7 @@ from kindpatch.classes.members import list_teacher_ids
 from kindpatch.classes.permissions import require_writable_class
 from kindpatch.core.errors import NotFoundError
 from kindpatch.core.pagination import Page, PageRequest, apply_keyset
+from kindpatch.core.rows import fetch_rows
 from kindpatch.mural.events import notify_post_author, queue_post_event
 from kindpatch.mural.locks import lock_visible_comment, lock_visible_post
 from kindpatch.mural.models import Comment, Post
@@ -31,7 +32,7 @@ SELECT_VISIBLE_COMMENTS = (
         Comment.text,
         Comment.hidden,
         Comment.created_at,
-        select_person("author", User),
+        *select_person("author", User),
     )
     .join(Post, Post.id == Comment.post_id)
     .join(User, User.id == Comment.author_id)
@@ -51,8 +52,8 @@ async def list_comments(
     session: AsyncSession, actor: Actor, post_id: UUID, page: PageRequest
 ) -> Page[PostComment]:
     parameters = actor.get_parameters(post_id=post_id, **page.get_parameters("oldest_first"))
-    rows = await session.execute(SELECT_THREAD, parameters)
-    comments = [PostComment.model_validate(row._asdict()) for row in rows]
+    rows = await fetch_rows(session, SELECT_THREAD, parameters)
+    comments = [PostComment.model_validate(row) for row in rows]
     if not comments and await session.scalar(SELECT_VISIBLE_POST_ID, parameters) is None:
         raise NotFoundError("post")
     return page.create_page(comments, lambda comment: (comment.created_at, comment.id))
@@ -60,10 +61,10 @@ async def list_comments(
 
 async def get_comment(session: AsyncSession, actor: Actor, comment_id: UUID) -> PostComment:
     parameters = actor.get_parameters(comment_id=comment_id)
-    row = (await session.execute(SELECT_COMMENT, parameters)).first()
-    if row is None:
+    rows = await fetch_rows(session, SELECT_COMMENT, parameters)
+    if not rows:
         raise NotFoundError("comment")
-    return PostComment.model_validate(row)
+    return PostComment.model_validate(rows[0])
 
 
 async def create_comment(

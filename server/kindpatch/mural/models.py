@@ -18,7 +18,7 @@ class Post(Base):
         create_literal_check("kind", PostKind),
         CheckConstraint("(kind = 'submission') = (submission_id IS NOT NULL)", name="submission"),
         Index(None, "class_id", "created_at", "id"),
-        Index(None, "author_id", "created_at"),
+        Index(None, "author_id", "created_at", postgresql_include=["kind"]),
         Index("ix_posts_pinned", "class_id", postgresql_where=text("pinned_at IS NOT NULL")),
     )
 
@@ -43,7 +43,7 @@ class Post(Base):
 class Comment(Base):
     __tablename__ = "comments"
     __table_args__ = (
-        Index(None, "post_id", "created_at", "id"),
+        Index(None, "post_id", "created_at", "id", postgresql_include=["hidden"]),
         Index(None, "author_id", "created_at"),
     )
 

@@ -8,6 +8,7 @@ from kindpatch.classes.models import SchoolClass
 from kindpatch.content_reports.models import ContentReport
 from kindpatch.core.models import get_current_time
 from kindpatch.core.pagination import PageRequest, apply_keyset
+from kindpatch.core.rows import fetch_rows
 from kindpatch.journey.models import Mission
 from kindpatch.mural.models import Comment, Post
 from kindpatch.notifications.models import Notification
@@ -30,7 +31,9 @@ VISIBLE_NOTIFICATIONS = (
     .outerjoin(ContentReport, ContentReport.id == Notification.report_id)
     .where(IS_NOTIFICATION_VISIBLE)
 )
-COUNT_UNREAD = VISIBLE_NOTIFICATIONS.add_columns(func.count()).where(Notification.read_at.is_(None))
+COUNT_UNREAD = VISIBLE_NOTIFICATIONS.add_columns(func.count().label("unread_count")).where(
+    Notification.read_at.is_(None)
+)
 SELECT_INBOX = apply_keyset(
     VISIBLE_NOTIFICATIONS.add_columns(
         Notification.id,
@@ -43,12 +46,13 @@ SELECT_INBOX = apply_keyset(
         Notification.read_at,
         Notification.created_at,
         func.coalesce(Release.id, Submission.release_id).label("release_id"),
-        select_person("sender", User),
+        *select_person("sender", User),
         SchoolClass.name.label("class_name"),
         Mission.id.label("mission_id"),
         Mission.title.label("mission_title"),
         case((HAS_POINTS, Mission.points)).label("points"),
         Comment.text.label("comment_text"),
+        COUNT_UNREAD.correlate(None).label("unread_count"),
     )
     .outerjoin(User, User.id == Notification.sender_id)
     .outerjoin(SchoolClass, SchoolClass.id == Notification.class_id)
@@ -61,10 +65,11 @@ SELECT_INBOX = apply_keyset(
 
 async def get_inbox(session: AsyncSession, actor: Actor, page: PageRequest) -> Inbox:
     parameters = actor.get_parameters(**page.get_parameters("newest_first"))
-    rows = await session.execute(SELECT_INBOX, parameters)
-    items = [InboxItem.model_validate(row._asdict()) for row in rows]
+    rows = await fetch_rows(session, SELECT_INBOX, parameters)
+    items = [InboxItem.model_validate(row) for row in rows]
     item_page = page.create_page(items, lambda item: (item.created_at, item.id))
-    unread_count = (await session.execute(COUNT_UNREAD, parameters)).scalar_one()
+    count_rows = rows or await fetch_rows(session, COUNT_UNREAD, parameters)
+    unread_count = count_rows[0]["unread_count"]
     return Inbox(
         items=item_page.items, next_cursor=item_page.next_cursor, unread_count=unread_count
     )

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kindpatch.auth.actor import Actor
 from kindpatch.classes.members import SELECT_STUDENT_IDS
 from kindpatch.classes.permissions import require_class_teacher
-from kindpatch.core.bundles import NestedObject
+from kindpatch.core.rows import fetch_rows, nest_columns
 from kindpatch.journey.models import Mission, Value
 from kindpatch.journey.progress import MISSION_ORDER, VALUE_ORDER
 from kindpatch.releases.columns import MISSION_CONTENT_COLUMNS, RELEASE_COLUMNS
@@ -48,7 +48,7 @@ SELECT_CLASS_MISSIONS = (
     select(
         Mission.id.label("mission_id"),
         *MISSION_CONTENT_COLUMNS,
-        NestedObject("release", *RELEASE_COLUMNS),
+        *nest_columns("release", *RELEASE_COLUMNS),
         (Release.id.is_not(None) & ~HAS_SUBMISSIONS).label("is_cancellable"),
         select(func.count()).select_from(STUDENTS).label("student_count"),
         func.coalesce(STUDENT_COUNTS.c.submitted_count, 0).label("submitted_count"),
@@ -66,7 +66,7 @@ SELECT_CLASS_MISSIONS = (
 
 SELECT_RELEASE_STUDENTS = (
     SELECT_STUDENT_IDS.with_only_columns(
-        select_person("student", User),
+        *select_person("student", User),
         Submission.status,
         func.coalesce(Submission.attempt, 0).label("attempt_count"),
         case((IS_SUBMISSION_VISIBLE, Submission.id)).label("submission_id"),
@@ -90,8 +90,8 @@ async def list_class_missions(
     session: AsyncSession, actor: Actor, class_id: UUID
 ) -> list[ClassMission]:
     require_class_teacher(actor, class_id)
-    rows = await session.execute(SELECT_CLASS_MISSIONS, {"class_id": class_id})
-    return [ClassMission(**row._asdict()) for row in rows]
+    rows = await fetch_rows(session, SELECT_CLASS_MISSIONS, {"class_id": class_id})
+    return [ClassMission.model_validate(row) for row in rows]
 
 
 async def list_release_students(
@@ -100,5 +100,5 @@ async def list_release_students(
     release = await get_release(session, actor, release_id)
     require_class_teacher(actor, release.class_id)
     parameters = actor.get_parameters(class_id=release.class_id, mission_id=release.mission_id)
-    rows = await session.execute(SELECT_RELEASE_STUDENTS, parameters)
-    return [ReleaseStudent(**row._asdict()) for row in rows]
+    rows = await fetch_rows(session, SELECT_RELEASE_STUDENTS, parameters)
+    return [ReleaseStudent.model_validate(row) for row in rows]

@@ -1,6 +1,6 @@
 """Column groups that the release and submission responses share."""
 
-from kindpatch.core.bundles import NestedObject
+from kindpatch.core.rows import nest_columns
 from kindpatch.journey.models import Mission, Value
 from kindpatch.releases.models import Release
 
@@ -18,5 +18,5 @@ MISSION_CONTENT_COLUMNS = (
     Mission.instructions,
     Mission.points,
     Mission.proof_types,
-    NestedObject("value", Value.id, Value.name, Value.icon, Value.accent_color),
+    *nest_columns("value", Value.id, Value.name, Value.icon, Value.accent_color),
 )

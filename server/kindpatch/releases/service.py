@@ -16,6 +16,7 @@ from kindpatch.core.errors import ConflictError, InvalidInputError, NotFoundErro
 from kindpatch.core.events import get_class_room, queue_event
 from kindpatch.core.models import apply_changes, get_current_time
 from kindpatch.core.references import require_unreferenced
+from kindpatch.core.rows import fetch_rows
 from kindpatch.journey.models import Mission
 from kindpatch.releases.columns import RELEASE_COLUMNS
 from kindpatch.releases.models import Release
@@ -53,8 +54,8 @@ async def list_releases(
     statement = SELECT_RELEASES.where(Release.class_id == (class_id or any_(ACTOR_CLASS_IDS)))
     if mission_id:
         statement = statement.where(Release.mission_id == mission_id)
-    rows = await session.execute(statement, actor.get_parameters())
-    return [ReleaseDetail(**row._asdict()) for row in rows]
+    rows = await fetch_rows(session, statement, actor.get_parameters())
+    return [ReleaseDetail.model_validate(row) for row in rows]
 
 
 async def create_release(

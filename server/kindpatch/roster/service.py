@@ -7,6 +7,7 @@ from kindpatch.auth.actor import Actor
 from kindpatch.classes.members import SELECT_STUDENT_IDS
 from kindpatch.classes.models import ClassMember
 from kindpatch.classes.permissions import require_class_teacher
+from kindpatch.core.rows import fetch_rows
 from kindpatch.journey.models import Mission, PatchAward
 from kindpatch.mural.models import Comment, Post
 from kindpatch.roster.schemas import RosterStudent
@@ -39,5 +40,5 @@ SELECT_ROSTER = SELECT_STUDENT_IDS.add_columns(
 
 async def list_roster(session: AsyncSession, actor: Actor, class_id: UUID) -> list[RosterStudent]:
     require_class_teacher(actor, class_id)
-    rows = await session.execute(SELECT_ROSTER, {"class_id": class_id})
-    return [RosterStudent(**row._asdict()) for row in rows]
+    rows = await fetch_rows(session, SELECT_ROSTER, {"class_id": class_id})
+    return [RosterStudent.model_validate(row) for row in rows]

@@ -3,7 +3,7 @@
 from sqlalchemy import exists, func, select
 from sqlalchemy.orm import aliased
 
-from kindpatch.core.bundles import NestedObject
+from kindpatch.core.rows import nest_columns
 from kindpatch.media.attachments import MEDIA_COLUMNS
 from kindpatch.media.models import MediaFile
 from kindpatch.mural.models import Post
@@ -49,13 +49,13 @@ SELECT_ATTEMPTS = (
         Submission.text,
         Submission.media_key,
         MediaFile.media_type,
-        NestedObject("media", *MEDIA_COLUMNS),
+        *nest_columns("media", *MEDIA_COLUMNS),
         Submission.share_on_mural,
         select(Post.id).where(Post.submission_id == Submission.id).label("shared_post_id"),
         Submission.status,
         Submission.feedback,
         Submission.reviewed_by,
-        select_person("reviewer", Reviewer),
+        *select_person("reviewer", Reviewer),
         Submission.reviewed_at,
         Submission.queued_at,
         Submission.submitted_at,

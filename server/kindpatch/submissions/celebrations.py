@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.auth.actor import ACTOR_ID, Actor
 from kindpatch.core.errors import NotFoundError
+from kindpatch.core.rows import fetch_rows
 from kindpatch.journey.models import Mission, PatchAward
 from kindpatch.journey.progress import list_patch_progress, list_value_progress
 from kindpatch.submissions.models import Submission
@@ -25,7 +26,7 @@ SELECT_UNSEEN_APPROVALS = (
         Mission.points,
         Mission.value_id,
         Submission.feedback,
-        select_person("reviewer", User),
+        *select_person("reviewer", User),
         Submission.reviewed_at,
         select(func.array_agg(PatchAward.patch_id))
         .where(PatchAward.submission_id == Submission.id)
@@ -46,16 +47,16 @@ MARK_APPROVAL_SEEN = (
 
 
 async def list_celebrations(session: AsyncSession, actor: Actor) -> list[Celebration]:
-    rows = (await session.execute(SELECT_UNSEEN_APPROVALS, {"actor_id": actor.id})).all()
+    rows = await fetch_rows(session, SELECT_UNSEEN_APPROVALS, {"actor_id": actor.id})
     if not rows:
         return []
     values = {value.value_id: value for value in await list_value_progress(session, actor.id)}
     patches = await list_patch_progress(session, actor.id)
     return [
         Celebration(
-            **row._asdict(),
-            value=values[row.value_id],
-            new_patches=[patch for patch in patches if patch.id in (row.patch_ids or [])],
+            **row,
+            value=values[row["value_id"]],
+            new_patches=[patch for patch in patches if patch.id in (row["patch_ids"] or [])],
         )
         for row in rows
     ]

@@ -19,7 +19,10 @@ class Submission(Base):
     __table_args__ = (
         create_literal_check("status", SubmissionStatus),
         CheckConstraint(f"attempt BETWEEN 1 AND {MAX_ATTEMPT_COUNT}", name="attempt"),
-        UniqueConstraint("student_id", "mission_id", "attempt"),
+        # With these columns, a class's points, counts and activity are read from the index alone.
+        UniqueConstraint(
+            "student_id", "mission_id", "attempt", postgresql_include=["status", "submitted_at"]
+        ),
         Index(
             "uq_submissions_pending_or_approved",
             "student_id",

@@ -7,15 +7,15 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Row, Select, Uuid, any_, bindparam, func, select
+from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.auth.actor import ACTOR_ID, Actor
 from kindpatch.classes.models import SchoolClass
 from kindpatch.classes.permissions import require_class_reader, require_class_teacher
-from kindpatch.core.bundles import NestedObject
 from kindpatch.core.errors import NotFoundError
 from kindpatch.core.pagination import PageRequest, apply_keyset
+from kindpatch.core.rows import RowDict, fetch_rows, nest_columns
 from kindpatch.journey.models import Mission, Value
 from kindpatch.releases.columns import MISSION_CONTENT_COLUMNS
 from kindpatch.releases.models import Release
@@ -34,8 +34,8 @@ AnySelect = Select[*tuple[Any, ...]]
 
 SELECT_DETAILS = (
     SELECT_ATTEMPTS.add_columns(
-        select_person("student", User),
-        NestedObject("mission", Mission.id, *MISSION_CONTENT_COLUMNS),
+        *select_person("student", User),
+        *nest_columns("mission", Mission.id, *MISSION_CONTENT_COLUMNS),
         SchoolClass.name.label("class_name"),
         Release.due_at,
     )
@@ -88,6 +88,7 @@ def build_list_statements(
         conditions.append(Submission.release_id == bindparam("release_id"))
     if has_status:
         conditions.append(Submission.status == bindparam("status"))
+    count_statement = select(func.count()).select_from(Submission).where(*conditions)
     page_ids = apply_keyset(
         select(Submission.id).where(*conditions).correlate(None),
         Submission.submitted_at,
@@ -96,17 +97,19 @@ def build_list_statements(
     )
     # An array is evaluated first. A ninth join would exceed PostgreSQL's `join_collapse_limit`,
     # and would be applied only after the other tables were joined to every submission.
-    page_statement = SELECT_DETAILS.where(
-        Submission.id == any_(func.array(page_ids.scalar_subquery()))
-    ).order_by(Submission.submitted_at, Submission.id)
-    return page_statement, select(func.count()).select_from(Submission).where(*conditions)
+    page_statement = (
+        SELECT_DETAILS.add_columns(count_statement.correlate(None).label("total_count"))
+        .where(Submission.id == any_(func.array(page_ids.scalar_subquery())))
+        .order_by(Submission.submitted_at, Submission.id)
+    )
+    return page_statement, count_statement
 
 
 async def get_submission(
     session: AsyncSession, actor: Actor, submission_id: UUID
 ) -> SubmissionDetail:
     parameters = actor.get_parameters(submission_id=submission_id)
-    rows = (await session.execute(SELECT_SUBMISSION, parameters)).all()
+    rows = await fetch_rows(session, SELECT_SUBMISSION, parameters)
     if not rows:
         raise NotFoundError("submission")
     return (await load_details(session, actor, rows))[0]
@@ -124,11 +127,11 @@ async def list_submissions(
         status=filters.status,
         **page_request.get_parameters("oldest_first"),
     )
-    rows = (await session.execute(page_statement, parameters)).all()
+    rows = await fetch_rows(session, page_statement, parameters)
     details = await load_details(session, actor, rows)
     page = page_request.create_page(details, lambda item: (item.submitted_at, item.id))
-    total_count = len(page.items)
-    if page_request.cursor_key or page.next_cursor:
+    total_count = rows[0]["total_count"] if rows else 0
+    if page_request.cursor_key and not rows:
         total_count = (await session.execute(count_statement, parameters)).scalar_one()
     return SubmissionPage(items=page.items, next_cursor=page.next_cursor, total_count=total_count)
 
@@ -145,13 +148,11 @@ def get_listed_class_ids(actor: Actor, class_id: UUID | None) -> list[UUID]:
 
 
 async def load_details(
-    session: AsyncSession, actor: Actor, rows: Sequence[Row[*tuple[Any, ...]]]
+    session: AsyncSession, actor: Actor, rows: Sequence[RowDict]
 ) -> list[SubmissionDetail]:
     earlier_attempts: defaultdict[UUID, list[Attempt]] = defaultdict(list)
-    if resubmission_ids := [row.id for row in rows if row.attempt > 1]:
+    if resubmission_ids := [row["id"] for row in rows if row["attempt"] > 1]:
         parameters = actor.get_parameters(submission_ids=resubmission_ids)
-        for row in await session.execute(SELECT_EARLIER_ATTEMPTS, parameters):
-            earlier_attempts[row.later_attempt_id].append(Attempt(**row._asdict()))
-    return [
-        SubmissionDetail(**row._asdict(), earlier_attempts=earlier_attempts[row.id]) for row in rows
-    ]
+        for row in await fetch_rows(session, SELECT_EARLIER_ATTEMPTS, parameters):
+            earlier_attempts[row["later_attempt_id"]].append(Attempt.model_validate(row))
+    return [SubmissionDetail(**row, earlier_attempts=earlier_attempts[row["id"]]) for row in rows]

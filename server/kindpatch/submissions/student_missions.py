@@ -1,15 +1,15 @@
 """A student's mission list and journey in one class."""
 
 from collections import defaultdict
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, and_, bindparam, func, select
+from sqlalchemy import and_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.auth.actor import ACTOR_ID, Actor
 from kindpatch.classes.permissions import require_class_reader
 from kindpatch.core.models import get_current_time
+from kindpatch.core.rows import RowDict, fetch_rows
 from kindpatch.journey.models import Mission, Value
 from kindpatch.journey.progress import (
     MISSION_ORDER,
@@ -86,20 +86,20 @@ async def list_student_missions(
     require_class_reader(actor, class_id)
     parameters = actor.get_parameters(class_id=class_id)
     attempts: defaultdict[UUID, list[Attempt]] = defaultdict(list)
-    for row in await session.execute(SELECT_OWN_ATTEMPTS, parameters):
-        attempts[row.mission_id].append(Attempt(**row._asdict()))
-    rows = await session.execute(SELECT_OPEN_MISSIONS, parameters)
-    missions = [create_student_mission(row, attempts[row.mission_id]) for row in rows]
+    for row in await fetch_rows(session, SELECT_OWN_ATTEMPTS, parameters):
+        attempts[row["mission_id"]].append(Attempt.model_validate(row))
+    rows = await fetch_rows(session, SELECT_OPEN_MISSIONS, parameters)
+    missions = [create_student_mission(row, attempts[row["mission_id"]]) for row in rows]
     return sorted(missions, key=lambda mission: mission.status == "attempt_limit_reached")
 
 
-def create_student_mission(row: Row[*tuple[Any, ...]], attempts: list[Attempt]) -> StudentMission:
+def create_student_mission(row: RowDict, attempts: list[Attempt]) -> StudentMission:
     status = (
         get_mission_status(attempts[-1].status, attempts[-1].attempt) if attempts else "available"
     )
-    is_past_due = row.due_at is not None and row.due_at < get_current_time()
+    is_past_due = row["due_at"] is not None and row["due_at"] < get_current_time()
     return StudentMission(
-        **row._asdict(),
+        **row,
         status=status,
         is_overdue=is_past_due and status == "available",
         attempts=attempts,
@@ -112,8 +112,10 @@ async def list_journey_values(
     require_student(actor)
     require_class_reader(actor, class_id)
     nodes: defaultdict[UUID, list[JourneyNode]] = defaultdict(list)
-    for row in await session.execute(SELECT_JOURNEY_NODES, actor.get_parameters(class_id=class_id)):
-        nodes[row.value_id].append(create_journey_node(row))
+    for row in await fetch_rows(
+        session, SELECT_JOURNEY_NODES, actor.get_parameters(class_id=class_id)
+    ):
+        nodes[row["value_id"]].append(create_journey_node(row))
     patches = await list_patch_progress(session, actor.id)
     return [
         JourneyValue(
@@ -125,8 +127,8 @@ async def list_journey_values(
     ]
 
 
-def create_journey_node(row: Row[*tuple[Any, ...]]) -> JourneyNode:
-    status = get_mission_status(row.latest_status, row.attempt_count)
-    if row.release_id is None and status == "available":
+def create_journey_node(row: RowDict) -> JourneyNode:
+    status = get_mission_status(row["latest_status"], row["attempt_count"])
+    if row["release_id"] is None and status == "available":
         return JourneyNode(status="coming_soon", mission=None)
-    return JourneyNode(status=status, mission=JourneyMission(**row._asdict()))
+    return JourneyNode(status=status, mission=JourneyMission.model_validate(row))

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kindpatch.classes.models import ClassMember, SchoolClass
 from kindpatch.core.errors import InvalidInputError
 from kindpatch.core.pagination import Page
+from kindpatch.core.rows import fetch_rows
 from kindpatch.core.schemas import Schema, constrain_text
 from kindpatch.core.search import apply_search
 from kindpatch.users.admin_schemas import UserQuery, UserSummary
@@ -61,7 +62,7 @@ def decode_cursor(cursor: str) -> UserCursor:
 def build_conditions(query: UserQuery) -> list[ColumnElement[bool]]:
     conditions: list[ColumnElement[bool]] = []
     if query.role:
-        conditions.append(User.role == query.role)
+        conditions.append(User.role == literal(query.role, literal_execute=True))
     if query.class_id:
         conditions.append(
             exists().where(ClassMember.user_id == User.id, ClassMember.class_id == query.class_id)
@@ -79,7 +80,7 @@ def build_conditions(query: UserQuery) -> list[ColumnElement[bool]]:
 async def list_users(session: AsyncSession, query: UserQuery) -> Page[UserSummary]:
     statement = apply_search(SELECT_USERS, query.search, User.name, User.email)
     statement = statement.where(*build_conditions(query)).limit(query.limit + 1)
-    rows = (await session.execute(statement)).all()
+    rows = await fetch_rows(session, statement)
     users = [UserSummary.model_validate(row) for row in rows[: query.limit]]
     next_cursor = encode_cursor(users[-1]) if len(rows) > query.limit else None
     return Page(items=users, next_cursor=next_cursor)

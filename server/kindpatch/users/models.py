@@ -15,6 +15,9 @@ class User(Base):
     __table_args__ = (
         create_literal_check("role", Role),
         CheckConstraint("email = lower(btrim(email))", name="email_normalized"),
+        Index(
+            None, "erasure_requested_at", postgresql_where=text("erasure_requested_at IS NOT NULL")
+        ),
         Index("ix_users_sort_name", text("lower(name)"), "id"),
     )
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, exists, or_, select
+from sqlalchemy import and_, any_, bindparam, exists, literal, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.auth.actor import ACTOR_CLASS_IDS, ACTOR_ID, ACTOR_IS_COORDINATOR, Actor
@@ -31,7 +31,9 @@ SELECT_VISIBLE_USER = select(User).where(
 )
 LOCK_VISIBLE_USER = SELECT_VISIBLE_USER.with_for_update(key_share=True)
 
-IS_ACTIVE_COORDINATOR = (User.role == "coordinator") & User.deactivated_at.is_(None)
+IS_ACTIVE_COORDINATOR = and_(
+    User.role == literal("coordinator", literal_execute=True), User.deactivated_at.is_(None)
+)
 
 
 async def get_visible_user(

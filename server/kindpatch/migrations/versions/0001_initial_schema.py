@@ -118,7 +118,7 @@ def upgrade() -> None:
         "invites",
         ["mail_status"],
         unique=False,
-        postgresql_where=sa.text("mail_status = 'pending'"),
+        postgresql_where=sa.text("mail_status IN ('pending', 'failed')"),
     )
     op.create_table(
         "lessons",
@@ -258,6 +258,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
+    op.create_index(
+        op.f("ix_users_erasure_requested_at"),
+        "users",
+        ["erasure_requested_at"],
+        unique=False,
+        postgresql_where=sa.text("erasure_requested_at IS NOT NULL"),
+    )
     op.create_index(op.f("ix_users_photo_key"), "users", ["photo_key"], unique=False)
     op.create_index(op.f("ix_users_role"), "users", ["role"], unique=False)
     op.create_index(
@@ -295,6 +302,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
     )
+    op.create_index(op.f("ix_audit_entries_class_id"), "audit_entries", ["class_id"], unique=False)
     op.create_index(
         op.f("ix_audit_entries_created_at_id"), "audit_entries", ["created_at", "id"], unique=False
     )
@@ -465,6 +473,7 @@ def upgrade() -> None:
             "mission_id",
             "attempt",
             name=op.f("uq_submissions_student_id_mission_id_attempt"),
+            postgresql_include=["status", "submitted_at"],
         ),
     )
     op.create_index(
@@ -566,7 +575,11 @@ def upgrade() -> None:
         sa.UniqueConstraint("submission_id", name=op.f("uq_posts_submission_id")),
     )
     op.create_index(
-        op.f("ix_posts_author_id_created_at"), "posts", ["author_id", "created_at"], unique=False
+        op.f("ix_posts_author_id_created_at"),
+        "posts",
+        ["author_id", "created_at"],
+        unique=False,
+        postgresql_include=["kind"],
     )
     op.create_index(
         op.f("ix_posts_class_id_created_at_id"),
@@ -615,6 +628,7 @@ def upgrade() -> None:
         "comments",
         ["post_id", "created_at", "id"],
         unique=False,
+        postgresql_include=["hidden"],
     )
     op.create_table(
         "likes",
