@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from "react"
+import type { FlashListRef } from "@shopify/flash-list"
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react"
 import type { PagedQuery, Query } from "../../hooks/useApiQuery"
 import { DetailScreen } from "../layout/DetailScreen"
 import { Toolbar } from "../layout/TabScreen"
@@ -21,6 +22,8 @@ interface AdminListScreenProps<Item> {
 	search: { label: string; value: string; onChange: (search: string) => void }
 	/** Chips or a segmented control under the search field. */
 	filters?: ReactNode
+	/** The selected filter. Like a new search, a change scrolls back to the first row. */
+	filterId?: string
 	/** Supplies the loading and error states, refreshing and paging. */
 	query: Query<unknown> | PagedQuery<unknown>
 	/** The rows to show, already searched and filtered. */
@@ -37,6 +40,7 @@ export function AdminListScreen<Item extends { id: string }>({
 	headerRight,
 	search,
 	filters,
+	filterId,
 	query,
 	items,
 	renderItem,
@@ -44,6 +48,11 @@ export function AdminListScreen<Item extends { id: string }>({
 	empty,
 	createAction,
 }: AdminListScreenProps<Item>) {
+	const listRef = useRef<FlashListRef<Item>>(null)
+	useEffect(() => {
+		listRef.current?.scrollToOffset({ offset: 0, animated: false })
+	}, [search.value, filterId])
+
 	return (
 		<DetailScreen
 			title={title}
@@ -57,6 +66,7 @@ export function AdminListScreen<Item extends { id: string }>({
 			<QueryContent query={query} skeleton="rows">
 				{() => (
 					<List
+						ref={listRef}
 						query={query}
 						data={items}
 						keyExtractor={({ id }) => id}

@@ -44,6 +44,7 @@ export function MissionListScreen({ navigation }: ScreenProps<"MissionList">) {
 				}
 				search={{ label: "Search missions", value: search, onChange: setSearch }}
 				filters={<FilterChips options={values} selectedId={valueId} onSelect={setValueId} />}
+				filterId={valueId}
 				query={query}
 				items={missions}
 				renderItem={({ id, title, value, points, releaseCount }) => (

@@ -26,6 +26,7 @@ export function PatchListScreen({ navigation }: ScreenProps<"PatchList">) {
 			title="Patches"
 			search={{ label: "Search patches", value: search, onChange: setSearch }}
 			filters={<FilterChips options={values} selectedId={valueId} onSelect={setValueId} />}
+			filterId={valueId}
 			query={query}
 			items={query.data?.items.filter(
 				(patch) => (!valueId || patch.valueId === valueId) && matchesSearch(patch.name, search),

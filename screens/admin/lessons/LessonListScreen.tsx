@@ -66,6 +66,7 @@ export function LessonListScreen({ navigation }: ScreenProps<"LessonList">) {
 			}
 			search={{ label: "Search lessons", value: search, onChange: setSearch }}
 			filters={<FilterChips options={classOptions} selectedId={classId} onSelect={setClassId} />}
+			filterId={classId}
 			query={query}
 			items={query.data}
 			renderItem={renderLesson}

@@ -35,6 +35,7 @@ export function MediaItemListScreen({ navigation }: ScreenProps<"MediaItemList">
 			title="Media"
 			search={{ label: "Search media", value: search, onChange: setSearch }}
 			filters={<FilterChips options={FILTERS} selectedId={filterId} onSelect={setFilterId} />}
+			filterId={filterId}
 			query={query}
 			items={query.data}
 			renderItem={({ id, title, section, value, video, publishedAt }) => (
