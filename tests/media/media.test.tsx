@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native"
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { useState, type ComponentType } from "react"
 import { Dimensions } from "react-native"
@@ -357,6 +358,19 @@ test("an attached video plays offline from its file", async () => {
 	await pressAndSettle("Play attached video")
 
 	expect(getVideoPlayers()).toMatchObject([{ source: { uri: listFileUris()[0] }, playing: true }])
+})
+
+test("the viewer plays a video at once", async () => {
+	const media = addMedia(environment.state, "video")
+	await renderInApp(function ViewerLink() {
+		const navigation = useNavigation()
+		return <Button label="Watch" onPress={() => navigation.navigate("MediaViewer", { media })} />
+	})
+
+	await pressAndSettle("Watch")
+
+	expect(screen.getByRole("heading", { name: "Video" })).toBeOnTheScreen()
+	expect(getVideoPlayers()).toMatchObject([{ playing: true }])
 })
 
 test("prefetching requests the thumbnail with the user's token", async () => {
