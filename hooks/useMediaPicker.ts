@@ -1,6 +1,7 @@
 import { useEffect, useLayoutEffect, useRef, useState } from "react"
 import type { PickSource } from "../services/types"
 import { saveCaptureToDraft, trackCapture } from "../store/captureRecovery"
+import type { DraftKey } from "../store/draftsSlice"
 import { getImportErrorMessage, importMedia } from "../store/mediaImport"
 import type { LocalMedia, MediaType } from "../types/records"
 import { useServices } from "./useAppRuntime"
@@ -9,8 +10,8 @@ import { useSession, useSessionEvent } from "./useSession"
 interface MediaPickerOptions {
 	mediaTypes: MediaType[]
 	maxDurationSec?: number
-	/** The `DraftKey` that receives the capture if the form closes or Android kills the app. */
-	recoveryKey?: string
+	/** The draft that receives the capture if the form closes or Android kills the app. */
+	recoveryKey?: DraftKey
 	/** `media` is already in the user's file store. */
 	onPicked(media: LocalMedia): void
 }

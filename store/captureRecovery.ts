@@ -10,7 +10,7 @@ const TARGET_ID = "current"
 /** Whose pick is open, and for which draft. The phone has one picker, so it stores one target. */
 interface CaptureTarget {
 	userId: string
-	draftKey: string | undefined
+	draftKey: DraftKey | undefined
 	maxDurationSec: number | undefined
 }
 
@@ -37,11 +37,10 @@ export async function trackCapture<Result>(
 /** Replaces the draft's attachment and keeps the rest of it. */
 export async function saveCaptureToDraft(
 	{ store, drafts, events }: UserSession,
-	draftKey: string,
+	draftKey: DraftKey,
 	media: LocalMedia,
 ): Promise<void> {
-	const key = draftKey as DraftKey
-	await drafts.save(key, { text: "", ...store.getState().drafts[key], attachment: media })
+	await drafts.save(draftKey, { text: "", ...store.getState().drafts[draftKey], attachment: media })
 	await events.emit({ type: "captureSaved", draftKey, media })
 }
 

@@ -2,6 +2,7 @@ import type { Emitter } from "../helpers/emitter"
 import type { SocketEvent } from "../services/types"
 import type { LocalMedia } from "../types/records"
 import type { Write } from "../types/writes"
+import type { DraftKey } from "./draftsSlice"
 
 export type SessionEvent =
 	/** Reads whose URL starts with one of `urlPrefixes` are out of date. */
@@ -9,7 +10,7 @@ export type SessionEvent =
 	/** The server applied a queued write. `result` is its response body, if there was one. */
 	| { type: "writeApplied"; write: Write; result: unknown }
 	/** A capture outlived its form, and is now the attachment of the draft `draftKey`. */
-	| { type: "captureSaved"; draftKey: string; media: LocalMedia }
+	| { type: "captureSaved"; draftKey: DraftKey; media: LocalMedia }
 	| ({ type: "socket" } & SocketEvent)
 
 export type SessionEvents = Emitter<SessionEvent>

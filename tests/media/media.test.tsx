@@ -14,7 +14,7 @@ import { usePrefetchMedia } from "../../hooks/usePrefetchMedia"
 import { TAB_SCREENS } from "../../navigation/tabScreens"
 import { createRecordStore } from "../../services/storage/recordStore"
 import type { PreparationControls, PreparedMedia } from "../../services/types"
-import type { Draft } from "../../store/draftsSlice"
+import type { Draft, DraftKey } from "../../store/draftsSlice"
 import type { LocalMedia, Media } from "../../types/records"
 import { attachMedia } from "../support/media"
 import { getVideoPlayers } from "../support/mockExpoVideo"
@@ -37,7 +37,7 @@ async function renderInApp(component: ComponentType, user = environment.student)
 	await renderApp(environment, user)
 }
 
-function AttachmentForm({ recoveryKey = DRAFT_KEY }) {
+function PickerForm({ recoveryKey }: { recoveryKey?: DraftKey }) {
 	const [value, setValue] = useState<LocalMedia | null>(null)
 	const picker = useMediaPicker({
 		mediaTypes: ["video", "photo"],
@@ -48,12 +48,16 @@ function AttachmentForm({ recoveryKey = DRAFT_KEY }) {
 	return <AttachmentField picker={picker} value={value} onRemove={() => setValue(null)} />
 }
 
-function ClosableForm({ recoveryKey = DRAFT_KEY }) {
+function AttachmentForm() {
+	return <PickerForm recoveryKey={DRAFT_KEY} />
+}
+
+function ClosableForm({ recoveryKey }: { recoveryKey?: DraftKey }) {
 	const [isOpen, setIsOpen] = useState(true)
 	return (
 		<>
 			<Button label="Close form" onPress={() => setIsOpen(false)} />
-			{isOpen && <AttachmentForm recoveryKey={recoveryKey} />}
+			{isOpen && <PickerForm recoveryKey={recoveryKey} />}
 		</>
 	)
 }
@@ -246,7 +250,7 @@ describe("capture recovery", () => {
 	})
 
 	test("closing a form without a draft aborts its compression", async () => {
-		await renderInApp(() => <ClosableForm recoveryKey="" />)
+		await renderInApp(ClosableForm)
 		const { controls } = await startCompression()
 
 		await pressButton("Close form")
