@@ -21,7 +21,7 @@ export function MissionDetailScreen({ navigation, route }: ScreenProps<"MissionD
 		<ProofForm
 			key={releaseId}
 			mission={mission}
-			onQueued={() => navigation.setParams({ queueItemId: undefined })}
+			onQueued={() => navigation.replaceParams({ classId, releaseId })}
 		/>
 	)
 }
