@@ -20,6 +20,7 @@ from kindpatch.lessons.models import Lesson
 from kindpatch.mural.models import Post
 from kindpatch.releases.models import Release
 from kindpatch.users.models import User
+from kindpatch.users.person_columns import PERSON_COLUMNS
 from kindpatch.users.schemas import Person
 
 CLASS_COLUMNS = (SchoolClass.id, SchoolClass.name, SchoolClass.term, SchoolClass.archived)
@@ -48,7 +49,7 @@ SELECT_CLASSES = (
 )
 SELECT_CLASS = select(*CLASS_COLUMNS).where(SchoolClass.id == bindparam("class_id"))
 SELECT_MEMBERS = (
-    select(User.id, User.name, User.role, User.photo_key)
+    select(*PERSON_COLUMNS)
     .join(ClassMember, IS_ACTIVE_MEMBER)
     .where(ClassMember.class_id == bindparam("class_id"))
     .order_by(User.role == "student", func.lower(User.name), User.id)

@@ -1,20 +1,20 @@
 """Reads, creates, edits and deletes missions."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.core.errors import NotFoundError
 from kindpatch.core.models import apply_changes
 from kindpatch.core.records import lock_record
 from kindpatch.core.references import require_unreferenced
+from kindpatch.core.rows import fetch_rows
 from kindpatch.journey.awards import award_patches
 from kindpatch.journey.models import Mission, Value
 from kindpatch.journey.progress import MISSION_ORDER, VALUE_ORDER
 from kindpatch.journey.schemas import MissionCreate, MissionRecord, MissionUpdate
-from kindpatch.journey.value_references import VALUE_COLUMNS, parse_value_summary, require_value
+from kindpatch.journey.value_references import NESTED_VALUE_COLUMNS, require_value
 from kindpatch.releases.models import Release
 
 RELEASE_COUNT = select(func.count()).where(Release.mission_id == Mission.id).scalar_subquery()
@@ -28,7 +28,8 @@ SELECT_MISSIONS = (
         Mission.proof_types,
         Mission.stage_order,
         RELEASE_COUNT.label("release_count"),
-        *VALUE_COLUMNS,
+        Mission.value_id,
+        *NESTED_VALUE_COLUMNS,
     )
     .join_from(Mission, Value)
     .order_by(*VALUE_ORDER, *MISSION_ORDER)
@@ -40,20 +41,17 @@ SELECT_NEXT_STAGE_ORDER = select(func.coalesce(func.max(Mission.stage_order) + 1
 )
 
 
-def parse_mission(row: Row[*tuple[Any, ...]]) -> MissionRecord:
-    return MissionRecord(**row._asdict(), value=parse_value_summary(row))
-
-
 async def list_missions(session: AsyncSession, value_id: UUID | None) -> list[MissionRecord]:
     statement = SELECT_VALUE_MISSIONS if value_id else SELECT_MISSIONS
-    return [parse_mission(row) for row in await session.execute(statement, {"value_id": value_id})]
+    rows = await fetch_rows(session, statement, {"value_id": value_id})
+    return [MissionRecord.model_validate(row) for row in rows]
 
 
 async def get_mission(session: AsyncSession, mission_id: UUID) -> MissionRecord:
-    row = (await session.execute(SELECT_MISSION, {"mission_id": mission_id})).first()
-    if row is None:
+    rows = await fetch_rows(session, SELECT_MISSION, {"mission_id": mission_id})
+    if not rows:
         raise NotFoundError("mission")
-    return parse_mission(row)
+    return MissionRecord.model_validate(rows[0])
 
 
 async def append_to_value(session: AsyncSession, mission: Mission, value_id: UUID) -> None:

@@ -1,9 +1,8 @@
 """Reads, creates, edits and deletes patches."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, case, func, select
+from sqlalchemy import bindparam, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.auth.actor import ACTOR_IS_COORDINATOR, Actor
@@ -11,11 +10,12 @@ from kindpatch.core.errors import NotFoundError
 from kindpatch.core.models import apply_changes
 from kindpatch.core.records import lock_record
 from kindpatch.core.references import require_unreferenced
+from kindpatch.core.rows import fetch_rows
 from kindpatch.journey.awards import award_patches
 from kindpatch.journey.models import Patch, PatchAward, Value
 from kindpatch.journey.progress import VALUE_ORDER
 from kindpatch.journey.schemas import PatchCreate, PatchRecord, PatchUpdate
-from kindpatch.journey.value_references import VALUE_COLUMNS, parse_value_summary, require_value
+from kindpatch.journey.value_references import NESTED_VALUE_COLUMNS, require_value
 from kindpatch.journey.values import VALUE_MISSION_COUNT
 from kindpatch.media.attachments import get_attachable_media
 
@@ -30,7 +30,8 @@ SELECT_PATCHES = (
         Patch.rule_missions_approved,
         VALUE_MISSION_COUNT.label("value_mission_count"),
         case((ACTOR_IS_COORDINATOR, AWARD_COUNT)).label("award_count"),
-        *VALUE_COLUMNS,
+        Patch.value_id,
+        *NESTED_VALUE_COLUMNS,
     )
     .join_from(Patch, Value)
     .order_by(*VALUE_ORDER, Patch.rule_missions_approved, Patch.id)
@@ -38,20 +39,16 @@ SELECT_PATCHES = (
 SELECT_PATCH = SELECT_PATCHES.where(Patch.id == bindparam("patch_id"))
 
 
-def parse_patch(row: Row[*tuple[Any, ...]]) -> PatchRecord:
-    return PatchRecord(**row._asdict(), value=parse_value_summary(row))
-
-
 async def list_patches(session: AsyncSession, actor: Actor) -> list[PatchRecord]:
-    rows = await session.execute(SELECT_PATCHES, actor.get_parameters())
-    return [parse_patch(row) for row in rows]
+    rows = await fetch_rows(session, SELECT_PATCHES, actor.get_parameters())
+    return [PatchRecord.model_validate(row) for row in rows]
 
 
 async def get_patch(session: AsyncSession, actor: Actor, patch_id: UUID) -> PatchRecord:
-    row = (await session.execute(SELECT_PATCH, actor.get_parameters(patch_id=patch_id))).first()
-    if row is None:
+    rows = await fetch_rows(session, SELECT_PATCH, actor.get_parameters(patch_id=patch_id))
+    if not rows:
         raise NotFoundError("patch")
-    return parse_patch(row)
+    return PatchRecord.model_validate(rows[0])
 
 
 async def create_patch(session: AsyncSession, actor: Actor, body: PatchCreate) -> UUID:

@@ -1,32 +1,19 @@
 """Attaching a value to a record, and reading it back with that record."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.core.errors import InvalidInputError
+from kindpatch.core.rows import nest_columns
 from kindpatch.journey.models import Value
 from kindpatch.journey.progress_schemas import ValueSummary
 
-# Select these from a join on `Value`, and pass the row to `parse_value_summary`.
-VALUE_COLUMNS = (
-    Value.id.label("value_id"),
-    Value.name.label("value_name"),
-    Value.icon.label("value_icon"),
-    Value.accent_color.label("value_accent_color"),
-)
+# The fields of `ValueSummary`, and the same as the `value` field of another record.
+VALUE_COLUMNS = (Value.id, Value.name, Value.icon, Value.accent_color)
+NESTED_VALUE_COLUMNS = nest_columns("value", *VALUE_COLUMNS)
 SELECT_VALUE_SUMMARY = select(*VALUE_COLUMNS).where(Value.id == bindparam("value_id"))
-
-
-def parse_value_summary(row: Row[*tuple[Any, ...]]) -> ValueSummary:
-    return ValueSummary(
-        id=row.value_id,
-        name=row.value_name,
-        icon=row.value_icon,
-        accent_color=row.value_accent_color,
-    )
 
 
 async def require_value(session: AsyncSession, value_id: UUID) -> ValueSummary:
@@ -35,4 +22,4 @@ async def require_value(session: AsyncSession, value_id: UUID) -> ValueSummary:
     if row is None:
         message = "This value no longer exists. Choose another."
         raise InvalidInputError("unknown_value", message, {"valueId": message})
-    return parse_value_summary(row)
+    return ValueSummary.model_validate(row)

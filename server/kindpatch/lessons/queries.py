@@ -1,11 +1,9 @@
 """Reads lessons with their value and videos."""
 
 from collections import defaultdict
-from collections.abc import Iterable
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Row, Uuid, any_, bindparam, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.auth.actor import Actor
@@ -13,9 +11,10 @@ from kindpatch.classes.models import SchoolClass
 from kindpatch.classes.permissions import require_class_reader
 from kindpatch.core.errors import ForbiddenError, NotFoundError
 from kindpatch.core.pagination import Page, PageRequest, apply_keyset, create_single_page
+from kindpatch.core.rows import RowDict, fetch_rows
 from kindpatch.core.search import apply_search
 from kindpatch.journey.models import Value
-from kindpatch.journey.value_references import VALUE_COLUMNS, parse_value_summary
+from kindpatch.journey.value_references import NESTED_VALUE_COLUMNS
 from kindpatch.lessons.models import Lesson, LessonVideo
 from kindpatch.lessons.permissions import IS_LESSON_VISIBLE
 from kindpatch.lessons.schemas import LessonRecord
@@ -34,7 +33,8 @@ SELECT_LESSONS = (
         Lesson.title,
         Lesson.objectives,
         Lesson.steps,
-        *VALUE_COLUMNS,
+        Lesson.value_id,
+        *NESTED_VALUE_COLUMNS,
     )
     .join_from(Lesson, SchoolClass)
     .outerjoin(Value, Value.id == Lesson.value_id)
@@ -53,26 +53,23 @@ SELECT_VIDEOS = (
 )
 
 
-async def build_records(
-    session: AsyncSession, lesson_rows: Iterable[Row[*tuple[Any, ...]]]
-) -> list[LessonRecord]:
-    rows = list(lesson_rows)
+async def build_records(session: AsyncSession, rows: list[RowDict]) -> list[LessonRecord]:
     videos: defaultdict[UUID, list[Media]] = defaultdict(list)
-    for video_row in await session.execute(SELECT_VIDEOS, {"lesson_ids": [row.id for row in rows]}):
-        videos[video_row.lesson_id].append(Media.model_validate(video_row._asdict()))
+    lesson_ids = [row["id"] for row in rows]
+    for video_row in await fetch_rows(session, SELECT_VIDEOS, {"lesson_ids": lesson_ids}):
+        videos[video_row["lesson_id"]].append(Media.model_validate(video_row))
     return [
         LessonRecord(
-            **row._asdict(),
-            value=parse_value_summary(row) if row.value_id else None,
-            video_keys=[video.media_key for video in videos[row.id]],
-            videos=videos[row.id],
+            **row,
+            video_keys=[video.media_key for video in videos[row["id"]]],
+            videos=videos[row["id"]],
         )
         for row in rows
     ]
 
 
 async def get_lesson(session: AsyncSession, actor: Actor, lesson_id: UUID) -> LessonRecord:
-    rows = await session.execute(SELECT_LESSON, actor.get_parameters(lesson_id=lesson_id))
+    rows = await fetch_rows(session, SELECT_LESSON, actor.get_parameters(lesson_id=lesson_id))
     lessons = await build_records(session, rows)
     if not lessons:
         raise NotFoundError("lesson")
@@ -85,7 +82,7 @@ async def list_class_lessons(
     require_class_reader(actor, class_id)
     statement = apply_search(SELECT_SCHEDULE, search, Lesson.title)
     parameters = actor.get_parameters(class_id=class_id)
-    rows = await session.execute(statement, parameters)
+    rows = await fetch_rows(session, statement, parameters)
     return create_single_page(await build_records(session, rows))
 
 
@@ -96,5 +93,5 @@ async def list_school_lessons(
         raise ForbiddenError("coordinator_only", "classId is required unless role is coordinator")
     statement = apply_search(SELECT_LESSON_PAGE, search, Lesson.title, SchoolClass.name)
     parameters = actor.get_parameters(**page.get_parameters("oldest_first"))
-    lessons = await build_records(session, await session.execute(statement, parameters))
+    lessons = await build_records(session, await fetch_rows(session, statement, parameters))
     return page.create_page(lessons, lambda lesson: (lesson.starts_at, lesson.id))

@@ -1,21 +1,21 @@
 """Reads the media library."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Boolean, Row, Text, Uuid, bindparam, cast, exists, or_, select
+from sqlalchemy import Boolean, Text, Uuid, bindparam, cast, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.auth.actor import Actor
 from kindpatch.core.errors import NotFoundError
 from kindpatch.core.pagination import PageRequest, apply_keyset
+from kindpatch.core.rows import fetch_rows, nest_columns
 from kindpatch.core.search import apply_search
 from kindpatch.journey.models import Value
 from kindpatch.journey.progress import VALUE_ORDER
-from kindpatch.journey.value_references import VALUE_COLUMNS, parse_value_summary
+from kindpatch.journey.progress_schemas import ValueSummary
+from kindpatch.journey.value_references import NESTED_VALUE_COLUMNS, VALUE_COLUMNS
 from kindpatch.media.attachments import MEDIA_COLUMNS
 from kindpatch.media.models import MediaFile
-from kindpatch.media.schemas import Media
 from kindpatch.media_items.models import MediaItem
 from kindpatch.media_items.permissions import IS_MEDIA_ITEM_PUBLISHED, IS_MEDIA_ITEM_VISIBLE
 from kindpatch.media_items.schemas import MediaItemFilter, MediaItemPage, MediaItemRecord
@@ -37,8 +37,10 @@ SELECT_ITEMS = (
         MediaItem.video_key,
         MediaItem.published_at,
         MediaItem.created_at,
-        *MEDIA_COLUMNS,
-        *VALUE_COLUMNS,
+        MediaFile.duration_sec,
+        *nest_columns("video", *MEDIA_COLUMNS),
+        MediaItem.value_id,
+        *NESTED_VALUE_COLUMNS,
     )
     .join_from(MediaItem, MediaFile)
     .outerjoin(Value, Value.id == MediaItem.value_id)
@@ -65,19 +67,11 @@ SELECT_FILTER_VALUES = (
 )
 
 
-def parse_media_item(row: Row[*tuple[Any, ...]]) -> MediaItemRecord:
-    return MediaItemRecord(
-        **row._asdict(),
-        value=parse_value_summary(row) if row.value_id else None,
-        video=Media.model_validate(row._asdict()),
-    )
-
-
 async def get_media_item(session: AsyncSession, actor: Actor, item_id: UUID) -> MediaItemRecord:
-    row = (await session.execute(SELECT_ITEM, actor.get_parameters(item_id=item_id))).first()
-    if row is None:
+    rows = await fetch_rows(session, SELECT_ITEM, actor.get_parameters(item_id=item_id))
+    if not rows:
         raise NotFoundError("media item")
-    return parse_media_item(row)
+    return MediaItemRecord.model_validate(rows[0])
 
 
 async def list_media_items(
@@ -89,13 +83,14 @@ async def list_media_items(
     statement = apply_search(
         SELECT_ITEM_PAGE, item_filter.search, MediaItem.title, MediaItem.description
     )
-    items = [parse_media_item(row) for row in await session.execute(statement, parameters)]
+    rows = await fetch_rows(session, statement, parameters)
+    items = [MediaItemRecord.model_validate(row) for row in rows]
     item_page = page.create_page(
         items, lambda item: (item.published_at or item.created_at, item.id)
     )
-    value_rows = await session.execute(SELECT_FILTER_VALUES, parameters)
+    value_rows = await fetch_rows(session, SELECT_FILTER_VALUES, parameters)
     return MediaItemPage(
         items=item_page.items,
         next_cursor=item_page.next_cursor,
-        values=[parse_value_summary(row) for row in value_rows],
+        values=[ValueSummary.model_validate(row) for row in value_rows],
     )

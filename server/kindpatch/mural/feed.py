@@ -13,6 +13,7 @@ from kindpatch.core.errors import NotFoundError
 from kindpatch.core.pagination import Page, PageRequest, apply_keyset
 from kindpatch.core.rows import fetch_rows, nest_columns
 from kindpatch.journey.models import Mission, Value
+from kindpatch.journey.value_references import NESTED_VALUE_COLUMNS
 from kindpatch.media.attachments import MEDIA_COLUMNS
 from kindpatch.media.models import MediaFile
 from kindpatch.mural.models import Comment, Like, Post
@@ -64,7 +65,7 @@ SELECT_VISIBLE_POSTS = (
         *nest_columns(
             "mission",
             Mission.title,
-            *nest_columns("value", Value.id, Value.name, Value.icon, Value.accent_color),
+            *NESTED_VALUE_COLUMNS,
         ),
         *nest_columns(
             "shared_from", SchoolClass.name.label("class_name"), *ORIGINAL_AUTHOR_COLUMNS

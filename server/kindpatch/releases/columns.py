@@ -1,7 +1,7 @@
 """Column groups that the release and submission responses share."""
 
-from kindpatch.core.rows import nest_columns
-from kindpatch.journey.models import Mission, Value
+from kindpatch.journey.models import Mission
+from kindpatch.journey.value_references import NESTED_VALUE_COLUMNS
 from kindpatch.releases.models import Release
 
 RELEASE_COLUMNS = (
@@ -18,5 +18,5 @@ MISSION_CONTENT_COLUMNS = (
     Mission.instructions,
     Mission.points,
     Mission.proof_types,
-    *nest_columns("value", Value.id, Value.name, Value.icon, Value.accent_color),
+    *NESTED_VALUE_COLUMNS,
 )

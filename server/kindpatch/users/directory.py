@@ -15,6 +15,7 @@ from kindpatch.core.schemas import Schema, constrain_text
 from kindpatch.core.search import apply_search
 from kindpatch.users.admin_schemas import UserQuery, UserSummary
 from kindpatch.users.models import User
+from kindpatch.users.person_columns import PERSON_COLUMNS
 
 SORT_NAME = func.lower(User.name)
 
@@ -28,10 +29,7 @@ CLASS_NAMES = (
 
 SELECT_USERS = (
     select(
-        User.id,
-        User.name,
-        User.role,
-        User.photo_key,
+        *PERSON_COLUMNS,
         User.email,
         User.deactivated_at,
         User.erasure_requested_at,

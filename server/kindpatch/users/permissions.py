@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.auth.actor import ACTOR_CLASS_IDS, ACTOR_ID, ACTOR_IS_COORDINATOR, Actor
 from kindpatch.classes.models import ClassMember
-from kindpatch.classes.permissions import is_class_taught
+from kindpatch.classes.permissions import is_class_taught, require_unarchived
 from kindpatch.core.errors import ConflictError, ForbiddenError, NotFoundError
 from kindpatch.users.models import User
 
@@ -58,8 +58,7 @@ async def lock_supervised_user(session: AsyncSession, actor: Actor, user_id: UUI
             ClassMember.user_id == user_id, ClassMember.class_id.in_(actor.memberships)
         )
     )
-    if all(actor.memberships[class_id].is_class_archived for class_id in class_ids):
-        raise ForbiddenError("class_archived", "This class is archived, so it is read-only")
+    require_unarchived(all(actor.memberships[class_id].is_class_archived for class_id in class_ids))
     return user
 
 

@@ -8,15 +8,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kindpatch.classes.models import ClassMember, SchoolClass
 from kindpatch.journey.progress import list_patch_progress, list_value_progress
 from kindpatch.users.models import User
+from kindpatch.users.person_columns import PERSON_COLUMNS
 from kindpatch.users.schemas import Profile, ProfileClass
 
 # One row per class of the user.
 SELECT_PROFILE = (
     select(
-        User.id,
-        User.name,
-        User.role,
-        User.photo_key,
+        *PERSON_COLUMNS,
         User.email,
         User.phone,
         User.created_at,
