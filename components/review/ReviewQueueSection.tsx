@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native"
 import { useState } from "react"
 import { formatCount } from "../../helpers/text"
+import { usePrefetchMedia } from "../../hooks/usePrefetchMedia"
 import { useReviewQueue } from "../../hooks/useReviewQueue"
 import { useTeachingClasses } from "../../hooks/useTeachingClasses"
 import { needsAttention, useQueueItems, type QueueItemOf } from "../../hooks/useUploadQueue"
-import type { Schemas } from "../../types/records"
+import type { Media, Schemas } from "../../types/records"
 import { Toolbar } from "../layout/TabScreen"
 import { Chip, ChipRow } from "../ui/Chip"
 import type { EmptyStateProps } from "../ui/EmptyState"
@@ -17,6 +18,12 @@ type QueueRow = Schemas["SubmissionDetail"] | QueueItemOf<"reviewSubmission">
 
 function formatScope(label: string, pendingCount: number): string {
 	return pendingCount > 0 ? `${label} (${pendingCount})` : label
+}
+
+/** Caches a proof's thumbnail, so that a row that was never scrolled to can be reviewed offline. */
+function ProofPrefetch({ media }: { media: Media | null }) {
+	usePrefetchMedia(media)
+	return null
 }
 
 export function ReviewQueueSection({ classId }: { classId: string }) {
@@ -75,6 +82,9 @@ export function ReviewQueueSection({ classId }: { classId: string }) {
 					</ChipRow>
 				</Toolbar>
 			)}
+			{queue.data?.map(({ id, media }) => (
+				<ProofPrefetch key={id} media={media} />
+			))}
 			<QueryContent query={queue} skeleton="rows">
 				{(submissions) => (
 					<List<QueueRow>

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native"
 import { formatCount } from "../../helpers/text"
 import type { ReviewQueue } from "../../hooks/useReviewQueue"
 import { EmptyState } from "../ui/EmptyState"
@@ -12,7 +11,6 @@ interface ReviewRunEndProps {
 
 /** Follows the last loaded submission. The queue can still have a page that failed to load. */
 export function ReviewRunEnd({ queue, reviewedCount }: ReviewRunEndProps) {
-	const navigation = useNavigation()
 	if (queue.isLoadingMore) return <Skeleton shape="media" />
 	return (
 		<ScrollContent>
@@ -30,7 +28,6 @@ export function ReviewRunEnd({ queue, reviewedCount }: ReviewRunEndProps) {
 					accent="green"
 					title="All done!"
 					message={`You reviewed ${formatCount(reviewedCount, "submission")}.`}
-					action={{ label: "Finish", onPress: navigation.goBack }}
 				/>
 			)}
 		</ScrollContent>

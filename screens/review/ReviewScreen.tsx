@@ -99,7 +99,10 @@ function ReviewRun({ navigation, route: { params } }: ScreenProps<"Review">) {
 	}
 
 	return (
-		<DetailScreen title="Review">
+		<DetailScreen
+			title="Review"
+			footer={!submissionId && <Button label="Finish" onPress={navigation.goBack} />}
+		>
 			<QueryContent<unknown> query={submissionId ? submission : queue} skeleton="media">
 				{() => <ReviewRunEnd queue={queue} reviewedCount={reviewedCount} />}
 			</QueryContent>

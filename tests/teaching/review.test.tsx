@@ -90,17 +90,31 @@ test("an approval opens the next submission", async () => {
 	expect(screen.getByText("2 of 2")).toBeOnTheScreen()
 })
 
-test("the next submission's photo is prefetched", async () => {
-	submitAs("Ana Reis")
-	submitAs("Ben Novak", {
-		media: { mediaKey: "ben-photo", mediaType: "photo", width: 4, height: 3, durationSec: null },
+describe("a photo that is not on screen", () => {
+	const expectedSource = expect.objectContaining({ uri: expect.stringContaining("ben-photo") })
+
+	beforeEach(() => {
+		submitAs("Ana Reis")
+		submitAs("Ben Novak", {
+			media: { mediaKey: "ben-photo", mediaType: "photo", width: 4, height: 3, durationSec: null },
+		})
 	})
 
-	await openReview("Ana Reis")
+	test("is prefetched when the queue opens", async () => {
+		await openQueue()
+		await screen.findByText("Ana Reis")
 
-	expect(environment.services.prefetchImage).toHaveBeenCalledWith(
-		expect.objectContaining({ uri: expect.stringContaining("ben-photo") }),
-	)
+		expect(environment.services.prefetchImage).toHaveBeenCalledWith(expectedSource)
+	})
+
+	test("is prefetched when its submission is the next to review", async () => {
+		await renderApp(environment, environment.teacher)
+		await pressTab(/^Missions/)
+
+		await pressButton(/^2 to review/)
+
+		expect(environment.services.prefetchImage).toHaveBeenCalledWith(expectedSource)
+	})
 })
 
 test("a double tap does not approve the next submission", async () => {
