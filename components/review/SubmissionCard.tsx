@@ -25,16 +25,13 @@ export function SubmissionCard({ submission }: { submission: Schemas["Submission
 				<Column fill>
 					<Text role="heading" weight="extraBold">
 						{student.name}
-						{hasSeveralClasses && (
-							<Text
-								variant="small"
-								weight="bold"
-								color="textMuted"
-							>{` · ${submission.className}`}</Text>
-						)}
 					</Text>
 					<Text variant="caption" color="textMuted">
-						{mission.title} · {formatTimeAgo(submittedAt)}
+						{mission.title}
+					</Text>
+					<Text variant="caption" color="textMuted">
+						{hasSeveralClasses && `${submission.className} · `}
+						{formatTimeAgo(submittedAt)}
 					</Text>
 				</Column>
 				<PointsBadge points={mission.points} isReward />

@@ -6,12 +6,12 @@ import { useIsOnline, useSession } from "../../hooks/useSession"
 import { buildUrl } from "../../services/api/client"
 import { IconButton } from "../ui/IconButton"
 
-/** Shares the active class's points and progress as a CSV file. */
 /** Excel splits a CSV file at semicolons where the locale writes a decimal comma. */
 function getListSeparator(): string {
 	return (1.5).toLocaleString().includes(",") ? ";" : ","
 }
 
+/** Shares the active class's points and progress as a CSV file. */
 export function RosterExportButton() {
 	const activeClass = useActiveClass()
 	const { api } = useSession()

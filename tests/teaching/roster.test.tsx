@@ -78,7 +78,7 @@ test("the export shares the class's CSV file", async () => {
 
 	expect(environment.services.documents.shareDownload).toHaveBeenCalledWith(
 		{
-			uri: `${environment.services.apiUrl}/roster/export?classId=${environment.schoolClass.id}`,
+			uri: `${environment.services.apiUrl}/roster/export?classId=${environment.schoolClass.id}&delimiter=%2C`,
 			headers: { Authorization: expect.stringMatching(/^Bearer /) },
 		},
 		"Class 5A roster.csv",
