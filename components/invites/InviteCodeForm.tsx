@@ -55,7 +55,7 @@ export function InviteCodeForm({ linkCode, onVerified }: InviteCodeFormProps) {
 					icon="ticket"
 					accent="amber"
 					title="Type your code"
-					message="It is on your invite card or in your e-mail."
+					message="Find it in your e-mail or on your invite card."
 				/>
 				<Card>
 					<FormTextField

@@ -15,9 +15,17 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 }
 
 /** Also flushes the state updates of promises that the press resolves at once. */
-export async function pressAndSettle(name: string): Promise<void> {
+export async function pressAndSettle(name: string | RegExp): Promise<void> {
 	const button = await screen.findByRole("button", { name })
 	await act(async () => fireEvent.press(button))
+}
+
+export async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
+	for (const name of names) await pressAndSettle(name)
+}
+
+export async function chooseOption(name: string | RegExp): Promise<void> {
+	fireEvent.press(await screen.findByRole("radio", { name }))
 }
 
 export async function pressTab(name: string | RegExp): Promise<void> {

@@ -30,7 +30,7 @@ function MailStatus({ invite: { mailStatus, isEmailGenerated } }: { invite: Invi
 		<Notice
 			message={
 				isEmailGenerated
-					? "The address above is only for signing in. Share the code or print a card."
+					? "The address above is only for signing in. Share the code, or print cards from the class."
 					: "No e-mail was sent. Share the code yourself."
 			}
 		/>

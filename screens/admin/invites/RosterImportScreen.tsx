@@ -119,7 +119,7 @@ export function RosterImportScreen({ navigation, route }: ScreenProps<"RosterImp
 						icon="document-text"
 						accent="green"
 						title="A CSV or Excel file"
-						message="Only names are needed. Add e-mail, role and class columns to load the whole school. Exports from Google, Microsoft, Moodle, Clever and OneRoster work as they are."
+						message="Names are enough for one class. A class column loads the whole school. Google, Microsoft, Moodle, Clever and OneRoster exports work too."
 					/>
 				)}
 				<Card>
