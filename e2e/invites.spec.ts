@@ -102,5 +102,4 @@ test("700 students in 24 classes, and one class's cards, take at most 10 taps", 
 	const printedCodes = new Set(cardsHtml.match(new RegExp(INVITE_CODE_PATTERN, "g")))
 	expect(printedCodes.size).toBe(Math.ceil(STUDENT_COUNT / CLASS_COUNT))
 	expect(tapCount).toBeLessThanOrEqual(MAX_TAP_COUNT)
-	console.log("TAPS", tapCount)
 })

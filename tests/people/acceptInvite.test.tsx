@@ -126,7 +126,7 @@ describe("an invite link", () => {
 		await openLink()
 		await pressButton("Stay signed in")
 
-		await waitFor(() => expect(screen.queryByText(/You are signed in as/)).toBeNull())
+		await waitFor(() => expect(screen.queryByText(/You are signed in as/)).not.toBeOnTheScreen())
 		expect(screen.getByRole("tab", { name: "Mural" })).toBeOnTheScreen()
 	})
 

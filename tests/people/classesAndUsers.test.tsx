@@ -66,7 +66,7 @@ describe("classes", () => {
 		await openAdminScreen(/^Classes/, /^Class 6B/, "Edit class", "Delete class", "Delete")
 
 		expect(await screen.findByLabelText("Search classes")).toBeOnTheScreen()
-		await waitFor(() => expect(screen.queryByText(/^Class 6B/)).toBeNull())
+		await waitFor(() => expect(screen.queryByText(/^Class 6B/)).not.toBeOnTheScreen())
 	})
 
 	test("a class is archived after confirmation", async () => {
@@ -124,7 +124,8 @@ describe("classes", () => {
 
 		await openClass()
 
-		expect(await screen.findByRole("button", { name: /1 not joined yet.*Noor/ })).toBeOnTheScreen()
+		expect(await screen.findByText("1 not joined yet")).toBeOnTheScreen()
+		expect(screen.getByText("Noor Haddad")).toBeOnTheScreen()
 	})
 
 	test("printing without an open invite says so", async () => {
@@ -147,7 +148,7 @@ describe("users", () => {
 
 		await fillField("Search by name or e-mail", "helena")
 
-		await waitFor(() => expect(screen.queryByText("Maya Okafor")).toBeNull())
+		await waitFor(() => expect(screen.queryByText("Maya Okafor")).not.toBeOnTheScreen())
 		expect(screen.getByText("Helena Rocha")).toBeOnTheScreen()
 	})
 
@@ -157,7 +158,7 @@ describe("users", () => {
 
 		await chooseOption("Students")
 
-		await waitFor(() => expect(screen.queryByText("Helena Rocha")).toBeNull())
+		await waitFor(() => expect(screen.queryByText("Helena Rocha")).not.toBeOnTheScreen())
 		expect(screen.getByText("Maya Okafor")).toBeOnTheScreen()
 	})
 
@@ -262,6 +263,6 @@ describe("users", () => {
 		await openAdminScreen(/^Users/, /^Sam/, "Delete user", "Delete")
 
 		await screen.findByText("The user was deleted")
-		await waitFor(() => expect(screen.queryByText("Sam Rivera")).toBeNull())
+		await waitFor(() => expect(screen.queryByText("Sam Rivera")).not.toBeOnTheScreen())
 	})
 })

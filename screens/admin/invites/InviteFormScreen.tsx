@@ -97,6 +97,8 @@ export function InviteFormScreen({ navigation, route }: ScreenProps<"InviteForm"
 					name="email"
 					label="E-mail"
 					hint={isStudent ? "No e-mail? Leave it empty to get a sign-in address." : undefined}
+					// An address makes the name optional.
+					onChange={() => form.clearErrors("name")}
 					inputMode="email"
 					autoCapitalize="none"
 					autoComplete="off"

@@ -6,8 +6,7 @@ import { MailFailureCard } from "../../../components/invites/MailFailureCard"
 import { Avatar } from "../../../components/ui/Avatar"
 import { Button } from "../../../components/ui/Button"
 import { Chip, ChipRow } from "../../../components/ui/Chip"
-import { getInviteeName } from "../../../helpers/invites"
-import { ROLE_LABELS } from "../../../helpers/text"
+import { describeInvite, getInviteeName } from "../../../helpers/invites"
 import { useClass } from "../../../hooks/useActiveClass"
 import { usePagedQuery } from "../../../hooks/useApiQuery"
 import { useDebouncedValue } from "../../../hooks/useDebouncedValue"
@@ -85,7 +84,7 @@ export function InviteListScreen({ navigation, route }: ScreenProps<"InviteList"
 			renderItem={(invite) => (
 				<AdminRow
 					title={getInviteeName(invite)}
-					subtitle={[ROLE_LABELS[invite.role], invite.className].filter(Boolean).join(" · ")}
+					subtitle={describeInvite(invite)}
 					leading={<Avatar person={{ name: getInviteeName(invite) }} />}
 					trailing={<InviteStatusBadge invite={invite} />}
 					onPress={() => navigation.navigate("InviteDetail", { inviteId: invite.id })}
