@@ -72,7 +72,6 @@ export interface AuthorizedSource {
 export interface Documents {
 	/** Resolves with null when the user cancels. */
 	pickDocument(mimeTypes: string[]): Promise<TemporaryFile | null>
-	createTextFile(name: string, text: string): Promise<TemporaryFile>
 	/** Downloads `source` and opens the system's share sheet. */
 	shareDownload(source: AuthorizedSource, name: string, mimeType: string): Promise<void>
 	shareText(text: string): Promise<void>

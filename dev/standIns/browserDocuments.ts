@@ -15,10 +15,6 @@ export const browserDocuments: Documents = {
 		return file ? { uri: URL.createObjectURL(file), name: file.name, mimeType: file.type } : null
 	},
 
-	async createTextFile(name, text) {
-		return { uri: URL.createObjectURL(new Blob([text])), name, mimeType: "text/plain" }
-	},
-
 	async shareDownload({ uri, headers }, name) {
 		const response = await fetch(uri, { headers })
 		if (!response.ok) throw new Error(`GET ${uri} returned ${response.status}`)

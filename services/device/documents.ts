@@ -25,12 +25,6 @@ export const documents: Documents = {
 		return { uri, name, mimeType }
 	},
 
-	async createTextFile(name, text) {
-		const file = getTransferFile(name)
-		file.write(text)
-		return { uri: file.uri, name, mimeType: "text/plain" }
-	},
-
 	async shareDownload({ uri, headers }, name, mimeType) {
 		const file = await File.downloadFileAsync(uri, getTransferFile(name), {
 			headers,

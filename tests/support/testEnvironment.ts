@@ -48,7 +48,6 @@ export function createTestEnvironment() {
 		haptics: { notifySuccess: jest.fn() },
 		documents: {
 			pickDocument: jest.fn(),
-			createTextFile: jest.fn(),
 			shareDownload: jest.fn(async () => undefined),
 			shareText: jest.fn(async () => undefined),
 			printHtml: jest.fn(async () => undefined),
