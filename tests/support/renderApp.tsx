@@ -17,7 +17,8 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 /** Also flushes the state updates of promises that the press resolves at once. */
 export async function pressAndSettle(name: string | RegExp): Promise<void> {
 	const button = await screen.findByRole("button", { name })
-	await act(async () => fireEvent.press(button))
+	// The result of the handler is dropped: its promise may be waiting for a dialog.
+	await act(async () => void fireEvent.press(button))
 }
 
 export async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
