@@ -20,7 +20,7 @@ type TestFixtures = { server: TestServer; school: School; openApp: OpenApp }
 type WorkerFixtures = { previewUrl: URL; workerServer: TestServer }
 
 const SERVER_FIXTURE_TIMEOUT_MS = 120_000
-const PHONE_OPTIONS: BrowserContextOptions = {
+export const PHONE_OPTIONS: BrowserContextOptions = {
 	viewport: { width: 390, height: 844 },
 	hasTouch: true,
 	isMobile: true,

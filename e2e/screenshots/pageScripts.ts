@@ -1,0 +1,78 @@
+// These functions run in the browser, so they use nothing from outside their own bodies.
+
+/** Resolves when fonts and images have loaded and the DOM has not changed for four frames. */
+export async function waitForStableDom(): Promise<void> {
+	await document.fonts.ready
+	let stableFrameCount = 0
+	const observer = new MutationObserver(() => (stableFrameCount = 0))
+	observer.observe(document.body, { subtree: true, childList: true, attributes: true })
+	while (stableFrameCount < 4) {
+		await new Promise(requestAnimationFrame)
+		const isLoadingImage = [...document.images].some(
+			(image) => !image.complete && image.checkVisibility() && image.loading !== "lazy",
+		)
+		stableFrameCount = isLoadingImage ? 0 : stableFrameCount + 1
+	}
+	observer.disconnect()
+}
+
+/** Removes cached reads, drafts and queued writes, and keeps the user signed in. */
+export function clearUserStorage(): void {
+	for (const key of Object.keys(localStorage)) {
+		if (!key.includes("credentials")) localStorage.removeItem(key)
+	}
+}
+
+interface Fiber {
+	return: Fiber | null
+	memoizedProps: { maxFontSizeMultiplier?: number; allowFontScaling?: boolean } | null
+}
+
+/**
+ * Scales text as a phone does. react-native-web drops `maxFontSizeMultiplier` and
+ * `allowFontScaling`, so they are read from React's tree. `fontScale` stays 1.
+ */
+export function scaleText(scale: number): void {
+	const scaledSizes = [
+		...document.querySelectorAll<HTMLElement>("[dir=auto], input, textarea"),
+	].map((element) => {
+		let fiber: Fiber | null = Object.entries(element).find(([key]) =>
+			key.startsWith("__reactFiber"),
+		)?.[1]
+		let multiplier = scale
+		for (; fiber; fiber = fiber.return) {
+			const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {}
+			const limit = allowFontScaling === false ? 1 : maxFontSizeMultiplier
+			multiplier = Math.min(multiplier, limit || scale)
+		}
+		const { fontSize, lineHeight } = getComputedStyle(element)
+		return {
+			element,
+			fontSize: `${parseFloat(fontSize) * multiplier}px`,
+			lineHeight: lineHeight === "normal" ? "" : `${parseFloat(lineHeight) * multiplier}px`,
+		}
+	})
+	for (const { element, ...sizes } of scaledSizes) Object.assign(element.style, sizes)
+}
+
+/** Describes each visible control that is narrower or shorter than `minSize`. */
+export function listSmallControls(minSize: number): string[] {
+	const roles = ["button", "link", "tab", "switch", "radio", "checkbox", "menuitem"]
+	const selector = ["button, input, textarea", ...roles.map((role) => `[role=${role}]`)].join()
+	return [...document.querySelectorAll<HTMLElement>(selector)]
+		.filter((control) => control.checkVisibility() && !control.closest("[aria-hidden=true]"))
+		.filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
+		.map(
+			({ ariaLabel, textContent, offsetWidth, offsetHeight }) =>
+				`${ariaLabel ?? textContent}: ${offsetWidth} x ${offsetHeight}`,
+		)
+}
+
+/** Keeps a toast or a banner on screen: timers of `minDelayMs` or longer no longer fire. */
+export function disableLongTimers(minDelayMs: number): void {
+	const startTimer = window.setTimeout
+	Object.assign(window, {
+		setTimeout: (handler: TimerHandler, delayMs = 0, ...args: unknown[]) =>
+			delayMs < minDelayMs ? startTimer(handler, delayMs, ...args) : 0,
+	})
+}

@@ -1,0 +1,83 @@
+import type { Page } from "@playwright/test"
+import { openFromTab, pressButtons, pressTab } from "../actions"
+import type { Backend, Scenario } from "../scenario"
+
+function openSegment(segmentName: string, ...buttonNames: RegExp[]) {
+	return async (page: Page): Promise<void> => {
+		await pressTab(page, "Missions")
+		await openFromTab(segmentName, ...buttonNames)(page)
+	}
+}
+
+/** Makes the student's approval of the mission whose title starts with `title` unseen. */
+function reopenCelebration(title: string) {
+	return ({ server }: Backend) =>
+		server.executeSql(
+			`UPDATE submissions SET celebrated_at = NULL FROM missions
+			WHERE missions.id = mission_id AND starts_with(title, :'title')`,
+			{ title },
+		)
+}
+
+async function waitForCelebration(page: Page): Promise<void> {
+	await page.getByRole("button", { name: "See my journey" }).waitFor()
+}
+
+export const missionScenarios: Scenario[] = [
+	{
+		name: "missions",
+		user: "maya",
+		states: ["loading", "empty", "error", "offline", "archived", "long"],
+		requestPattern: /^\/me\/missions/,
+		open: openFromTab("Missions"),
+	},
+	{ name: "missions-in-review", user: "maya", open: openSegment("In review") },
+	{ name: "missions-done", user: "maya", open: openSegment("Done") },
+	{
+		name: "mission-new",
+		user: "maya",
+		states: ["archived", "long"],
+		open: openFromTab("Missions", /Speak up for a friend/),
+	},
+	{
+		name: "mission-missing-proof",
+		user: "maya",
+		open: openFromTab("Missions", /Speak up for a friend/, "Send"),
+	},
+	{
+		name: "mission-redo",
+		user: "maya",
+		states: ["long"],
+		open: openFromTab("Missions", /Write a thank-you card/),
+	},
+	{ name: "mission-sent", user: "maya", open: openSegment("In review", /Sent /) },
+	{
+		name: "mission-withdraw-dialog",
+		user: "maya",
+		async open(page) {
+			await openSegment("In review", /Sent /)(page)
+			await pressButtons(page, "Take it back")
+		},
+	},
+	{ name: "mission-done", user: "maya", states: ["long"], open: openSegment("Done", /Approved /) },
+	{
+		name: "journey",
+		user: "maya",
+		states: ["loading", "empty", "error", "long"],
+		requestPattern: /^\/me\/journey/,
+		open: openFromTab("Journey"),
+	},
+	{
+		name: "celebration-points",
+		user: "maya",
+		changeData: reopenCelebration("Greet someone new"),
+		open: waitForCelebration,
+	},
+	{
+		name: "celebration-patch",
+		user: "maya",
+		states: ["long"],
+		changeData: reopenCelebration("Help out"),
+		open: waitForCelebration,
+	},
+]

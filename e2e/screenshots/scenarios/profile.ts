@@ -1,0 +1,66 @@
+import type { Page } from "@playwright/test"
+import { getTestLogin } from "../ScenarioRunner"
+import { openFromTab, pressButtons } from "../actions"
+import { disableLongTimers } from "../pageScripts"
+import type { Scenario } from "../scenario"
+import { writePost } from "./mural"
+
+async function queuePostOffline(page: Page): Promise<void> {
+	await writePost(page)
+	await page.context().setOffline(true)
+	await pressButtons(page, /^Post$/)
+}
+
+export const profileScenarios: Scenario[] = [
+	{
+		name: "media",
+		user: "maya",
+		states: ["loading", "empty", "error", "long"],
+		requestPattern: /^\/media-items/,
+		open: openFromTab("Media"),
+	},
+	{ name: "media-item", user: "maya", states: ["long"], open: openFromTab("Media", "Play ") },
+	{
+		name: "inbox",
+		user: "maya",
+		states: ["loading", "empty", "error", "long"],
+		requestPattern: /notifications/,
+		open: (page) => pressButtons(page, "Inbox"),
+	},
+	{ name: "profile", user: "maya", states: ["long"], open: openFromTab("Profile") },
+	{ name: "profile-edit", user: "maya", open: openFromTab("Profile", "Edit profile") },
+	{ name: "sign-out-dialog", user: "maya", open: openFromTab("Profile", "Sign out") },
+	{ name: "settings", user: "maya", open: openFromTab("Profile", "Settings") },
+	{
+		name: "settings-erase-dialog",
+		user: "maya",
+		open: openFromTab("Profile", "Settings", "Erase my account"),
+	},
+	{
+		name: "change-password",
+		user: "maya",
+		open: openFromTab("Profile", "Settings", "Change password", "Save password"),
+	},
+	{ name: "uploads-empty", user: "maya", open: openFromTab("Profile", "Settings", "Uploads") },
+	{ name: "uploads-on-mural", user: "maya", open: queuePostOffline },
+	{
+		name: "uploads-waiting",
+		user: "maya",
+		async open(page) {
+			await queuePostOffline(page)
+			await openFromTab("Profile", "Settings", "Uploads")(page)
+		},
+	},
+	{
+		name: "notification-banner",
+		user: "maya",
+		changeData: ({ server }) => server.executeSql("DELETE FROM notifications"),
+		async open(page, { school, server }) {
+			const id = await server.executeSql("SELECT id FROM posts WHERE text LIKE 'I painted%'")
+			await page.getByRole("article").first().waitFor()
+			await page.evaluate(disableLongTimers, 5000)
+			await school.createComment(await school.signIn(getTestLogin("theo")), { id })
+			await page.getByRole("button", { name: /^Notification:/ }).waitFor()
+		},
+	},
+]
