@@ -13,7 +13,8 @@ MAX_PIXEL_COUNT = 65_000_000
 PHOTO_LONG_EDGE = 1600
 PHOTO_QUALITY = 85
 THUMBNAIL_LONG_EDGE = 800
-THUMBNAIL_QUALITY = 72
+# Keeps a feed page of 20 detailed photos under 1.5 MB.
+THUMBNAIL_QUALITY = 65
 THUMBNAIL_CONTENT_TYPE = "image/webp"
 
 # `ImageOps.exif_transpose` also serializes the other tags, and raises on a malformed one.
