@@ -1,9 +1,11 @@
 """Connection pools, read sessions and write transactions."""
 
+import select
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 
-from sqlalchemy import URL, make_url
+from sqlalchemy import URL, AdaptedConnection, event, make_url
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
 from kindpatch.core.events import RealtimeMessage, get_pending_messages
@@ -28,10 +30,22 @@ def get_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def reject_closed_connection(connection: AdaptedConnection, *_: object) -> None:
+    """Make the pool replace a connection that PostgreSQL closed, as it does on a restart.
+
+    An idle connection is readable only once it is closed. `pool_pre_ping` would find that out too,
+    at the cost of a round trip on every request.
+    """
+    poller = select.poll()
+    poller.register(connection.driver_connection.fileno(), select.POLLIN)
+    if poller.poll(0):
+        raise DisconnectionError
+
+
 def create_engine(
     database_url: str, isolation_level: str, pool_size: int = POOL_SIZE
 ) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         get_driver_url(database_url),
         isolation_level=isolation_level,
         pool_size=pool_size,
@@ -43,6 +57,8 @@ def create_engine(
         hide_parameters=True,
         connect_args={"connect_timeout": 5, "options": SESSION_OPTIONS},
     )
+    event.listen(engine.sync_engine, "checkout", reject_closed_connection)
+    return engine
 
 
 class Database:
