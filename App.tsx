@@ -29,7 +29,7 @@ export function App({ services }: { services: Services }) {
 				<KeyboardProvider>
 					<PaperProvider theme={paperTheme}>
 						<StatusBar style="auto" />
-						<ErrorBoundary>
+						<ErrorBoundary storage={services.storage}>
 							<AppRuntimeProvider services={services}>
 								<RootNavigator />
 							</AppRuntimeProvider>

@@ -1,17 +1,18 @@
 import { DefaultTheme, type Theme as NavigationTheme } from "@react-navigation/native"
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper"
+// Importing MD3LightTheme or MD3DarkTheme would bundle all of Paper: its Babel plugin skips them.
+import { configureFonts, DefaultTheme as PaperTheme, type MD3Theme } from "react-native-paper"
 import { fonts, type Theme } from "./theme"
 
 export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
-	const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme
 	const { surface } = colors
 	return {
-		...baseTheme,
+		...PaperTheme,
+		dark: isDark,
 		fonts: configureFonts({
 			config: { fontFamily: fonts.regular, fontWeight: "400", letterSpacing: 0 },
 		}),
 		colors: {
-			...baseTheme.colors,
+			...PaperTheme.colors,
 			primary: colors.primary,
 			onPrimary: colors.onPrimary,
 			primaryContainer: colors.primaryContainer,
@@ -25,6 +26,8 @@ export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
 			surfaceVariant: colors.background,
 			onSurface: colors.text,
 			onSurfaceVariant: colors.textMuted,
+			surfaceDisabled: colors.border,
+			onSurfaceDisabled: colors.inputOutline,
 			onBackground: colors.text,
 			outline: colors.inputOutline,
 			outlineVariant: colors.border,

@@ -3,6 +3,7 @@ import { useMemo, type ReactNode } from "react"
 import { Portal } from "react-native-paper"
 import { SessionProvider } from "../components/session/SessionProvider"
 import { ConfirmProvider } from "../components/ui/ConfirmProvider"
+import { OverlayBackground } from "../components/ui/Overlay"
 import { ToastProvider } from "../components/ui/ToastProvider"
 import { createNavigationTheme } from "../helpers/libraryThemes"
 import { useAuthSnapshot } from "../hooks/useAppRuntime"
@@ -19,7 +20,9 @@ function NavigationRoot({ children }: { children: ReactNode }) {
 		<NavigationContainer theme={navigationTheme}>
 			<ToastProvider>
 				<Portal.Host>
-					<ConfirmProvider>{children}</ConfirmProvider>
+					<ConfirmProvider>
+						<OverlayBackground>{children}</OverlayBackground>
+					</ConfirmProvider>
 				</Portal.Host>
 			</ToastProvider>
 		</NavigationContainer>

@@ -69,7 +69,8 @@ export function SignedInStack() {
 			<Stack.Screen
 				name="MediaViewer"
 				component={MediaViewerScreen}
-				options={{ animation: "fade" }}
+				// On iOS 26 a swipe anywhere goes back by default, which would take over panning a photo.
+				options={{ animation: "fade", fullScreenGestureEnabled: false }}
 			/>
 			<Stack.Screen name="LessonPlan" component={LessonPlanScreen} />
 			<Stack.Screen name="MediaItem" component={MediaItemScreen} />

@@ -11,7 +11,7 @@ export interface KeyValueStorage {
 }
 
 export interface NetworkStatus {
-	/** Reports whether the school's server is reachable, at once and on every change. */
+	/** Reports whether the school's server is reachable, after each check. */
 	subscribe(listener: (isOnline: boolean) => void): Unsubscribe
 }
 

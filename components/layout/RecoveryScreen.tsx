@@ -1,9 +1,16 @@
 import { Component, type ReactNode } from "react"
 import { View } from "react-native"
 import { createThemedStyles } from "../../hooks/useTheme"
+import { clearReadCaches } from "../../services/storage/readCache"
+import type { KeyValueStorage } from "../../services/types"
 import { EmptyState } from "../ui/EmptyState"
 
-export function RecoveryScreen({ onRestart }: { onRestart: () => void }) {
+interface ErrorBoundaryProps {
+	storage: KeyValueStorage
+	children: ReactNode
+}
+
+function RecoveryScreen({ onRestart }: { onRestart: () => void }) {
 	return (
 		<View style={useStyles().screen}>
 			<EmptyState
@@ -18,16 +25,22 @@ export function RecoveryScreen({ onRestart }: { onRestart: () => void }) {
 }
 
 /** Shows the recovery screen instead of a blank one when rendering throws. */
-export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
 	state = { hasError: false }
 
 	static getDerivedStateFromError() {
 		return { hasError: true }
 	}
 
+	// A saved response that caused the error would cause it again before any refetch.
+	restartApp = async () => {
+		await clearReadCaches(this.props.storage).catch(() => undefined)
+		this.setState({ hasError: false })
+	}
+
 	render() {
 		if (!this.state.hasError) return this.props.children
-		return <RecoveryScreen onRestart={() => this.setState({ hasError: false })} />
+		return <RecoveryScreen onRestart={this.restartApp} />
 	}
 }
 

@@ -20,7 +20,9 @@ export function VideoSurface({ source, label, onReady, onError }: VideoSurfacePr
 	useEventListener(player, "statusChange", ({ status }) => {
 		if (status === "error") onError()
 	})
-	useEffect(() => player.play(), [player])
+	useEffect(() => {
+		player.play()
+	}, [player])
 	useEffect(() => {
 		if (!isFocused) player.pause()
 	}, [isFocused, player])

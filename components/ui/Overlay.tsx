@@ -1,14 +1,16 @@
-import { useEffect, type ReactNode } from "react"
+import { useEffect, useEffectEvent, type ReactNode } from "react"
 import {
 	BackHandler,
 	Keyboard,
 	Pressable,
+	StyleSheet,
 	View,
 	type StyleProp,
 	type ViewStyle,
 } from "react-native"
 import { Portal } from "react-native-paper"
-import { useOverlayRegistration } from "../../hooks/useOpenOverlays"
+import { useAnnouncement } from "../../hooks/useAnnouncement"
+import { useHasOpenOverlay, useOverlayRegistration } from "../../hooks/useOpenOverlays"
 import { createThemedStyles } from "../../hooks/useTheme"
 
 interface OverlayProps {
@@ -26,14 +28,18 @@ export function Overlay({ label, onClose, style, children }: OverlayProps) {
 	const styles = useStyles()
 
 	useOverlayRegistration()
-	useEffect(() => Keyboard.dismiss(), [])
+	useAnnouncement(label)
+
+	// The last subscriber is called first, so subscribing once keeps the top overlay first.
+	const closeOverlay = useEffectEvent(onClose)
 	useEffect(() => {
+		Keyboard.dismiss()
 		const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-			onClose()
+			closeOverlay()
 			return true
 		})
 		return () => subscription.remove()
-	}, [onClose])
+	}, [])
 
 	return (
 		<Portal>
@@ -48,6 +54,22 @@ export function Overlay({ label, onClose, style, children }: OverlayProps) {
 				{children}
 			</View>
 		</Portal>
+	)
+}
+
+/** Hides `children` from screen readers while an overlay is open. A native view ignores `aria-modal`. */
+export function OverlayBackground({ children }: { children: ReactNode }) {
+	const isCovered = useHasOpenOverlay()
+	return (
+		<View
+			accessibilityElementsHidden={isCovered}
+			importantForAccessibility={isCovered ? "no-hide-descendants" : "auto"}
+			// Otherwise the view is created when it becomes hidden, which reparents every screen.
+			collapsable={false}
+			style={StyleSheet.absoluteFill}
+		>
+			{children}
+		</View>
 	)
 }
 

@@ -10,6 +10,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from pydantic.alias_generators import to_camel
 
 from kindpatch.core.body_limit import BodyLimitMiddleware
+from kindpatch.core.cache_control import NoStoreMiddleware
 from kindpatch.core.database import Database
 from kindpatch.core.error_handlers import register_error_handlers
 from kindpatch.core.schemas import ErrorResponse
@@ -67,6 +68,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     for socket_path in SOCKET_PATHS:
         app.router.add_websocket_route(socket_path, socket_app)
     app.add_middleware(BodyLimitMiddleware, upload_paths=UPLOAD_PATHS)
+    app.add_middleware(NoStoreMiddleware)
     if settings.cors_origins:
         app.add_middleware(
             CORSMiddleware,

@@ -3,9 +3,12 @@ import { Directory, File, Paths } from "expo-file-system"
 import { printAsync } from "expo-print"
 import { shareAsync } from "expo-sharing"
 import { Share } from "react-native"
+import { ConnectionError } from "../api/errors"
 import type { Documents } from "../types"
 import { TRANSFER_DIRECTORY_NAME } from "./files"
 
+const DOWNLOAD_FAILURE_MESSAGE =
+	"The file didn’t download. Check your internet and free space, then try again."
 /** 10 mm, in points. */
 const PAGE_MARGINS = { top: 28, right: 28, bottom: 28, left: 28 }
 
@@ -29,6 +32,8 @@ export const documents: Documents = {
 		const file = await File.downloadFileAsync(uri, getTransferFile(name), {
 			headers,
 			idempotent: true,
+		}).catch((cause: unknown) => {
+			throw new ConnectionError(DOWNLOAD_FAILURE_MESSAGE, { cause })
 		})
 		await shareAsync(file.uri, { mimeType })
 	},

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 import { getAdapter } from "axios"
 import { Image } from "expo-image"
+import { createApiClient } from "../api/client"
 import { connectSocket } from "../socket"
 import type { Services } from "../types"
 import { documents } from "./documents"
@@ -14,14 +15,15 @@ import { videos } from "./videos"
 export function createNativeServices(configuredApiUrl: string | undefined): Services {
 	if (!configuredApiUrl) throw new Error("EXPO_PUBLIC_API_URL must be set to the server's address")
 	const apiUrl = configuredApiUrl.replace(/\/+$/, "")
+	// Only XHR streams a file from disk and reports upload progress.
+	const httpAdapter = getAdapter("xhr")
 	return {
 		apiUrl,
-		// Only XHR streams a file from disk and reports upload progress.
-		httpAdapter: getAdapter("xhr"),
+		httpAdapter,
 		connectSocket: (accessToken, listeners) => connectSocket(apiUrl, accessToken, listeners),
 		storage: AsyncStorage,
 		links: createLinks(),
-		network: createNetworkStatus(apiUrl),
+		network: createNetworkStatus(createApiClient({ apiUrl, httpAdapter })),
 		files: fileStore,
 		documents,
 		haptics,

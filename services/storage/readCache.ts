@@ -8,6 +8,7 @@ export const MAX_CACHE_BYTES = 2_500_000
 export const MAX_ENTRY_BYTES = 1_000_000
 
 const PAGED_KEY_SUFFIX = "#pages"
+const CACHE_ROW_PATTERN = /\/users\/[^/]+\/cache\//
 const TRANSIENT_KEY_PATTERN = /[?&]search=/
 
 interface CacheEntry {
@@ -28,6 +29,12 @@ export interface ReadCache {
 /** The key of the array of loaded pages of the list at `url`. */
 export function getPagedKey(url: string): string {
 	return `${url}${PAGED_KEY_SUFFIX}`
+}
+
+/** Deletes every user's saved responses, and keeps their drafts and queues. */
+export async function clearReadCaches(storage: KeyValueStorage): Promise<void> {
+	const keys = await storage.getAllKeys()
+	await storage.multiRemove(keys.filter((key) => CACHE_ROW_PATTERN.test(key)))
 }
 
 /** One user's SWR cache, saved to storage. The least recently saved entries are evicted. */

@@ -1,13 +1,13 @@
-import NetInfo, { type NetInfoState } from "@react-native-community/netinfo"
 import { getDocumentAsync } from "expo-document-picker"
 import { Image } from "expo-image"
 import { printAsync } from "expo-print"
 import { shareAsync } from "expo-sharing"
 import { Share } from "react-native"
+import { getErrorMessage } from "../../services/api/errors"
 import { createNativeServices } from "../../services/device/nativeServices"
 import { connectSocket } from "../../services/socket"
 import type { Services, SocketListeners } from "../../services/types"
-import { calls, entries } from "./mockFileSystem"
+import { calls, entries, File } from "./mockFileSystem"
 
 jest.mock("expo-file-system", () => jest.requireActual("./mockFileSystem"))
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }))
@@ -17,11 +17,8 @@ jest.mock("expo-image", () => ({
 	Image: { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn(), prefetch: jest.fn() },
 }))
 jest.mock("@react-native-async-storage/async-storage", () => ({}))
-jest.mock("@react-native-community/netinfo", () => ({
-	configure: jest.fn(),
-	addEventListener: jest.fn(),
-}))
-jest.mock("axios", () => ({ getAdapter: (name: string) => `${name} adapter` }))
+jest.mock("@react-native-community/netinfo", () => ({ configure: jest.fn() }))
+jest.mock("axios", () => ({ create: jest.fn(), getAdapter: (name: string) => `${name} adapter` }))
 jest.mock("../../services/device/mediaPicker", () => ({}))
 jest.mock("../../services/device/videos", () => ({}))
 jest.mock("../../services/socket", () => ({ connectSocket: jest.fn() }))
@@ -160,6 +157,16 @@ describe("documents", () => {
 		expect(shareAsync).toHaveBeenCalledWith(fileUri, { mimeType: "text/csv" })
 	})
 
+	test("a failed download has a message for the user", async () => {
+		jest
+			.spyOn(File, "downloadFileAsync")
+			.mockRejectedValueOnce(new Error("response has status 502"))
+
+		const download = services.documents.shareDownload(SOURCE, "points.csv", "text/csv")
+
+		expect(await download.catch(getErrorMessage)).toMatch("The file didn’t download")
+	})
+
 	test("text goes to the share sheet", async () => {
 		const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" })
 
@@ -185,44 +192,4 @@ describe("documents", () => {
 
 		await expect(services.documents.printHtml("")).rejects.toThrow("No printer")
 	})
-})
-
-describe("network status", () => {
-	test("reachability is checked against the school's server only", () => {
-		expect(NetInfo.configure).toHaveBeenCalledWith({
-			reachabilityUrl: `${API_URL}/health`,
-			reachabilityMethod: "GET",
-			reachabilityTest: expect.any(Function),
-			useNativeReachability: false,
-		})
-	})
-
-	test.each([
-		[true, '{"service":"kindpatch"}', true],
-		[true, "<html>Sign in to Wi-Fi</html>", false],
-		[false, '{"service":"kindpatch"}', false],
-	])("a response with ok=%s and body %s gives reachable=%s", async (ok, body, expected) => {
-		const { reachabilityTest } = jest.mocked(NetInfo.configure).mock.calls[0]![0]
-
-		expect(await reachabilityTest?.({ ok, text: async () => body } as Response)).toBe(expected)
-	})
-
-	test.each([
-		[null, null, true],
-		[true, true, true],
-		[true, false, false],
-		[false, null, false],
-	])(
-		"connected=%s and reachable=%s give online=%s",
-		(isConnected, isInternetReachable, expected) => {
-			const listener = jest.fn()
-			services.network.subscribe(listener)
-
-			jest
-				.mocked(NetInfo.addEventListener)
-				.mock.calls[0]![0]({ isConnected, isInternetReachable } as NetInfoState)
-
-			expect(listener).toHaveBeenCalledWith(expected)
-		},
-	)
 })

@@ -20,10 +20,7 @@ router = APIRouter(tags=["privacy"])
 
 
 def create_export_response(chunks: Iterator[bytes]) -> StreamingResponse:
-    headers = {
-        "Content-Disposition": 'attachment; filename="kindpatch-export.zip"',
-        "Cache-Control": "no-store",
-    }
+    headers = {"Content-Disposition": 'attachment; filename="kindpatch-export.zip"'}
     return StreamingResponse(chunks, media_type=ZIP_MEDIA_TYPE, headers=headers)
 
 

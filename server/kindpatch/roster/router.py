@@ -36,5 +36,5 @@ async def export_roster(
     async with database.begin_transaction() as session:
         file = await export.export_roster(session, actor, class_id, delimiter)
     disposition = f"attachment; filename=\"roster.csv\"; filename*=UTF-8''{quote(file.filename)}"
-    headers = {"Content-Disposition": disposition, "Cache-Control": "no-store"}
+    headers = {"Content-Disposition": disposition}
     return Response(file.content, media_type=CSV_MEDIA_TYPE, headers=headers)
