@@ -14,15 +14,22 @@ interface MediaThumbnailProps {
 	media: Media | LocalMedia
 	/** Must give the thumbnail its size. */
 	style?: StyleProp<ViewStyle>
+	onLoadEnd?: (hasLoaded: boolean) => void
 }
 
 /** Decorative: the control or text around it carries the label. */
-export function MediaThumbnail({ media, style }: MediaThumbnailProps) {
+export function MediaThumbnail({ media, style, onLoadEnd }: MediaThumbnailProps) {
 	const styles = useStyles()
 	const isOnline = useIsOnline()
 	const [failedMediaId, setFailedMediaId] = useState<string>()
 	const mediaId = getMediaId(media)
 	const hasFailed = failedMediaId === mediaId
+
+	function handleLoadEnd(hasLoaded: boolean): void {
+		setFailedMediaId(hasLoaded ? undefined : mediaId)
+		onLoadEnd?.(hasLoaded)
+	}
+
 	return (
 		<View aria-hidden style={[styles.frame, style]}>
 			{hasFailed && (
@@ -36,8 +43,8 @@ export function MediaThumbnail({ media, style }: MediaThumbnailProps) {
 			{(isOnline || !hasFailed) && (
 				<MediaImage
 					media={media}
-					onLoad={() => setFailedMediaId(undefined)}
-					onError={() => setFailedMediaId(mediaId)}
+					onLoad={() => handleLoadEnd(true)}
+					onError={() => handleLoadEnd(false)}
 					style={styles.image}
 				/>
 			)}

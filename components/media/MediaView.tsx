@@ -14,6 +14,7 @@ interface MediaViewProps {
 	/** Follows "Open" or "Play" in the button's name, for example "Maya's photo". */
 	label: string
 	style?: StyleProp<ViewStyle>
+	onPhotoLoadEnd?: (hasLoaded: boolean) => void
 }
 
 function InlineVideo({ media, label }: MediaViewProps) {
@@ -28,7 +29,7 @@ function InlineVideo({ media, label }: MediaViewProps) {
 }
 
 /** A photo that opens the viewer, or a video that plays inline. Its size is known before it loads. */
-export function MediaView({ media, label, style }: MediaViewProps) {
+export function MediaView({ media, label, style, onPhotoLoadEnd }: MediaViewProps) {
 	const navigation = useNavigation()
 	return (
 		<View style={[styles.frame, { aspectRatio: getFrameAspectRatio(media) }, style]}>
@@ -41,7 +42,11 @@ export function MediaView({ media, label, style }: MediaViewProps) {
 					onPress={() => navigation.navigate("MediaViewer", { media, title: label })}
 					style={styles.button}
 				>
-					<MediaThumbnail media={media} style={StyleSheet.absoluteFill} />
+					<MediaThumbnail
+						media={media}
+						style={StyleSheet.absoluteFill}
+						onLoadEnd={onPhotoLoadEnd}
+					/>
 				</Touchable>
 			)}
 		</View>

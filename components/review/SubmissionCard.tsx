@@ -14,7 +14,12 @@ import { Text } from "../ui/Text"
 /** A shorter gap between pressing Send and receipt is an ordinary upload. */
 const MIN_NOTABLE_DELAY_MS = 60_000
 
-export function SubmissionCard({ submission }: { submission: Schemas["SubmissionDetail"] }) {
+interface SubmissionCardProps {
+	submission: Schemas["SubmissionDetail"]
+	onPhotoLoadEnd: (hasLoaded: boolean) => void
+}
+
+export function SubmissionCard({ submission, onPhotoLoadEnd }: SubmissionCardProps) {
 	const { student, mission, media, text, attempt, queuedAt, submittedAt } = submission
 	const hasSeveralClasses = useTeachingClasses().length > 1
 	const wasDelayed = Date.parse(submittedAt) - Date.parse(queuedAt) >= MIN_NOTABLE_DELAY_MS
@@ -37,7 +42,11 @@ export function SubmissionCard({ submission }: { submission: Schemas["Submission
 				<PointsBadge points={mission.points} isReward />
 			</Row>
 			{media && (
-				<MediaView media={media} label={`${getFirstName(student.name)}’s ${media.mediaType}`} />
+				<MediaView
+					media={media}
+					onPhotoLoadEnd={onPhotoLoadEnd}
+					label={`${getFirstName(student.name)}’s ${media.mediaType}`}
+				/>
 			)}
 			{!!text && <Text selectable>{text}</Text>}
 			<Row wrap>

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native"
 import { formatDateTime } from "../../helpers/dates"
 import { useClass } from "../../hooks/useActiveClass"
 import { useProfile } from "../../hooks/useProfile"
+import { useProofStatus } from "../../hooks/useProofStatus"
 import { useReviewForm, type ReviewFormOptions } from "../../hooks/useReviewForm"
 import { useQueueItems } from "../../hooks/useUploadQueue"
 import type { Schemas } from "../../types/records"
@@ -56,6 +57,10 @@ export function SubmissionReview({
 	const isPending = submission.status === "submitted"
 	const isWritable = !!schoolClass?.isTeaching && !schoolClass.archived
 	const canReview = isPending && isWritable && (queuedReview === editedItem || form.isSubmitting)
+	const { proofStatus, onPhotoLoadEnd } = useProofStatus(submission.media)
+	// Either outcome is final, so neither is offered for proof that the teacher cannot see.
+	const isDisabled = form.isLocked || proofStatus !== "available"
+	const isProofMissing = canReview && proofStatus === "unavailable"
 
 	const reviewButtons = (
 		<Row gap="sm" align="stretch">
@@ -63,14 +68,14 @@ export function SubmissionReview({
 				label="Redo"
 				icon="refresh"
 				variant="tonal"
-				disabled={form.isLocked}
+				disabled={isDisabled}
 				onPress={() => form.submitReview("redo")}
 				style={styles.redoButton}
 			/>
 			<Button
 				label="Approve"
 				icon="checkmark"
-				disabled={form.isLocked}
+				disabled={isDisabled}
 				onPress={() => form.submitReview("approve")}
 				style={styles.approveButton}
 			/>
@@ -81,15 +86,22 @@ export function SubmissionReview({
 		<DetailScreen
 			title="Review"
 			headerRight={canReview && progress}
-			footer={canReview ? reviewButtons : nextButton}
+			footer={canReview && !isProofMissing ? reviewButtons : nextButton}
 		>
 			<ScrollContent>
 				{!isPending && <OutcomeNotice submission={submission} />}
 				{isPending && !isWritable && (
 					<Notice icon="lock-closed" accent="amber" message="This class is read-only." />
 				)}
+				{isProofMissing && (
+					<Notice
+						icon="cloud-offline"
+						accent="amber"
+						message={`This ${submission.media?.mediaType} is not on your phone. Open it again with a connection to review it.`}
+					/>
+				)}
 				{!canReview && <UnsentFeedback submissionId={submission.id} />}
-				<SubmissionCard submission={submission} />
+				<SubmissionCard submission={submission} onPhotoLoadEnd={onPhotoLoadEnd} />
 				{canReview && <FeedbackCard form={form} />}
 				<SubmissionContext submission={submission} />
 			</ScrollContent>

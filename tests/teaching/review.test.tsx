@@ -1,6 +1,8 @@
-import { act, fireEvent, screen } from "@testing-library/react-native"
+import { act, fireEvent, screen, within } from "@testing-library/react-native"
+import { Image } from "expo-image"
 import { applyReview } from "../../dev/fakeServer/missionEffects"
 import { addRelease, addSubmission } from "../../dev/fakeServer/missionRecords"
+import { addMedia } from "../../dev/fakeServer/routes/media"
 import { addClass, addUser, enrollUser } from "../../dev/fakeServer/state"
 import { UNDO_WINDOW_MS } from "../../hooks/useReviewForm"
 import { REVIEW_PAGE_SIZE } from "../../hooks/useReviewQueue"
@@ -114,6 +116,53 @@ describe("a photo that is not on screen", () => {
 		await pressButton(/^2 to review/)
 
 		expect(environment.services.prefetchImage).toHaveBeenCalledWith(expectedSource)
+	})
+})
+
+describe("proof that the teacher cannot see", () => {
+	async function openProof(mediaType: "photo" | "video") {
+		submitAs("Ana Reis", { media: addMedia(environment.state, mediaType) })
+		submitAs("Ben Novak")
+		await openReview("Ana Reis")
+		await passUndoWindow()
+	}
+
+	function emitPhotoEvent(name: "load" | "error") {
+		const photo = screen.getByRole("button", { name: "Open Ana’s photo" })
+		fireEvent(within(photo).UNSAFE_getByType(Image), name)
+	}
+
+	test("a photo takes no review while it loads", async () => {
+		await openProof("photo")
+
+		expect(screen.getByRole("button", { name: "Approve" })).toBeDisabled()
+	})
+
+	test("a loaded photo can be reviewed offline", async () => {
+		await openProof("photo")
+		await setOnline(false)
+
+		emitPhotoEvent("load")
+
+		expect(screen.getByRole("button", { name: "Approve" })).toBeEnabled()
+	})
+
+	test("a photo that failed to load can be skipped", async () => {
+		await openProof("photo")
+		emitPhotoEvent("error")
+
+		await pressButton("Next submission")
+
+		expect(screen.getByRole("heading", { name: "Ben Novak" })).toBeOnTheScreen()
+	})
+
+	test("a video takes no review offline", async () => {
+		await openProof("video")
+
+		await setOnline(false)
+
+		expect(screen.getByText(/^This video is not on your phone/)).toBeOnTheScreen()
+		expect(screen.queryByRole("button", { name: /^(Approve|Redo)$/ })).toBeNull()
 	})
 })
 
