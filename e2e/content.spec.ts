@@ -1,14 +1,7 @@
 import type { Page } from "@playwright/test"
 import { expect, test } from "./support/fixtures"
 import { attachFile, VIDEO_PATH } from "./support/media"
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-	await page.getByRole("button", { name, exact: true }).click()
-}
-
-async function fillField(page: Page, label: string, text: string): Promise<void> {
-	await page.getByRole("textbox", { name: label, exact: true }).fill(text)
-}
+import { fillFields, getButton, pressButton, pressTab } from "./support/pageActions"
 
 /** Waits until the page's only video has played for half a second. */
 async function expectPlayback(page: Page): Promise<void> {
@@ -36,7 +29,7 @@ test("acceptance check 11: a teacher plays both videos of a plan and cannot edit
 		},
 	})
 	const page = await openApp(await school.createUser("teacher", [schoolClass]))
-	await page.getByRole("tab", { name: "Lessons" }).click()
+	await pressTab(page, "Lessons")
 	await pressButton(page, /^Good friends/)
 
 	await pressButton(page, "Play Activity video 1")
@@ -48,35 +41,37 @@ test("acceptance check 11: a teacher plays both videos of a plan and cannot edit
 	await expect(page.getByRole("button", { name: "Edit" })).toHaveCount(0)
 })
 
-test("a coordinator builds a journey, and cannot delete a value in use", async ({
-	school,
-	openApp,
-}) => {
+test("a coordinator builds a value with a mission and a patch", async ({ school, openApp }) => {
 	const page = await openApp(await school.getCoordinator())
 	await pressButton(page, /^Values,/)
 	await pressButton(page, "New value")
-	await fillField(page, "Name", "Courage")
+	await fillFields(page, { Name: "Courage" })
 	await page.getByRole("radio", { name: "Flame" }).click()
 	await pressButton(page, "Save")
-	await expect(page.getByRole("button", { name: /^Courage/ })).toBeVisible()
+	await expect(getButton(page, /^Courage/)).toBeVisible()
 	await pressButton(page, "Back")
 
 	await pressButton(page, /^Missions,/)
 	await page.getByRole("radio", { name: "Courage" }).click()
 	await pressButton(page, "New mission")
-	await fillField(page, "Title", "Try something new")
-	await fillField(page, "Instructions", "Tell us what you tried.")
+	await fillFields(page, { Title: "Try something new" })
+	await fillFields(page, { Instructions: "Tell us what you tried." })
 	await pressButton(page, "Save")
-	await expect(page.getByRole("button", { name: /^Try something new/ })).toBeVisible()
+	await expect(getButton(page, /^Try something new/)).toBeVisible()
 	await pressButton(page, "Back")
 
 	await pressButton(page, /^Patches,/)
 	await page.getByRole("radio", { name: "Courage" }).click()
 	await pressButton(page, "New patch")
-	await fillField(page, "Name", "Brave Voice")
+	await fillFields(page, { Name: "Brave Voice" })
 	await pressButton(page, "Save")
-	await expect(page.getByRole("button", { name: /^Brave Voice/ })).toBeVisible()
-	await pressButton(page, "Back")
+	await expect(getButton(page, /^Brave Voice/)).toBeVisible()
+})
+
+test("deleting a value in use is refused with the reason", async ({ school, openApp }) => {
+	const value = await school.createValue({ name: "Courage" })
+	await Promise.all([school.createMission(value), school.createPatch(value)])
+	const page = await openApp(await school.getCoordinator())
 
 	await pressButton(page, /^Values,/)
 	await pressButton(page, /^Courage/)
@@ -92,13 +87,13 @@ test("a coordinator publishes a video, and a student plays it", async ({ school,
 	await pressButton(adminPage, "New video")
 	await attachFile(adminPage, VIDEO_PATH)
 	await expect(adminPage.getByText("Tap to watch")).toBeVisible()
-	await fillField(adminPage, "Title", "The first step")
+	await fillFields(adminPage, { Title: "The first step" })
 	await adminPage.getByRole("switch", { name: /Published/ }).click()
 	await pressButton(adminPage, "Save and publish")
 	await expect(adminPage.getByText("Video published")).toBeVisible()
 
 	const studentPage = await openApp(student)
-	await studentPage.getByRole("tab", { name: "Media" }).click()
+	await pressTab(studentPage, "Media")
 	await pressButton(studentPage, "Play The first step, 0:03")
 
 	await expectPlayback(studentPage)

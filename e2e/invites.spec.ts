@@ -1,15 +1,11 @@
 import { readFile } from "node:fs/promises"
-import type { Page } from "@playwright/test"
 import { expect, test } from "./support/fixtures"
+import { pressButton } from "./support/pageActions"
 
 const STUDENT_COUNT = 700
 const CLASS_COUNT = 24
 const MAX_TAP_COUNT = 10
 const INVITE_CODE_PATTERN = /\b[2-9A-Z]{4}-[2-9A-Z]{4}-[2-9A-Z]{4}\b/
-
-function tapButton(page: Page, name: string | RegExp): Promise<void> {
-	return page.getByRole("button", { name, exact: true }).tap()
-}
 
 function createRosterCsv(): Buffer {
 	const rows = Array.from(
@@ -25,21 +21,21 @@ test("acceptance check 1: an invited student lands on the empty class mural", as
 }) => {
 	await school.createClass({ name: "Class A" })
 	const coordinatorPage = await openApp(await school.getCoordinator())
-	await tapButton(coordinatorPage, /^Users/)
-	await tapButton(coordinatorPage, "Invite someone")
+	await pressButton(coordinatorPage, /^Users/)
+	await pressButton(coordinatorPage, "Invite someone")
 	await coordinatorPage.getByLabel("E-mail", { exact: true }).fill("noor@school.example")
-	await tapButton(coordinatorPage, "Class: Choose")
-	await coordinatorPage.getByRole("radio", { name: "Class A" }).tap()
-	await tapButton(coordinatorPage, "Create invite")
+	await pressButton(coordinatorPage, "Class: Choose")
+	await coordinatorPage.getByRole("radio", { name: "Class A" }).click()
+	await pressButton(coordinatorPage, "Create invite")
 	const code = await coordinatorPage.getByText(INVITE_CODE_PATTERN).innerText()
 
 	const studentPage = await openApp()
-	await tapButton(studentPage, "I have an invite code")
+	await pressButton(studentPage, "I have an invite code")
 	await studentPage.getByLabel("Invite code", { exact: true }).fill(code.toLowerCase())
-	await tapButton(studentPage, "Continue")
+	await pressButton(studentPage, "Continue")
 	await studentPage.getByLabel("Your name").fill("Noor Haddad")
 	await studentPage.getByLabel("Choose a password").fill("a long password")
-	await tapButton(studentPage, "Join")
+	await pressButton(studentPage, "Join")
 
 	await expect(studentPage.getByText("No posts yet — start the conversation.")).toBeVisible()
 	await expect(studentPage.getByText("Class A · Spring")).toBeVisible()
@@ -81,18 +77,18 @@ test("700 students in 24 classes, and one class's cards, take at most 10 taps", 
 	// Choosing the file in the system's picker and confirming the print dialog are one tap each.
 	let tapCount = 2
 	await page.exposeFunction("countTap", () => (tapCount += 1))
-	await page.evaluate(`addEventListener("touchstart", () => countTap(), true)`)
+	await page.evaluate(`addEventListener("pointerdown", () => countTap(), true)`)
 
-	await tapButton(page, /^Import a class list/)
+	await pressButton(page, /^Import a class list/)
 	const fileChooser = page.waitForEvent("filechooser")
-	await tapButton(page, "Choose a file")
+	await pressButton(page, "Choose a file")
 	await (
 		await fileChooser
 	).setFiles({ name: "school.csv", mimeType: "text/csv", buffer: createRosterCsv() })
 	await expect(page.getByText("24 classes will be created")).toBeVisible()
-	await tapButton(page, "Import 700 people")
+	await pressButton(page, "Import 700 people")
 	const download = page.waitForEvent("download")
-	await tapButton(page, "Print cards for Class 1")
+	await pressButton(page, "Print cards for Class 1")
 	const cardsHtml = await readFile(await (await download).path(), "utf8")
 
 	expect(await coordinator.api.send("get", "/school/summary")).toMatchObject({

@@ -3,6 +3,7 @@ import type { RequestBody } from "./support/ApiClient"
 import type { School, TestUser } from "./support/School"
 import { test as base, expect, type OpenApp } from "./support/fixtures"
 import { attachFile, PHOTO_PATH } from "./support/media"
+import { getButton, pressButton, pressTab } from "./support/pageActions"
 
 const TITLE = "Write a thank-you card"
 /** An approval is held on the teacher's phone for 5 seconds, for Undo. */
@@ -33,31 +34,23 @@ const test = base.extend<{ classroom: Awaited<ReturnType<typeof createClassroom>
 	classroom: async ({ school }, provide) => provide(await createClassroom(school)),
 })
 
-function getButton(page: Page, name: string | RegExp) {
-	return page.getByRole("button", { name, exact: true })
-}
-
 function getMissionCard(page: Page) {
 	return getButton(page, new RegExp(`^Kindness.*${TITLE}`))
 }
 
-function openTab(page: Page, name: string) {
-	return page.getByRole("tab", { name }).click()
-}
-
 async function openMission(page: Page) {
-	await openTab(page, "Missions")
+	await pressTab(page, "Missions")
 	await getMissionCard(page).click()
 }
 
 /** Approves the only pending submission in the teacher's app, and waits for the server to have it. */
 async function approveSubmission(openApp: OpenApp, teacher: TestUser) {
 	const page = await openApp(teacher)
-	await openTab(page, "Missions")
-	await openTab(page, "Review queue")
-	await getButton(page, /Maya Okafor/).click()
+	await pressTab(page, "Missions")
+	await pressTab(page, "Review queue")
+	await pressButton(page, /Maya Okafor/)
 	const response = page.waitForResponse(/\/review$/, { timeout: APPROVAL_TIMEOUT_MS })
-	await getButton(page, "Approve").click()
+	await pressButton(page, "Approve")
 	await response
 }
 
@@ -69,15 +62,15 @@ test("acceptance check 2: a mission that opens tomorrow is listed only from tomo
 }) => {
 	await school.createMission(classroom.value)
 	const teacherPage = await openApp(classroom.teacher)
-	await openTab(teacherPage, "Missions")
-	await getButton(teacherPage, `Send ${TITLE}`).click()
+	await pressTab(teacherPage, "Missions")
+	await pressButton(teacherPage, `Send ${TITLE}`)
 	await teacherPage.getByText("Tomorrow", { exact: true }).click()
-	await getButton(teacherPage, "Send mission").click()
+	await pressButton(teacherPage, "Send mission")
 	await expect
 		.poll(async () => (await classroom.teacher.api.send("get", "/releases")).items)
 		.toHaveLength(1)
 	const page = await openApp(classroom.student)
-	await openTab(page, "Missions")
+	await pressTab(page, "Missions")
 	await expect(page.getByText("No missions right now")).toBeVisible()
 
 	// The server's clock is real, so the release moves into the past instead.
@@ -96,7 +89,7 @@ test("acceptance check 3: text alone is blocked on a photo mission", async ({
 	await openMission(page)
 
 	await page.getByLabel("Add a note").fill("I made a card")
-	await getButton(page, "Send").click()
+	await pressButton(page, "Send")
 
 	await expect(page.getByRole("alert")).toHaveText("A photo is required")
 	expect((await classroom.teacher.api.send("get", "/submissions")).totalCount).toBe(0)
@@ -109,17 +102,17 @@ test("acceptance check 4: an approval adds 20 points, moves the mission to Done 
 }) => {
 	await school.createSubmission(classroom.student, await classroom.releaseMission({ points: 20 }))
 	const page = await openApp(classroom.student)
-	await openTab(page, "Missions")
+	await pressTab(page, "Missions")
 	await expect(page.getByRole("img", { name: "0 points", exact: true })).toBeVisible()
 
 	await approveSubmission(openApp, classroom.teacher)
 	await expect(page.getByText("You earned 20 points.")).toBeVisible()
-	await getButton(page, "Close").click()
+	await pressButton(page, "Close")
 
 	await expect(page.getByRole("img", { name: "20 points" })).toBeVisible()
-	await openTab(page, "Done 1")
+	await pressTab(page, "Done 1")
 	await expect(getMissionCard(page)).toContainText("Approved")
-	await getButton(page, /^Inbox, \d+ unread/).click()
+	await pressButton(page, /^Inbox, \d+ unread/)
 	await expect(getButton(page, /^(?!Notification).*You earned 20 points/)).toBeVisible()
 })
 
@@ -154,13 +147,13 @@ test("acceptance check 6: a second approval unlocks the patch, with its date", a
 	)
 	await school.createSubmission(student, await releaseMission({ title: "Help out" }))
 	const page = await openApp(classroom.student)
-	await getButton(page, "Close").click()
-	await openTab(page, "Profile")
+	await pressButton(page, "Close")
+	await pressTab(page, "Profile")
 	await expect(page.getByRole("img", { name: "Kind Heart, locked, 1 more to go" })).toBeVisible()
 
 	await approveSubmission(openApp, classroom.teacher)
 	await expect(page.getByRole("heading", { name: "Kind Heart" })).toBeVisible()
-	await getButton(page, "Close").click()
+	await pressButton(page, "Close")
 
 	const { patches } = await classroom.student.api.send("get", "/me")
 	const dateFormat = { month: "short", day: "numeric", timeZone: "UTC" } as const
@@ -180,7 +173,7 @@ test("acceptance check 7: approved work with sharing on appears on the mural", a
 	await expect(page.getByText("Photo added")).toBeVisible()
 	await page.getByLabel("Add a note").fill("For the cook")
 	await page.getByRole("switch", { name: "Share on mural" }).click()
-	await getButton(page, "Send").click()
+	await pressButton(page, "Send")
 	await expect(page.getByText("Mission sent!")).toBeVisible()
 
 	await approveSubmission(openApp, classroom.teacher)
@@ -202,7 +195,7 @@ test("a mission due on 10 March in São Paulo shows 10 March there", async ({
 	await classroom.releaseMission({}, { dueAt })
 	const page = await openApp(classroom.student, { timezoneId: "America/Sao_Paulo" })
 
-	await openTab(page, "Missions")
+	await pressTab(page, "Missions")
 
 	await expect(getMissionCard(page)).toContainText("Due Mar 10")
 })
@@ -220,7 +213,7 @@ test("the journey scrolls past 12 values of 30 missions to the next mission", as
 	await classroom.releaseMission({ valueId: lastValue.id })
 	const page = await openApp(classroom.student)
 
-	await openTab(page, "Journey")
+	await pressTab(page, "Journey")
 
 	await expect(getButton(page, /thank-you card, up next/)).toBeInViewport()
 })

@@ -1,17 +1,14 @@
 import type { Page } from "@playwright/test"
 import { expect, test } from "./support/fixtures"
 import { attachFile, PHOTO_PATH } from "./support/media"
+import { getButton, pressButton } from "./support/pageActions"
 
 const EMPTY_MURAL = "No posts yet — start the conversation."
 /** The socket's longest reconnection delay, with its jitter and the refetch. */
 const RECONNECTION_TIMEOUT_MS = 30_000
 
-function getButton(page: Page, name: string | RegExp) {
-	return page.getByRole("button", { name, exact: true })
-}
-
 async function fillComposer(page: Page, text: string): Promise<void> {
-	await getButton(page, "Share with your class…").click()
+	await pressButton(page, "Share with your class…")
 	await page.getByLabel("What would you like to share?").fill(text)
 }
 
@@ -26,8 +23,8 @@ test("acceptance check 8: a hidden post leaves a classmate's open mural", async 
 	const teacherPage = await openApp(await school.createUser("teacher", [schoolClass]))
 	await expect(classmatePage.getByText("An unkind joke")).toBeVisible()
 
-	await getButton(teacherPage, "Options for Theo Lima’s post").click()
-	await getButton(teacherPage, /Hide/).click()
+	await pressButton(teacherPage, "Options for Theo Lima’s post")
+	await pressButton(teacherPage, /Hide/)
 
 	await expect(classmatePage.getByText(EMPTY_MURAL)).toBeVisible()
 	await expect(teacherPage.getByRole("article")).toContainText(/Hidden from students.*unkind joke/)
@@ -43,7 +40,7 @@ test("acceptance check 9: a post written offline waits, then publishes", async (
 	await expect(page.getByText(EMPTY_MURAL)).toBeVisible()
 	await page.context().setOffline(true)
 	await fillComposer(page, "I found two jars")
-	await getButton(page, "Post").click()
+	await pressButton(page, "Post")
 	await expect(page.getByRole("article")).toContainText(/I found two jars.*waiting to upload/)
 
 	await page.context().setOffline(false)
@@ -83,13 +80,13 @@ test("a comment on a photo post notifies its author", async ({ school, openApp }
 	await fillComposer(authorPage, "My bean sprouted")
 	await attachFile(authorPage, PHOTO_PATH)
 	await expect(getButton(authorPage, "Remove photo")).toBeVisible()
-	await getButton(authorPage, "Post").click()
+	await pressButton(authorPage, "Post")
 	const photo = getButton(teacherPage, "Open Maya Okafor’s photo").locator("img")
 	await expect(photo).not.toHaveJSProperty("naturalWidth", 0)
 
-	await getButton(teacherPage, "Comment, 0 comments").click()
+	await pressButton(teacherPage, "Comment, 0 comments")
 	await teacherPage.getByLabel("Write a kind comment").fill("Well done!")
-	await getButton(teacherPage, "Send comment").click()
+	await pressButton(teacherPage, "Send comment")
 
 	await expect(getButton(authorPage, "Inbox, 1 unread")).toBeVisible()
 	await expect(getButton(authorPage, "Comment, 1 comment")).toBeVisible()
@@ -114,6 +111,6 @@ test("a new post does not move the list under a reader who has scrolled", async 
 
 	await expect(getButton(page, "New posts")).toBeVisible()
 	expect(await readText.boundingBox()).toEqual(boxBefore)
-	await getButton(page, "New posts").click()
+	await pressButton(page, "New posts")
 	await expect(page.getByText("Breaking news")).toBeInViewport()
 })

@@ -1,11 +1,12 @@
 import { expect, test } from "./support/fixtures"
 import { attachFile, PHOTO_PATH } from "./support/media"
+import { pressButton, pressTab } from "./support/pageActions"
 
 test("a student saves a phone number and a photo", async ({ school, openApp }) => {
 	const student = await school.createUser("student")
 	const page = await openApp(student)
-	await page.getByRole("tab", { name: "Profile" }).click()
-	await page.getByRole("button", { name: "Edit profile" }).click()
+	await pressTab(page, "Profile")
+	await pressButton(page, "Edit profile")
 	await page.getByLabel("Phone", { exact: true }).fill("555 0142")
 	await attachFile(page, PHOTO_PATH)
 	await expect(page.getByRole("button", { name: "Change photo" })).toBeVisible()

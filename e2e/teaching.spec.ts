@@ -1,6 +1,7 @@
-import type { Locator, Page } from "@playwright/test"
+import type { Page } from "@playwright/test"
 import type { School, TestUser } from "./support/School"
 import { expect, test } from "./support/fixtures"
+import { getButton, pressButton, pressTab } from "./support/pageActions"
 
 const CLASS_SIZE = 30
 
@@ -28,12 +29,8 @@ async function listStudentNames(teacher: TestUser, status: "approved" | "submitt
 }
 
 async function openReviewQueue(page: Page): Promise<void> {
-	await page.getByRole("tab", { name: /^Missions/ }).click()
-	await page.getByRole("tab", { name: /^Review queue/ }).click()
-}
-
-function getApproveButton(page: Page): Locator {
-	return page.getByRole("button", { name: "Approve", exact: true })
+	await pressTab(page, "Missions")
+	await pressTab(page, "Review queue")
 }
 
 test("acceptance check 10: the roster lists only the class's students, with their points", async ({
@@ -49,9 +46,9 @@ test("acceptance check 10: the roster lists only the class's students, with thei
 	await school.reviewSubmission(teacher, await school.createSubmission(maya, release))
 	const page = await openApp(teacher)
 
-	await page.getByRole("tab", { name: "Roster" }).click()
+	await pressTab(page, "Roster")
 
-	const rows = page.getByRole("button", { name: /\d+ points/ })
+	const rows = getButton(page, /\d+ points/)
 	await expect(rows).toHaveCount(2)
 	await expect(rows.first()).toHaveAccessibleName(/^Maya Okafor, 20 points/)
 	await expect(rows.last()).toHaveAccessibleName(/^Theo Lima, 0 points/)
@@ -70,7 +67,7 @@ test("a class of 30 takes 31 taps from the queue", async ({ school, openApp }) =
 	await page.getByText("Student 1", { exact: true }).tap()
 	for (const name of names) {
 		await expect(page.getByRole("heading", { name, exact: true })).toBeVisible()
-		await getApproveButton(page).tap()
+		await getButton(page, "Approve").tap()
 	}
 
 	await expect(page.getByText("All done!")).toBeVisible()
@@ -82,16 +79,16 @@ test("Undo leaves the submission pending", async ({ school, openApp }) => {
 	const teacher = await createReviewQueue(school, ["Ana Reis", "Ben Novak"])
 	const page = await openApp(teacher)
 	await openReviewQueue(page)
-	await page.getByRole("button", { name: /Ana Reis/ }).click()
-	await getApproveButton(page).click()
+	await pressButton(page, /Ana Reis/)
+	await pressButton(page, "Approve")
 
-	await page.getByRole("button", { name: "Undo" }).click()
+	await pressButton(page, "Undo")
 	await expect(page.getByRole("heading", { name: "Ana Reis" })).toBeVisible()
 
 	// Writes go out in order, so a later approval's arrival proves that the undone one is gone.
-	await page.getByRole("button", { name: "Back" }).click()
-	await page.getByRole("button", { name: /Ben Novak/ }).click()
-	await getApproveButton(page).click()
+	await pressButton(page, "Back")
+	await pressButton(page, /Ben Novak/)
+	await pressButton(page, "Approve")
 	await expect
 		.poll(() => listStudentNames(teacher, "approved"), { timeout: 20_000 })
 		.toEqual(["Ben Novak"])
@@ -105,14 +102,14 @@ test("a mission due 10 March in São Paulo is due at the end of that day there",
 	const { teacher, mission } = await createTaughtClass(school)
 	const year = new Date().getFullYear() + 1
 	const page = await openApp(teacher, { timezoneId: "America/Sao_Paulo" })
-	await page.getByRole("tab", { name: /^Missions/ }).click()
-	await page.getByRole("button", { name: `Send ${mission.title}` }).click()
-	await page.getByRole("button", { name: /^Due date/ }).click()
+	await pressTab(page, "Missions")
+	await pressButton(page, `Send ${mission.title}`)
+	await pressButton(page, /^Due date/)
 	await page.getByRole("button", { name: "Type in date" }).click()
 	await page.getByRole("textbox").fill(`03/10/${year}`)
 	await page.getByRole("button", { name: "Save" }).click()
 
-	await page.getByRole("button", { name: "Send mission" }).click()
+	await pressButton(page, "Send mission")
 
 	await expect(page.getByText(/^Due Mar 10/)).toBeVisible()
 	await expect

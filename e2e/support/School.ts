@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto"
 import { readFile } from "node:fs/promises"
 import path from "node:path"
-import { ApiClient, type RequestBody, type ResponseBody } from "./ApiClient"
+import type { Role } from "../../types/records"
+import { ApiClient, type RequestBody } from "./ApiClient"
 import type { TestServer } from "./TestServer"
 
-type Role = ResponseBody<"/me", "get">["role"]
 type Identified = { id: string }
 
 export type Credentials = { email: string; password: string }

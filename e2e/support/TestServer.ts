@@ -81,11 +81,6 @@ export class TestServer {
 		await once(this.process, "exit")
 	}
 
-	async restart(): Promise<void> {
-		await this.stop()
-		await this.start()
-	}
-
 	/** Empties the database and the media directory, and starts the process if it is stopped. */
 	async reset(): Promise<void> {
 		await deleteAllRows(this.databaseUrl)
