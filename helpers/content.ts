@@ -2,8 +2,17 @@ import type { Schemas } from "../types/records"
 import type { LibrarySection } from "./contentSchemas"
 import { formatCount } from "./text"
 
-/** The reads that embed or count a value, mission or patch. "/me" includes "/media-items". */
-export const JOURNEY_URLS = ["/values", "/missions", "/patches", "/lessons", "/classes/", "/me"]
+/** The reads that embed or count a value, mission or patch. */
+export const JOURNEY_URLS = [
+	"/values",
+	"/missions",
+	"/patches",
+	"/lessons",
+	"/media-items",
+	"/classes/",
+	"/submissions",
+	"/me",
+]
 
 export const LIBRARY_SECTIONS: { value: LibrarySection; label: string }[] = [
 	{ value: "value", label: "Value videos" },

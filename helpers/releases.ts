@@ -3,7 +3,7 @@ import { array, date, object, string } from "yup"
 import type { Schemas } from "../types/records"
 import { formatDueDate, formatWeekdayDate } from "./dates"
 
-type ReleaseDates = Pick<Schemas["ReleaseDetail"], "opensAt" | "dueAt">
+export type ReleaseDates = Pick<Schemas["ReleaseDetail"], "id" | "opensAt" | "dueAt">
 
 export type ReleaseStatus = "scheduled" | "open" | "pastDue"
 

@@ -20,3 +20,8 @@ export function useActiveClass(): ActiveClass | undefined {
 export function useClass(classId: string | undefined): ActiveClass | undefined {
 	return useClassSelection().classes.find(({ id }) => id === classId)
 }
+
+/** The classes that are not archived. */
+export function useWritableClasses(): ActiveClass[] {
+	return useClassSelection().classes.filter(({ archived }) => !archived)
+}

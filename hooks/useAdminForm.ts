@@ -1,7 +1,9 @@
 import { useNavigation } from "@react-navigation/native"
-import { useEffect, useEffectEvent } from "react"
+import { useEffect, useEffectEvent, useRef } from "react"
 import type { DefaultValues, FieldValues } from "react-hook-form"
+import uuid from "react-native-uuid"
 import type { ObjectSchema } from "yup"
+import { ConnectionError } from "../services/api/errors"
 import { useDiscardGuard } from "./useDiscardGuard"
 import { useToast } from "./useOverlays"
 import { useServerForm } from "./useServerForm"
@@ -13,7 +15,8 @@ interface AdminFormOptions<Values extends FieldValues, Result> {
 	defaultValues: NoInfer<DefaultValues<Values>>
 	/** The URL prefixes of the reads that a save or a deletion changes. */
 	affectedUrls: string[]
-	onSave(values: Values): Promise<Result>
+	/** A create must send `idempotencyKey`, which is the same for each save of the same values. */
+	onSave(values: Values, idempotencyKey: string): Promise<Result>
 	/** The toast after a save. */
 	getSavedMessage(result: Result): string
 	/** Replaces going back after a save. */
@@ -47,6 +50,8 @@ export function useAdminForm<Values extends FieldValues, Result>({
 	const showToast = useToast()
 	const form = useServerForm({ schema, defaultValues, onSubmit: saveValues })
 	const allowLeaving = useDiscardGuard(form.formState.isDirty)
+	const idempotencyKeysByValues = useRef(new Map<string, string>())
+	const refetchAffectedReads = () => invalidate(...affectedUrls, "/school/summary")
 
 	// A form can open from the cache. Without this, a save would write the stale fields back.
 	const resetUneditedFields = useEffectEvent(() => {
@@ -62,16 +67,27 @@ export function useAdminForm<Values extends FieldValues, Result>({
 		if (navigation.isFocused()) navigate()
 	}
 
+	function getIdempotencyKey(values: Values): string {
+		const fingerprint = JSON.stringify(values)
+		const key = idempotencyKeysByValues.current.get(fingerprint) ?? uuid.v4()
+		idempotencyKeysByValues.current.set(fingerprint, key)
+		return key
+	}
+
 	async function saveValues(values: Values): Promise<void> {
-		const result = await onSave(values)
-		await invalidate(...affectedUrls, "/school/summary")
+		const result = await onSave(values, getIdempotencyKey(values)).catch((error: unknown) => {
+			// The save may have taken effect, and the list under this form must then show it.
+			if (error instanceof ConnectionError) void refetchAffectedReads()
+			throw error
+		})
+		await refetchAffectedReads()
 		showToast({ message: getSavedMessage(result) })
 		leaveScreen(onSaved ? () => onSaved(result) : navigation.goBack)
 	}
 
 	function finishDeletion(): void {
 		leaveScreen(onDeleted ?? navigation.goBack)
-		void invalidate(...affectedUrls, "/school/summary")
+		void refetchAffectedReads()
 	}
 
 	const hasFieldErrors = Object.keys(form.formState.errors).some((name) => name !== "root")

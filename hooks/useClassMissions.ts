@@ -1,12 +1,11 @@
 import { useReducer } from "react"
+import type { ReleaseDates } from "../helpers/releases"
 import type { Schemas } from "../types/records"
 import { useApiQuery, type Query } from "./useApiQuery"
 import { useSessionEvent } from "./useSession"
 import { isPendingOrApplied, useQueueItems, type QueueItemOf } from "./useUploadQueue"
 
 type ReleaseItem = QueueItemOf<"sendMission" | "editRelease" | "cancelRelease">
-
-export type ReleaseDates = Pick<Schemas["ReleaseDetail"], "id" | "opensAt" | "dueAt">
 
 export interface ClassMission extends Omit<Schemas["ClassMission"], "release"> {
 	release: ReleaseDates | null

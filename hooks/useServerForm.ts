@@ -8,6 +8,7 @@ import {
 } from "react-hook-form"
 import type { AnyObjectSchema, ObjectSchema } from "yup"
 import { ApiError, getErrorMessage } from "../services/api/errors"
+import { useSingleFlight } from "./useSingleFlight"
 
 interface ServerFormOptions<Values extends FieldValues> {
 	schema: ObjectSchema<Values>
@@ -29,6 +30,7 @@ export function useServerForm<Values extends FieldValues>({
 	onSubmit,
 }: ServerFormOptions<Values>): ServerForm<Values> {
 	const form = useForm<Values>({ resolver: yupResolver(schema as AnyObjectSchema), defaultValues })
+	const runOnce = useSingleFlight()
 	const { isSubmitting, errors } = form.formState
 
 	function showFailure(error: unknown): void {
@@ -42,7 +44,7 @@ export function useServerForm<Values extends FieldValues>({
 	const submitValues = form.handleSubmit((values) => onSubmit(values).catch(showFailure))
 	return {
 		...form,
-		submit: () => void (isSubmitting || submitValues()),
+		submit: () => void runOnce(submitValues),
 		isSubmitting,
 		formError: errors.root?.message,
 	}

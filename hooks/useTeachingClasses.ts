@@ -1,6 +1,6 @@
-import { useClassSelection, type ActiveClass } from "./useActiveClass"
+import { useWritableClasses, type ActiveClass } from "./useActiveClass"
 
 /** The classes in which the user can send missions and review. Archived classes are left out. */
 export function useTeachingClasses(): ActiveClass[] {
-	return useClassSelection().classes.filter(({ isTeaching, archived }) => isTeaching && !archived)
+	return useWritableClasses().filter(({ isTeaching }) => isTeaching)
 }

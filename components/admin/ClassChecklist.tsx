@@ -1,5 +1,5 @@
 import { toggleItem } from "../../helpers/content"
-import { useClassSelection } from "../../hooks/useActiveClass"
+import { useWritableClasses } from "../../hooks/useActiveClass"
 import { Button } from "../ui/Button"
 import { Card } from "../ui/Card"
 import { ChoiceRow } from "../ui/ChoiceRow"
@@ -17,9 +17,7 @@ interface ClassChecklistProps {
 
 /** Picks the classes that receive a copy. Archived classes are not offered. */
 export function ClassChecklist({ selectedIds, onChange, excludedId, error }: ClassChecklistProps) {
-	const classes = useClassSelection().classes.filter(
-		({ id, archived }) => !archived && id !== excludedId,
-	)
+	const classes = useWritableClasses().filter(({ id }) => id !== excludedId)
 	const areAllSelected = selectedIds.length === classes.length
 	return (
 		<Card>

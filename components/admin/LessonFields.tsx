@@ -2,13 +2,11 @@ import { useController, type Control } from "react-hook-form"
 import { StyleSheet } from "react-native"
 import { CONTENT_LIMITS, type LessonValues } from "../../helpers/contentSchemas"
 import { getDefaultLessonStart } from "../../helpers/schedule"
-import { formatClassName } from "../../helpers/text"
 import { MAX_LENGTHS } from "../../helpers/validation"
-import { useClassSelection } from "../../hooks/useActiveClass"
 import { DateTimeField } from "../ui/DateTimeField"
 import { FormTextField } from "../ui/FormTextField"
-import { SelectField } from "../ui/SelectField"
 import { AttachedVideo } from "./AttachedVideo"
+import { ClassSelectField } from "./ClassSelectField"
 import { FormCard } from "./FormCard"
 import { UploadField } from "./UploadField"
 import { ValueField } from "./ValueField"
@@ -20,7 +18,6 @@ interface LessonFieldsProps {
 }
 
 export function LessonFields({ control, isClassFixed }: LessonFieldsProps) {
-	const classes = useClassSelection().classes.filter(({ archived }) => !archived)
 	const classId = useController({ control, name: "classId" })
 	const start = useController({ control, name: "startsAt" })
 	const { value: videos, onChange: setVideos } = useController({ control, name: "videos" }).field
@@ -33,9 +30,8 @@ export function LessonFields({ control, isClassFixed }: LessonFieldsProps) {
 					label="Title"
 					characterLimit={MAX_LENGTHS.name}
 				/>
-				<SelectField
+				<ClassSelectField
 					label="Class"
-					options={classes.map((each) => ({ value: each.id, label: formatClassName(each) }))}
 					value={classId.field.value}
 					onChange={classId.field.onChange}
 					error={classId.fieldState.error?.message}

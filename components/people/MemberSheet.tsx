@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
 import { useState } from "react"
 import { formatClassName } from "../../helpers/text"
-import { useClassSelection } from "../../hooks/useActiveClass"
+import { useWritableClasses } from "../../hooks/useActiveClass"
 import { usePeopleAction } from "../../hooks/usePeopleAction"
 import { useSession } from "../../hooks/useSession"
 import type { Person, Schemas } from "../../types/records"
@@ -21,9 +21,7 @@ export function MemberSheet({ schoolClass, member, onClose }: MemberSheetProps) 
 	const { api } = useSession()
 	const { runPeopleAction } = usePeopleAction()
 	const [movingStudent, setMovingStudent] = useState<Person>()
-	const targetClasses = useClassSelection().classes.filter(
-		({ id, archived }) => id !== schoolClass.id && !archived,
-	)
+	const targetClasses = useWritableClasses().filter(({ id }) => id !== schoolClass.id)
 
 	function removeMember({ id, name, role }: Person): Promise<void> {
 		return runPeopleAction({

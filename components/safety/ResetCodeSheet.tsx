@@ -24,8 +24,7 @@ interface IssueState {
 	errorMessage?: string
 }
 
-/** Issues a password reset code. The code is forgotten when the sheet closes. */
-export function ResetCodeSheet({ userId, userName, isOpen, onClose }: ResetCodeSheetProps) {
+function ResetCodeContent({ userId, userName, onClose }: Omit<ResetCodeSheetProps, "isOpen">) {
 	const { api } = useSession()
 	const [{ isLoading, issuedCode, errorMessage }, setState] = useState<IssueState>({})
 	const firstName = getFirstName(userName)
@@ -38,32 +37,32 @@ export function ResetCodeSheet({ userId, userName, isOpen, onClose }: ResetCodeS
 		)
 	}
 
-	function handleClose(): void {
-		setState({})
-		onClose()
-	}
+	return issuedCode ? (
+		<Column gap="md">
+			<CodeDisplay code={issuedCode.code} />
+			<Text color="textMuted">
+				{firstName} taps “Forgot your password?” and types this code. It works once, until{" "}
+				{formatDateTime(issuedCode.expiresAt)}.
+			</Text>
+			<Button label="Done" onPress={onClose} />
+		</Column>
+	) : (
+		<Column gap="md">
+			<Text color="textMuted">
+				With a code, {firstName} chooses a new password. Give it to nobody else. Earlier codes stop
+				working.
+			</Text>
+			<ErrorNotice message={errorMessage} />
+			<Button label="Create code" icon="key" isLoading={isLoading} onPress={issueCode} />
+		</Column>
+	)
+}
 
+/** Issues a password reset code. Closing the sheet unmounts its content, and so drops the code. */
+export function ResetCodeSheet({ isOpen, ...props }: ResetCodeSheetProps) {
 	return (
-		<Sheet title={`Reset code for ${userName}`} isOpen={isOpen} onClose={handleClose}>
-			{issuedCode ? (
-				<Column gap="md">
-					<CodeDisplay code={issuedCode.code} />
-					<Text color="textMuted">
-						{firstName} taps “Forgot your password?” and types this code. It works once, until{" "}
-						{formatDateTime(issuedCode.expiresAt)}.
-					</Text>
-					<Button label="Done" onPress={handleClose} />
-				</Column>
-			) : (
-				<Column gap="md">
-					<Text color="textMuted">
-						With a code, {firstName} chooses a new password. Give it to nobody else. Earlier codes
-						stop working.
-					</Text>
-					<ErrorNotice message={errorMessage} />
-					<Button label="Create code" icon="key" isLoading={isLoading} onPress={issueCode} />
-				</Column>
-			)}
+		<Sheet title={`Reset code for ${props.userName}`} isOpen={isOpen} onClose={props.onClose}>
+			<ResetCodeContent {...props} />
 		</Sheet>
 	)
 }

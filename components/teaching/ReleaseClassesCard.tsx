@@ -1,4 +1,5 @@
 import { useController, type Control } from "react-hook-form"
+import { toggleItem } from "../../helpers/content"
 import type { ReleaseValues } from "../../helpers/releases"
 import type { ActiveClass } from "../../hooks/useActiveClass"
 import { Card } from "../ui/Card"
@@ -21,18 +22,15 @@ export function ReleaseClassesCard({ control, classes, sentClassIds }: ReleaseCl
 			<SectionHeader title="Send to" />
 			{classes.map(({ id, name, term }) => {
 				const isSent = sentClassIds.includes(id)
-				const isChecked = classIds.includes(id)
 				return (
 					<ChoiceRow
 						key={id}
 						role="checkbox"
 						title={name}
 						subtitle={isSent ? "Already sent" : term}
-						isChecked={isChecked || isSent}
+						isChecked={isSent || classIds.includes(id)}
 						disabled={isSent}
-						onPress={() =>
-							onChange(isChecked ? classIds.filter((each) => each !== id) : [...classIds, id])
-						}
+						onPress={() => onChange(toggleItem(classIds, id))}
 					/>
 				)
 			})}

@@ -1,7 +1,7 @@
 import { View } from "react-native"
-import { getReleaseStatus } from "../../helpers/releases"
+import { getReleaseStatus, type ReleaseDates } from "../../helpers/releases"
 import { radius } from "../../helpers/theme"
-import type { ClassMission, ReleaseDates } from "../../hooks/useClassMissions"
+import type { ClassMission } from "../../hooks/useClassMissions"
 import { createThemedStyles } from "../../hooks/useTheme"
 import { Badge } from "../ui/Badge"
 

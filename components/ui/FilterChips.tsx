@@ -1,14 +1,18 @@
 import { Chip, ChipRow } from "./Chip"
 
-interface FilterChipsProps {
-	options: { id: string; name: string }[]
+interface FilterChipsProps<Id> {
+	options: { id: Id; name: string }[]
 	/** Undefined selects "All". */
-	selectedId: string | undefined
-	onSelect: (id: string | undefined) => void
+	selectedId: Id | undefined
+	onSelect: (id: Id | undefined) => void
 }
 
 /** Narrows a list to one option. Renders nothing when there is nothing to choose or undo. */
-export function FilterChips({ options, selectedId, onSelect }: FilterChipsProps) {
+export function FilterChips<Id extends string>({
+	options,
+	selectedId,
+	onSelect,
+}: FilterChipsProps<Id>) {
 	if (options.length === 0 && !selectedId) return null
 	return (
 		<ChipRow>

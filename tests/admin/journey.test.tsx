@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from "@testing-library/react-native"
+import { AxiosError } from "axios"
 import { addMission, addPatch, addRelease, addValue } from "../../dev/fakeServer/missionRecords"
 import { listValueMissions } from "../../dev/fakeServer/progress"
 import { addMedia } from "../../dev/fakeServer/routes/media"
@@ -33,6 +34,48 @@ describe("an admin form", () => {
 
 		expect(await screen.findByText(/^No connection/)).toBeOnTheScreen()
 		expect(screen.getByLabelText("Name")).toHaveDisplayValue("Courage")
+	})
+
+	describe("whose first response was lost", () => {
+		async function saveWithoutResponse() {
+			const stopDropping = environment.intercept("POST /values", async (config, forward) => {
+				await forward(config)
+				throw new AxiosError("timeout", AxiosError.ETIMEDOUT)
+			})
+			await openForm("Values", "New value")
+			await fillField("Name", "Courage")
+			await pressButton("Save")
+			await screen.findByText(/taking too long/)
+			stopDropping()
+		}
+
+		test("creates one record when it is saved again", async () => {
+			await saveWithoutResponse()
+
+			await pressButton("Save")
+
+			await screen.findByText("Value saved")
+			expect(getValueNames()).toEqual(["Courage"])
+		})
+
+		test("does not drop a later edit as a replay", async () => {
+			await saveWithoutResponse()
+			await fillField("Name", "Honesty")
+
+			await pressButton("Save")
+
+			await screen.findByText("Value saved")
+			expect(getValueNames()).toContain("Honesty")
+		})
+
+		test("leaves the record in the list when it is discarded", async () => {
+			await saveWithoutResponse()
+
+			await pressButton("Back")
+			await pressButton("Discard")
+
+			expect(await screen.findByRole("button", { name: /^Courage/ })).toBeOnTheScreen()
+		})
 	})
 
 	test("asks before discarding an edit", async () => {
@@ -197,6 +240,16 @@ describe("missions", () => {
 		await pressButton("Add a value first")
 
 		expect(await screen.findByText("New value")).toBeOnTheScreen()
+	})
+
+	test("a school's first value is selected for the mission that it was created from", async () => {
+		await openForm("Missions", "New mission")
+		await pressButton("Add a value first")
+		await fillField("Name", "Courage")
+
+		await pressButton("Save")
+
+		expect(await screen.findByRole("button", { name: "Value: Courage" })).toBeOnTheScreen()
 	})
 
 	test("deleting a sent mission is refused with the reason", async () => {

@@ -110,17 +110,18 @@ describe("the media admin", () => {
 		expect(item.publishedAt).not.toBeNull()
 	})
 
-	test("keeps the publication time of an edited item", async () => {
-		const publishedAt = "2020-05-04T10:00:00Z"
-		const item = addMediaItem(environment.state, { publishedAt })
+	test("leaves the publication time to the server", async () => {
+		addMediaItem(environment.state, { publishedAt: null })
+		const sendRequest = jest.fn((config, forward) => forward(config))
+		environment.intercept("PATCH /media-items", sendRequest)
 		await openAdminArea(environment, "Media")
 		await pressButton(/The first step/)
 
-		await fillField("Title", "The next step")
+		await pressChoice("switch", /Published/)
 		await pressButton("Save and publish")
 
 		await screen.findByText("Video published")
-		expect(item).toMatchObject({ title: "The next step", publishedAt })
+		expect(JSON.parse(sendRequest.mock.calls[0]![0].data)).not.toHaveProperty("publishedAt")
 	})
 
 	test("filters the drafts", async () => {

@@ -1,7 +1,15 @@
 import { screen, waitFor } from "@testing-library/react-native"
 import { addInvite } from "../../dev/fakeServer/inviteRecords"
+import { addPost } from "../../dev/fakeServer/routes/mural"
 import { addClass, addUser } from "../../dev/fakeServer/state"
-import { chooseOption, fillField, pressButton, pressButtons, renderApp } from "../support/renderApp"
+import {
+	chooseOption,
+	fillField,
+	pressButton,
+	pressButtons,
+	pressTab,
+	renderApp,
+} from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 
 let environment: TestEnvironment
@@ -242,6 +250,21 @@ describe("users", () => {
 		await screen.findByText("The account was erased")
 		expect(screen.getByText("Helena Rocha")).toBeOnTheScreen()
 		expect(screen.queryByText("Maya Okafor")).toBeNull()
+	})
+
+	test("an erased user's post leaves the open mural", async () => {
+		addPost(environment.state, environment.student, { text: "My bean sprouted" })
+		await openAdminScreen()
+		await pressTab("Mural")
+		await screen.findByText("My bean sprouted")
+		await pressTab("Admin")
+
+		await pressButtons(/^Users/, /^Maya/, /^Erase their data/, "Erase for good")
+		await screen.findByText("The account was erased")
+		await pressButton("Back")
+		await pressTab("Mural")
+
+		expect(await screen.findByText(/^No posts yet/)).toBeOnTheScreen()
 	})
 
 	test("a cancelled erasure sends nothing", async () => {

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import dayjs from "dayjs"
 import { addMission, addRelease, addSubmission } from "../../dev/fakeServer/missionRecords"
 import { addClass, enrollUser } from "../../dev/fakeServer/state"
+import { pressChoice } from "../support/adminForms"
 import { pressButton, pressTab, renderApp } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 
@@ -21,10 +22,6 @@ const setOnline = (isOnline: boolean) =>
 async function openMissions() {
 	await renderApp(environment, environment.teacher)
 	await pressTab(/^Missions/)
-}
-
-async function pressChoice(role: "radio" | "checkbox", name: string | RegExp) {
-	fireEvent.press(await screen.findByRole(role, { name }))
 }
 
 function addSecondClass() {

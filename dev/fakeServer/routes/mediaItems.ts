@@ -1,7 +1,17 @@
 import { matchesSearch } from "../../../helpers/text"
-import { addMediaItem, toMediaItemRecord } from "../contentRecords"
+import type { Schemas } from "../../../types/records"
+import { addMediaItem, toMediaItemRecord, type StoredMediaItem } from "../contentRecords"
 import { toValueSummary } from "../missionRecords"
 import { createPage, defineRoute, findRecord } from "../route"
+
+function applyChanges(
+	item: StoredMediaItem,
+	{ published, ...fields }: Schemas["MediaItemUpdate"],
+): StoredMediaItem {
+	if (published) item.publishedAt ??= new Date().toISOString()
+	if (published === false) item.publishedAt = null
+	return Object.assign(item, fields)
+}
 
 export const MEDIA_ITEM_ROUTES = [
 	defineRoute("get", "/media-items", ({ state, user, query }) => {
@@ -18,7 +28,10 @@ export const MEDIA_ITEM_ROUTES = [
 	}),
 
 	defineRoute("post", "/media-items", ({ state, body }) =>
-		toMediaItemRecord(state, addMediaItem(state, { publishedAt: null, ...body })),
+		toMediaItemRecord(
+			state,
+			applyChanges(addMediaItem(state, { videoKey: body.videoKey, publishedAt: null }), body),
+		),
 	),
 
 	defineRoute("get", "/media-items/{item_id}", ({ state, path }) =>
@@ -28,7 +41,7 @@ export const MEDIA_ITEM_ROUTES = [
 	defineRoute("patch", "/media-items/{item_id}", ({ state, path, body }) =>
 		toMediaItemRecord(
 			state,
-			Object.assign(findRecord(state.mediaItems, path.item_id, "video"), body),
+			applyChanges(findRecord(state.mediaItems, path.item_id, "video"), body),
 		),
 	),
 

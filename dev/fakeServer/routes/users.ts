@@ -45,6 +45,7 @@ export const USER_ROUTES = [
 	defineRoute("post", "/users/{user_id}/erase", ({ state, path }) => {
 		const user = findRecord(state.users, path.user_id, "user")
 		for (const { id } of user.classes) removeMember(state, user, id)
+		state.posts = state.posts.filter(({ authorId }) => authorId !== user.id)
 		state.users = state.users.filter((other) => other !== user)
 	}),
 ]

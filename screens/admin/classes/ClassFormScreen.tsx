@@ -26,10 +26,10 @@ function ClassForm({ schoolClass }: { schoolClass?: Schemas["ClassDetail"] }) {
 		schema: classSchema,
 		defaultValues: { name: schoolClass?.name ?? "", term: schoolClass?.term ?? "" },
 		affectedUrls: PEOPLE_URLS,
-		onSave: (body) =>
+		onSave: (body, idempotencyKey) =>
 			path
 				? api.request("patch", "/classes/{class_id}", { path, body })
-				: api.request("post", "/classes", { body }),
+				: api.request("post", "/classes", { idempotencyKey, body }),
 		getSavedMessage: ({ name }) => `${name} was saved`,
 		onSaved: path ? undefined : ({ id }) => navigation.replace("ClassDetail", { classId: id }),
 		// The class's own screen, under this form, closes too.

@@ -1,11 +1,11 @@
 import { useState } from "react"
 import { AdminListScreen } from "../../../components/admin/AdminListScreen"
 import { AdminRow } from "../../../components/admin/AdminRow"
-import { RoleFilter } from "../../../components/people/RoleFilter"
 import { Avatar } from "../../../components/ui/Avatar"
 import { Badge } from "../../../components/ui/Badge"
 import { Button } from "../../../components/ui/Button"
-import { describeUser } from "../../../helpers/people"
+import { FilterChips } from "../../../components/ui/FilterChips"
+import { describeUser, ROLE_FILTERS } from "../../../helpers/people"
 import { useClass } from "../../../hooks/useActiveClass"
 import { useApiQuery, usePagedQuery } from "../../../hooks/useApiQuery"
 import { useDebouncedValue } from "../../../hooks/useDebouncedValue"
@@ -49,7 +49,8 @@ export function MemberPickerScreen({ navigation, route }: ScreenProps<"MemberPic
 		<AdminListScreen
 			title={`Add to ${useClass(classId)?.name ?? "class"}`}
 			search={{ label: "Search by name or e-mail", value: search, onChange: setSearch }}
-			filters={<RoleFilter selectedRole={role} onChange={setRole} />}
+			filters={<FilterChips options={ROLE_FILTERS} selectedId={role} onSelect={setRole} />}
+			filterId={role}
 			query={query}
 			items={query.data?.filter(({ deactivatedAt }) => !deactivatedAt)}
 			empty={{ icon: "people", accent: "violet", title: "Nobody has joined yet" }}

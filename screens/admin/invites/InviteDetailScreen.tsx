@@ -41,12 +41,14 @@ export function InviteDetailScreen({ route }: ScreenProps<"InviteDetail">) {
 	const path = { invite_id: route.params.inviteId }
 	const { api } = useSession()
 	const { documents } = useServices()
-	const query = useApiQuery("/invites/{invite_id}", { path })
+	const query = useApiQuery(
+		"/invites/{invite_id}",
+		{ path },
+		{
+			refreshInterval: (latest) => (latest?.mailStatus === "pending" ? MAIL_POLL_INTERVAL_MS : 0),
+		},
+	)
 	const invite = query.data
-	// A second subscription to the same read, which exists only while mail is on its way.
-	useApiQuery("/invites/{invite_id}", invite?.mailStatus === "pending" ? { path } : null, {
-		refreshInterval: MAIL_POLL_INTERVAL_MS,
-	})
 	const { runAction } = useServerAction()
 	const { isRunning, runPeopleAction } = usePeopleAction()
 	const isArchived = useClass(invite?.classId ?? undefined)?.archived

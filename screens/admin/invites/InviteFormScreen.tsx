@@ -1,7 +1,7 @@
 import { useController } from "react-hook-form"
 import { object, string } from "yup"
 import { AdminFormScreen } from "../../../components/admin/AdminFormScreen"
-import { ClassSelectField } from "../../../components/invites/ClassSelectField"
+import { ClassSelectField } from "../../../components/admin/ClassSelectField"
 import { Button } from "../../../components/ui/Button"
 import { Card } from "../../../components/ui/Card"
 import { FieldMessage } from "../../../components/ui/FieldMessage"
@@ -10,7 +10,7 @@ import { SegmentedControl } from "../../../components/ui/SegmentedControl"
 import { getInviteeName } from "../../../helpers/invites"
 import { emailSchema, PEOPLE_URLS, ROLE_OPTIONS, roleSchema } from "../../../helpers/people"
 import { createTextSchema, MAX_LENGTHS } from "../../../helpers/validation"
-import { useClassSelection } from "../../../hooks/useActiveClass"
+import { useWritableClasses } from "../../../hooks/useActiveClass"
 import { useAdminForm } from "../../../hooks/useAdminForm"
 import { useSession } from "../../../hooks/useSession"
 import type { ScreenProps } from "../../../types/navigation"
@@ -41,7 +41,7 @@ function describeOutcome(invite: Schemas["InviteResult"]): string {
 
 export function InviteFormScreen({ navigation, route }: ScreenProps<"InviteForm">) {
 	const { api } = useSession()
-	const hasActiveClass = useClassSelection().classes.some(({ archived }) => !archived)
+	const hasActiveClass = useWritableClasses().length > 0
 	const form = useAdminForm({
 		schema: inviteSchema,
 		defaultValues: {
@@ -51,8 +51,9 @@ export function InviteFormScreen({ navigation, route }: ScreenProps<"InviteForm"
 			classId: route.params.classId ?? null,
 		},
 		affectedUrls: PEOPLE_URLS,
-		onSave: ({ name, email, ...body }) =>
+		onSave: ({ name, email, ...body }, idempotencyKey) =>
 			api.request("post", "/invites", {
+				idempotencyKey,
 				body: { ...body, name: name || null, email: email || null },
 			}),
 		getSavedMessage: describeOutcome,

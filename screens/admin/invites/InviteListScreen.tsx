@@ -60,6 +60,7 @@ export function InviteListScreen({ navigation, route }: ScreenProps<"InviteList"
 					))}
 				</ChipRow>
 			}
+			filterId={filter.status}
 			query={query}
 			items={query.data}
 			listHeader={

@@ -16,6 +16,7 @@ import { MAX_LENGTHS } from "../../../helpers/validation"
 import { selectRecord } from "../../../hooks/selectRecord"
 import { useAdminForm } from "../../../hooks/useAdminForm"
 import { useApiQuery } from "../../../hooks/useApiQuery"
+import { useInitialValueId } from "../../../hooks/useInitialValueId"
 import { useSession } from "../../../hooks/useSession"
 import type { ScreenProps } from "../../../types/navigation"
 import type { Schemas } from "../../../types/records"
@@ -42,23 +43,24 @@ interface MissionFormProps {
 	initialValueId: string | undefined
 }
 
-function MissionForm({ mission, initialValueId = "" }: MissionFormProps) {
+function MissionForm({ mission, initialValueId }: MissionFormProps) {
 	const { api } = useSession()
 	const path = mission && { mission_id: mission.id }
+	const defaultValueId = useInitialValueId(initialValueId)
 	const form = useAdminForm({
 		schema: missionSchema,
 		defaultValues: {
-			valueId: initialValueId,
+			valueId: defaultValueId,
 			title: mission?.title ?? "",
 			instructions: mission?.instructions ?? "",
 			points: mission?.points ?? 10,
 			proofTypes: mission?.proofTypes ?? ["photo", "text"],
 		},
 		affectedUrls: JOURNEY_URLS,
-		onSave: (body) =>
+		onSave: (body, idempotencyKey) =>
 			path
 				? api.request("patch", "/missions/{mission_id}", { path, body })
-				: api.request("post", "/missions", { body }),
+				: api.request("post", "/missions", { idempotencyKey, body }),
 		getSavedMessage: () => "Mission saved",
 	})
 	const { control } = form

@@ -15,6 +15,7 @@ import { MAX_LENGTHS } from "../../../helpers/validation"
 import { selectRecord } from "../../../hooks/selectRecord"
 import { useAdminForm } from "../../../hooks/useAdminForm"
 import { useApiQuery } from "../../../hooks/useApiQuery"
+import { useInitialValueId } from "../../../hooks/useInitialValueId"
 import { useSession } from "../../../hooks/useSession"
 import type { ScreenProps } from "../../../types/navigation"
 import type { Schemas } from "../../../types/records"
@@ -35,13 +36,14 @@ interface PatchFormProps {
 	initialValueId: string | undefined
 }
 
-function PatchForm({ patch, initialValueId = "" }: PatchFormProps) {
+function PatchForm({ patch, initialValueId }: PatchFormProps) {
 	const { api } = useSession()
 	const path = patch && { patch_id: patch.id }
+	const defaultValueId = useInitialValueId(initialValueId)
 	const form = useAdminForm({
 		schema: patchSchema,
 		defaultValues: {
-			valueId: initialValueId,
+			valueId: defaultValueId,
 			name: patch?.name ?? "",
 			ruleMissionsApproved: patch?.ruleMissionsApproved ?? 1,
 			icon: patch?.icon,
@@ -49,10 +51,10 @@ function PatchForm({ patch, initialValueId = "" }: PatchFormProps) {
 			hasPendingUpload: false,
 		},
 		affectedUrls: JOURNEY_URLS,
-		onSave: ({ hasPendingUpload: _, ...body }) =>
+		onSave: ({ hasPendingUpload: _, ...body }, idempotencyKey) =>
 			path
 				? api.request("patch", "/patches/{patch_id}", { path, body })
-				: api.request("post", "/patches", { body }),
+				: api.request("post", "/patches", { idempotencyKey, body }),
 		getSavedMessage: () => "Patch saved",
 	})
 	const { control, setValue } = form

@@ -38,10 +38,10 @@ function ValueForm({ value }: { value?: Schemas["ValueRecord"] }) {
 			accentColor: value?.accentColor ?? "rose",
 		},
 		affectedUrls: JOURNEY_URLS,
-		onSave: (body) =>
+		onSave: (body, idempotencyKey) =>
 			path
 				? api.request("patch", "/values/{value_id}", { path, body })
-				: api.request("post", "/values", { body }),
+				: api.request("post", "/values", { idempotencyKey, body }),
 		getSavedMessage: () => "Value saved",
 	})
 	const { control, setValue } = form

@@ -5,7 +5,7 @@ import { LessonFields } from "../../../components/admin/LessonFields"
 import { DetailScreen } from "../../../components/layout/DetailScreen"
 import { EmptyState } from "../../../components/ui/EmptyState"
 import { lessonSchema } from "../../../helpers/contentSchemas"
-import { useActiveClass, useClass, useClassSelection } from "../../../hooks/useActiveClass"
+import { useActiveClass, useClass, useWritableClasses } from "../../../hooks/useActiveClass"
 import { useAdminForm } from "../../../hooks/useAdminForm"
 import { useLesson } from "../../../hooks/useLesson"
 import { useSession } from "../../../hooks/useSession"
@@ -15,7 +15,7 @@ import type { Schemas } from "../../../types/records"
 const DEFAULT_DURATION_MIN = 45
 
 export function LessonFormScreen({ navigation, route: { params } }: ScreenProps<"LessonForm">) {
-	const hasWritableClass = useClassSelection().classes.some(({ archived }) => !archived)
+	const hasWritableClass = useWritableClasses().length > 0
 	if (params.lessonId !== undefined) {
 		return <SavedLessonForm classId={params.classId} lessonId={params.lessonId} />
 	}
@@ -66,12 +66,12 @@ function LessonForm({ classId, lesson }: LessonFormProps) {
 			hasPendingUpload: false,
 		},
 		affectedUrls: ["/lessons"],
-		onSave({ startsAt, videos, hasPendingUpload: _, ...fields }) {
+		onSave({ startsAt, videos, hasPendingUpload: _, ...fields }, idempotencyKey) {
 			const videoKeys = videos.map(({ mediaKey }) => mediaKey)
 			const body = { ...fields, startsAt: startsAt.toISOString(), videoKeys }
 			return path
 				? api.request("patch", "/lessons/{lesson_id}", { path, body })
-				: api.request("post", "/lessons", { body })
+				: api.request("post", "/lessons", { idempotencyKey, body })
 		},
 		getSavedMessage: () => "Lesson saved",
 		onDeleted() {

@@ -43,14 +43,12 @@ function MediaItemForm({ item }: { item?: Schemas["MediaItemRecord"] }) {
 			hasPendingUpload: false,
 		},
 		affectedUrls: ["/media-items"],
-		onSave({ video, isPublished, hasPendingUpload: _, ...fields }) {
-			// An edit keeps the publication time, and with it the item's position in the library.
-			const publishedAt = isPublished ? (item?.publishedAt ?? new Date().toISOString()) : null
+		onSave({ video, isPublished, hasPendingUpload: _, ...fields }, idempotencyKey) {
 			// The schema refuses a null video.
-			const body = { ...fields, videoKey: video!.mediaKey, publishedAt }
+			const body = { ...fields, videoKey: video!.mediaKey, published: isPublished }
 			return path
 				? api.request("patch", "/media-items/{item_id}", { path, body })
-				: api.request("post", "/media-items", { body })
+				: api.request("post", "/media-items", { idempotencyKey, body })
 		},
 		getSavedMessage: ({ publishedAt }) => (publishedAt ? "Video published" : "Draft saved"),
 	})

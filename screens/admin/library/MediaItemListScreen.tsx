@@ -1,4 +1,3 @@
-import dayjs from "dayjs"
 import { useState } from "react"
 import { StyleSheet } from "react-native"
 import { AdminListScreen } from "../../../components/admin/AdminListScreen"
@@ -15,12 +14,6 @@ const FILTERS = [
 	{ id: "value", name: "Value videos", query: { section: "value" as const } },
 	{ id: "technical", name: "Technical content", query: { section: "technical" as const } },
 ]
-
-/** Undefined for a published item, which keeps the row's chevron. */
-function renderStatusBadge(publishedAt: string | null) {
-	if (!publishedAt) return <Badge label="Draft" accent="amber" />
-	return dayjs().isBefore(publishedAt) ? <Badge label="Scheduled" accent="sky" /> : undefined
-}
 
 export function MediaItemListScreen({ navigation }: ScreenProps<"MediaItemList">) {
 	const [search, setSearch] = useState("")
@@ -45,7 +38,7 @@ export function MediaItemListScreen({ navigation }: ScreenProps<"MediaItemList">
 						.filter(Boolean)
 						.join(" · ")}
 					leading={<MediaThumbnail media={video} style={styles.thumbnail} />}
-					trailing={renderStatusBadge(publishedAt)}
+					trailing={publishedAt ? undefined : <Badge label="Draft" accent="amber" />}
 					onPress={() => navigation.navigate("MediaItemForm", { itemId: id })}
 				/>
 			)}

@@ -1,11 +1,11 @@
 import { useState } from "react"
 import { AdminListScreen } from "../../../components/admin/AdminListScreen"
 import { AdminRow } from "../../../components/admin/AdminRow"
-import { RoleFilter } from "../../../components/people/RoleFilter"
 import { Avatar } from "../../../components/ui/Avatar"
 import { Badge } from "../../../components/ui/Badge"
 import { Button } from "../../../components/ui/Button"
-import { describeUser } from "../../../helpers/people"
+import { FilterChips } from "../../../components/ui/FilterChips"
+import { describeUser, ROLE_FILTERS } from "../../../helpers/people"
 import { usePagedQuery } from "../../../hooks/useApiQuery"
 import { useDebouncedValue } from "../../../hooks/useDebouncedValue"
 import type { ScreenProps } from "../../../types/navigation"
@@ -46,7 +46,12 @@ export function UserListScreen({ navigation, route }: ScreenProps<"UserList">) {
 				)
 			}
 			search={{ label: "Search by name or e-mail", value: search, onChange: setSearch }}
-			filters={!isErasureList && <RoleFilter selectedRole={role} onChange={setRole} />}
+			filters={
+				!isErasureList && (
+					<FilterChips options={ROLE_FILTERS} selectedId={role} onSelect={setRole} />
+				)
+			}
+			filterId={role}
 			query={query}
 			items={query.data}
 			empty={

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from kindpatch.auth.dependencies import CoordinatorActor, CurrentActor
+from kindpatch.auth.dependencies import CoordinatorActor, CurrentActor, IdempotentWrite
 from kindpatch.classes import membership, service
 from kindpatch.classes.schemas import (
     ClassCreate,
@@ -23,9 +23,12 @@ async def list_classes(actor: CurrentActor, session: Session) -> Page[ClassSumma
 
 
 @router.post("/classes", status_code=201)
-async def create_class(actor: CoordinatorActor, session: Session, body: ClassCreate) -> ClassDetail:
-    class_id = await service.create_class(session, body)
-    return await service.get_class(session, actor, class_id)
+async def create_class(
+    actor: CoordinatorActor, session: Session, write: IdempotentWrite, body: ClassCreate
+) -> ClassDetail:
+    if not write.is_replay:
+        await service.create_class(session, write.record_id, body)
+    return await service.get_class(session, actor, write.record_id)
 
 
 @router.get("/classes/{class_id}")

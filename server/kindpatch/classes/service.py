@@ -89,11 +89,9 @@ async def get_class(session: AsyncSession, actor: Actor, class_id: UUID) -> Clas
     )
 
 
-async def create_class(session: AsyncSession, body: ClassCreate) -> UUID:
-    school_class = SchoolClass(**body.model_dump())
-    session.add(school_class)
+async def create_class(session: AsyncSession, class_id: UUID, body: ClassCreate) -> None:
+    session.add(SchoolClass(id=class_id, **body.model_dump()))
     await session.flush()
-    return school_class.id
 
 
 async def update_class(session: AsyncSession, class_id: UUID, body: ClassUpdate) -> None:

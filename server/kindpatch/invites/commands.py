@@ -1,5 +1,7 @@
 """The work behind `kindpatch invite-coordinator`."""
 
+from uuid import uuid4
+
 from kindpatch.core.database import Database
 from kindpatch.core.errors import ConflictError
 from kindpatch.invites.schemas import InviteResult, NewInvite
@@ -13,7 +15,7 @@ async def create_coordinator_invite(settings: Settings, email: str) -> InviteRes
     database = Database(settings.database_url)
     try:
         async with database.begin_transaction() as session:
-            invite = await create_invite(session, settings, new_invite)
+            invite = await create_invite(session, settings, uuid4(), new_invite)
             if invite.status == "used":
                 raise ConflictError("account_exists", "This e-mail already has an account")
             return invite

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query
 
-from kindpatch.auth.dependencies import CoordinatorActor, require_coordinator
+from kindpatch.auth.dependencies import CoordinatorActor, IdempotentWrite, require_coordinator
 from kindpatch.classes.permissions import require_writable_class
 from kindpatch.core.dependencies import AppSettings, Session
 from kindpatch.core.pagination import Page, Pagination
@@ -41,11 +41,15 @@ async def list_invites(
 
 @router.post("/invites", status_code=201, dependencies=[SEND_MAIL_AFTER_COMMIT])
 async def create_invite(
-    new_invite: NewInvite, actor: CoordinatorActor, session: Session, settings: AppSettings
+    new_invite: NewInvite,
+    actor: CoordinatorActor,
+    session: Session,
+    settings: AppSettings,
+    write: IdempotentWrite,
 ) -> InviteResult:
     if new_invite.class_id:
         await require_writable_class(session, actor, new_invite.class_id)
-    return await service.create_invite(session, settings, new_invite)
+    return await service.create_invite(session, settings, write.record_id, new_invite)
 
 
 @router.post("/invites/retry-mail", dependencies=[SEND_MAIL_AFTER_COMMIT])

@@ -1,6 +1,6 @@
 """Creates, renews and revokes invites."""
 
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -73,13 +73,18 @@ async def get_invite_result(
 
 
 async def create_invite(
-    session: AsyncSession, settings: Settings, new_invite: NewInvite
+    session: AsyncSession, settings: Settings, invite_id: UUID, new_invite: NewInvite
 ) -> InviteResult:
-    """The caller has checked that the class is writable. A repeated request reuses the invite."""
+    """Reuse the invite with `invite_id` or with the same address, role and class, if there is one.
+
+    The caller has checked that the class is writable.
+    """
     if new_invite.role == "student" and new_invite.class_id is None:
         message = "Choose a class for this student"
         raise InvalidInputError("class_required", message, {"classId": message})
     await lock_invites(session)
+    if replayed_invite := await session.get(Invite, invite_id):
+        return await get_invite_result(session, settings, replayed_invite, "unchanged")
     identity = {
         "email": await resolve_email(session, new_invite),
         "role": new_invite.role,
@@ -89,7 +94,7 @@ async def create_invite(
     is_open = invite is not None and invite.expires_at > get_current_time()
     if invite and is_open and await find_invitee(session, invite) is None:
         return await get_invite_result(session, settings, invite, "unchanged")
-    invite = invite or Invite(id=uuid4(), **identity)
+    invite = invite or Invite(id=invite_id, **identity)
     invite.name = new_invite.name or invite.name
     outcome = await issue_invite(session, settings, invite)
     return await get_invite_result(session, settings, invite, outcome)

@@ -61,13 +61,12 @@ async def append_to_value(session: AsyncSession, mission: Mission, value_id: UUI
     mission.value_id = value_id
 
 
-async def create_mission(session: AsyncSession, body: MissionCreate) -> UUID:
-    mission = Mission()
+async def create_mission(session: AsyncSession, mission_id: UUID, body: MissionCreate) -> None:
+    mission = Mission(id=mission_id)
     await append_to_value(session, mission, body.value_id)
     apply_changes(mission, body.model_dump(exclude_none=True))
     session.add(mission)
     await session.flush()
-    return mission.id
 
 
 async def update_mission(session: AsyncSession, mission_id: UUID, body: MissionUpdate) -> None:

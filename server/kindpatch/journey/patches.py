@@ -51,15 +51,16 @@ async def get_patch(session: AsyncSession, actor: Actor, patch_id: UUID) -> Patc
     return PatchRecord.model_validate(rows[0])
 
 
-async def create_patch(session: AsyncSession, actor: Actor, body: PatchCreate) -> UUID:
+async def create_patch(
+    session: AsyncSession, actor: Actor, patch_id: UUID, body: PatchCreate
+) -> None:
     value = await require_value(session, body.value_id)
     if body.image_key:
         await get_attachable_media(session, actor, body.image_key, "photo")
-    patch = Patch(icon=value.icon)
+    patch = Patch(id=patch_id, icon=value.icon)
     apply_changes(patch, body.model_dump(exclude_none=True))
     session.add(patch)
     await award_patches(session, patch.value_id)
-    return patch.id
 
 
 async def update_patch(

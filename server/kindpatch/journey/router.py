@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from kindpatch.auth.dependencies import CoordinatorActor, CurrentActor, StaffActor
+from kindpatch.auth.dependencies import CoordinatorActor, CurrentActor, IdempotentWrite, StaffActor
 from kindpatch.core.dependencies import Session
 from kindpatch.core.pagination import Page, create_single_page
 from kindpatch.journey import missions, ordering, patches, values
@@ -29,9 +29,12 @@ async def list_values(_: CurrentActor, session: Session) -> Page[ValueRecord]:
 
 
 @router.post("/values", status_code=201)
-async def create_value(_: CoordinatorActor, session: Session, body: ValueCreate) -> ValueRecord:
-    value_id = await values.create_value(session, body)
-    return await values.get_value(session, value_id)
+async def create_value(
+    _: CoordinatorActor, session: Session, write: IdempotentWrite, body: ValueCreate
+) -> ValueRecord:
+    if not write.is_replay:
+        await values.create_value(session, write.record_id, body)
+    return await values.get_value(session, write.record_id)
 
 
 @router.put("/values/order")
@@ -77,10 +80,11 @@ async def list_missions(
 
 @router.post("/missions", status_code=201)
 async def create_mission(
-    _: CoordinatorActor, session: Session, body: MissionCreate
+    _: CoordinatorActor, session: Session, write: IdempotentWrite, body: MissionCreate
 ) -> MissionRecord:
-    mission_id = await missions.create_mission(session, body)
-    return await missions.get_mission(session, mission_id)
+    if not write.is_replay:
+        await missions.create_mission(session, write.record_id, body)
+    return await missions.get_mission(session, write.record_id)
 
 
 @router.get("/missions/{mission_id}")
@@ -107,9 +111,12 @@ async def list_patches(actor: CurrentActor, session: Session) -> Page[PatchRecor
 
 
 @router.post("/patches", status_code=201)
-async def create_patch(actor: CoordinatorActor, session: Session, body: PatchCreate) -> PatchRecord:
-    patch_id = await patches.create_patch(session, actor, body)
-    return await patches.get_patch(session, actor, patch_id)
+async def create_patch(
+    actor: CoordinatorActor, session: Session, write: IdempotentWrite, body: PatchCreate
+) -> PatchRecord:
+    if not write.is_replay:
+        await patches.create_patch(session, actor, write.record_id, body)
+    return await patches.get_patch(session, actor, write.record_id)
 
 
 @router.get("/patches/{patch_id}")

@@ -53,14 +53,13 @@ async def get_value(session: AsyncSession, value_id: UUID) -> ValueRecord:
     return ValueRecord.model_validate(row)
 
 
-async def create_value(session: AsyncSession, body: ValueCreate) -> UUID:
+async def create_value(session: AsyncSession, value_id: UUID, body: ValueCreate) -> None:
     value_count, next_order = (await session.execute(SELECT_COUNT_AND_NEXT_ORDER)).one()
     icon, accent_color = DEFAULT_STYLES[value_count % len(DEFAULT_STYLES)]
-    value = Value(order=next_order, icon=icon, accent_color=accent_color)
+    value = Value(id=value_id, order=next_order, icon=icon, accent_color=accent_color)
     apply_changes(value, body.model_dump(exclude_none=True))
     session.add(value)
     await session.flush()
-    return value.id
 
 
 async def update_value(session: AsyncSession, value_id: UUID, body: ValueUpdate) -> None:

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from kindpatch.auth.dependencies import CoordinatorActor, StaffActor
+from kindpatch.auth.dependencies import CoordinatorActor, IdempotentWrite, StaffActor
 from kindpatch.core.dependencies import Session
 from kindpatch.core.pagination import Page, Pagination
 from kindpatch.core.search import SearchText
@@ -36,10 +36,11 @@ async def list_lessons(
 
 @router.post("/lessons", status_code=201)
 async def create_lesson(
-    actor: CoordinatorActor, session: Session, body: LessonCreate
+    actor: CoordinatorActor, session: Session, write: IdempotentWrite, body: LessonCreate
 ) -> LessonRecord:
-    lesson_id = await service.create_lesson(session, actor, body)
-    return await queries.get_lesson(session, actor, lesson_id)
+    if not write.is_replay:
+        await service.create_lesson(session, actor, write.record_id, body)
+    return await queries.get_lesson(session, actor, write.record_id)
 
 
 @router.get("/lessons/{lesson_id}")

@@ -31,16 +31,16 @@ async def replace_videos(
     )
 
 
-async def create_lesson(session: AsyncSession, actor: Actor, body: LessonCreate) -> UUID:
+async def create_lesson(
+    session: AsyncSession, actor: Actor, lesson_id: UUID, body: LessonCreate
+) -> None:
     await require_writable_class(session, actor, body.class_id)
     if body.value_id:
         await require_value(session, body.value_id)
-    lesson = Lesson(**body.model_dump(exclude={"video_keys"}))
-    session.add(lesson)
+    session.add(Lesson(id=lesson_id, **body.model_dump(exclude={"video_keys"})))
     await session.flush()
     if body.video_keys:
-        await replace_videos(session, actor, lesson.id, body.video_keys)
-    return lesson.id
+        await replace_videos(session, actor, lesson_id, body.video_keys)
 
 
 async def update_lesson(

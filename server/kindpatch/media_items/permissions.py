@@ -2,8 +2,8 @@
 
 from sqlalchemy import or_
 
-from kindpatch.auth.actor import ACTOR_IS_COORDINATOR, CURRENT_TIME
+from kindpatch.auth.actor import ACTOR_IS_COORDINATOR
 from kindpatch.media_items.models import MediaItem
 
-IS_MEDIA_ITEM_PUBLISHED = MediaItem.published_at <= CURRENT_TIME
+IS_MEDIA_ITEM_PUBLISHED = MediaItem.published_at.is_not(None)
 IS_MEDIA_ITEM_VISIBLE = or_(ACTOR_IS_COORDINATOR, IS_MEDIA_ITEM_PUBLISHED)

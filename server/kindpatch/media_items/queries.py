@@ -26,7 +26,7 @@ VALUE_ID = bindparam("value_id", type_=Uuid)
 PUBLISHED = cast(bindparam("published"), Boolean)
 MATCHES_SECTION = or_(SECTION.is_(None), MediaItem.section == SECTION)
 MATCHES_VALUE = or_(VALUE_ID.is_(None), MediaItem.value_id == VALUE_ID)
-MATCHES_PUBLISHED = or_(PUBLISHED.is_(None), IS_MEDIA_ITEM_PUBLISHED.is_(True) == PUBLISHED)
+MATCHES_PUBLISHED = or_(PUBLISHED.is_(None), IS_MEDIA_ITEM_PUBLISHED == PUBLISHED)
 
 SELECT_ITEMS = (
     select(

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from kindpatch.auth.dependencies import CoordinatorActor, CurrentActor
+from kindpatch.auth.dependencies import CoordinatorActor, CurrentActor, IdempotentWrite
 from kindpatch.core.dependencies import Session
 from kindpatch.core.pagination import Pagination
 from kindpatch.core.search import SearchText
@@ -30,7 +30,7 @@ async def list_media_items(
     published: bool | None = None,
     search: SearchText = "",
 ) -> MediaItemPage:
-    """Newest first. Only coordinators get drafts and scheduled items."""
+    """Newest first. Only coordinators get drafts."""
     item_filter = MediaItemFilter(
         section=section, value_id=value_id, published=published, search=search
     )
@@ -39,10 +39,11 @@ async def list_media_items(
 
 @router.post("/media-items", status_code=201)
 async def create_media_item(
-    actor: CoordinatorActor, session: Session, body: MediaItemCreate
+    actor: CoordinatorActor, session: Session, write: IdempotentWrite, body: MediaItemCreate
 ) -> MediaItemRecord:
-    item_id = await service.create_media_item(session, actor, body)
-    return await queries.get_media_item(session, actor, item_id)
+    if not write.is_replay:
+        await service.create_media_item(session, actor, write.record_id, body)
+    return await queries.get_media_item(session, actor, write.record_id)
 
 
 @router.get("/media-items/{item_id}")

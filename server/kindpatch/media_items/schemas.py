@@ -3,7 +3,7 @@ from typing import Annotated
 from uuid import UUID
 
 from kindpatch.core.pagination import Page
-from kindpatch.core.schemas import Instant, Name, Schema, constrain_text, declare_omittable_field
+from kindpatch.core.schemas import Name, Schema, constrain_text, declare_omittable_field
 from kindpatch.journey.progress_schemas import ValueSummary
 from kindpatch.media.schemas import Media
 from kindpatch.media_items.models import MediaSection
@@ -39,14 +39,14 @@ class MediaItemFilter(Schema):
 
 
 class MediaItemCreate(Schema):
-    """An item without `publishedAt` is a draft. A future `publishedAt` schedules it."""
+    """`published` sets `publishedAt` to the server's time. Without it, the item is a draft."""
 
     section: MediaSection
     value_id: UUID | None = None
     title: Name
     description: Description = ""
     video_key: UUID
-    published_at: Instant | None = None
+    published: bool = False
 
 
 class MediaItemUpdate(Schema):
@@ -55,4 +55,4 @@ class MediaItemUpdate(Schema):
     title: Name = declare_omittable_field()
     description: Description = declare_omittable_field()
     video_key: UUID = declare_omittable_field()
-    published_at: Instant | None = declare_omittable_field()
+    published: bool = declare_omittable_field()

@@ -18,6 +18,23 @@ def send_post(school_class):
     return send
 
 
+@pytest.fixture
+async def admin_bodies(factory, coordinator, school_class, value):
+    in_class, in_value = {"classId": str(school_class.id)}, {"valueId": str(value.id)}
+    video = await factory.create_video(coordinator)
+    task = {"instructions": "Help at home", "points": 5, "proofTypes": ["text"]}
+    start = {"startsAt": "2100-01-04T09:00:00Z", "durationMin": 45}
+    return {
+        "/classes": {"name": "7A", "term": "Autumn"},
+        "/values": {"name": "Honesty"},
+        "/missions": {"title": "Help", **task, **in_value},
+        "/patches": {"name": "Star", "ruleMissionsApproved": 1, **in_value},
+        "/lessons": {"title": "Friends", **start, **in_class},
+        "/media-items": {"title": "Seeds", "section": "value", "videoKey": str(video.key)},
+        "/invites": {"name": "Noor Haddad", "role": "student", **in_class},
+    }
+
+
 async def test_replay_returns_the_first_record(send_post, student_client, factory):
     first_response = await send_post(student_client)
 
@@ -25,6 +42,19 @@ async def test_replay_returns_the_first_record(send_post, student_client, factor
 
     assert (replay.status_code, replay.json()) == (201, first_response.json())
     assert len(await factory.list_records(Post)) == 1
+
+
+@pytest.mark.parametrize(
+    "url", ["/classes", "/values", "/missions", "/patches", "/lessons", "/media-items", "/invites"]
+)
+async def test_replayed_admin_create_adds_no_record(coordinator_client, admin_bodies, url):
+    first_response = await coordinator_client.post(url, json=admin_bodies[url], headers=HEADERS)
+    expected_items = await list_items(coordinator_client, url)
+
+    replay = await coordinator_client.post(url, json=admin_bodies[url], headers=HEADERS)
+
+    assert (replay.status_code, replay.json()["id"]) == (201, first_response.json()["id"])
+    assert await list_items(coordinator_client, url) == expected_items
 
 
 async def test_record_id_is_derived_from_user_and_key(send_post, student_client, student):
