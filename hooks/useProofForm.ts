@@ -1,7 +1,7 @@
-import { yupResolver } from "@hookform/resolvers/yup"
 import { useEffect, useRef } from "react"
 import { useForm } from "react-hook-form"
 import { boolean, mixed, object } from "yup"
+import { createResolver } from "../helpers/formResolver"
 import { describeRequiredProof, hasRequiredProof, type ProofType } from "../helpers/proof"
 import { createTextSchema, MAX_LENGTHS } from "../helpers/validation"
 import type { Draft } from "../store/draftsSlice"
@@ -56,7 +56,7 @@ export function useProofForm(
 	const { control, formState, getValues, handleSubmit, setValue, subscribe, trigger } =
 		useForm<ProofValues>({
 			defaultValues: getInitialValues(mission, initialDraft),
-			resolver: yupResolver(createProofSchema(proofTypes)),
+			resolver: createResolver(createProofSchema(proofTypes)),
 		})
 
 	useEffect(

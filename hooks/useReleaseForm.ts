@@ -1,7 +1,7 @@
-import { yupResolver } from "@hookform/resolvers/yup"
 import { useNavigation } from "@react-navigation/native"
 import { useState } from "react"
 import { useForm, type Control } from "react-hook-form"
+import { createResolver } from "../helpers/formResolver"
 import { createReleaseSchema, type ReleaseValues } from "../helpers/releases"
 import { formatCount } from "../helpers/text"
 import type { Write } from "../types/writes"
@@ -66,7 +66,7 @@ export function useReleaseForm(options: ReleaseFormOptions): ReleaseForm {
 	const [{ dates, releaseId, replacedItemId }] = useState(() => getInitialState(options))
 	const sentClassIds = useSentClassIds(missionId).filter((id) => id !== classId)
 	const { control, handleSubmit, formState } = useForm<ReleaseValues>({
-		resolver: yupResolver(createReleaseSchema(!!releaseId && !mission.isCancellable)),
+		resolver: createResolver(createReleaseSchema(!!releaseId && !mission.isCancellable)),
 		defaultValues: {
 			classIds: [classId],
 			opensAt: parseInstant(dates?.opensAt),

@@ -1,7 +1,7 @@
-import { yupResolver } from "@hookform/resolvers/yup"
 import { useEffect, useState } from "react"
 import { useController, useForm } from "react-hook-form"
 import { object } from "yup"
+import { createResolver } from "../helpers/formResolver"
 import { MAX_ATTEMPT_COUNT } from "../helpers/proof"
 import { getFirstName } from "../helpers/text"
 import { createTextSchema, MAX_LENGTHS } from "../helpers/validation"
@@ -47,7 +47,7 @@ export function useReviewForm({ submission, editedItem, onQueued }: ReviewFormOp
 	const runOnce = useSingleFlight()
 	const { initialDraft, saveDraft, removeDraft } = useDraft(`review:${submissionId}`)
 	const { control, handleSubmit, setError, formState } = useForm({
-		resolver: yupResolver(schema),
+		resolver: createResolver(schema),
 		defaultValues: { feedback: initialDraft?.text ?? editedItem?.write.feedback ?? "" },
 	})
 	const { field, fieldState } = useController({ control, name: "feedback" })

@@ -1,4 +1,3 @@
-import { yupResolver } from "@hookform/resolvers/yup"
 import {
 	useForm,
 	type DefaultValues,
@@ -6,7 +5,8 @@ import {
 	type FieldValues,
 	type UseFormReturn,
 } from "react-hook-form"
-import type { AnyObjectSchema, ObjectSchema } from "yup"
+import type { ObjectSchema, Schema } from "yup"
+import { createResolver } from "../helpers/formResolver"
 import { ApiError, getErrorMessage } from "../services/api/errors"
 import { useSingleFlight } from "./useSingleFlight"
 
@@ -29,7 +29,10 @@ export function useServerForm<Values extends FieldValues>({
 	defaultValues,
 	onSubmit,
 }: ServerFormOptions<Values>): ServerForm<Values> {
-	const form = useForm<Values>({ resolver: yupResolver(schema as AnyObjectSchema), defaultValues })
+	const form = useForm<Values>({
+		resolver: createResolver(schema as Schema<Values>),
+		defaultValues,
+	})
 	const runOnce = useSingleFlight()
 	const { isSubmitting, errors } = form.formState
 

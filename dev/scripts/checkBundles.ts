@@ -1,4 +1,4 @@
-/** Exports the iOS and Android bundles, and fails if one holds a module from dev/. */
+/** Exports the iOS and Android bundles, and fails if one is too large or holds a module from dev/. */
 
 import { execFileSync } from "node:child_process"
 import { readFileSync, statSync } from "node:fs"
@@ -14,6 +14,7 @@ import {
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "dist")
 const PLATFORMS = ["ios", "android"] as const
 const ENVIRONMENT = { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: "https://school.example" }
+const MAX_BYTECODE_MB = 4.5
 // Hermes ships its compiler for Linux on x86-64 only.
 const CAN_COMPILE_BYTECODE = process.platform !== "linux" || process.arch === "x64"
 
@@ -56,6 +57,8 @@ if (CAN_COMPILE_BYTECODE) {
 	exportBundles("--platform=android")
 	const megabytes = statSync(getBundlePath("android")).size / 1e6
 	console.log(`android: ${megabytes.toFixed(2)} MB of bytecode`)
+	if (megabytes >= MAX_BYTECODE_MB)
+		exitWithMessage(`The bytecode must be under ${MAX_BYTECODE_MB} MB.`)
 }
 
 execFileSync(EXPO_PATH, ["config", "--type", "introspect"], {

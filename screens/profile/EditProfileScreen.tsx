@@ -1,4 +1,3 @@
-import { yupResolver } from "@hookform/resolvers/yup"
 import { useState } from "react"
 import { useForm } from "react-hook-form"
 import { object } from "yup"
@@ -12,6 +11,7 @@ import { ErrorNotice } from "../../components/ui/Notice"
 import { ScrollContent } from "../../components/ui/ScrollContent"
 import { Column, Row } from "../../components/ui/Stack"
 import { Text } from "../../components/ui/Text"
+import { createResolver } from "../../helpers/formResolver"
 import { phoneSchema } from "../../helpers/validation"
 import { useDiscardGuard } from "../../hooks/useDiscardGuard"
 import { useDisplayedProfile } from "../../hooks/useDisplayedProfile"
@@ -35,7 +35,7 @@ export function EditProfileScreen({ navigation, route }: ScreenProps<"EditProfil
 	const showToast = useToast()
 	const isOnline = useIsOnline()
 	const { control, handleSubmit, formState } = useForm({
-		resolver: yupResolver(profileSchema),
+		resolver: createResolver(profileSchema),
 		defaultValues: { phone: (queueItem?.write ?? profile).phone ?? "" },
 	})
 	const [photoChange, setPhotoChange] = useState<PhotoChange>()
