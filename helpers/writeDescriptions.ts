@@ -1,3 +1,4 @@
+import type { DraftKey, DraftType } from "../store/draftsSlice"
 import type { RootParams } from "../types/navigation"
 import type { Write } from "../types/writes"
 
@@ -10,6 +11,18 @@ interface WriteDescription {
 	detail?: string
 	/** The form that edits the queued write, if it has one. */
 	editRoute?: Route
+}
+
+const DRAFT_NOUNS: Record<DraftType, string> = {
+	post: "post",
+	postEdit: "post",
+	comment: "comment",
+	submission: "mission",
+	review: "feedback",
+}
+
+export function getDraftNoun(draftKey: DraftKey): string {
+	return DRAFT_NOUNS[draftKey.split(":")[0] as DraftType]
 }
 
 export function describeWrite(write: Write, queueItemId: string): WriteDescription {

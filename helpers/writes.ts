@@ -8,6 +8,8 @@ interface WriteRule {
 	isDoneIfMissing?: boolean
 	/** The app made this write by itself, so it is not shown as the user's unsent work. */
 	isBookkeeping?: boolean
+	/** The write holds the user's text or media, so it is kept when a later write supersedes it. */
+	isKeptIfSuperseded?: boolean
 }
 
 const STUDENT_MISSION_URLS = ["/me/missions", "/me/journey"]
@@ -16,7 +18,7 @@ const TEACHER_MISSION_URLS = ["/classes/", "/releases"]
 // Mural writes refetch no feed: the mural puts each response into its loaded pages instead.
 export const WRITE_RULES: Record<WriteType, WriteRule> = {
 	createPost: { affectedUrls: [] },
-	editPost: { affectedUrls: [] },
+	editPost: { affectedUrls: [], isKeptIfSuperseded: true },
 	deletePost: { affectedUrls: [], isDoneIfMissing: true },
 	likePost: { affectedUrls: [], isDoneIfMissing: true },
 	hidePost: { affectedUrls: [], isDoneIfMissing: true },
@@ -37,13 +39,34 @@ export const WRITE_RULES: Record<WriteType, WriteRule> = {
 	sendMission: { affectedUrls: TEACHER_MISSION_URLS },
 	editRelease: { affectedUrls: TEACHER_MISSION_URLS },
 	cancelRelease: { affectedUrls: TEACHER_MISSION_URLS, isDoneIfMissing: true },
-	updateProfile: { affectedUrls: ["/me", "/posts"] },
+	updateProfile: { affectedUrls: ["/me", "/posts"], isKeptIfSuperseded: true },
 	readNotifications: { affectedUrls: ["/notifications"], isBookkeeping: true },
 	markCelebrationSeen: {
 		affectedUrls: ["/me/celebrations"],
 		isDoneIfMissing: true,
 		isBookkeeping: true,
 	},
+}
+
+/** Writes with equal keys set the same fields of one record, so the last one applied wins. */
+export function getConflictKey(write: Write): string | undefined {
+	switch (write.type) {
+		case "editPost":
+		case "likePost":
+		case "hidePost":
+		case "pinPost":
+			return `${write.type}:${write.postId}`
+		case "hideComment":
+			return `${write.type}:${write.commentId}`
+		case "muteStudent":
+			return `${write.type}:${write.classId}:${write.userId}`
+		case "editRelease":
+			return `${write.type}:${write.releaseId}`
+		case "updateProfile":
+			return write.type
+		default:
+			return undefined
+	}
 }
 
 export function getAttachment(write: Write): LocalMedia | null {

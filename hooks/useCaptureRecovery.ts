@@ -1,5 +1,6 @@
 import { useEffect } from "react"
-import { recoverCapture } from "../store/captureRecovery"
+import { getDraftNoun } from "../helpers/writeDescriptions"
+import { recoverCapture, recoverImports } from "../store/captureRecovery"
 import { getImportErrorMessage } from "../store/mediaImport"
 import { useServices } from "./useAppRuntime"
 import { useToast } from "./useOverlays"
@@ -7,7 +8,7 @@ import { useSession, useSessionEvent } from "./useSession"
 
 const TOAST_DURATION_MS = 8000
 
-/** Recovers an interrupted pick when the session starts, and reports every capture put in a draft. */
+/** Recovers interrupted picks and imports at start-up, and reports each capture put in a draft. */
 export function useCaptureRecovery(): void {
 	const services = useServices()
 	const session = useSession()
@@ -15,13 +16,14 @@ export function useCaptureRecovery(): void {
 
 	useSessionEvent((event) => {
 		if (event.type !== "captureSaved") return
-		const formName = event.draftKey.startsWith("submission:") ? "mission" : "post"
+		const formName = getDraftNoun(event.draftKey)
 		const message = `We kept your ${event.media.mediaType}. It is waiting in your ${formName}.`
 		showToast({ message, durationMs: TOAST_DURATION_MS })
 	})
 	useEffect(() => {
-		recoverCapture(services, session).catch((error: unknown) =>
-			showToast({ message: getImportErrorMessage(error), durationMs: TOAST_DURATION_MS }),
-		)
+		const reportFailure = (error: unknown) =>
+			showToast({ message: getImportErrorMessage(error), durationMs: TOAST_DURATION_MS })
+		recoverCapture(services, session).catch(reportFailure)
+		recoverImports(services, session).catch(reportFailure)
 	}, [services, session, showToast])
 }

@@ -1,6 +1,6 @@
 import { useEffect, useLayoutEffect, useRef, useState } from "react"
 import type { PickSource } from "../services/types"
-import { saveCaptureToDraft, trackCapture } from "../store/captureRecovery"
+import { saveCaptureToDraft, trackCapture, trackImport } from "../store/captureRecovery"
 import type { DraftKey } from "../store/draftsSlice"
 import { getImportErrorMessage, importMedia } from "../store/mediaImport"
 import type { LocalMedia, MediaType } from "../types/records"
@@ -84,13 +84,12 @@ export function useMediaPicker({
 			if (!signal.aborted) setStatus({ type: "preparing", mediaType: result.mediaType, percent })
 		}
 		onProgress(0)
-		const media = await importMedia(mediaPicker, session.files, result, {
-			maxDurationSec,
-			signal,
-			onProgress,
+		await trackImport(storage, { ...target, source: result }, signal, async () => {
+			const options = { maxDurationSec, signal, onProgress }
+			const media = await importMedia(mediaPicker, session.files, result, options)
+			if (media && isMounted.current) onPickedRef.current(media)
+			else if (media && recoveryKey) await saveCaptureToDraft(session, recoveryKey, media)
 		})
-		if (media && isMounted.current) onPickedRef.current(media)
-		else if (media && recoveryKey) await saveCaptureToDraft(session, recoveryKey, media)
 		return IDLE
 	}
 

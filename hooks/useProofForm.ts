@@ -7,7 +7,6 @@ import { createTextSchema, MAX_LENGTHS } from "../helpers/validation"
 import type { Draft } from "../store/draftsSlice"
 import type { LocalMedia } from "../types/records"
 import { useDraft } from "./useDraft"
-import { useSession } from "./useSession"
 import type { DisplayedMission } from "./useStudentMissions"
 import { useEnqueue } from "./useUploadQueue"
 
@@ -48,16 +47,14 @@ export function useProofForm(
 	{ onQueued, onInvalid }: ProofFormCallbacks,
 ) {
 	const { classId, releaseId, title, proofTypes, queuedSubmission } = mission
-	const { files } = useSession()
 	const enqueue = useEnqueue()
 	const draftKey = `submission:${releaseId}` as const
 	const { initialDraft, saveDraft, removeDraft } = useDraft(draftKey)
 	const isQueuing = useRef(false)
-	const { control, formState, getValues, handleSubmit, setValue, subscribe, trigger } =
-		useForm<ProofValues>({
-			defaultValues: getInitialValues(mission, initialDraft),
-			resolver: createResolver(createProofSchema(proofTypes)),
-		})
+	const { control, formState, handleSubmit, setValue, subscribe, trigger } = useForm<ProofValues>({
+		defaultValues: getInitialValues(mission, initialDraft),
+		resolver: createResolver(createProofSchema(proofTypes)),
+	})
 
 	useEffect(
 		() =>
@@ -70,11 +67,9 @@ export function useProofForm(
 	)
 
 	function setAttachment(attachment: LocalMedia | null): void {
-		const previousAttachment = getValues("attachment")
 		setValue("attachment", attachment)
 		// An attachment can also clear the error of the text field.
 		if (formState.isSubmitted) void trigger()
-		if (previousAttachment) void files.release(previousAttachment.fileName)
 	}
 
 	async function queueSubmission(values: ProofValues): Promise<void> {

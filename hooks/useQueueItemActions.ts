@@ -1,7 +1,8 @@
 import { CommonActions, useNavigation } from "@react-navigation/native"
 import { describeWrite } from "../helpers/writeDescriptions"
 import type { QueueItem } from "../store/uploadQueue/slice"
-import { useConfirm } from "./useOverlays"
+import { useDiscardConfirmation } from "./useDiscardConfirmation"
+import { useHasEditForm } from "./useHasEditForm"
 import { useServerAction } from "./useServerAction"
 import { useSession } from "./useSession"
 
@@ -16,19 +17,13 @@ interface QueueItemActions {
 export function useQueueItemActions(item: QueueItem): QueueItemActions {
 	const navigation = useNavigation()
 	const { queue } = useSession()
-	const confirm = useConfirm()
+	const confirmDiscard = useDiscardConfirmation()
+	const isEditable = useHasEditForm(item) && !item.mayBeApplied
 	const { runAction } = useServerAction()
 	const { noun, editRoute } = describeWrite(item.write, item.id)
 
 	async function discardItem(): Promise<void> {
-		const isConfirmed = await confirm({
-			title: `Discard this ${noun}?`,
-			message: "It will be deleted from this phone.",
-			confirmLabel: "Discard",
-			cancelLabel: "Keep it",
-			isDestructive: true,
-		})
-		if (isConfirmed) await queue.discard(item.id)
+		if (await confirmDiscard(noun)) await queue.discard(item.id)
 	}
 
 	// The item is set aside first, so that it cannot go out while its form is open.
@@ -41,6 +36,6 @@ export function useQueueItemActions(item: QueueItem): QueueItemActions {
 		retry: () => runAction(() => queue.retry(item.id)),
 		setAside: () => runAction(() => queue.setAside(item.id)),
 		discard: () => runAction(discardItem),
-		edit: editRoute && !item.mayBeApplied ? () => runAction(() => editItem(editRoute)) : undefined,
+		edit: editRoute && isEditable ? () => runAction(() => editItem(editRoute)) : undefined,
 	}
 }

@@ -12,11 +12,13 @@ import { useApiQuery, type Query } from "./useApiQuery"
 import { useSessionEvent } from "./useSession"
 import { isPendingOrApplied, useQueueItems, type QueueItemOf } from "./useUploadQueue"
 
-export type QueuedSubmission = QueueItemOf<"createSubmission">
+type QueuedSubmission = QueueItemOf<"createSubmission">
 type QueuedWithdrawal = QueueItemOf<"withdrawSubmission">
 
 /** A mission as it will be once the upload queue is empty. */
 export interface DisplayedMission extends StudentMission {
+	/** The server would accept a new attempt, not counting `queuedSubmission`. */
+	acceptsAttempt: boolean
 	/** An attempt that the server does not have yet, in any queue status. */
 	queuedSubmission: QueuedSubmission | undefined
 	/** A withdrawal of one of the server's attempts, in any queue status. */
@@ -39,14 +41,20 @@ function applyQueue(
 		queuedWithdrawal && isPendingOrApplied(queuedWithdrawal)
 			? removePendingAttempt(serverMission, queuedWithdrawal.write.submissionId)
 			: serverMission
+	const acceptsAttempt = mission.status === "available"
 	const isQueuedForReview =
-		mission.status === "available" && !!queuedSubmission && isPendingOrApplied(queuedSubmission)
+		acceptsAttempt && !!queuedSubmission && isPendingOrApplied(queuedSubmission)
 	const status = isQueuedForReview ? "in_review" : mission.status
-	return { ...mission, status, queuedSubmission, queuedWithdrawal }
+	return { ...mission, status, acceptsAttempt, queuedSubmission, queuedWithdrawal }
 }
 
-export function useStudentMissions(classId: string): Query<DisplayedMission[]> {
-	const { data: page, error, refresh } = useApiQuery("/me/missions", { query: { classId } })
+/** An undefined `classId` postpones the request. */
+export function useStudentMissions(classId: string | undefined): Query<DisplayedMission[]> {
+	const {
+		data: page,
+		error,
+		refresh,
+	} = useApiQuery("/me/missions", classId ? { query: { classId } } : null)
 	const submissions = useQueueItems("createSubmission")
 	const withdrawals = useQueueItems("withdrawSubmission")
 	const data = useMemo(

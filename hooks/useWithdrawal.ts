@@ -7,7 +7,7 @@ import { useEnqueue } from "./useUploadQueue"
 export function useWithdrawal(releaseId: string, attempt: Attempt): () => Promise<void> {
 	const confirm = useConfirm()
 	const enqueue = useEnqueue()
-	const { saveDraft } = useDraft(`submission:${releaseId}`)
+	const { initialDraft, saveDraft } = useDraft(`submission:${releaseId}`)
 	const { id: submissionId, text, mediaType, shareOnMural } = attempt
 
 	return async () => {
@@ -19,7 +19,8 @@ export function useWithdrawal(releaseId: string, attempt: Attempt): () => Promis
 			cancelLabel: "Keep it",
 		})
 		if (!isConfirmed) return
-		saveDraft({ text: text ?? "", attachment: null, shareOnMural })
+		// A draft can exist already, if the attempt was sent from another class or phone.
+		if (!initialDraft) saveDraft({ text: text ?? "", attachment: null, shareOnMural })
 		await enqueue({ type: "withdrawSubmission", submissionId })
 	}
 }

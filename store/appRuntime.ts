@@ -18,6 +18,7 @@ export interface AppRuntime {
 	anonymousApi: ApiClient
 	getSnapshot(): AuthSnapshot
 	subscribe(listener: () => void): () => void
+	/** Does nothing while a user is signed in, so a late response cannot replace their session. */
 	signIn(credentials: Credentials): Promise<void>
 	/** Unsent work stays on the phone for its author unless `shouldDiscardWork` is set. */
 	signOut(options: { shouldDiscardWork: boolean }): Promise<void>
@@ -29,7 +30,7 @@ export async function startAppRuntime(services: Services): Promise<AppRuntime> {
 	const credentialRecords = createRecordStore<Credentials>(services.storage, "credentials")
 	const changes = createEmitter<void>()
 	let snapshot: AuthSnapshot = { session: null, hasSessionExpired: false }
-	let pendingCleanUp: Promise<unknown> = Promise.resolve()
+	let lastTransition: Promise<unknown> = Promise.resolve()
 
 	function setSnapshot(nextSnapshot: AuthSnapshot): void {
 		snapshot = nextSnapshot
@@ -41,8 +42,8 @@ export async function startAppRuntime(services: Services): Promise<AppRuntime> {
 		if (snapshot.session !== session) return
 		session.stop()
 		setSnapshot({ session: null, hasSessionExpired })
-		pendingCleanUp = Promise.allSettled([credentialRecords.clear(), session.clearCaches()])
-		await pendingCleanUp
+		lastTransition = Promise.allSettled([credentialRecords.clear(), session.clearCaches()])
+		await lastTransition
 	}
 
 	async function startSession(credentials: Credentials): Promise<void> {
@@ -61,10 +62,14 @@ export async function startAppRuntime(services: Services): Promise<AppRuntime> {
 		anonymousApi: createApiClient(services),
 		getSnapshot: () => snapshot,
 		subscribe: changes.subscribe,
-		async signIn(credentials) {
-			await pendingCleanUp
-			await credentialRecords.save(CREDENTIALS_ID, credentials)
-			await startSession(credentials)
+		signIn(credentials) {
+			const transition = lastTransition.then(async () => {
+				if (snapshot.session) return
+				await credentialRecords.save(CREDENTIALS_ID, credentials)
+				await startSession(credentials)
+			})
+			lastTransition = transition.catch(() => undefined)
+			return transition
 		},
 		async signOut({ shouldDiscardWork }) {
 			const { session } = snapshot
@@ -73,8 +78,8 @@ export async function startAppRuntime(services: Services): Promise<AppRuntime> {
 			session.api.request("post", "/auth/logout").catch(() => undefined)
 			await endSession(session, false)
 			if (!shouldDiscardWork) return
-			pendingCleanUp = session.discardWork().catch(() => undefined)
-			await pendingCleanUp
+			lastTransition = session.discardWork().catch(() => undefined)
+			await lastTransition
 		},
 		stop: () => snapshot.session?.stop(),
 	}

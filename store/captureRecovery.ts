@@ -1,5 +1,6 @@
+import uuid from "react-native-uuid"
 import { createRecordStore } from "../services/storage/recordStore"
-import type { KeyValueStorage, Services } from "../services/types"
+import type { KeyValueStorage, Services, TemporaryMedia } from "../services/types"
 import type { LocalMedia } from "../types/records"
 import type { DraftKey } from "./draftsSlice"
 import { importMedia } from "./mediaImport"
@@ -14,8 +15,20 @@ interface CaptureTarget {
 	maxDurationSec: number | undefined
 }
 
+/** A picked file that is not in its draft yet. */
+interface PendingImport extends CaptureTarget {
+	source: TemporaryMedia
+}
+
+// A stale record is harmless, whereas a rejection would lose the capture.
+const ignoreStorageError = () => undefined
+
 function openTargetStore(storage: KeyValueStorage) {
 	return createRecordStore<CaptureTarget>(storage, "captureTarget")
+}
+
+function openImportStore(storage: KeyValueStorage, userId: string) {
+	return createRecordStore<PendingImport>(storage, `users/${userId}/imports`)
 }
 
 /** Keeps `target` on disk while `runPick` runs, because Android can kill the app behind a picker. */
@@ -26,12 +39,22 @@ export async function trackCapture<Result>(
 ): Promise<Result> {
 	const targets = openTargetStore(storage)
 	await targets.save(TARGET_ID, target)
-	try {
-		return await runPick()
-	} finally {
-		// A stale target is harmless, whereas a rejection here would lose the capture.
-		await targets.remove(TARGET_ID).catch(() => undefined)
-	}
+	return runPick().finally(() => targets.remove(TARGET_ID).catch(ignoreStorageError))
+}
+
+/** Keeps `pendingImport` on disk while `runImport` runs, so that the next start can repeat it. */
+export async function trackImport(
+	storage: KeyValueStorage,
+	pendingImport: PendingImport,
+	signal: AbortSignal,
+	runImport: () => Promise<void>,
+): Promise<void> {
+	const imports = openImportStore(storage, pendingImport.userId)
+	const importId = uuid.v4()
+	const removeRecord = () => imports.remove(importId).catch(ignoreStorageError)
+	signal.addEventListener("abort", removeRecord)
+	await imports.save(importId, pendingImport).catch(ignoreStorageError)
+	await runImport().finally(removeRecord)
 }
 
 /** Replaces the draft's attachment and keeps the rest of it. */
@@ -44,19 +67,14 @@ export async function saveCaptureToDraft(
 	await events.emit({ type: "captureSaved", draftKey, media })
 }
 
-/** Moves the result of an interrupted pick into its draft. Another user's result is deleted. */
-export async function recoverCapture(
-	{ storage, mediaPicker }: Services,
+async function importToDraft(
+	{ mediaPicker }: Services,
 	session: UserSession,
+	source: TemporaryMedia,
+	target: CaptureTarget | undefined,
 ): Promise<void> {
-	const source = await mediaPicker.getPendingMedia()
-	if (!source) return
-	const targets = openTargetStore(storage)
-	const target = (await targets.loadAll()).get(TARGET_ID)
-	await targets.remove(TARGET_ID)
 	if (!target?.draftKey || target.userId !== session.initialProfile.id) {
-		mediaPicker.deleteTemporaryFile(source.uri)
-		return
+		return mediaPicker.deleteTemporaryFile(source.uri)
 	}
 	const media = await importMedia(mediaPicker, session.files, source, {
 		maxDurationSec: target.maxDurationSec,
@@ -64,4 +82,23 @@ export async function recoverCapture(
 		onProgress: () => undefined,
 	})
 	if (media) await saveCaptureToDraft(session, target.draftKey, media)
+}
+
+/** Moves the result of an interrupted pick into its draft. Another user's result is deleted. */
+export async function recoverCapture(services: Services, session: UserSession): Promise<void> {
+	const source = await services.mediaPicker.getPendingMedia()
+	if (!source) return
+	const targets = openTargetStore(services.storage)
+	const target = (await targets.loadAll()).get(TARGET_ID)
+	await targets.remove(TARGET_ID)
+	await importToDraft(services, session, source, target)
+}
+
+/** Repeats each interrupted import once, since the import itself may have crashed the app. */
+export async function recoverImports(services: Services, session: UserSession): Promise<void> {
+	const imports = openImportStore(services.storage, session.initialProfile.id)
+	for (const [importId, { source, ...target }] of await imports.loadAll()) {
+		await imports.remove(importId)
+		await importToDraft(services, session, source, target)
+	}
 }

@@ -8,8 +8,10 @@ export interface Draft {
 	shareOnMural?: boolean
 }
 
+export type DraftType = "post" | "postEdit" | "comment" | "submission" | "review"
+
 /** One draft per class's composer, post edit, comment box, mission and review. */
-export type DraftKey = `${"post" | "postEdit" | "comment" | "submission" | "review"}:${string}`
+export type DraftKey = `${DraftType}:${string}`
 
 export const draftsSlice = createSlice({
 	name: "drafts",

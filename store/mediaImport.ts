@@ -5,7 +5,7 @@ import type { MediaPicker, PreparationControls, TemporaryMedia } from "../servic
 import type { LocalMedia } from "../types/records"
 import type { UserFiles } from "./userFiles"
 
-export interface ImportOptions extends PreparationControls {
+interface ImportOptions extends PreparationControls {
 	maxDurationSec?: number
 }
 
@@ -37,6 +37,7 @@ export async function importMedia(
 ): Promise<LocalMedia | null> {
 	const temporaryUris = new Set([source.uri])
 	try {
+		if (controls.signal.aborted) return null
 		requireDuration(source, maxDurationSec)
 		const { uri, byteCount, ...details } = await mediaPicker.prepareMedia(source, controls)
 		temporaryUris.add(uri)

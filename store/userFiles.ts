@@ -21,7 +21,8 @@ export interface UserFiles {
 	upload(media: LocalMedia, controls: UploadControls): Promise<Media>
 	/** Deletes the file unless a draft or a queue item still refers to it. */
 	release(fileName: string): Promise<void>
-	releaseAll(): Promise<void>
+	/** Releases every file whose name occurs in none of the stored `rawRows`. */
+	releaseUnreferenced(rawRows: string[]): Promise<void>
 	deleteAll(): Promise<void>
 }
 
@@ -64,8 +65,10 @@ export function createUserFiles(
 			return uploadMedia(api, form, controls)
 		},
 		release: releaseFile,
-		async releaseAll() {
-			await Promise.all((await files.listFileNames(userId)).map(releaseFile))
+		async releaseUnreferenced(rawRows) {
+			const isUnreferenced = (fileName: string) => !rawRows.some((row) => row.includes(fileName))
+			const fileNames = await files.listFileNames(userId)
+			await Promise.all(fileNames.filter(isUnreferenced).map(releaseFile))
 		},
 		async deleteAll() {
 			const fileNames = await files.listFileNames(userId)

@@ -51,13 +51,15 @@ export async function openUserSession(
 	const preferences = createRecordStore<string>(storage, `users/${user.id}/preferences`)
 	const [cache, drafts, queue, savedPreferences] = await Promise.all([
 		openReadCache(storage, user.id),
-		openDrafts(storage, user.id, store),
+		openDrafts(storage, user.id, store, files),
 		openUploadQueue({ storage, userId: user.id, store, api, files, events }),
 		preferences.loadAll(),
 	])
 	const savedClassId = savedPreferences.get(ACTIVE_CLASS_ID)
 	if (savedClassId) store.dispatch(activeClassSlice.actions.classSelected(savedClassId))
-	await files.releaseAll()
+	// Raw rows are searched, so that a record that this release cannot read keeps its file.
+	const rawRows = await Promise.all([drafts.loadRawRows(), queue.loadRawRows()])
+	await files.releaseUnreferenced(rawRows.flat())
 
 	let realtime: Realtime | undefined
 	let unsubscribeFromNetwork: Unsubscribe | undefined

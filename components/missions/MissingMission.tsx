@@ -4,13 +4,10 @@ import { useUserSelector } from "../../hooks/useSession"
 import { useQueueItems } from "../../hooks/useUploadQueue"
 import { isRefusal } from "../../services/api/errors"
 import { DetailScreen } from "../layout/DetailScreen"
-import { MediaView } from "../media/MediaView"
-import { Card } from "../ui/Card"
 import { EmptyState } from "../ui/EmptyState"
 import { QueryContent } from "../ui/QueryContent"
 import { ScrollContent } from "../ui/ScrollContent"
-import { SectionHeader } from "../ui/SectionHeader"
-import { Text } from "../ui/Text"
+import { DraftCard } from "../uploads/DraftCard"
 import { UploadCard } from "../uploads/UploadCard"
 
 interface MissingMissionProps {
@@ -22,7 +19,8 @@ interface MissingMissionProps {
 export function MissingMission({ releaseId, query }: MissingMissionProps) {
 	const navigation = useNavigation()
 	const items = useQueueItems("createSubmission", (write) => write.releaseId === releaseId)
-	const draft = useUserSelector(({ drafts }) => drafts[`submission:${releaseId}`])
+	const draftKey = `submission:${releaseId}` as const
+	const draft = useUserSelector(({ drafts }) => drafts[draftKey])
 	const isGone = query.data === null || isRefusal(query.error)
 	return (
 		<DetailScreen title="Mission">
@@ -46,15 +44,7 @@ export function MissingMission({ releaseId, query }: MissingMissionProps) {
 				{items.map((item) => (
 					<UploadCard key={item.id} item={item} />
 				))}
-				{isGone && draft && (
-					<Card>
-						<SectionHeader title="Your draft" />
-						{draft.attachment && (
-							<MediaView media={draft.attachment} label={`your ${draft.attachment.mediaType}`} />
-						)}
-						{!!draft.text && <Text selectable>{draft.text}</Text>}
-					</Card>
-				)}
+				{isGone && draft && <DraftCard draftKey={draftKey} draft={draft} />}
 			</ScrollContent>
 		</DetailScreen>
 	)

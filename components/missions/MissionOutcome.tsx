@@ -4,6 +4,7 @@ import type { Attempt } from "../../helpers/studentMissions"
 import { useClass } from "../../hooks/useActiveClass"
 import { useRefreshControl } from "../../hooks/useRefreshControl"
 import type { DisplayedMission } from "../../hooks/useStudentMissions"
+import { needsAttention } from "../../hooks/useUploadQueue"
 import { useWithdrawal } from "../../hooks/useWithdrawal"
 import { Button } from "../ui/Button"
 import { Notice } from "../ui/Notice"
@@ -61,7 +62,9 @@ export function MissionOutcome({ mission, refresh }: MissionOutcomeProps) {
 					/>
 				)}
 				{queuedSubmission && <UploadCard item={queuedSubmission} />}
-				{queuedWithdrawal?.status === "refused" && <UploadCard item={queuedWithdrawal} />}
+				{queuedWithdrawal && needsAttention(queuedWithdrawal) && (
+					<UploadCard item={queuedWithdrawal} />
+				)}
 				{currentAttempt && (
 					<MissionStatusCard key={status} mission={mission} latestAttempt={currentAttempt} />
 				)}

@@ -72,6 +72,7 @@ export function PostForm(props: PostFormProps) {
 			isDestructive: true,
 		})
 		if (!isConfirmed) return
+		picker.cancelPick()
 		clearDraft()
 		navigation.goBack()
 	}

@@ -2,8 +2,7 @@ import { useState } from "react"
 import { formatCount } from "../../helpers/text"
 import { useAppRuntime } from "../../hooks/useAppRuntime"
 import { useConfirm } from "../../hooks/useOverlays"
-import { useUserSelector } from "../../hooks/useSession"
-import { useUnsentItems } from "../../hooks/useUploadQueue"
+import { useUnsentCount } from "../../hooks/useStoredDrafts"
 import { ActionSheet } from "../ui/ActionSheet"
 import { Button } from "../ui/Button"
 
@@ -11,8 +10,7 @@ import { Button } from "../ui/Button"
 export function SignOutButton() {
 	const { signOut } = useAppRuntime()
 	const confirm = useConfirm()
-	const draftCount = useUserSelector(({ drafts }) => Object.keys(drafts).length)
-	const unsentCount = useUnsentItems().length + draftCount
+	const unsentCount = useUnsentCount()
 	const [isSheetOpen, setIsSheetOpen] = useState(false)
 
 	async function handlePress(): Promise<void> {

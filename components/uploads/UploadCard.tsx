@@ -1,11 +1,8 @@
-import { Image } from "expo-image"
 import { StyleSheet } from "react-native"
-import { radius } from "../../helpers/theme"
 import { describeWrite } from "../../helpers/writeDescriptions"
 import { getAttachment } from "../../helpers/writes"
 import { useAnnouncement } from "../../hooks/useAnnouncement"
 import { useQueueItemActions } from "../../hooks/useQueueItemActions"
-import { useSession } from "../../hooks/useSession"
 import { needsAttention, useTransferProgress } from "../../hooks/useUploadQueue"
 import type { QueueItem } from "../../store/uploadQueue/slice"
 import { Button } from "../ui/Button"
@@ -15,13 +12,11 @@ import { IconTile } from "../ui/IconTile"
 import { ProgressBar } from "../ui/ProgressBar"
 import { Column, Row } from "../ui/Stack"
 import { Text } from "../ui/Text"
+import { UNSENT_THUMBNAIL_SIZE, UnsentAttachment } from "./UnsentAttachment"
 import { UploadStatusBadge } from "./UploadStatusBadge"
-
-const THUMBNAIL_SIZE = 56
 
 /** A queued write with its progress or failure, and Retry, Edit, Set aside and Discard. */
 export function UploadCard({ item }: { item: QueueItem }) {
-	const { files } = useSession()
 	const { retry, edit, setAside, discard } = useQueueItemActions(item)
 	const fraction = useTransferProgress(item.id)
 	const attachment = getAttachment(item.write)
@@ -35,13 +30,13 @@ export function UploadCard({ item }: { item: QueueItem }) {
 	return (
 		<Card isPending={!hasFailed}>
 			<Row gap="sm" align="flex-start">
-				{attachment?.mediaType === "photo" ? (
-					<Image source={files.getUri(attachment)} accessibilityLabel="" style={styles.thumbnail} />
+				{attachment ? (
+					<UnsentAttachment media={attachment} />
 				) : (
 					<IconTile
-						icon={attachment ? "videocam" : "cloud-upload"}
+						icon="cloud-upload"
 						accent={hasFailed ? "red" : "sky"}
-						size={THUMBNAIL_SIZE}
+						size={UNSENT_THUMBNAIL_SIZE}
 					/>
 				)}
 				<Column fill gap="xxs">
@@ -86,7 +81,7 @@ export function UploadCard({ item }: { item: QueueItem }) {
 						style={styles.action}
 					/>
 				)}
-				{needsAttention(item) && !isSending && (
+				{needsAttention(item) && !isSending && !item.isSuperseded && (
 					<Button label="Retry" icon="refresh" isCompact onPress={retry} style={styles.action} />
 				)}
 			</Row>
@@ -95,6 +90,5 @@ export function UploadCard({ item }: { item: QueueItem }) {
 }
 
 const styles = StyleSheet.create({
-	thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radius.button },
 	action: { flexGrow: 1 },
 })

@@ -12,12 +12,12 @@ import { useConfirm } from "../../hooks/useOverlays"
 import { useProfile } from "../../hooks/useProfile"
 import { useServerAction } from "../../hooks/useServerAction"
 import { useSession } from "../../hooks/useSession"
+import { useUnsentCount } from "../../hooks/useStoredDrafts"
 import { useTheme } from "../../hooks/useTheme"
-import { useUnsentItems } from "../../hooks/useUploadQueue"
 import type { ScreenProps } from "../../types/navigation"
 
 export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
-	const unsentCount = useUnsentItems().length
+	const unsentCount = useUnsentCount()
 	return (
 		<DetailScreen title="Settings">
 			<ScrollContent>

@@ -1,24 +1,29 @@
 import { DetailScreen } from "../../components/layout/DetailScreen"
 import { List } from "../../components/ui/List"
 import { Text } from "../../components/ui/Text"
+import { DraftCard } from "../../components/uploads/DraftCard"
 import { UploadCard } from "../../components/uploads/UploadCard"
 import { useSession } from "../../hooks/useSession"
+import { useStoredDrafts } from "../../hooks/useStoredDrafts"
 import { useUnsentItems } from "../../hooks/useUploadQueue"
 
 export function UploadsScreen() {
 	const { queue } = useSession()
 	const items = useUnsentItems()
+	const drafts = useStoredDrafts()
 	return (
 		<DetailScreen title="Uploads">
 			<List
 				query={{ refresh: async () => queue.start() }}
-				data={items}
-				keyExtractor={({ id }) => id}
-				renderItem={({ item }) => <UploadCard item={item} />}
+				data={[...items, ...drafts]}
+				keyExtractor={(row) => ("draft" in row ? row.draftKey : row.id)}
+				renderItem={({ item: row }) =>
+					"draft" in row ? <DraftCard {...row} /> : <UploadCard item={row} />
+				}
 				header={
 					items.length > 0 ? (
 						<Text variant="small" color="textMuted">
-							These are saved on this phone. They go out in order while Kindpatch is open and
+							These are saved on this phone. Uploads go out in order while Kindpatch is open and
 							online.
 						</Text>
 					) : undefined

@@ -13,6 +13,8 @@ interface StoredRecord {
 export interface RecordStore<Value> {
 	/** Skips, and leaves in place, a record that this release cannot read. */
 	loadAll(): Promise<Map<string, Value>>
+	/** The JSON of every row, including those that `loadAll` skips. */
+	loadRawRows(): Promise<string[]>
 	/** Rejects with `StorageError` when the device is full. */
 	save(id: string, value: Value): Promise<void>
 	remove(id: string): Promise<void>
@@ -40,6 +42,10 @@ export function createRecordStore<Value>(
 		return (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix))
 	}
 
+	async function loadRows() {
+		return storage.multiGet(await listKeys())
+	}
+
 	function parseRecord(json: string | null): Value | undefined {
 		try {
 			const { version, value } = JSON.parse(String(json)) as StoredRecord
@@ -52,7 +58,7 @@ export function createRecordStore<Value>(
 
 	async function loadRecords(): Promise<Map<string, Value>> {
 		const records = new Map<string, Value>()
-		for (const [key, json] of await storage.multiGet(await listKeys())) {
+		for (const [key, json] of await loadRows()) {
 			const value = parseRecord(json)
 			if (value !== undefined) records.set(key.slice(keyPrefix.length), value)
 		}
@@ -61,6 +67,7 @@ export function createRecordStore<Value>(
 
 	return {
 		loadAll: () => runInOrder(loadRecords),
+		loadRawRows: async () => (await runInOrder(loadRows)).map(([, json]) => json ?? ""),
 		save(id, value) {
 			const json = JSON.stringify({ version: currentVersion, value } satisfies StoredRecord)
 			return runInOrder(() => storage.setItem(keyPrefix + id, json))

@@ -1,3 +1,4 @@
+import { WRITE_RULES } from "../../helpers/writes"
 import { createRecordStore } from "../../services/storage/recordStore"
 import type { KeyValueStorage } from "../../services/types"
 import type { UserStore } from "../userStore"
@@ -15,6 +16,7 @@ export interface ItemStore {
 	update(itemId: string, changes: Partial<QueueItem>): Promise<void>
 	remove(itemId: string): Promise<void>
 	clear(): Promise<void>
+	loadRawRows(): Promise<string[]>
 }
 
 export async function openItemStore(
@@ -23,7 +25,10 @@ export async function openItemStore(
 	store: UserStore,
 ): Promise<ItemStore> {
 	const records = createRecordStore<QueueItem>(storage, `users/${userId}/queue`)
-	for (const item of (await records.loadAll()).values()) store.dispatch(itemSaved(item))
+	for (const item of (await records.loadAll()).values()) {
+		// A write type that a later release added stays in storage for that release.
+		if (item.write.type in WRITE_RULES) store.dispatch(itemSaved(item))
+	}
 
 	const list = () => store.getState().uploadQueue.items
 	const find = (itemId: string) => list().find(({ id }) => id === itemId)
@@ -49,5 +54,6 @@ export async function openItemStore(
 			await records.remove(itemId)
 		},
 		clear: records.clear,
+		loadRawRows: records.loadRawRows,
 	}
 }

@@ -1,7 +1,8 @@
 import uuid from "react-native-uuid"
 import { v5 as createNameBasedUuid } from "uuid"
-import { getAttachment } from "../../helpers/writes"
+import { getAttachment, getConflictKey } from "../../helpers/writes"
 import type { ApiClient } from "../../services/api/client"
+import { ApiError } from "../../services/api/errors"
 import type { KeyValueStorage } from "../../services/types"
 import type { Write } from "../../types/writes"
 import type { SessionEvents } from "../sessionEvents"
@@ -10,6 +11,11 @@ import type { UserStore } from "../userStore"
 import { openItemStore } from "./itemStore"
 import type { QueueItem } from "./slice"
 import { createUploadWorker } from "./worker"
+
+const ALREADY_SENT = {
+	code: "already_sent",
+	message: "This is already on its way, so it can’t be changed now.",
+}
 
 interface QueueContext {
 	storage: KeyValueStorage
@@ -23,12 +29,15 @@ interface QueueContext {
 export interface EnqueueOptions {
 	/** How long the write is held on the phone, so that `undo` can take it back. At most 10 s. */
 	holdMs?: number
-	/** The item that this write is an edit of. It keeps that item's position. */
+	/** The item that this write is an edit of. Without a conflict key, it keeps its position. */
 	replacedItemId?: string
 }
 
 export interface UploadQueue {
-	/** Resolves when the item is on disk. Rejects with `StorageError`, and queues nothing. */
+	/**
+	 * Resolves when the item is on disk. Queues nothing and rejects if the device is full, or if the
+	 * server may have applied the item `replacedItemId`.
+	 */
 	enqueue(write: Write, options?: EnqueueOptions): Promise<QueueItem>
 	retry(itemId: string): Promise<void>
 	/** Stops sending the item until `retry`, so that later items go through. */
@@ -39,6 +48,7 @@ export interface UploadQueue {
 	start(): void
 	stop(): void
 	clear(): Promise<void>
+	loadRawRows(): Promise<string[]>
 }
 
 export async function openUploadQueue(context: QueueContext): Promise<UploadQueue> {
@@ -60,13 +70,22 @@ export async function openUploadQueue(context: QueueContext): Promise<UploadQueu
 		worker.wake()
 	}
 
+	async function setItemAside(itemId: string): Promise<void> {
+		if (items.find(itemId)?.status !== "waiting") return
+		worker.abortTransfer(itemId)
+		await items.update(itemId, { status: "setAside" }).finally(worker.wake)
+	}
+
 	return {
 		async enqueue(write, { holdMs = 0, replacedItemId } = {}) {
 			const replacedItem = replacedItemId ? items.find(replacedItemId) : undefined
+			if (replacedItem?.mayBeApplied) throw new ApiError(409, ALREADY_SENT)
+			// The old write must not go out while its replacement is being stored.
+			if (replacedItem) await setItemAside(replacedItem.id)
 			const idempotencyKey = uuid.v4()
 			const item: QueueItem = {
 				id: replacedItem?.id ?? idempotencyKey,
-				sequence: replacedItem?.sequence ?? ++lastSequence,
+				sequence: replacedItem && !getConflictKey(write) ? replacedItem.sequence : ++lastSequence,
 				write,
 				idempotencyKey,
 				// The server derives the same id. The `v5` of react-native-uuid is not RFC 4122's.
@@ -84,14 +103,11 @@ export async function openUploadQueue(context: QueueContext): Promise<UploadQueu
 			return item
 		},
 		async retry(itemId) {
-			if (items.find(itemId)?.status === "applied") return
+			const item = items.find(itemId)
+			if (item?.status === "applied" || item?.isSuperseded) return
 			await items.update(itemId, { status: "waiting", failureMessage: null }).finally(worker.wake)
 		},
-		async setAside(itemId) {
-			if (items.find(itemId)?.status !== "waiting") return
-			worker.abortTransfer(itemId)
-			await items.update(itemId, { status: "setAside" }).finally(worker.wake)
-		},
+		setAside: setItemAside,
 		discard: discardItem,
 		async undo(itemId) {
 			const item = items.find(itemId)
@@ -102,5 +118,6 @@ export async function openUploadQueue(context: QueueContext): Promise<UploadQueu
 		start: worker.wake,
 		stop: worker.stop,
 		clear: items.clear,
+		loadRawRows: items.loadRawRows,
 	}
 }

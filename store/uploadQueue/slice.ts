@@ -24,6 +24,8 @@ export interface QueueItem {
 	mayBeApplied: boolean
 	/** Why the server refused the item, or why the last try failed. */
 	failureMessage: string | null
+	/** A later write to the same fields went out. The item can be edited, but not retried. */
+	isSuperseded?: boolean
 }
 
 interface UploadQueueState {

@@ -4,6 +4,7 @@ import type { SessionEvents } from "../sessionEvents"
 import type { UserStore } from "../userStore"
 import { deliverItem, type DeliveryContext } from "./delivery"
 import { uploadQueueSlice, type QueueItem } from "./slice"
+import { supersedeEarlierItems } from "./supersession"
 
 const FIRST_RETRY_DELAY_MS = 1000
 const MAX_RETRY_DELAY_MS = 60_000
@@ -76,6 +77,7 @@ export function createUploadWorker(context: WorkerContext): UploadWorker {
 		transfer = { itemId: item.id, controller }
 		onProgress(0)
 		try {
+			await supersedeEarlierItems(items, item)
 			const result = await deliverItem(context, item, { signal, onProgress })
 			failureCount = 0
 			if (!isStopped) await finishItem(item, result)

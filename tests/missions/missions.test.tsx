@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import dayjs from "dayjs"
 import { addRelease, addSubmission } from "../../dev/fakeServer/missionRecords"
+import { addMedia } from "../../dev/fakeServer/routes/media"
 import { addClass, enrollUser } from "../../dev/fakeServer/state"
 import type { ProofType } from "../../helpers/proof"
 import { attachMedia } from "../support/media"
@@ -261,6 +262,29 @@ describe("attempts", () => {
 		await waitFor(() => expect(environment.state.submissions).toEqual([]))
 	})
 
+	test("a withdrawal warns that the photo must be added again", async () => {
+		const { state, student } = environment
+		addSubmission(state, releaseMission(environment), student, { media: addMedia(state, "photo") })
+		await startOnMission(/^In review/)
+
+		await pressButton("Take it back")
+
+		expect(await screen.findByText(/add your photo again/)).toBeOnTheScreen()
+	})
+
+	test("a withdrawal keeps the draft that the mission already has", async () => {
+		const release = releaseMission(environment)
+		await startOnMission()
+		await fillField(TEXT_LABEL, "Typed on this phone")
+		addSubmission(environment.state, release, environment.student)
+		await act(async () => environment.sockets.reconnectAll())
+
+		await pressButton("Take it back")
+		await pressButton("Yes, take it back")
+
+		expect(await screen.findByLabelText(TEXT_LABEL)).toHaveDisplayValue("Typed on this phone")
+	})
+
 	test("a withdrawal that the teacher's review overtook shows the reason", async () => {
 		const [submission] = addAttempts("submitted")
 		await startOnMission(/^In review/)
@@ -366,6 +390,21 @@ describe("the upload queue", () => {
 
 		await screen.findByText("Mission sent!")
 		expect(environment.state.submissions).toMatchObject([{ text: "Second try" }])
+	})
+
+	test("a submission for a cancelled release offers its photo, and no Edit", async () => {
+		releaseMission(environment, { proofTypes: ["photo"] })
+		await startOnMission()
+		await attachMedia(environment, "photo")
+		await screen.findByText("Photo added")
+		environment.state.releases = []
+
+		await pressButton("Send")
+
+		await screen.findByText("This mission is no longer available")
+		await screen.findByText("Your mission didn’t upload")
+		expect(screen.getByRole("button", { name: "Open your unsent photo" })).toBeOnTheScreen()
+		expect(screen.queryByRole("button", { name: "Edit" })).toBeNull()
 	})
 
 	test("a draft stays readable when its release is cancelled", async () => {

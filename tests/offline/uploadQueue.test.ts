@@ -1,7 +1,10 @@
 import { CanceledError } from "axios"
 import { addMission, addRelease } from "../../dev/fakeServer/missionRecords"
 import { startSession } from "../../dev/fakeServer/routes/session"
+import { addPost } from "../../dev/fakeServer/routes/mural"
+import type { Post } from "../../helpers/posts"
 import { StorageError } from "../../services/api/errors"
+import type { Write } from "../../types/writes"
 import {
 	advanceTime,
 	createQueueHarness,
@@ -178,6 +181,23 @@ describe("a killed app", () => {
 		expect(phone.services.files.uris).toContain(files.getUri(draft.attachment))
 	})
 
+	test.each([
+		["format version", '"version":1', '"version":2'],
+		["write type", "createPost", "createPoll"],
+	])("an item with an unknown %s is skipped and keeps its file", async (_, known, unknown) => {
+		const { network, storage, files } = phone.services
+		network.setOnline(false)
+		const photo = await phone.pickPhoto()
+		const { id } = await phone.queuePost("Hello", photo)
+		const [key, json] = [...storage.rows].find(([rowKey]) => rowKey.endsWith(id))!
+		storage.rows.set(key, json.replace(known, unknown))
+
+		await phone.restartApp()
+
+		expect(phone.listItems()).toEqual([])
+		expect(files.uris).toContain(phone.getSession().files.getUri(photo))
+	})
+
 	test("a file that nothing refers to is deleted at the next start", async () => {
 		await phone.pickPhoto()
 
@@ -277,6 +297,25 @@ describe("editing and undoing", () => {
 		])
 	})
 
+	test("an item that the server may have applied cannot be replaced", async () => {
+		loseResponses("POST /posts")
+		const { id } = await phone.queuePost("Hello")
+
+		const edit = phone.getSession().queue.enqueue(createPost("Hi"), { replacedItemId: id })
+
+		await expect(edit).rejects.toMatchObject({ code: "already_sent" })
+	})
+
+	test("replacing an item during its upload sends only the replacement", async () => {
+		slowDownUploads(1, 5000)
+		const { id } = await phone.queuePost("old", await phone.pickPhoto())
+
+		await phone.getSession().queue.enqueue(createPost("new"), { replacedItemId: id })
+		await advanceTime(5000)
+
+		expect(phone.listPostTexts()).toEqual(["new"])
+	})
+
 	test("an item that is undone during its hold is never sent", async () => {
 		const { queue } = phone.getSession()
 		const item = await queue.enqueue(createPost("Oops"), { holdMs: 5000 })
@@ -300,6 +339,66 @@ describe("editing and undoing", () => {
 
 		await expect(phone.queuePost("Hello")).rejects.toBeInstanceOf(StorageError)
 		expect(phone.listItems()).toEqual([])
+	})
+})
+
+describe("two writes to the same fields", () => {
+	const createEdit = ({ id: postId, classId }: Post, text: string) =>
+		({ type: "editPost", classId, postId, text, attachment: null, removesMedia: false }) as const
+
+	/** Queues both writes offline and sets the first aside. Returns the id of the first. */
+	async function queueConflictingWrites(firstWrite: Write, secondWrite: Write) {
+		const { queue } = phone.getSession()
+		phone.services.network.setOnline(false)
+		const { id } = await queue.enqueue(firstWrite)
+		await queue.enqueue(secondWrite)
+		await queue.setAside(id)
+		return id
+	}
+
+	async function reconnect() {
+		phone.services.network.setOnline(true)
+		await advanceTime()
+	}
+
+	test("a set-aside like is dropped when its removal goes out", async () => {
+		const like = { type: "likePost", postId: addPost(phone.state, phone.student).id } as const
+		await queueConflictingWrites({ ...like, isLiked: true }, { ...like, isLiked: false })
+
+		await reconnect()
+
+		expect(phone.listItems()).toEqual([])
+	})
+
+	test("a set-aside edit keeps its text, but a retry cannot revert a later edit", async () => {
+		const post = addPost(phone.state, phone.student)
+		const itemId = await queueConflictingWrites(createEdit(post, "old"), createEdit(post, "new"))
+		await reconnect()
+
+		await phone.getSession().queue.retry(itemId)
+		await advanceTime()
+
+		expect(phone.listPostTexts()).toEqual(["new"])
+		expect(phone.listItems()).toMatchObject([{ isSuperseded: true, write: { text: "old" } }])
+	})
+
+	test("a set-aside edit of another post is not superseded", async () => {
+		const createPostEdit = () => createEdit(addPost(phone.state, phone.student), "edited")
+		await queueConflictingWrites(createPostEdit(), createPostEdit())
+
+		await reconnect()
+
+		expect(phone.listItems()).toMatchObject([{ status: "setAside" }])
+	})
+
+	test("an edit that is edited again goes out last", async () => {
+		const post = addPost(phone.state, phone.student)
+		const itemId = await queueConflictingWrites(createEdit(post, "old"), createEdit(post, "new"))
+
+		await phone.getSession().queue.enqueue(createEdit(post, "newest"), { replacedItemId: itemId })
+		await reconnect()
+
+		expect(phone.listPostTexts()).toEqual(["newest"])
 	})
 })
 
@@ -352,6 +451,14 @@ describe("a shared phone", () => {
 
 		expect(await lateRequest).toMatchObject({ status: 401 })
 		expect(phone.getSession().initialProfile.id).toBe(phone.classmate.id)
+	})
+
+	test("a late sign-in response does not replace the session", async () => {
+		await phone.getRuntime().signIn(startSession(phone.state, phone.classmate))
+
+		await phone.restartApp()
+
+		expect(phone.getSession().initialProfile.id).toBe(phone.student.id)
 	})
 
 	test("discarding at sign-out leaves nothing on the phone", async () => {
