@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import { StyleSheet } from "react-native"
 import { spacing } from "../../helpers/theme"
 import type { Schemas } from "../../types/records"
+import { Button } from "../ui/Button"
 import { Card } from "../ui/Card"
 import { Icon } from "../ui/Icon"
 import { ProgressBar } from "../ui/ProgressBar"
@@ -70,6 +71,16 @@ export function SetupChecklist({ summary }: { summary: Schemas["SchoolSummary"] 
 					</Touchable>
 				))}
 			</Column>
+			{summary.activeClassCount === 0 && (
+				<Button
+					label="Start from a spreadsheet"
+					icon="document-text"
+					variant="tonal"
+					isCompact
+					onPress={() => navigation.navigate("RosterImport", {})}
+					style={styles.importButton}
+				/>
+			)}
 		</Card>
 	)
 }
@@ -77,5 +88,6 @@ export function SetupChecklist({ summary }: { summary: Schemas["SchoolSummary"] 
 const styles = StyleSheet.create({
 	card: { gap: spacing.xs, paddingBottom: spacing.xs },
 	step: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+	importButton: { marginBottom: spacing.xs },
 	label: { flex: 1 },
 })

@@ -31,6 +31,14 @@ describe("the Admin tab", () => {
 		expect(screen.getByRole("button", { name: "Create a class, done" })).toBeOnTheScreen()
 	})
 
+	test("leads a school without classes to the import", async () => {
+		environment.state.classes = []
+
+		await openAdminScreen("Start from a spreadsheet")
+
+		expect(await screen.findByRole("button", { name: "Choose a file" })).toBeOnTheScreen()
+	})
+
 	test("lists only the users who asked for erasure", async () => {
 		environment.student.erasureRequestedAt = new Date().toISOString()
 
