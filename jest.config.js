@@ -26,6 +26,8 @@ const createProject = (platform) => ({
 module.exports = {
 	projects: [createProject("ios"), createProject("android")],
 	testTimeout: 60_000,
+	coverageReporters: ["text-summary", "html"],
+	coverageThreshold: { global: { branches: 80 } },
 	collectCoverageFrom: [
 		"App.tsx",
 		"{components,helpers,hooks,navigation,screens,services,store}/**/*.{ts,tsx}",
