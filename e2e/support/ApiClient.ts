@@ -23,8 +23,9 @@ export class ApiClient {
 		route: P,
 		...[input]: InputArguments<EndpointInput<M, P>>
 	): Promise<EndpointOutput<M, P>> {
-		const { body, ...parameters } = (input ?? {}) as UrlParameters & { body?: unknown }
-		const url = new URL(buildUrl(route, parameters), this.serverUrl)
+		const options = input as (UrlParameters & { body?: unknown }) | undefined
+		const body = options?.body
+		const url = new URL(buildUrl(route, options), this.serverUrl)
 		const headers = new Headers()
 		if (this.accessToken) headers.set("Authorization", `Bearer ${this.accessToken}`)
 		if (!(body instanceof FormData)) headers.set("Content-Type", "application/json")
