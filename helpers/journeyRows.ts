@@ -12,7 +12,7 @@ export interface MissionNode {
 	mission: Schemas["JourneyMission"]
 }
 
-export type PathNode =
+type PathNode =
 	MissionNode | { kind: "comingSoon" } | { kind: "patch"; patch: Schemas["PatchProgress"] }
 
 /** The part of the path between a node and its neighbour at `position`. */

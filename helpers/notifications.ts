@@ -1,12 +1,8 @@
-import type { RootParams } from "../types/navigation"
+import type { RootRoute } from "../types/navigation"
 import type { Schemas } from "../types/records"
 import { formatCount } from "./text"
 
 export type InboxItem = Schemas["InboxItem"]
-
-export type NotificationRoute = {
-	[Name in keyof RootParams]: { name: Name; params?: RootParams[Name] }
-}[keyof RootParams]
 
 interface NotificationText {
 	title: string
@@ -44,7 +40,7 @@ export function describeNotification(item: InboxItem): NotificationText {
 }
 
 /** The screen that shows the notification's subject, or the mural if the user cannot open it. */
-export function getNotificationRoute(item: InboxItem): NotificationRoute {
+export function getNotificationRoute(item: InboxItem): RootRoute {
 	const { kind, classId, releaseId, submissionId, postId, sender } = item
 	if (kind === "content_reported") return { name: "Reports" }
 	if (kind === "erasure_requested" && sender) {

@@ -1,8 +1,6 @@
 import type { DraftKey, DraftType } from "../store/draftsSlice"
-import type { RootParams } from "../types/navigation"
+import type { RootRoute } from "../types/navigation"
 import type { Write } from "../types/writes"
-
-type Route = { [Name in keyof RootParams]: [Name, RootParams[Name]] }[keyof RootParams]
 
 interface WriteDescription {
 	/** Completes "Your … didn’t upload". */
@@ -10,7 +8,7 @@ interface WriteDescription {
 	/** What the user wrote, or what the write is about. */
 	detail?: string
 	/** The form that edits the queued write, if it has one. */
-	editRoute?: Route
+	editRoute?: RootRoute
 }
 
 const DRAFT_NOUNS: Record<DraftType, string> = {
@@ -30,16 +28,25 @@ export function describeWrite(write: Write, queueItemId: string): WriteDescripti
 		case "createPost":
 		case "editPost": {
 			const postId = "postId" in write ? write.postId : undefined
-			const editRoute: Route = ["Compose", { classId: write.classId, postId, queueItemId }]
+			const editRoute: RootRoute = {
+				name: "Compose",
+				params: { classId: write.classId, postId, queueItemId },
+			}
 			return { noun: postId ? "edit" : "post", detail: write.text, editRoute }
 		}
 		case "createComment": {
-			const editRoute: Route = ["PostDetail", { postId: write.postId, queueItemId }]
+			const editRoute: RootRoute = {
+				name: "PostDetail",
+				params: { postId: write.postId, queueItemId },
+			}
 			return { noun: "comment", detail: write.text, editRoute }
 		}
 		case "createSubmission": {
 			const { classId, releaseId, missionTitle, text } = write
-			const editRoute: Route = ["MissionDetail", { classId, releaseId, queueItemId }]
+			const editRoute: RootRoute = {
+				name: "MissionDetail",
+				params: { classId, releaseId, queueItemId },
+			}
 			return {
 				noun: "mission",
 				detail: text ? `${missionTitle}: ${text}` : missionTitle,
@@ -51,19 +58,22 @@ export function describeWrite(write: Write, queueItemId: string): WriteDescripti
 			return {
 				noun: outcome === "approve" ? "approval" : "redo request",
 				detail: feedback ? `${studentName}: ${feedback}` : studentName,
-				editRoute: ["Review", { submissionId, queueItemId }],
+				editRoute: { name: "Review", params: { submissionId, queueItemId } },
 			}
 		}
 		case "sendMission":
 		case "editRelease": {
 			const { classId, missionId } = write
-			const editRoute: Route = ["SendMission", { classId, missionId, queueItemId }]
+			const editRoute: RootRoute = {
+				name: "SendMission",
+				params: { classId, missionId, queueItemId },
+			}
 			return write.type === "sendMission"
 				? { noun: "mission", detail: write.missionTitle, editRoute }
 				: { noun: "date change", editRoute }
 		}
 		case "updateProfile":
-			return { noun: "profile change", editRoute: ["EditProfile", { queueItemId }] }
+			return { noun: "profile change", editRoute: { name: "EditProfile", params: { queueItemId } } }
 		case "likePost":
 			return { noun: write.isLiked ? "like" : "like removal" }
 		case "hidePost":

@@ -1,7 +1,11 @@
 import { useEffect, useLayoutEffect, useRef, useState } from "react"
 import type { PickSource } from "../services/types"
-import { saveCaptureToDraft, trackCapture, trackImport } from "../store/captureRecovery"
-import type { DraftKey } from "../store/draftsSlice"
+import {
+	saveCaptureToDraft,
+	trackCapture,
+	trackImport,
+	type RecoveryDraft,
+} from "../store/captureRecovery"
 import { getImportErrorMessage, importMedia } from "../store/mediaImport"
 import type { LocalMedia, MediaType } from "../types/records"
 import { useServices } from "./useAppRuntime"
@@ -10,13 +14,13 @@ import { useSession, useSessionEvent } from "./useSession"
 interface MediaPickerOptions {
 	mediaTypes: MediaType[]
 	maxDurationSec?: number
-	/** The draft that receives the capture if the form closes or Android kills the app. */
-	recoveryKey?: DraftKey
+	/** Without it, closing the form aborts the preparation. */
+	recoveryDraft?: RecoveryDraft
 	/** `media` is already in the user's file store. */
 	onPicked(media: LocalMedia): void
 }
 
-export type PickerStatus =
+type PickerStatus =
 	| { type: "idle" }
 	| { type: "preparing"; mediaType: MediaType; percent: number }
 	| { type: "denied"; source: PickSource }
@@ -41,11 +45,12 @@ const IDLE: PickerStatus = { type: "idle" }
 export function useMediaPicker({
 	mediaTypes,
 	maxDurationSec,
-	recoveryKey,
+	recoveryDraft,
 	onPicked,
 }: MediaPickerOptions): MediaPickerHandle {
 	const { mediaPicker, storage } = useServices()
 	const session = useSession()
+	const recoveryKey = recoveryDraft?.key
 	const [status, setStatus] = useState<PickerStatus>(IDLE)
 	const [isSheetOpen, setIsSheetOpen] = useState(false)
 	const activePick = useRef<AbortController>(undefined)
@@ -72,7 +77,7 @@ export function useMediaPicker({
 		signal: AbortSignal,
 	): Promise<PickerStatus> {
 		const requestedTypes = source === "camera" ? [captureType] : mediaTypes
-		const target = { userId: session.initialProfile.id, draftKey: recoveryKey, maxDurationSec }
+		const target = { userId: session.initialProfile.id, recoveryDraft, maxDurationSec }
 		const result = await trackCapture(storage, target, () =>
 			mediaPicker.pickMedia({ source, mediaTypes: requestedTypes, maxDurationSec }),
 		)
@@ -88,7 +93,7 @@ export function useMediaPicker({
 			const options = { maxDurationSec, signal, onProgress }
 			const media = await importMedia(mediaPicker, session.files, result, options)
 			if (media && isMounted.current) onPickedRef.current(media)
-			else if (media && recoveryKey) await saveCaptureToDraft(session, recoveryKey, media)
+			else if (media && recoveryDraft) await saveCaptureToDraft(session, recoveryDraft, media)
 		})
 		return IDLE
 	}

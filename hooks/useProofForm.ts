@@ -87,7 +87,7 @@ export function useProofForm(
 
 	return {
 		control,
-		draftKey,
+		recoveryDraft: { key: draftKey, defaultDraft: getInitialValues(mission, undefined) },
 		isSubmitting: formState.isSubmitting,
 		setAttachment,
 		submitProof: () => handleSubmit(queueSubmission, onInvalid)(),

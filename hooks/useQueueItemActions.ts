@@ -1,6 +1,7 @@
 import { CommonActions, useNavigation } from "@react-navigation/native"
 import { describeWrite } from "../helpers/writeDescriptions"
 import type { QueueItem } from "../store/uploadQueue/slice"
+import type { RootRoute } from "../types/navigation"
 import { useDiscardConfirmation } from "./useDiscardConfirmation"
 import { useHasEditForm } from "./useHasEditForm"
 import { useServerAction } from "./useServerAction"
@@ -27,7 +28,7 @@ export function useQueueItemActions(item: QueueItem): QueueItemActions {
 	}
 
 	// The item is set aside first, so that it cannot go out while its form is open.
-	async function editItem([name, params]: NonNullable<typeof editRoute>): Promise<void> {
+	async function editItem({ name, params }: RootRoute): Promise<void> {
 		await queue.setAside(item.id)
 		navigation.dispatch(CommonActions.navigate(name, params))
 	}

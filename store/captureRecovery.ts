@@ -2,16 +2,23 @@ import uuid from "react-native-uuid"
 import { createRecordStore } from "../services/storage/recordStore"
 import type { KeyValueStorage, Services, TemporaryMedia } from "../services/types"
 import type { LocalMedia } from "../types/records"
-import type { DraftKey } from "./draftsSlice"
+import type { Draft, DraftKey } from "./draftsSlice"
 import { importMedia } from "./mediaImport"
 import type { UserSession } from "./userSession"
 
 const TARGET_ID = "current"
 
+/** The draft that receives a capture if its form closes or the app is killed. */
+export interface RecoveryDraft {
+	key: DraftKey
+	/** What the form starts with while no draft is stored, such as the text of an edited post. */
+	defaultDraft: Draft | undefined
+}
+
 /** Whose pick is open, and for which draft. The phone has one picker, so it stores one target. */
 interface CaptureTarget {
 	userId: string
-	draftKey: DraftKey | undefined
+	recoveryDraft: RecoveryDraft | undefined
 	maxDurationSec: number | undefined
 }
 
@@ -60,10 +67,11 @@ export async function trackImport(
 /** Replaces the draft's attachment and keeps the rest of it. */
 export async function saveCaptureToDraft(
 	{ store, drafts, events }: UserSession,
-	draftKey: DraftKey,
+	{ key: draftKey, defaultDraft }: RecoveryDraft,
 	media: LocalMedia,
 ): Promise<void> {
-	await drafts.save(draftKey, { text: "", ...store.getState().drafts[draftKey], attachment: media })
+	const draft = store.getState().drafts[draftKey] ?? defaultDraft
+	await drafts.save(draftKey, { text: "", ...draft, attachment: media })
 	await events.emit({ type: "captureSaved", draftKey, media })
 }
 
@@ -73,7 +81,7 @@ async function importToDraft(
 	source: TemporaryMedia,
 	target: CaptureTarget | undefined,
 ): Promise<void> {
-	if (!target?.draftKey || target.userId !== session.initialProfile.id) {
+	if (!target?.recoveryDraft || target.userId !== session.initialProfile.id) {
 		return mediaPicker.deleteTemporaryFile(source.uri)
 	}
 	const media = await importMedia(mediaPicker, session.files, source, {
@@ -81,7 +89,7 @@ async function importToDraft(
 		signal: new AbortController().signal,
 		onProgress: () => undefined,
 	})
-	if (media) await saveCaptureToDraft(session, target.draftKey, media)
+	if (media) await saveCaptureToDraft(session, target.recoveryDraft, media)
 }
 
 /** Moves the result of an interrupted pick into its draft. Another user's result is deleted. */

@@ -11,7 +11,7 @@ import type { Write } from "../types/writes"
 import { getCommentsUrl, getPostUrl, type MuralCache } from "./muralCache"
 import type { UserSession } from "./userSession"
 
-export interface MuralSync {
+interface MuralSync {
 	/** `result` is undefined when the write's record no longer exists. */
 	applyWrite(write: Write, result: unknown): Promise<unknown> | undefined
 	/** A teacher of the event's class keeps a changed comment until its thread is refetched. */

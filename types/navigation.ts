@@ -87,6 +87,11 @@ export type RootParams = {
 	MediaItemForm: { itemId?: string }
 }
 
+/** A route's name with its parameters. */
+export type RootRoute = {
+	[Name in keyof RootParams]: { name: Name; params?: RootParams[Name] }
+}[keyof RootParams]
+
 export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>
 
 declare global {

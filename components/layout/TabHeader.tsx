@@ -3,7 +3,7 @@ import type { ReactNode } from "react"
 import { StyleSheet } from "react-native"
 import { formatClassName } from "../../helpers/text"
 import { useClassSelection } from "../../hooks/useActiveClass"
-import { useUnreadCount } from "../../hooks/useUnreadCount"
+import { useInbox } from "../../hooks/useInbox"
 import { Icon } from "../ui/Icon"
 import { IconButton } from "../ui/IconButton"
 import { Column, Row } from "../ui/Stack"
@@ -22,7 +22,7 @@ export interface TabHeaderProps {
 export function TabHeader({ title, subtitle, actions }: TabHeaderProps) {
 	const navigation = useNavigation()
 	const { classes, activeClass } = useClassSelection()
-	const unreadCount = useUnreadCount()
+	const { unreadCount } = useInbox()
 	const className = activeClass ? formatClassName(activeClass) : "No class yet"
 	const canPickClass = !subtitle && classes.length > 1
 	const heading = (

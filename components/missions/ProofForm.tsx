@@ -36,10 +36,13 @@ export function ProofForm({ mission, onQueued }: ProofFormProps) {
 	const { classId, status, dueAt, proofTypes, attempts, queuedSubmission } = mission
 	const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
 	const formOffset = useRef(0)
-	const { control, draftKey, isSubmitting, setAttachment, submitProof } = useProofForm(mission, {
-		onQueued,
-		onInvalid: () => scrollRef.current?.scrollTo({ y: formOffset.current - spacing.sm }),
-	})
+	const { control, recoveryDraft, isSubmitting, setAttachment, submitProof } = useProofForm(
+		mission,
+		{
+			onQueued,
+			onInvalid: () => scrollRef.current?.scrollTo({ y: formOffset.current - spacing.sm }),
+		},
+	)
 	const attachmentField = useController({ control, name: "attachment" })
 	const sharingField = useController({ control, name: "shareOnMural" }).field
 	const attachment = attachmentField.field.value
@@ -47,7 +50,7 @@ export function ProofForm({ mission, onQueued }: ProofFormProps) {
 	const picker = useMediaPicker({
 		mediaTypes: proofTypes.filter((type) => type !== "text"),
 		maxDurationSec: MAX_PROOF_DURATION_SEC,
-		recoveryKey: draftKey,
+		recoveryDraft,
 		onPicked: setAttachment,
 	})
 	const previousAttempt = attempts.at(-1)

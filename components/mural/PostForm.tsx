@@ -49,7 +49,7 @@ export function PostForm(props: PostFormProps) {
 	})
 	const picker = useMediaPicker({
 		mediaTypes: ["photo", "video"],
-		recoveryKey: draftKey,
+		recoveryDraft: { key: draftKey, defaultDraft },
 		onPicked: (attachment) => updateDraft({ attachment }),
 	})
 	const openSource = useEffectEvent(() => source && picker.pickMedia(source))

@@ -14,29 +14,32 @@ import { Text } from "../../components/ui/Text"
 import { createResolver } from "../../helpers/formResolver"
 import { phoneSchema } from "../../helpers/validation"
 import { useDiscardGuard } from "../../hooks/useDiscardGuard"
-import { useDisplayedProfile } from "../../hooks/useDisplayedProfile"
+import {
+	applyPhotoChange,
+	useDisplayedProfile,
+	type PhotoChange,
+} from "../../hooks/useDisplayedProfile"
 import { useMediaPicker } from "../../hooks/useMediaPicker"
 import { useToast } from "../../hooks/useOverlays"
 import { useIsOnline, useSession } from "../../hooks/useSession"
+import { useSingleFlight } from "../../hooks/useSingleFlight"
 import { useEnqueue, useQueueItems } from "../../hooks/useUploadQueue"
 import type { ScreenProps } from "../../types/navigation"
-import type { WriteOf } from "../../types/writes"
-
-type PhotoChange = Pick<WriteOf<"updateProfile">, "attachment" | "removesMedia">
 
 const profileSchema = object({ phone: phoneSchema })
 
 export function EditProfileScreen({ navigation, route }: ScreenProps<"EditProfile">) {
 	const { queueItemId } = route.params
 	const { files } = useSession()
-	const { profile, localPhotoUri } = useDisplayedProfile()
+	const displayedProfile = useDisplayedProfile()
 	const queueItem = useQueueItems("updateProfile").find(({ id }) => id === queueItemId)
 	const enqueue = useEnqueue()
 	const showToast = useToast()
 	const isOnline = useIsOnline()
+	const runOnce = useSingleFlight()
 	const { control, handleSubmit, formState } = useForm({
 		resolver: createResolver(profileSchema),
-		defaultValues: { phone: (queueItem?.write ?? profile).phone ?? "" },
+		defaultValues: { phone: (queueItem?.write ?? displayedProfile.profile).phone ?? "" },
 	})
 	const [photoChange, setPhotoChange] = useState<PhotoChange>()
 	const picker = useMediaPicker({
@@ -46,9 +49,12 @@ export function EditProfileScreen({ navigation, route }: ScreenProps<"EditProfil
 	const allowLeaving = useDiscardGuard(formState.isDirty || !!photoChange)
 
 	const { attachment = null, removesMedia = false } = photoChange ?? queueItem?.write ?? {}
-	const photoKey = removesMedia ? null : profile.photoKey
-	const photoUri = attachment ? files.getUri(attachment) : removesMedia ? undefined : localPhotoUri
-	const hasPhoto = !!(photoKey ?? photoUri)
+	const { profile, localPhotoUri } = applyPhotoChange(
+		displayedProfile,
+		{ attachment, removesMedia },
+		files,
+	)
+	const hasPhoto = !!(profile.photoKey ?? localPhotoUri)
 
 	const saveProfile = handleSubmit(async ({ phone }) => {
 		const item = await enqueue(
@@ -69,7 +75,7 @@ export function EditProfileScreen({ navigation, route }: ScreenProps<"EditProfil
 					label="Save"
 					isLoading={formState.isSubmitting}
 					disabled={picker.isPreparing}
-					onPress={saveProfile}
+					onPress={() => runOnce(saveProfile)}
 				/>
 			}
 		>
@@ -77,7 +83,7 @@ export function EditProfileScreen({ navigation, route }: ScreenProps<"EditProfil
 				<ErrorNotice message={queueItem?.failureMessage ?? undefined} />
 				<Card>
 					<Column align="center" gap="xs">
-						<Avatar person={{ name: profile.name, photoKey }} size={112} localUri={photoUri} />
+						<Avatar person={profile} size={112} localUri={localPhotoUri} />
 						<Column align="center">
 							<Text variant="subtitle" align="center">
 								{profile.name}

@@ -2,7 +2,7 @@ import { StorageError } from "../api/errors"
 import type { KeyValueStorage } from "../types"
 
 /** `migrations[n]` converts a record of format version n + 1 to the next version. */
-export type Migration = (record: unknown) => unknown
+type Migration = (record: unknown) => unknown
 
 interface StoredRecord {
 	version: number
@@ -10,7 +10,7 @@ interface StoredRecord {
 }
 
 /** Versioned JSON records, one storage row each. Changes reach storage in call order. */
-export interface RecordStore<Value> {
+interface RecordStore<Value> {
 	/** Skips, and leaves in place, a record that this release cannot read. */
 	loadAll(): Promise<Map<string, Value>>
 	/** The JSON of every row, including those that `loadAll` skips. */

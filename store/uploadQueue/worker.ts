@@ -18,7 +18,7 @@ interface WorkerContext extends DeliveryContext {
 	events: SessionEvents
 }
 
-export interface UploadWorker {
+interface UploadWorker {
 	/** Sends the first waiting item now, skipping any backoff. */
 	wake(): void
 	abortTransfer(itemId: string): void

@@ -42,7 +42,7 @@ function PickerForm({ recoveryKey }: { recoveryKey?: DraftKey }) {
 	const picker = useMediaPicker({
 		mediaTypes: ["video", "photo"],
 		maxDurationSec: 180,
-		recoveryKey,
+		recoveryDraft: recoveryKey && { key: recoveryKey, defaultDraft: undefined },
 		onPicked: setValue,
 	})
 	return <AttachmentField picker={picker} value={value} onRemove={() => setValue(null)} />

@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { addPost } from "../../dev/fakeServer/routes/mural"
 import { addClass, enrollUser } from "../../dev/fakeServer/state"
+import type { PreparedMedia } from "../../services/types"
 import { attachMedia } from "../support/media"
 import { fillField, pressButton, renderApp } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
@@ -173,6 +174,28 @@ describe("an author", () => {
 
 		const card = await screen.findByLabelText("Post by Maya Okafor")
 		expect(card).toHaveTextContent(/Edited.*waiting to upload.*Hello/)
+	})
+
+	test("keeps the post's text when its new video is ready after the form closed", async () => {
+		const { mediaPicker } = environment.services
+		let finishCompression!: (media: PreparedMedia) => void
+		mediaPicker.prepareMedia.mockReturnValueOnce(
+			new Promise((resolve) => (finishCompression = resolve)),
+		)
+		addPost(environment.state, environment.student, { text: "My bean" })
+		await renderApp(environment, environment.student)
+		await chooseAction("post", /^Edit/)
+		await attachMedia(environment, "video")
+		await screen.findByText(/Getting your video ready/)
+		await pressButton("Back")
+
+		await act(async () =>
+			finishCompression({ ...mediaPicker.createTemporaryMedia("video"), byteCount: 1 }),
+		)
+
+		await chooseAction("post", /^Edit/)
+		await screen.findByRole("button", { name: "Remove video" })
+		expect(screen.getByLabelText(POST_FIELD)).toHaveDisplayValue("My bean")
 	})
 
 	test("removes the photo of a post", async () => {

@@ -1,7 +1,7 @@
 import { CanceledError } from "axios"
 import { addMission, addRelease } from "../../dev/fakeServer/missionRecords"
-import { startSession } from "../../dev/fakeServer/routes/session"
 import { addPost } from "../../dev/fakeServer/routes/mural"
+import { startSession } from "../../dev/fakeServer/routes/session"
 import type { Post } from "../../helpers/posts"
 import { StorageError } from "../../services/api/errors"
 import type { Write } from "../../types/writes"

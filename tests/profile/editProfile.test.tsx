@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native"
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { addMedia } from "../../dev/fakeServer/routes/media"
 import { attachMedia } from "../support/media"
 import { fillField, pressAndSettle, pressButton, pressTab, renderApp } from "../support/renderApp"
@@ -49,6 +49,20 @@ test("a picked photo is uploaded and becomes the profile photo", async () => {
 	await waitFor(() =>
 		expect(environment.student.photoKey).toBe(environment.state.media[0]?.mediaKey),
 	)
+})
+
+test("a double tap on Save sends one change", async () => {
+	await openForm()
+	await fillField("Phone", "555 0142")
+	const button = screen.getByRole("button", { name: "Save" })
+
+	await act(async () => {
+		void fireEvent.press(button)
+		void fireEvent.press(button)
+	})
+
+	await screen.findByText("555 0142")
+	expect(environment.requestLines.filter((line) => line === "PATCH /me")).toHaveLength(1)
 })
 
 test("the photo can be removed", async () => {

@@ -1,5 +1,0 @@
-import { useInbox } from "./useInbox"
-
-export function useUnreadCount(): number {
-	return useInbox().unreadCount
-}
