@@ -1,4 +1,4 @@
-import type { DraftKey, DraftType } from "../store/draftsSlice"
+import type { DraftKey, DraftType } from "../types/drafts"
 import type { RootRoute } from "../types/navigation"
 import type { Write } from "../types/writes"
 

@@ -1,7 +1,7 @@
 import { useRef, useState } from "react"
 import { ValidationError } from "yup"
 import { createTextSchema } from "../helpers/validation"
-import type { Draft, DraftKey } from "../store/draftsSlice"
+import type { Draft, DraftKey } from "../types/drafts"
 import type { Write } from "../types/writes"
 import { useDraft } from "./useDraft"
 import { useEnqueue } from "./useUploadQueue"

@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from "react"
 import { getErrorMessage } from "../services/api/errors"
-import type { Draft, DraftKey } from "../store/draftsSlice"
+import type { Draft, DraftKey } from "../types/drafts"
 import { useToast } from "./useOverlays"
 import { useSession } from "./useSession"
 

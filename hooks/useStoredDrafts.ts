@@ -1,5 +1,5 @@
 import { useMemo } from "react"
-import type { Draft, DraftKey } from "../store/draftsSlice"
+import type { Draft, DraftKey } from "../types/drafts"
 import { useUserSelector } from "./useSession"
 import { useUnsentItems } from "./useUploadQueue"
 

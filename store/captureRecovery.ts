@@ -1,8 +1,8 @@
 import uuid from "react-native-uuid"
 import { createRecordStore } from "../services/storage/recordStore"
 import type { KeyValueStorage, Services, TemporaryMedia } from "../services/types"
+import type { Draft, DraftKey } from "../types/drafts"
 import type { LocalMedia } from "../types/records"
-import type { Draft, DraftKey } from "./draftsSlice"
 import { importMedia } from "./mediaImport"
 import type { UserSession } from "./userSession"
 

@@ -1,6 +1,7 @@
 import { createRecordStore } from "../services/storage/recordStore"
 import type { KeyValueStorage } from "../services/types"
-import { draftsSlice, type Draft, type DraftKey } from "./draftsSlice"
+import type { Draft, DraftKey } from "../types/drafts"
+import { draftsSlice } from "./draftsSlice"
 import type { UserFiles } from "./userFiles"
 import type { UserStore } from "./userStore"
 

@@ -1,17 +1,5 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit"
-import type { LocalMedia } from "../types/records"
-
-/** What a user has typed or attached, and not sent yet. */
-export interface Draft {
-	text: string
-	attachment: LocalMedia | null
-	shareOnMural?: boolean
-}
-
-export type DraftType = "post" | "postEdit" | "comment" | "submission" | "review"
-
-/** One draft per class's composer, post edit, comment box, mission and review. */
-export type DraftKey = `${DraftType}:${string}`
+import type { Draft, DraftKey } from "../types/drafts"
 
 export const draftsSlice = createSlice({
 	name: "drafts",

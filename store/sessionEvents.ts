@@ -1,8 +1,8 @@
 import type { Emitter } from "../helpers/emitter"
 import type { SocketEvent } from "../services/types"
+import type { DraftKey } from "../types/drafts"
 import type { LocalMedia } from "../types/records"
 import type { Write } from "../types/writes"
-import type { DraftKey } from "./draftsSlice"
 
 export type SessionEvent =
 	/** Reads whose URL starts with one of `urlPrefixes` are out of date. */

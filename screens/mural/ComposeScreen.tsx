@@ -3,7 +3,7 @@ import { PostForm } from "../../components/mural/PostForm"
 import { useMuralCache } from "../../hooks/useMuralCache"
 import { applyQueueItems } from "../../hooks/usePost"
 import { useSession } from "../../hooks/useSession"
-import type { DraftKey } from "../../store/draftsSlice"
+import type { DraftKey } from "../../types/drafts"
 import type { ScreenProps } from "../../types/navigation"
 
 /** Starts the form empty, from a published post, or from a queued post or edit. */

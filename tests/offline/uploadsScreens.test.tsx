@@ -118,7 +118,7 @@ describe("the queue", () => {
 
 		await writeComment("Lovely")
 
-		await waitFor(() => expect(queryButton("Send comment")).toBeNull())
+		await waitFor(() => expect(queryButton("Send comment")).not.toBeOnTheScreen())
 		expect(screen.getByText("Lovely")).toBeOnTheScreen()
 		expect(queryButton("Edit")).toBeNull()
 	})
