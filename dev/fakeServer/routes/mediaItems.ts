@@ -1,17 +1,7 @@
 import { matchesSearch } from "../../../helpers/text"
-import type { Schemas } from "../../../types/records"
-import { addMediaItem, toMediaItemRecord, type StoredMediaItem } from "../contentRecords"
+import { addMediaItem, toMediaItemRecord } from "../contentRecords"
 import { toValueSummary } from "../missionRecords"
 import { createPage, defineRoute, findRecord } from "../route"
-
-function applyChanges(
-	item: StoredMediaItem,
-	{ published, ...fields }: Schemas["MediaItemUpdate"],
-): StoredMediaItem {
-	if (published) item.publishedAt ??= new Date().toISOString()
-	if (published === false) item.publishedAt = null
-	return Object.assign(item, fields)
-}
 
 export const MEDIA_ITEM_ROUTES = [
 	defineRoute("get", "/media-items", ({ state, user, query }) => {
@@ -30,7 +20,7 @@ export const MEDIA_ITEM_ROUTES = [
 	defineRoute("post", "/media-items", ({ state, body }) =>
 		toMediaItemRecord(
 			state,
-			applyChanges(addMediaItem(state, { videoKey: body.videoKey, publishedAt: null }), body),
+			Object.assign(addMediaItem(state, { videoKey: body.videoKey, publishedAt: null }), body),
 		),
 	),
 
@@ -41,7 +31,7 @@ export const MEDIA_ITEM_ROUTES = [
 	defineRoute("patch", "/media-items/{item_id}", ({ state, path, body }) =>
 		toMediaItemRecord(
 			state,
-			applyChanges(findRecord(state.mediaItems, path.item_id, "video"), body),
+			Object.assign(findRecord(state.mediaItems, path.item_id, "video"), body),
 		),
 	),
 

@@ -44,8 +44,9 @@ function MediaItemForm({ item }: { item?: Schemas["MediaItemRecord"] }) {
 		},
 		affectedUrls: ["/media-items"],
 		onSave({ video, isPublished, hasPendingUpload: _, ...fields }, idempotencyKey) {
+			const publishedAt = isPublished ? (item?.publishedAt ?? new Date().toISOString()) : null
 			// The schema refuses a null video.
-			const body = { ...fields, videoKey: video!.mediaKey, published: isPublished }
+			const body = { ...fields, videoKey: video!.mediaKey, publishedAt }
 			return path
 				? api.request("patch", "/media-items/{item_id}", { path, body })
 				: api.request("post", "/media-items", { idempotencyKey, body })

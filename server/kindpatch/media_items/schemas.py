@@ -2,13 +2,18 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
+from pydantic import AfterValidator
+
+from kindpatch.core.models import get_current_time
 from kindpatch.core.pagination import Page
-from kindpatch.core.schemas import Name, Schema, constrain_text, declare_omittable_field
+from kindpatch.core.schemas import Instant, Name, Schema, constrain_text, declare_omittable_field
 from kindpatch.journey.progress_schemas import ValueSummary
 from kindpatch.media.schemas import Media
 from kindpatch.media_items.models import MediaSection
 
 Description = Annotated[str, constrain_text(max_length=2000)]
+# A phone with a fast clock must not date an item in the future.
+PublicationTime = Annotated[Instant, AfterValidator(lambda time: min(time, get_current_time()))]
 
 
 class MediaItemRecord(Schema):
@@ -39,14 +44,14 @@ class MediaItemFilter(Schema):
 
 
 class MediaItemCreate(Schema):
-    """`published` sets `publishedAt` to the server's time. Without it, the item is a draft."""
+    """Without `publishedAt` the item is a draft. A future time is stored as the server's time."""
 
     section: MediaSection
     value_id: UUID | None = None
     title: Name
     description: Description = ""
     video_key: UUID
-    published: bool = False
+    published_at: PublicationTime | None = None
 
 
 class MediaItemUpdate(Schema):
@@ -55,4 +60,4 @@ class MediaItemUpdate(Schema):
     title: Name = declare_omittable_field()
     description: Description = declare_omittable_field()
     video_key: UUID = declare_omittable_field()
-    published: bool = declare_omittable_field()
+    published_at: PublicationTime | None = declare_omittable_field()

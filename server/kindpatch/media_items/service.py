@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.auth.actor import Actor
-from kindpatch.core.models import apply_changes, get_current_time
+from kindpatch.core.models import apply_changes
 from kindpatch.core.records import lock_record
 from kindpatch.journey.value_references import require_value
 from kindpatch.media.attachments import get_attachable_media
@@ -22,17 +22,11 @@ async def check_references(
         await get_attachable_media(session, actor, body.video_key, "video")
 
 
-def set_published(item: MediaItem, is_published: bool) -> None:
-    """An item that stays published keeps `published_at`, and so its position in the library."""
-    item.published_at = (item.published_at or get_current_time()) if is_published else None
-
-
 async def create_media_item(
     session: AsyncSession, actor: Actor, item_id: UUID, body: MediaItemCreate
 ) -> None:
     await check_references(session, actor, body)
-    item = MediaItem(id=item_id, **body.model_dump(exclude={"published"}))
-    set_published(item, body.published)
+    item = MediaItem(id=item_id, **body.model_dump())
     session.add(item)
     await session.flush()
 
@@ -42,9 +36,7 @@ async def update_media_item(
 ) -> None:
     item = await lock_record(session, MediaItem, item_id, "media item")
     await check_references(session, actor, body)
-    apply_changes(item, body.model_dump(exclude_unset=True, exclude={"published"}))
-    if "published" in body.model_fields_set:
-        set_published(item, body.published)
+    apply_changes(item, body.model_dump(exclude_unset=True))
 
 
 async def delete_media_item(session: AsyncSession, item_id: UUID) -> None:
