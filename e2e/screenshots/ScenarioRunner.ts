@@ -33,9 +33,10 @@ export class ScenarioRunner {
 		const backend = { server: this.server, school: new School(this.server) }
 		await this.loadData(SQL_BY_STATE[state] ?? "")
 		const page = await this.getPage(scenario.user)
+		// Stops the app, which would send the last scenario's queued writes once it is online.
+		await page.goto("about:blank")
 		if (scenario.changeData) {
 			this.appliedSql = undefined
-			await page.goto("about:blank")
 			await scenario.changeData(backend)
 		}
 		await this.interceptRequests(page, scenario, state)

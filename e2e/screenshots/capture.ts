@@ -47,8 +47,9 @@ for (const { scenario, state, title } of captures) {
 
 		await page.setViewportSize(TALL_VIEWPORT)
 		await saveScreenshot(runner, page, `${title}.tall`)
-		await page.evaluate(scaleText, 2)
 		await page.setViewportSize(PHONE_VIEWPORT)
+		await runner.waitUntilIdle(page)
+		await page.evaluate(scaleText, 2)
 		await saveScreenshot(runner, page, `${title}.text-200`)
 	})
 }

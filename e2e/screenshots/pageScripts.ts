@@ -23,28 +23,46 @@ export function clearUserStorage(): void {
 	}
 }
 
+interface Hook {
+	memoizedState: { fontScale?: number } | null
+	queue: { dispatch(state: object): void } | null
+	next: Hook | null
+}
+
 interface Fiber {
 	return: Fiber | null
 	memoizedProps: { maxFontSizeMultiplier?: number; allowFontScaling?: boolean } | null
+	memoizedState: Hook | null
 }
 
 /**
  * Scales text as a phone does. react-native-web drops `maxFontSizeMultiplier` and
- * `allowFontScaling`, so they are read from React's tree. `fontScale` stays 1.
+ * `allowFontScaling` and fixes `fontScale` at 1, so all three go through React's tree.
  */
-export function scaleText(scale: number): void {
-	const scaledSizes = [
-		...document.querySelectorAll<HTMLElement>("[dir=auto], input, textarea"),
-	].map((element) => {
-		let fiber: Fiber | null = Object.entries(element).find(([key]) =>
-			key.startsWith("__reactFiber"),
-		)?.[1]
-		let multiplier = scale
-		for (; fiber; fiber = fiber.return) {
-			const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {}
-			const limit = allowFontScaling === false ? 1 : maxFontSizeMultiplier
-			multiplier = Math.min(multiplier, limit || scale)
+export async function scaleText(scale: number): Promise<void> {
+	const listTextElements = () => [
+		...document.querySelectorAll<HTMLElement>("[dir=auto], [dir=auto] span, input, textarea"),
+	]
+	function* listAncestors(element: HTMLElement): Generator<Fiber> {
+		const fiberEntry = Object.entries(element).find(([key]) => key.startsWith("__reactFiber"))
+		for (let fiber = fiberEntry?.[1]; fiber; fiber = fiber.return) yield fiber
+	}
+
+	for (const fiber of new Set(
+		listTextElements().flatMap((element) => [...listAncestors(element)]),
+	)) {
+		for (let hook = fiber.memoizedState; hook; hook = hook.next) {
+			const state = hook.memoizedState
+			if (state?.fontScale) hook.queue?.dispatch({ ...state, fontScale: scale })
 		}
+	}
+	await new Promise((resolve) => requestIdleCallback(resolve))
+
+	const scaledSizes = listTextElements().map((element) => {
+		const limits = [...listAncestors(element)].map(({ memoizedProps: props }) =>
+			props?.allowFontScaling === false ? 1 : props?.maxFontSizeMultiplier || scale,
+		)
+		const multiplier = Math.min(scale, ...limits)
 		const { fontSize, lineHeight } = getComputedStyle(element)
 		return {
 			element,

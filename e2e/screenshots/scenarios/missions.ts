@@ -2,6 +2,13 @@ import type { Page } from "@playwright/test"
 import { openFromTab, pressButtons, pressTab } from "../actions"
 import type { Backend, Scenario } from "../scenario"
 
+const REPEAT_REDO_ATTEMPTS = `
+	INSERT INTO submissions
+	SELECT copy.* FROM submissions, generate_series(2, 3) AS number, jsonb_populate_record(
+		submissions, jsonb_build_object('id', gen_random_uuid(), 'attempt', number, 'media_key', NULL)
+	) AS copy
+	WHERE submissions.text = 'For the cook who always smiles.'`
+
 function openSegment(segmentName: string, ...buttonNames: RegExp[]) {
 	return async (page: Page): Promise<void> => {
 		await pressTab(page, "Missions")
@@ -60,6 +67,12 @@ export const missionScenarios: Scenario[] = [
 		},
 	},
 	{ name: "mission-done", user: "maya", states: ["long"], open: openSegment("Done", /Approved /) },
+	{
+		name: "mission-attempt-limit",
+		user: "maya",
+		changeData: ({ server }) => server.executeSql(REPEAT_REDO_ATTEMPTS),
+		open: openFromTab("Missions", /Write a thank-you card/, "Earlier attempts"),
+	},
 	{
 		name: "journey",
 		user: "maya",

@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test"
+import { attachFile, PHOTO_PATH } from "../../support/media"
 import { getTestLogin } from "../ScenarioRunner"
 import { openFromTab, pressButtons } from "../actions"
 import { disableLongTimers } from "../pageScripts"
@@ -49,6 +50,32 @@ export const profileScenarios: Scenario[] = [
 		async open(page) {
 			await queuePostOffline(page)
 			await openFromTab("Profile", "Settings", "Uploads")(page)
+		},
+	},
+	{
+		name: "uploads-failed",
+		user: "maya",
+		async open(page) {
+			await page.route("**/media", (route) =>
+				route.fulfill({
+					status: 413,
+					headers: { "Access-Control-Allow-Origin": "*" },
+					json: { code: "file_too_large", message: "This photo is too big." },
+				}),
+			)
+			await writePost(page)
+			await attachFile(page, PHOTO_PATH)
+			await page.getByRole("button", { name: "Remove photo" }).waitFor()
+			await pressButtons(page, /^Post$/)
+			await page.getByText("Your photo didn’t upload").first().waitFor()
+		},
+	},
+	{
+		name: "sign-out-unsent-sheet",
+		user: "maya",
+		async open(page) {
+			await queuePostOffline(page)
+			await openFromTab("Profile", "Sign out")(page)
 		},
 	},
 	{

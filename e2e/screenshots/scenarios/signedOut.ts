@@ -4,7 +4,7 @@ import type { Backend, Scenario } from "../scenario"
 
 async function enterInviteCode(page: Page, code: string): Promise<void> {
 	await pressButtons(page, "I have an invite code")
-	await page.getByLabel("Invite code").fill(code)
+	await page.getByLabel("Invite code", { exact: true }).fill(code)
 	await pressButtons(page, "Continue")
 }
 
