@@ -108,6 +108,25 @@ export function findNextMissionIndex(rows: JourneyRow[]): number {
 	return earliestTime === Infinity ? -1 : dueTimes.indexOf(earliestTime)
 }
 
+/** How many nodes fit under a value's header on a small phone. */
+const VISIBLE_NODE_COUNT = 2
+
+/**
+ * Centres the row at `index`. A row near its header aligns that header to the top instead, since
+ * the previous value's header would be pinned above it.
+ */
+export function getScrollTarget(
+	rows: Pick<JourneyRow, "type">[],
+	index: number,
+): { index: number; viewPosition: number } {
+	const headerIndex = rows.findLastIndex(
+		({ type }, rowIndex) => type === "header" && rowIndex <= index,
+	)
+	return index - headerIndex <= VISIBLE_NODE_COUNT
+		? { index: Math.max(0, headerIndex), viewPosition: 0 }
+		: { index, viewPosition: 0.5 }
+}
+
 /** The index of the last finished mission of the value, or else of its header, or else -1. */
 export function findValueProgressIndex(rows: JourneyRow[], valueId: string): number {
 	return rows.findLastIndex(

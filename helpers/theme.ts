@@ -25,6 +25,7 @@ const lightColors = {
 	textMuted: "#566379",
 	border: "#E2E8F0",
 	track: "#DFE6F6",
+	selectedSegment: "#FFFFFF",
 	inputOutline: "#8391A7",
 	primary: "#CF1F69",
 	onPrimary: "#FFFFFF",
@@ -49,7 +50,8 @@ const darkColors: typeof lightColors = {
 	text: "#F1F4FB",
 	textMuted: "#A3AFC6",
 	border: "#2E3754",
-	track: "#2E3754",
+	track: "#212942",
+	selectedSegment: "#343E60",
 	primary: "#FF8FB5",
 	onPrimary: "#3D0A20",
 	primaryContainer: "#40243C",
@@ -71,10 +73,10 @@ const lightAccents: Record<AccentName, Accent> = {
 	neutral: { fill: ACCENT_FILLS.neutral, text: "#566379", container: "#EDF0F7" },
 }
 
-// A dark container is 16% of the fill over the surface.
+// A dark container is 16% of the fill over the surface. Amber is warmer, since that mix is grey.
 const darkAccents: Record<AccentName, Accent> = {
 	rose: { fill: ACCENT_FILLS.rose, text: "#FF7AA7", container: "#412F4B" },
-	amber: { fill: ACCENT_FILLS.amber, text: ACCENT_FILLS.amber, container: "#413B3D" },
+	amber: { fill: ACCENT_FILLS.amber, text: ACCENT_FILLS.amber, container: "#47371F" },
 	mint: { fill: ACCENT_FILLS.mint, text: ACCENT_FILLS.mint, container: "#253F51" },
 	violet: { fill: ACCENT_FILLS.violet, text: "#B39BFB", container: "#33345A" },
 	sky: { fill: ACCENT_FILLS.sky, text: "#6FAEFB", container: "#28395A" },

@@ -62,7 +62,7 @@ export function InviteCodeForm({ linkCode, onVerified }: InviteCodeFormProps) {
 						control={control}
 						name="code"
 						label="Invite code"
-						placeholder="ABCD-EFGH-JKMN"
+						placeholder="XXXX-XXXX-XXXX"
 						hint="Big or small letters both work."
 						autoFocus={!linkCode}
 						autoCapitalize="characters"

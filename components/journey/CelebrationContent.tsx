@@ -1,6 +1,7 @@
 import { useEffect } from "react"
 import { StyleSheet } from "react-native"
 import { formatCount, getFirstName } from "../../helpers/text"
+import { spacing } from "../../helpers/theme"
 import { useAnnouncement } from "../../hooks/useAnnouncement"
 import { useServices } from "../../hooks/useAppRuntime"
 import { useCountUp } from "../../hooks/useCountUp"
@@ -62,7 +63,7 @@ export function CelebrationContent({ celebration }: { celebration: Celebration }
 						)
 					}
 				/>
-				<Column gap="xxs">
+				<Column gap="xxs" style={styles.heading}>
 					<Text weight="extraBold" color="primary" align="center">
 						{overline}
 					</Text>
@@ -120,4 +121,7 @@ export function CelebrationContent({ celebration }: { celebration: Celebration }
 	)
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 } })
+const styles = StyleSheet.create({
+	content: { flexGrow: 1 },
+	heading: { marginVertical: spacing.xs },
+})

@@ -7,6 +7,7 @@ import { useReducedMotion } from "react-native-reanimated"
 import {
 	findNextMissionIndex,
 	findValueProgressIndex,
+	getScrollTarget,
 	type JourneyRow,
 } from "../../helpers/journeyRows"
 import { spacing } from "../../helpers/theme"
@@ -36,7 +37,7 @@ export function JourneyPath({ classId, rows, refresh }: JourneyPathProps) {
 
 	const scrollToTarget = useEffectEvent((valueId: string | undefined, animated: boolean) => {
 		const index = valueId ? findValueProgressIndex(rows, valueId) : nextIndex
-		void listRef.current?.scrollToIndex({ index: Math.max(0, index), viewPosition: 0.5, animated })
+		void listRef.current?.scrollToIndex({ ...getScrollTarget(rows, index), animated })
 	})
 
 	// Each navigation creates new `params`, so the same `valueId` scrolls again.

@@ -1,5 +1,6 @@
 import { View } from "react-native"
 import { radius, spacing } from "../../helpers/theme"
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout"
 import { createThemedStyles, useTheme } from "../../hooks/useTheme"
 import type { Schemas } from "../../types/records"
 import { Card } from "../ui/Card"
@@ -18,13 +19,16 @@ export function ValueHeader({ value, isPinned }: ValueHeaderProps) {
 	const styles = useStyles()
 	const { valueId, name, icon, accentColor, approvedCount, missionCount, percent } = value
 	const backgroundColor = useTheme().accents[accentColor].fill
+	const isCompact = useIsCompactLayout()
 	return (
 		<View aria-hidden={isPinned} style={styles.header}>
 			<Card accent={accentColor} style={styles.card}>
 				<Row gap="sm">
-					<View style={[styles.tile, { backgroundColor }]}>
-						<Icon name={icon} size={26} color="onMedia" />
-					</View>
+					{!isCompact && (
+						<View style={[styles.tile, { backgroundColor }]}>
+							<Icon name={icon} size={26} color="onMedia" />
+						</View>
+					)}
 					<Column fill gap="xs">
 						<Row justify="space-between" wrap style={styles.heading}>
 							<Text

@@ -14,10 +14,18 @@ export function BrandMark() {
 				</Column>
 				<Patch icon="star" accent="amber" size={78} />
 			</Row>
-			<Text role="heading" variant="display" color="primary" style={styles.name}>
+			<Text
+				role="heading"
+				variant="display"
+				color="primary"
+				maxFontSizeMultiplier={1.4}
+				style={styles.name}
+			>
 				Kindpatch
 			</Text>
-			<Text color="textMuted">Small missions. Big values.</Text>
+			<Text color="textMuted" align="center">
+				Small missions. Big values.
+			</Text>
 		</Column>
 	)
 }

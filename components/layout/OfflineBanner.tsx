@@ -21,8 +21,18 @@ export function OfflineBanner() {
 	return (
 		<Row role="status" style={styles.banner}>
 			<Icon name="cloud-offline" size={18} color="onInverseSurface" />
-			<Text variant="small" color="onInverseSurface" style={styles.message}>
-				<Text variant="small" weight="extraBold" color="onInverseSurface">
+			<Text
+				variant="small"
+				color="onInverseSurface"
+				maxFontSizeMultiplier={1.4}
+				style={styles.message}
+			>
+				<Text
+					variant="small"
+					weight="extraBold"
+					color="onInverseSurface"
+					maxFontSizeMultiplier={1.4}
+				>
 					Offline
 				</Text>
 				{savedAt !== undefined && ` · ${describeSaveTime(savedAt)}`}

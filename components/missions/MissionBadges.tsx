@@ -5,7 +5,6 @@ import { useUserSelector } from "../../hooks/useSession"
 import type { DisplayedMission } from "../../hooks/useStudentMissions"
 import { Badge } from "../ui/Badge"
 import type { IconName } from "../ui/Icon"
-import { Row } from "../ui/Stack"
 import { UploadStatusBadge } from "../uploads/UploadStatusBadge"
 
 function getProofIcon(proofTypes: ProofType[]): IconName {
@@ -30,12 +29,13 @@ function AvailableBadges({ mission }: { mission: DisplayedMission }) {
 	)
 }
 
+/** The badges of a mission's card, for a parent that lays them out in a wrapping row. */
 export function MissionBadges({ mission }: { mission: DisplayedMission }) {
 	const { status, attempts, proofTypes, queuedSubmission, queuedWithdrawal } = mission
 	const latestAttempt = attempts.at(-1)
 	const queueItem = queuedSubmission ?? queuedWithdrawal
 	return (
-		<Row wrap>
+		<>
 			{queueItem && <UploadStatusBadge item={queueItem} />}
 			{status === "available" && <AvailableBadges mission={mission} />}
 			{status === "in_review" && latestAttempt?.status === "submitted" && (
@@ -55,6 +55,6 @@ export function MissionBadges({ mission }: { mission: DisplayedMission }) {
 				<Badge label="late" icon="time" accent="amber" />
 			)}
 			<Badge label={formatProofTypes(proofTypes)} icon={getProofIcon(proofTypes)} />
-		</Row>
+		</>
 	)
 }

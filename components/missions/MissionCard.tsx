@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
-import { useWindowDimensions } from "react-native"
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout"
 import type { DisplayedMission } from "../../hooks/useStudentMissions"
 import { Card } from "../ui/Card"
 import { IconTile } from "../ui/IconTile"
@@ -8,12 +8,11 @@ import { Column, Row } from "../ui/Stack"
 import { Text } from "../ui/Text"
 import { MissionBadges } from "./MissionBadges"
 
-const NARROW_WINDOW_WIDTH = 360
-
 export function MissionCard({ mission }: { mission: DisplayedMission }) {
 	const navigation = useNavigation()
 	const { classId, releaseId, title, value, points, status, queuedSubmission } = mission
-	const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH
+	const isCompact = useIsCompactLayout()
+	const pointsBadge = <PointsBadge points={points} isReward />
 	const accent = status === "attempt_limit_reached" ? "neutral" : value.accentColor
 	return (
 		<Card
@@ -21,7 +20,7 @@ export function MissionCard({ mission }: { mission: DisplayedMission }) {
 			onPress={() => navigation.navigate("MissionDetail", { classId, releaseId })}
 		>
 			<Row gap="sm">
-				<IconTile icon={value.icon} accent={accent} size={isNarrow ? 40 : 52} />
+				<IconTile icon={value.icon} accent={accent} size={isCompact ? 40 : 52} />
 				<Column fill>
 					<Text variant="caption" weight="extraBold" accent={accent} numberOfLines={1}>
 						{value.name}
@@ -30,9 +29,12 @@ export function MissionCard({ mission }: { mission: DisplayedMission }) {
 						{title}
 					</Text>
 				</Column>
-				<PointsBadge points={points} isReward />
+				{!isCompact && pointsBadge}
 			</Row>
-			<MissionBadges mission={mission} />
+			<Row wrap>
+				{isCompact && pointsBadge}
+				<MissionBadges mission={mission} />
+			</Row>
 		</Card>
 	)
 }

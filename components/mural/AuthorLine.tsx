@@ -2,6 +2,7 @@ import { useEffect, useReducer } from "react"
 import { StyleSheet } from "react-native"
 import { formatTimeAgo } from "../../helpers/dates"
 import { spacing } from "../../helpers/theme"
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout"
 import type { Person } from "../../types/records"
 import { RoleBadge } from "../ui/RoleBadge"
 import { Column, Row } from "../ui/Stack"
@@ -22,23 +23,28 @@ export function AuthorLine({ author, createdAt, isEdited }: AuthorLineProps) {
 		const timer = setInterval(forceRender, CLOCK_INTERVAL_MS)
 		return () => clearInterval(timer)
 	}, [])
+	const isCompact = useIsCompactLayout()
+	const badge = <RoleBadge userRole={author.role} />
 	return (
 		<Column fill>
-			<Row wrap style={styles.nameRow}>
+			<Row wrap style={styles.line}>
 				<Text weight="extraBold" numberOfLines={2} style={styles.name}>
 					{author.name}
 				</Text>
-				<RoleBadge userRole={author.role} />
+				{!isCompact && badge}
 			</Row>
-			<Text variant="caption" color="textMuted">
-				{formatTimeAgo(createdAt)}
-				{isEdited && " · Edited"}
-			</Text>
+			<Row wrap style={styles.line}>
+				{isCompact && badge}
+				<Text variant="caption" color="textMuted">
+					{formatTimeAgo(createdAt)}
+					{isEdited && " · Edited"}
+				</Text>
+			</Row>
 		</Column>
 	)
 }
 
 const styles = StyleSheet.create({
-	nameRow: { rowGap: 0, columnGap: spacing.xs },
+	line: { rowGap: 0, columnGap: spacing.xs },
 	name: { flexShrink: 1 },
 })

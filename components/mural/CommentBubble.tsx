@@ -1,6 +1,7 @@
 import type { ReactNode } from "react"
-import { StyleSheet } from "react-native"
+import { View } from "react-native"
 import { radius, spacing } from "../../helpers/theme"
+import { createThemedStyles } from "../../hooks/useTheme"
 import type { Person } from "../../types/records"
 import { Avatar } from "../ui/Avatar"
 import { Card } from "../ui/Card"
@@ -19,9 +20,12 @@ interface CommentBubbleProps {
 
 export function CommentBubble(props: CommentBubbleProps) {
 	const { author, createdAt, text, menu, badge, isPending } = props
+	const styles = useStyles()
 	return (
 		<Row align="flex-start">
-			<Avatar person={author} size={36} />
+			<View style={styles.avatarRing}>
+				<Avatar person={author} size={34} />
+			</View>
 			<Card isPending={isPending} style={styles.bubble}>
 				<Row gap="sm">
 					<AuthorLine author={author} createdAt={createdAt} />
@@ -34,7 +38,8 @@ export function CommentBubble(props: CommentBubbleProps) {
 	)
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
+	avatarRing: { padding: 2, borderRadius: radius.pill, backgroundColor: colors.surface },
 	bubble: {
 		flex: 1,
 		gap: spacing.xxs,
@@ -43,4 +48,4 @@ const styles = StyleSheet.create({
 		borderRadius: radius.button,
 		borderTopLeftRadius: spacing.xxs,
 	},
-})
+}))

@@ -1,16 +1,17 @@
 import type { FlashListRef } from "@shopify/flash-list"
 import { useEffect, useRef, type ReactElement } from "react"
-import { ActivityIndicator, StyleSheet } from "react-native"
+import { StyleSheet } from "react-native"
 import { useKeyboardState } from "react-native-keyboard-controller"
 import { spacing } from "../../helpers/theme"
 import type { ActiveClass } from "../../hooks/useActiveClass"
 import type { PagedQuery } from "../../hooks/useApiQuery"
 import { useComments, type CommentRow } from "../../hooks/useComments"
 import { useIsOnline } from "../../hooks/useSession"
-import { useTheme } from "../../hooks/useTheme"
 import { Button } from "../ui/Button"
+import { IconTile } from "../ui/IconTile"
 import { List } from "../ui/List"
 import { SectionHeader } from "../ui/SectionHeader"
+import { SkeletonCard } from "../ui/Skeleton"
 import { Column } from "../ui/Stack"
 import { Text } from "../ui/Text"
 import { CommentItem, UnsentCommentItem } from "./CommentItem"
@@ -64,16 +65,25 @@ export function CommentThread({ postId, schoolClass, postCard, refreshPost }: Co
 }
 
 function ThreadStatus({ query }: { query: PagedQuery<unknown> }) {
-	const { colors } = useTheme()
 	const isOnline = useIsOnline()
 	if (!query.data && !query.error && isOnline) {
-		return <ActivityIndicator aria-label="Loading" color={colors.primary} style={styles.status} />
+		return (
+			<Column accessible role="progressbar" aria-label="Loading" gap="sm">
+				<SkeletonCard />
+				<SkeletonCard />
+			</Column>
+		)
 	}
 	const failure = isOnline
 		? "The comments didn’t load."
 		: "Connect to the internet to see the comments."
 	return (
-		<Column align="center" style={styles.status}>
+		<Column align="center" gap="xs" style={styles.status}>
+			<IconTile
+				icon={query.data ? "chatbubble-ellipses" : "rainy"}
+				accent={query.data ? "rose" : "amber"}
+				size={52}
+			/>
 			<Text color="textMuted" align="center">
 				{query.data ? "No comments yet." : failure}
 			</Text>

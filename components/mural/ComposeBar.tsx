@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import { StyleSheet } from "react-native"
 import { spacing } from "../../helpers/theme"
 import type { ActiveClass } from "../../hooks/useActiveClass"
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout"
 import { useProfile } from "../../hooks/useProfile"
 import { useUserSelector } from "../../hooks/useSession"
 import type { RootParams } from "../../types/navigation"
@@ -18,6 +19,7 @@ export function ComposeBar({ schoolClass }: { schoolClass: ActiveClass }) {
 	const navigation = useNavigation()
 	const profile = useProfile()
 	const hasDraft = useUserSelector(({ drafts }) => `post:${classId}` in drafts)
+	const isCompact = useIsCompactLayout()
 	if (archived) return null
 	if (isMuted) return <MutedNotice />
 
@@ -27,7 +29,7 @@ export function ComposeBar({ schoolClass }: { schoolClass: ActiveClass }) {
 	return (
 		<Card style={styles.bar}>
 			<Touchable aria-label={prompt} onPress={() => openComposer()} style={styles.prompt}>
-				<Avatar person={profile} size={40} />
+				{!isCompact && <Avatar person={profile} size={40} />}
 				<Text color={hasDraft ? "primary" : "textMuted"} numberOfLines={2} style={styles.text}>
 					{prompt}
 				</Text>
@@ -56,6 +58,6 @@ const styles = StyleSheet.create({
 		paddingVertical: 6,
 		paddingHorizontal: spacing.xs,
 	},
-	prompt: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.sm },
-	text: { flex: 1 },
+	prompt: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.xxs },
+	text: { flex: 1, marginLeft: spacing.xs },
 })

@@ -33,7 +33,7 @@ export function NotificationSummary({ item, caption, isCompact }: NotificationSu
 				<Text
 					variant={isCompact ? "small" : "body"}
 					weight="extraBold"
-					numberOfLines={isCompact ? 1 : 3}
+					numberOfLines={isCompact ? 1 : undefined}
 				>
 					{title}
 				</Text>

@@ -26,13 +26,15 @@ export function PatchGrid({ patches, progress }: Pick<Profile, "patches" | "prog
 					const approvedCount = progress.find((value) => value.valueId === valueId)?.approvedCount
 					const caption = awardedAt
 						? formatDate(awardedAt)
-						: `${ruleMissionsApproved - (approvedCount ?? 0)} more to go`
+						: `${ruleMissionsApproved - (approvedCount ?? 0)} more`
 					return (
 						<View
 							key={id}
 							accessible
 							role="img"
-							aria-label={`${name}, ${awardedAt ? "earned" : "locked,"} ${caption}`}
+							aria-label={
+								awardedAt ? `${name}, earned ${caption}` : `${name}, locked, ${caption} to go`
+							}
 							style={[styles.cell, { width: `${100 / columnCount}%` }]}
 						>
 							<Patch

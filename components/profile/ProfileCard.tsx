@@ -2,6 +2,7 @@ import type { ReactNode } from "react"
 import { StyleSheet } from "react-native"
 import { formatNumber } from "../../helpers/text"
 import { radius, spacing, type AccentName } from "../../helpers/theme"
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout"
 import { useTheme } from "../../hooks/useTheme"
 import type { Profile } from "../../types/records"
 import { Avatar } from "../ui/Avatar"
@@ -20,23 +21,31 @@ interface ProfileCardProps {
 export function ProfileCard({ profile, localPhotoUri, action }: ProfileCardProps) {
 	const missionCount = profile.progress.reduce((sum, value) => sum + value.approvedCount, 0)
 	const patchCount = profile.patches.filter((patch) => patch.awardedAt).length
+	const isCompact = useIsCompactLayout()
+	const contactDetails = (
+		<Column>
+			{" "}
+			<Text variant="small" color="textMuted" selectable>
+				{profile.email}
+			</Text>
+			{!!profile.phone && (
+				<Text variant="small" color="textMuted" selectable>
+					{profile.phone}
+				</Text>
+			)}
+		</Column>
+	)
 	return (
 		<Card>
 			<Row gap="sm">
-				<Avatar person={profile} size={64} localUri={localPhotoUri} />
+				<Avatar person={profile} size={isCompact ? 48 : 64} localUri={localPhotoUri} />
 				<Column fill>
 					<Text variant="subtitle">{profile.name}</Text>
-					<Text variant="small" color="textMuted" selectable>
-						{profile.email}
-					</Text>
-					{!!profile.phone && (
-						<Text variant="small" color="textMuted" selectable>
-							{profile.phone}
-						</Text>
-					)}
+					{!isCompact && contactDetails}
 				</Column>
 				{action}
 			</Row>
+			{isCompact && contactDetails}
 			<Row wrap>
 				<RoleBadge userRole={profile.role} />
 				{profile.classes.map(({ id, name, archived }) => (

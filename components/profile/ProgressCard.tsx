@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native"
 import type { Profile } from "../../types/records"
 import { Card } from "../ui/Card"
 import { IconTile } from "../ui/IconTile"
@@ -21,8 +22,8 @@ export function ProgressCard({ title, progress }: ProgressCardProps) {
 					<Row key={valueId} gap="sm">
 						<IconTile icon={icon} accent={accentColor} size={36} />
 						<Column fill gap="xxs">
-							<Row justify="space-between" wrap>
-								<Text variant="small" weight="extraBold">
+							<Row justify="space-between" wrap style={styles.heading}>
+								<Text variant="small" weight="extraBold" style={styles.name}>
 									{name}
 								</Text>
 								<Text variant="small" color="textMuted">
@@ -40,3 +41,5 @@ export function ProgressCard({ title, progress }: ProgressCardProps) {
 		</Card>
 	)
 }
+
+const styles = StyleSheet.create({ heading: { rowGap: 0 }, name: { flexShrink: 1 } })

@@ -26,7 +26,8 @@ export function Badge({ label, accent = "neutral", icon, spokenLabel, isLarge }:
 				variant={isLarge ? "small" : "caption"}
 				weight="extraBold"
 				accent={accent}
-				numberOfLines={1}
+				numberOfLines={2}
+				maxFontSizeMultiplier={isLarge ? 1.4 : 2}
 				style={styles.label}
 			>
 				{label}
@@ -43,7 +44,7 @@ const styles = StyleSheet.create({
 		maxWidth: "100%",
 		paddingHorizontal: 10,
 		paddingVertical: spacing.xxs,
-		borderRadius: radius.pill,
+		borderRadius: radius.button,
 	},
 	large: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
 	label: { flexShrink: 1 },

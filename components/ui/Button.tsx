@@ -10,6 +10,7 @@ const LABEL_COLORS = {
 	tonal: "onPrimaryContainer",
 	surface: "primary",
 	text: "primary",
+	muted: "textMuted",
 	danger: "error",
 } satisfies Record<string, ColorName>
 
@@ -86,5 +87,6 @@ const useVariantStyles = createThemedStyles(({ colors, accents }) => ({
 	tonal: { backgroundColor: colors.primaryContainer },
 	surface: { backgroundColor: colors.surface },
 	text: { paddingHorizontal: spacing.xs },
+	muted: { paddingHorizontal: spacing.xs },
 	danger: { backgroundColor: accents.red.container },
 }))

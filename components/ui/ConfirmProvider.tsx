@@ -47,7 +47,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
 						/>
 						<Button
 							label={dialog.cancelLabel ?? "Cancel"}
-							variant="text"
+							variant="muted"
 							onPress={() => closeDialog(false)}
 						/>
 					</ScrollView>

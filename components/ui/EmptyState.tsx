@@ -1,11 +1,14 @@
 import Ionicons from "@expo/vector-icons/Ionicons"
-import { View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 import { radius, spacing, type AccentName } from "../../helpers/theme"
 import { createThemedStyles, useTheme } from "../../hooks/useTheme"
 import { Button } from "./Button"
 import type { IconName } from "./Icon"
 import { Patch } from "./Patch"
 import { Text } from "./Text"
+
+/** Narrow enough that a sentence breaks into lines of similar length. */
+const MESSAGE_WIDTH = 260
 
 export interface EmptyStateProps {
 	icon: IconName
@@ -18,6 +21,7 @@ export interface EmptyStateProps {
 export function EmptyState({ icon, accent = "sky", title, message, action }: EmptyStateProps) {
 	const styles = useStyles()
 	const { accents } = useTheme()
+	const { fontScale } = useWindowDimensions()
 	return (
 		<View style={styles.container}>
 			<View aria-hidden style={styles.halo}>
@@ -29,7 +33,7 @@ export function EmptyState({ icon, accent = "sky", title, message, action }: Emp
 				{title}
 			</Text>
 			{!!message && (
-				<Text color="textMuted" align="center">
+				<Text color="textMuted" align="center" style={{ maxWidth: MESSAGE_WIDTH * fontScale }}>
 					{message}
 				</Text>
 			)}

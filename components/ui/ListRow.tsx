@@ -1,5 +1,5 @@
 import type { ReactNode } from "react"
-import { StyleSheet, View } from "react-native"
+import { StyleSheet, useWindowDimensions, View } from "react-native"
 import { spacing, type ColorName } from "../../helpers/theme"
 import { Icon } from "./Icon"
 import { Column } from "./Stack"
@@ -25,15 +25,17 @@ export function ListRow({
 	style,
 	...props
 }: ListRowProps) {
+	// Larger text gets more lines, so that it shows as many words.
+	const lineFactor = Math.ceil(useWindowDimensions().fontScale)
 	const content = (
 		<>
 			{leading}
 			<Column fill>
-				<Text weight="extraBold" color={titleColor} numberOfLines={2}>
+				<Text weight="extraBold" color={titleColor} numberOfLines={2 * lineFactor}>
 					{title}
 				</Text>
 				{!!subtitle && (
-					<Text variant="small" color="textMuted" numberOfLines={3}>
+					<Text variant="small" color="textMuted" numberOfLines={3 * lineFactor}>
 						{subtitle}
 					</Text>
 				)}

@@ -50,7 +50,8 @@ export function Overlay({ label, onClose, style, children }: OverlayProps) {
 				onAccessibilityEscape={onClose}
 				style={[styles.fill, style]}
 			>
-				<Pressable role="button" aria-label="Close" onPress={onClose} style={styles.backdrop} />
+				{/* Screen readers use the Close or Cancel button that every overlay has. */}
+				<Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
 				{children}
 			</View>
 		</Portal>

@@ -16,7 +16,7 @@ function describeFailure(error: unknown, isOnline: boolean): EmptyStateProps {
 	if (isRefusal(error)) return { icon: "lock-closed", accent: "neutral", title: error.message }
 	if (isOnline) {
 		const message = getErrorMessage(error)
-		return { icon: "alert", accent: "amber", title: "This didn’t load", message }
+		return { icon: "rainy", accent: "amber", title: "This didn’t load", message }
 	}
 	return {
 		icon: "cloud-offline",

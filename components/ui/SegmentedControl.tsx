@@ -1,5 +1,6 @@
 import { View } from "react-native"
 import { radius, spacing } from "../../helpers/theme"
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout"
 import { createThemedStyles } from "../../hooks/useTheme"
 import { Text } from "./Text"
 import { Touchable } from "./Touchable"
@@ -16,6 +17,7 @@ export function SegmentedControl<Value extends string>({
 	onChange,
 }: SegmentedControlProps<Value>) {
 	const styles = useStyles()
+	const isCompact = useIsCompactLayout()
 	return (
 		<View role="tablist" style={styles.track}>
 			{segments.map((segment) => {
@@ -26,7 +28,11 @@ export function SegmentedControl<Value extends string>({
 						role="tab"
 						aria-selected={isSelected}
 						onPress={() => onChange(segment.value)}
-						style={[styles.segment, isSelected && styles.selected]}
+						style={[
+							styles.segment,
+							isCompact && styles.fittedSegment,
+							isSelected && styles.selected,
+						]}
 					>
 						<Text
 							variant="small"
@@ -51,6 +57,13 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
 		borderRadius: radius.button,
 		backgroundColor: colors.track,
 	},
-	segment: { flex: 1, paddingHorizontal: spacing.xxs, borderRadius: radius.button - 3 },
-	selected: { backgroundColor: colors.surface, boxShadow: shadows.card },
+	segment: {
+		flexGrow: 1,
+		flexShrink: 1,
+		flexBasis: 0,
+		paddingHorizontal: spacing.xxs,
+		borderRadius: radius.button - 3,
+	},
+	fittedSegment: { flexBasis: "auto" },
+	selected: { backgroundColor: colors.selectedSegment, boxShadow: shadows.card },
 }))

@@ -1,10 +1,12 @@
 import type { ReactNode } from "react"
-import { ScrollView, View } from "react-native"
+import { ScrollView } from "react-native"
 import Animated, { SlideInDown } from "react-native-reanimated"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { radius, spacing } from "../../helpers/theme"
 import { createThemedStyles } from "../../hooks/useTheme"
+import { IconButton } from "./IconButton"
 import { Overlay } from "./Overlay"
+import { Row } from "./Stack"
 import { Text } from "./Text"
 
 export interface SheetProps {
@@ -22,10 +24,18 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
 	return (
 		<Overlay label={title} onClose={onClose} style={styles.overlay}>
 			<Animated.View entering={SlideInDown.duration(200)} style={styles.sheet}>
-				<View style={styles.handle} />
-				<Text role="heading" variant="subtitle" numberOfLines={2} style={styles.title}>
-					{title}
-				</Text>
+				<Row style={styles.header}>
+					<Text role="heading" variant="subtitle" numberOfLines={3} style={styles.title}>
+						{title}
+					</Text>
+					<IconButton
+						icon="close"
+						label="Close"
+						variant="disc"
+						color="textMuted"
+						onPress={onClose}
+					/>
+				</Row>
 				<ScrollView
 					contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.lg }]}
 				>
@@ -44,14 +54,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
 		borderTopRightRadius: radius.sheet,
 		backgroundColor: colors.surface,
 	},
-	handle: {
-		alignSelf: "center",
-		width: 40,
-		height: 4,
-		marginVertical: spacing.sm,
-		borderRadius: radius.pill,
-		backgroundColor: colors.border,
-	},
-	title: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+	header: { padding: spacing.md, paddingLeft: spacing.lg, paddingBottom: spacing.xs },
+	title: { flex: 1 },
 	content: { gap: spacing.xs, paddingHorizontal: spacing.lg },
 }))

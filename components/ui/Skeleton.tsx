@@ -4,39 +4,68 @@ import { createThemedStyles } from "../../hooks/useTheme"
 import { Card } from "./Card"
 import { Column, Row } from "./Stack"
 
-const SHAPES = {
+const CARD_SHAPES = {
 	rows: { cardCount: 6, bodyHeight: 0 },
 	cards: { cardCount: 4, bodyHeight: 24 },
 	media: { cardCount: 2, bodyHeight: 180 },
 }
+const PATH_NODE_OFFSETS = ["22%", "52%", "16%", "48%", "22%"] as const
 
-export type SkeletonShape = keyof typeof SHAPES
+export type SkeletonShape = keyof typeof CARD_SHAPES | "path"
+
+export function SkeletonCard({ bodyHeight = 0 }: { bodyHeight?: number }) {
+	const styles = useStyles()
+	return (
+		<Card>
+			<Row gap="sm">
+				<View style={[styles.block, styles.avatar]} />
+				<Column fill gap="xs">
+					<View style={[styles.block, styles.title]} />
+					<View style={[styles.block, styles.subtitle]} />
+				</Column>
+			</Row>
+			{bodyHeight > 0 && <View style={[styles.block, { height: bodyHeight }]} />}
+		</Card>
+	)
+}
+
+function SkeletonPath() {
+	const styles = useStyles()
+	return (
+		<>
+			<SkeletonCard />
+			{PATH_NODE_OFFSETS.map((marginLeft, index) => (
+				<View key={index} style={[styles.node, { marginLeft }]} />
+			))}
+		</>
+	)
+}
+
+function SkeletonCards({ cardCount, bodyHeight }: { cardCount: number; bodyHeight: number }) {
+	return Array.from({ length: cardCount }, (_, index) => (
+		<SkeletonCard key={index} bodyHeight={bodyHeight} />
+	))
+}
 
 export function Skeleton({ shape }: { shape: SkeletonShape }) {
-	const styles = useStyles()
-	const { cardCount, bodyHeight } = SHAPES[shape]
 	return (
-		<View accessible role="progressbar" aria-label="Loading" style={styles.container}>
-			{Array.from({ length: cardCount }, (_, index) => (
-				<Card key={index}>
-					<Row gap="sm">
-						<View style={[styles.block, styles.avatar]} />
-						<Column fill gap="xs">
-							<View style={[styles.block, styles.title]} />
-							<View style={[styles.block, styles.subtitle]} />
-						</Column>
-					</Row>
-					{bodyHeight > 0 && <View style={[styles.block, { height: bodyHeight }]} />}
-				</Card>
-			))}
+		<View accessible role="progressbar" aria-label="Loading" style={useStyles().container}>
+			{shape === "path" ? <SkeletonPath /> : <SkeletonCards {...CARD_SHAPES[shape]} />}
 		</View>
 	)
 }
 
-const useStyles = createThemedStyles(({ accents }) => ({
+const useStyles = createThemedStyles(({ colors, accents }) => ({
 	container: { flex: 1, gap: spacing.sm, padding: spacing.md, overflow: "hidden" },
 	block: { borderRadius: radius.input, backgroundColor: accents.neutral.container },
 	avatar: { width: 44, height: 44 },
+	node: {
+		width: 72,
+		height: 72,
+		marginVertical: spacing.md,
+		borderRadius: radius.pill,
+		backgroundColor: colors.track,
+	},
 	title: { width: "65%", height: 14 },
 	subtitle: { width: "40%", height: 12 },
 }))

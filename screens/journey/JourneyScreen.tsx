@@ -19,7 +19,7 @@ function ClassJourney({ classId }: { classId: string }) {
 	}, [values, missions])
 
 	return (
-		<QueryContent query={{ ...query, data: rows }} skeleton="rows">
+		<QueryContent query={{ ...query, data: rows }} skeleton="path">
 			{(loadedRows) => (
 				<JourneyPath classId={classId} rows={loadedRows} refresh={() => invalidate("/me")} />
 			)}

@@ -56,7 +56,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<"ChangePassword
 						onSubmitEditing={submit}
 					/>
 					<ErrorNotice message={formError} />
-					<Notice icon="phone-portrait" message="You will be signed out on your other phones." />
+					<Notice message="You will be signed out on your other phones." />
 				</Card>
 			</ScrollContent>
 		</DetailScreen>

@@ -20,6 +20,7 @@ const TEXT_PAIRS: [ColorName, ColorName][] = [
 	["textMuted", "background"],
 	["textMuted", "track"],
 	["primary", "surface"],
+	["primary", "selectedSegment"],
 	["primary", "background"],
 	["error", "surface"],
 	["error", "background"],
