@@ -56,7 +56,8 @@ export async function scaleText(scale: number): Promise<void> {
 			if (state?.fontScale) hook.queue?.dispatch({ ...state, fontScale: scale })
 		}
 	}
-	await new Promise((resolve) => requestIdleCallback(resolve))
+	// React renders in a task that is queued before this one.
+	await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)))
 
 	const scaledSizes = listTextElements().map((element) => {
 		const limits = [...listAncestors(element)].map(({ memoizedProps: props }) =>
