@@ -8,15 +8,9 @@ import {
 	addValue,
 } from "../../dev/fakeServer/missionRecords"
 import { addClass } from "../../dev/fakeServer/state"
-import { fillField, pressButton, pressTab, renderApp } from "../support/renderApp"
+import { fillField, pressButton, pressTab, renderApp, setOnline } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
-import {
-	approveSubmission,
-	openMission,
-	releaseMission,
-	restartApp,
-	setOnline,
-} from "./missionScenarios"
+import { approveSubmission, openMission, releaseMission, restartApp } from "./missionScenarios"
 
 const NODE_LABEL_PATTERN = /, \d+ points|Coming soon| patch, /
 const CELEBRATION_TITLE = "Well done, Maya!"

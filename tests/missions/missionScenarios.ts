@@ -23,10 +23,6 @@ export async function approveSubmission(
 	await act(async () => applyReview(context, submission, { outcome: "approve", feedback }))
 }
 
-export async function setOnline({ services }: TestEnvironment, isOnline: boolean): Promise<void> {
-	await act(async () => services.network.setOnline(isOnline))
-}
-
 export async function restartApp(environment: TestEnvironment): Promise<void> {
 	screen.unmount()
 	await renderApp(environment)

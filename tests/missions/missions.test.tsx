@@ -5,9 +5,9 @@ import { addMedia } from "../../dev/fakeServer/routes/media"
 import { addClass, enrollUser } from "../../dev/fakeServer/state"
 import type { ProofType } from "../../helpers/proof"
 import { attachMedia } from "../support/media"
-import { fillField, pressButton, pressTab, renderApp } from "../support/renderApp"
+import { fillField, pressButton, pressTab, renderApp, setOnline } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
-import { openMission, releaseMission, restartApp, setOnline } from "./missionScenarios"
+import { openMission, releaseMission, restartApp } from "./missionScenarios"
 
 const TEXT_LABEL = "Tell what you did"
 const YESTERDAY = dayjs().subtract(1, "day").toISOString()

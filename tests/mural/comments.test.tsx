@@ -2,14 +2,13 @@ import { screen, waitFor } from "@testing-library/react-native"
 import { addComment, addPost } from "../../dev/fakeServer/routes/mural"
 import type { Post } from "../../helpers/posts"
 import type { Profile } from "../../types/records"
-import { fillField, pressButton, renderApp } from "../support/renderApp"
+import { fillField, pressButton, renderApp, setOnline } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 import {
 	chooseAction,
 	COMMENT_FIELD,
 	emitPostEvent,
 	getStoredText,
-	setOnline,
 	waitForEmptyQueue,
 	waitForRemoval,
 	writeComment,

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native"
 import * as postReactions from "../../components/mural/PostReactions"
 import { addPost } from "../../dev/fakeServer/routes/mural"
-import { fillField, pressButton, pressTab, renderApp } from "../support/renderApp"
+import { fillField, pressButton, pressTab, renderApp, setOnline } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 import {
 	addPosts,
@@ -9,7 +9,6 @@ import {
 	getStoredText,
 	POST_FIELD,
 	scrollFeed,
-	setOnline,
 	waitForEmptyQueue,
 	waitForRemoval,
 } from "./support"

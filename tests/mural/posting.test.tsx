@@ -3,13 +3,12 @@ import { addPost } from "../../dev/fakeServer/routes/mural"
 import { addClass, enrollUser } from "../../dev/fakeServer/state"
 import type { PreparedMedia } from "../../services/types"
 import { attachMedia } from "../support/media"
-import { fillField, pressButton, renderApp } from "../support/renderApp"
+import { fillField, pressButton, renderApp, setOnline } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 import {
 	chooseAction,
 	getStoredText,
 	POST_FIELD,
-	setOnline,
 	waitForEmptyQueue,
 	waitForRemoval,
 	writePost,

@@ -24,10 +24,6 @@ export function emitPostEvent(
 	return act(async () => sockets.emit(name, { classId, postId, ...(commentId && { commentId }) }))
 }
 
-export function setOnline({ services }: TestEnvironment, isOnline: boolean): Promise<void> {
-	return act(async () => services.network.setOnline(isOnline))
-}
-
 export function getStoredText({ services }: TestEnvironment): string {
 	return [...services.storage.rows.values()].join()
 }

@@ -148,13 +148,25 @@ test("a rejected socket checks the session and reconnects later", () => {
 	expect(socket.connect).toHaveBeenCalledTimes(1)
 })
 
-test("stopping closes the socket and cancels the reconnection", () => {
+test("stopping closes the socket", () => {
+	realtime.stop()
+
+	expect(socket.disconnect).toHaveBeenCalled()
+})
+
+test("stopping removes the foreground listener", () => {
+	removeAppStateListener.mockClear()
+
+	realtime.stop()
+
+	expect(removeAppStateListener).toHaveBeenCalled()
+})
+
+test("stopping cancels the reconnection", () => {
 	loseConnection({ isRejected: true })
 
 	realtime.stop()
 	jest.advanceTimersByTime(15_000)
 
-	expect(socket.disconnect).toHaveBeenCalled()
 	expect(socket.connect).not.toHaveBeenCalled()
-	expect(removeAppStateListener).toHaveBeenCalled()
 })

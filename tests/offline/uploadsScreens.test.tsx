@@ -6,13 +6,19 @@ import {
 	COMMENT_FIELD,
 	getStoredText,
 	POST_FIELD,
-	setOnline,
 	waitForEmptyQueue,
 	writeComment,
 	writePost,
 } from "../mural/support"
 import { attachMedia } from "../support/media"
-import { fillField, pressButton, pressButtons, pressTab, renderApp } from "../support/renderApp"
+import {
+	fillField,
+	pressButton,
+	pressButtons,
+	pressTab,
+	renderApp,
+	setOnline,
+} from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 
 const BANNER = /1 upload not sent yet/

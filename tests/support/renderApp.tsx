@@ -36,3 +36,7 @@ export async function pressTab(name: string | RegExp): Promise<void> {
 export async function fillField(label: string, text: string): Promise<void> {
 	fireEvent.changeText(await screen.findByLabelText(label), text)
 }
+
+export async function setOnline({ services }: TestEnvironment, isOnline: boolean): Promise<void> {
+	await act(async () => services.network.setOnline(isOnline))
+}
