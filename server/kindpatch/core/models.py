@@ -4,7 +4,7 @@ from datetime import UTC, datetime
 from typing import Annotated, Any, ClassVar, Literal, get_args
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, DateTime, MetaData, Text, func
+from sqlalchemy import CheckConstraint, DateTime, Index, MetaData, Text, func
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 
@@ -35,6 +35,16 @@ def create_literal_check(column_name: str, literal_type: Any) -> CheckConstraint
     """Restrict `column_name` to the members of `literal_type`."""
     members = ", ".join(f"'{member}'" for member in get_args(literal_type))
     return CheckConstraint(f"{column_name} IN ({members})", name=column_name)
+
+
+def create_search_index(table_name: str, column_name: str) -> Index:
+    """A trigram index, which finds a substring of three characters or more."""
+    return Index(
+        f"ix_{table_name}_{column_name}_trigrams",
+        column_name,
+        postgresql_using="gin",
+        postgresql_ops={column_name: "gin_trgm_ops"},
+    )
 
 
 def apply_changes(record: Base, changes: dict[str, Any]) -> None:

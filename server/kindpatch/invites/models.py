@@ -5,7 +5,13 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index, and_, case, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kindpatch.core.models import Base, CreationTime, PrimaryKey, create_literal_check
+from kindpatch.core.models import (
+    Base,
+    CreationTime,
+    PrimaryKey,
+    create_literal_check,
+    create_search_index,
+)
 from kindpatch.users.models import Role
 
 InviteStatus = Literal["open", "expired", "used", "revoked"]
@@ -21,6 +27,9 @@ class Invite(Base):
         CheckConstraint("role <> 'student' OR class_id IS NOT NULL", name="student_has_class"),
         Index(None, "created_at", "id"),
         Index(None, "mail_status", postgresql_where=text("mail_status IN ('pending', 'failed')")),
+        Index(None, "expires_at", postgresql_where=text("used_at IS NULL AND revoked_at IS NULL")),
+        create_search_index("invites", "name"),
+        create_search_index("invites", "email"),
     )
 
     id: Mapped[PrimaryKey]

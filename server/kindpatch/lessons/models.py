@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kindpatch.core.models import Base, CreationTime, PrimaryKey
+from kindpatch.core.models import Base, CreationTime, PrimaryKey, create_search_index
 
 
 class Lesson(Base):
@@ -13,6 +13,7 @@ class Lesson(Base):
         CheckConstraint("duration_min > 0", name="duration"),
         Index(None, "class_id", "starts_at", "id"),
         Index(None, "starts_at", "id"),
+        create_search_index("lessons", "title"),
     )
 
     id: Mapped[PrimaryKey]

@@ -3,7 +3,7 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.auth.actor import Actor
@@ -12,7 +12,7 @@ from kindpatch.classes.permissions import require_class_reader
 from kindpatch.core.errors import ForbiddenError, NotFoundError
 from kindpatch.core.pagination import Page, PageRequest, apply_keyset, create_single_page
 from kindpatch.core.rows import RowDict, fetch_rows
-from kindpatch.core.search import apply_search
+from kindpatch.core.search import apply_search, contains_word, plan_for_search
 from kindpatch.journey.models import Value
 from kindpatch.journey.value_references import NESTED_VALUE_COLUMNS
 from kindpatch.lessons.models import Lesson, LessonVideo
@@ -86,12 +86,24 @@ async def list_class_lessons(
     return create_single_page(await build_records(session, rows))
 
 
+async def build_word_condition(session: AsyncSession, word: str) -> ColumnElement[bool]:
+    """Match the title or the class name. An OR across the join could use no index."""
+    class_ids = await session.scalars(
+        select(SchoolClass.id).where(contains_word(word, SchoolClass.name))
+    )
+    has_matching_class = Lesson.class_id == any_(literal(class_ids.all(), ARRAY(Uuid)))
+    return contains_word(word, Lesson.title) | has_matching_class
+
+
 async def list_school_lessons(
     session: AsyncSession, actor: Actor, search: str, page: PageRequest
 ) -> Page[LessonRecord]:
     if not actor.is_coordinator:
         raise ForbiddenError("coordinator_only", "classId is required unless role is coordinator")
-    statement = apply_search(SELECT_LESSON_PAGE, search, Lesson.title, SchoolClass.name)
+    conditions = [await build_word_condition(session, word) for word in search.split()]
+    statement = SELECT_LESSON_PAGE.where(*conditions) if conditions else SELECT_LESSON_PAGE
     parameters = actor.get_parameters(**page.get_parameters("oldest_first"))
-    lessons = await build_records(session, await fetch_rows(session, statement, parameters))
+    async with plan_for_search(session, search):
+        rows = await fetch_rows(session, statement, parameters)
+    lessons = await build_records(session, rows)
     return page.create_page(lessons, lambda lesson: (lesson.starts_at, lesson.id))

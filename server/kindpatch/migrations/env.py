@@ -21,4 +21,6 @@ database_url = context.config.attributes.get("database_url") or os.environ["DATA
 with create_engine(get_driver_url(database_url), poolclass=NullPool).connect() as connection:
     context.configure(connection=connection, target_metadata=Base.metadata)
     with context.begin_transaction():
+        # For the search indexes. Alembic does not detect extensions, so no revision creates it.
+        context.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
         context.run_migrations()

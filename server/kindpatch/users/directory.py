@@ -12,7 +12,7 @@ from kindpatch.core.errors import InvalidInputError
 from kindpatch.core.pagination import Page
 from kindpatch.core.rows import fetch_rows
 from kindpatch.core.schemas import Schema, constrain_text
-from kindpatch.core.search import apply_search
+from kindpatch.core.search import apply_search, plan_for_search
 from kindpatch.users.admin_schemas import UserQuery, UserSummary
 from kindpatch.users.models import User
 from kindpatch.users.person_columns import PERSON_COLUMNS
@@ -78,7 +78,8 @@ def build_conditions(query: UserQuery) -> list[ColumnElement[bool]]:
 async def list_users(session: AsyncSession, query: UserQuery) -> Page[UserSummary]:
     statement = apply_search(SELECT_USERS, query.search, User.name, User.email)
     statement = statement.where(*build_conditions(query)).limit(query.limit + 1)
-    rows = await fetch_rows(session, statement)
+    async with plan_for_search(session, query.search):
+        rows = await fetch_rows(session, statement)
     users = [UserSummary.model_validate(row) for row in rows[: query.limit]]
     next_cursor = encode_cursor(users[-1]) if len(rows) > query.limit else None
     return Page(items=users, next_cursor=next_cursor)

@@ -5,7 +5,13 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kindpatch.core.models import Base, CreationTime, PrimaryKey, create_literal_check
+from kindpatch.core.models import (
+    Base,
+    CreationTime,
+    PrimaryKey,
+    create_literal_check,
+    create_search_index,
+)
 
 Role = Literal["student", "teacher", "coordinator"]
 
@@ -19,6 +25,9 @@ class User(Base):
             None, "erasure_requested_at", postgresql_where=text("erasure_requested_at IS NOT NULL")
         ),
         Index("ix_users_sort_name", text("lower(name)"), "id"),
+        Index("ix_users_active_role", "role", postgresql_where=text("deactivated_at IS NULL")),
+        create_search_index("users", "name"),
+        create_search_index("users", "email"),
     )
 
     id: Mapped[PrimaryKey]

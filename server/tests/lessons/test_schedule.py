@@ -82,6 +82,17 @@ async def test_search_matches_title_or_class_name(
     assert get_titles(response) == expected_titles
 
 
+async def test_search_words_can_match_title_and_class_name(
+    coordinator_client, factory, other_class, three_lessons
+):
+    await factory.create_lesson(other_class)
+
+    matching_response = await coordinator_client.get("/lessons", params={"search": "5b friend"})
+    other_response = await coordinator_client.get("/lessons", params={"search": "5b first"})
+
+    assert (get_titles(matching_response), get_titles(other_response)) == (["Friendship"], [])
+
+
 @pytest.mark.parametrize("search", ["\x00", "x" * 101])
 async def test_invalid_search_is_refused(coordinator_client, search):
     assert (await coordinator_client.get("/lessons", params={"search": search})).status_code == 422

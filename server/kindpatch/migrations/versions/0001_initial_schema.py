@@ -114,11 +114,34 @@ def upgrade() -> None:
     op.create_index(op.f("ix_invites_created_at_id"), "invites", ["created_at", "id"], unique=False)
     op.create_index(op.f("ix_invites_email"), "invites", ["email"], unique=False)
     op.create_index(
+        "ix_invites_email_trigrams",
+        "invites",
+        ["email"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"email": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_invites_expires_at"),
+        "invites",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("used_at IS NULL AND revoked_at IS NULL"),
+    )
+    op.create_index(
         op.f("ix_invites_mail_status"),
         "invites",
         ["mail_status"],
         unique=False,
         postgresql_where=sa.text("mail_status IN ('pending', 'failed')"),
+    )
+    op.create_index(
+        "ix_invites_name_trigrams",
+        "invites",
+        ["name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"name": "gin_trgm_ops"},
     )
     op.create_table(
         "lessons",
@@ -150,6 +173,14 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_lessons_starts_at_id"), "lessons", ["starts_at", "id"], unique=False)
+    op.create_index(
+        "ix_lessons_title_trigrams",
+        "lessons",
+        ["title"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"title": "gin_trgm_ops"},
+    )
     op.create_index(op.f("ix_lessons_value_id"), "lessons", ["value_id"], unique=False)
     op.create_table(
         "media_items",
@@ -259,11 +290,34 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_index(
+        "ix_users_active_role",
+        "users",
+        ["role"],
+        unique=False,
+        postgresql_where=sa.text("deactivated_at IS NULL"),
+    )
+    op.create_index(
+        "ix_users_email_trigrams",
+        "users",
+        ["email"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"email": "gin_trgm_ops"},
+    )
+    op.create_index(
         op.f("ix_users_erasure_requested_at"),
         "users",
         ["erasure_requested_at"],
         unique=False,
         postgresql_where=sa.text("erasure_requested_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_users_name_trigrams",
+        "users",
+        ["name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"name": "gin_trgm_ops"},
     )
     op.create_index(op.f("ix_users_photo_key"), "users", ["photo_key"], unique=False)
     op.create_index(op.f("ix_users_role"), "users", ["role"], unique=False)
