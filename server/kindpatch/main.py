@@ -1,5 +1,6 @@
 """Builds the ASGI application."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -64,6 +65,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.settings = settings
     app.state.database = database
     app.state.realtime = realtime
+    app.state.upload_write_lock = asyncio.Lock()
     socket_app = socketio.ASGIApp(realtime.socket_server, socketio_path=None)
     for socket_path in SOCKET_PATHS:
         app.router.add_websocket_route(socket_path, socket_app)

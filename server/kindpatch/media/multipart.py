@@ -112,4 +112,7 @@ async def receive_file(request: Request, destination_path: Path) -> None:
                 media_type = detect_media_type(signature)
                 if byte_count > MAX_BYTE_COUNTS[media_type]:
                     raise create_size_error(media_type)
-            await destination.write(chunk)
+            # Uploads write one at a time. Otherwise every iteration of the event loop would
+            # parse a chunk of each upload, and another request needs many iterations.
+            async with request.app.state.upload_write_lock:
+                await destination.write(chunk)

@@ -148,6 +148,20 @@ async def test_no_connection_is_held_while_the_body_arrives(student_client, data
     assert connection_counts == [0, 0, 0]
 
 
+async def test_stalled_upload_does_not_block_another(student_client, teacher_client):
+    other_statuses = []
+
+    async def stream_body():
+        yield PART_START + PHOTO
+        async with asyncio.timeout(30):
+            other_statuses.append((await upload_file(teacher_client, PHOTO)).status_code)
+        yield BODY_END
+
+    await student_client.post("/media", content=stream_body(), headers=MULTIPART_HEADERS)
+
+    assert other_statuses == [201]
+
+
 @pytest.mark.parametrize("successful_flush_count", range(4))
 async def test_full_disk_stores_nothing(
     student_client, factory, media_directory, monkeypatch, successful_flush_count
