@@ -19,8 +19,10 @@ SHUTDOWN_TIMEOUT_SECONDS = 25
 # Longer than a reverse proxy keeps an idle connection, so that the proxy closes it first.
 KEEP_ALIVE_TIMEOUT_SECONDS = 130
 WORKER_HEALTH_TIMEOUT_SECONDS = 30
-# More objects than one request allocates, so that most are freed before any collection.
-GARBAGE_COLLECTION_THRESHOLD = 10_000
+# Generation 0 holds more objects than one request allocates, so most are freed before any
+# collection. Generation 1 stays small, because a collection pauses all requests in proportion to
+# its size, and the objects of every new socket pass through it.
+GARBAGE_COLLECTION_THRESHOLDS = (5_000, 1, 100)
 
 
 def create_worker_app() -> ASGIApp:
@@ -31,7 +33,7 @@ def create_worker_app() -> ASGIApp:
     # A full collection would otherwise pause all requests to visit every object of start-up.
     gc.collect()
     gc.freeze()
-    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
+    gc.set_threshold(*GARBAGE_COLLECTION_THRESHOLDS)
     return app
 
 

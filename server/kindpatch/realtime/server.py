@@ -71,7 +71,12 @@ class RealtimeServer:
         token = get_handshake_token(environ, auth)
         try:
             actor = await authenticate_token(self.database, self.settings, token)
-            socket_session = {"session_id": actor.session_id, "lock": asyncio.Lock()}
+            socket_session = {
+                "session_id": actor.session_id,
+                "lock": asyncio.Lock(),
+                # The joined classes. `AsyncServer.rooms` would scan every room of the process.
+                "class_ids": set(),
+            }
             await self.socket_server.save_session(sid, socket_session)
             await self.socket_server.enter_room(sid, get_user_room(actor.id))
             # An access change during the first query did not find this socket in its room.
@@ -89,33 +94,35 @@ class RealtimeServer:
             class_id = JoinRequest.model_validate(payload).class_id
         except ValidationError:
             return {"ok": False}
-        await self.update_rooms(sid, requested_class_id=class_id)
-        return {"ok": get_class_room(class_id) in self.socket_server.rooms(sid)}
+        return {"ok": await self.update_rooms(sid, requested_class_id=class_id)}
 
-    async def update_rooms(self, sid: str, requested_class_id: UUID | None = None) -> None:
-        """Apply the user's current access, and enter the requested class if it allows that."""
+    async def update_rooms(self, sid: str, requested_class_id: UUID | None = None) -> bool:
+        """Apply the user's current access. Return whether the socket entered the requested room."""
         try:
             socket_session = await self.socket_server.get_session(sid)
-            lock = socket_session["lock"]
+            lock, class_ids = socket_session["lock"], socket_session["class_ids"]
         except KeyError:  # The socket has disconnected.
-            return
+            return False
         # The lock keeps a join that read the old access from finishing after its revocation.
         async with lock:
             try:
                 actor = await load_actor(self.database, socket_session["session_id"])
             except UnauthorizedError:
                 await self.socket_server.disconnect(sid, ignore_queue=True)
-                return
+                return False
             except SQLAlchemyError:
                 await self.close_transport(sid)
-                return
-            rooms = self.socket_server.rooms(sid)
-            for room in rooms:
-                room_kind, _, room_id = room.partition(":")
-                if room_kind == "class" and not actor.can_read_class(UUID(room_id)):
-                    await self.socket_server.leave_room(sid, room)
-            if rooms and requested_class_id and actor.can_read_class(requested_class_id):
+                return False
+            for class_id in list(class_ids):
+                if not actor.can_read_class(class_id):
+                    class_ids.remove(class_id)
+                    await self.socket_server.leave_room(sid, get_class_room(class_id))
+            is_connected = self.socket_server.manager.is_connected(sid, NAMESPACE)
+            if is_connected and requested_class_id and actor.can_read_class(requested_class_id):
+                class_ids.add(requested_class_id)
                 await self.socket_server.enter_room(sid, get_class_room(requested_class_id))
+                return True
+            return False
 
     async def close_transport(self, sid: str) -> None:
         """Drop a socket whose access cannot be checked.
