@@ -4,7 +4,7 @@ from collections.abc import AsyncIterator
 from typing import Annotated
 
 from fastapi import Depends, Header, Request
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from fastapi.security import HTTPBearer
 
 from kindpatch.auth.actor import Actor
 from kindpatch.auth.sessions import authenticate_token
@@ -12,20 +12,19 @@ from kindpatch.core.dependencies import Session
 from kindpatch.core.errors import ForbiddenError, GoneError, NotFoundError, UnauthorizedError
 from kindpatch.core.idempotency import WriteClaim, claim_write
 
-BEARER_SCHEME = HTTPBearer(auto_error=False)
+
+class ActorBearer(HTTPBearer):
+    """One dependency for the header and the session: FastAPI resolves a nested one at every use."""
+
+    async def __call__(self, request: Request) -> Actor:  # type: ignore[override]
+        credentials = await super().__call__(request)
+        if credentials is None:
+            raise UnauthorizedError("missing_token", "The Authorization header has no bearer token")
+        state = request.app.state
+        return await authenticate_token(state.database, state.settings, credentials.credentials)
 
 
-async def authenticate_request(
-    request: Request,
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(BEARER_SCHEME)],
-) -> Actor:
-    if credentials is None:
-        raise UnauthorizedError("missing_token", "The Authorization header has no bearer token")
-    state = request.app.state
-    return await authenticate_token(state.database, state.settings, credentials.credentials)
-
-
-CurrentActor = Annotated[Actor, Depends(authenticate_request)]
+CurrentActor = Annotated[Actor, Depends(ActorBearer(scheme_name="HTTPBearer", auto_error=False))]
 
 
 async def require_staff(actor: CurrentActor) -> Actor:

@@ -7,8 +7,7 @@ from typing import Annotated, Any, Generic, Literal, TypeVar
 from uuid import UUID
 
 from fastapi import Depends, Query
-from sqlalchemy import DateTime, Integer, Select, Uuid, bindparam, tuple_
-from sqlalchemy.orm import QueryableAttribute
+from sqlalchemy import DateTime, Integer, Select, SQLColumnExpression, Uuid, bindparam, tuple_
 
 from kindpatch.core.schemas import Schema
 
@@ -37,8 +36,8 @@ def create_single_page(items: Sequence[ItemT]) -> Page[ItemT]:
 
 def apply_keyset(
     statement: SelectT,
-    time_column: QueryableAttribute[datetime],
-    id_column: QueryableAttribute[UUID],
+    time_column: SQLColumnExpression[datetime],
+    id_column: SQLColumnExpression[UUID],
     direction: Direction,
 ) -> SelectT:
     """Add ordering and limit. Execute the result with `PageRequest.get_parameters`."""

@@ -19,25 +19,13 @@ from kindpatch.submissions.models import Submission
 from kindpatch.users.models import User
 from kindpatch.users.person_columns import select_person
 
-HAS_POINTS = Notification.kind.in_(["mission_released", "submission_approved"])
-
+# PostgreSQL inlines both uses. As a CTE it is written once, which keeps the statement under the
+# 4,096 characters up to which psycopg caches its parsing.
 VISIBLE_NOTIFICATIONS = (
-    select()
-    .select_from(Notification)
-    .outerjoin(Release, Release.id == Notification.release_id)
-    .outerjoin(Submission, Submission.id == Notification.submission_id)
-    .outerjoin(Comment, Comment.id == Notification.comment_id)
-    .outerjoin(Post, Post.id == Comment.post_id)
-    .outerjoin(ContentReport, ContentReport.id == Notification.report_id)
-    .where(IS_NOTIFICATION_VISIBLE)
-)
-COUNT_UNREAD = VISIBLE_NOTIFICATIONS.add_columns(func.count().label("unread_count")).where(
-    Notification.read_at.is_(None)
-)
-SELECT_INBOX = apply_keyset(
-    VISIBLE_NOTIFICATIONS.add_columns(
+    select(
         Notification.id,
         Notification.kind,
+        Notification.sender_id,
         Notification.class_id,
         Notification.submission_id,
         Notification.post_id,
@@ -46,19 +34,36 @@ SELECT_INBOX = apply_keyset(
         Notification.read_at,
         Notification.created_at,
         func.coalesce(Release.id, Submission.release_id).label("release_id"),
+        func.coalesce(Release.mission_id, Submission.mission_id).label("mission_id"),
+        Comment.text.label("comment_text"),
+    )
+    .outerjoin_from(Notification, Release, Release.id == Notification.release_id)
+    .outerjoin(Submission, Submission.id == Notification.submission_id)
+    .outerjoin(Comment, Comment.id == Notification.comment_id)
+    .outerjoin(Post, Post.id == Comment.post_id)
+    .outerjoin(ContentReport, ContentReport.id == Notification.report_id)
+    .where(IS_NOTIFICATION_VISIBLE)
+    .cte("visible")
+    .prefix_with("NOT MATERIALIZED")
+)
+VISIBLE = VISIBLE_NOTIFICATIONS.c
+HAS_POINTS = VISIBLE.kind.in_(["mission_released", "submission_approved"])
+
+COUNT_UNREAD = select(func.count().label("unread_count")).where(VISIBLE.read_at.is_(None))
+SELECT_INBOX = apply_keyset(
+    select(
+        VISIBLE_NOTIFICATIONS,
         *select_person("sender", User),
         SchoolClass.name.label("class_name"),
-        Mission.id.label("mission_id"),
         Mission.title.label("mission_title"),
         case((HAS_POINTS, Mission.points)).label("points"),
-        Comment.text.label("comment_text"),
         COUNT_UNREAD.correlate(None).label("unread_count"),
     )
-    .outerjoin(User, User.id == Notification.sender_id)
-    .outerjoin(SchoolClass, SchoolClass.id == Notification.class_id)
-    .outerjoin(Mission, Mission.id == func.coalesce(Release.mission_id, Submission.mission_id)),
-    Notification.created_at,
-    Notification.id,
+    .outerjoin_from(VISIBLE_NOTIFICATIONS, User, User.id == VISIBLE.sender_id)
+    .outerjoin(SchoolClass, SchoolClass.id == VISIBLE.class_id)
+    .outerjoin(Mission, Mission.id == VISIBLE.mission_id),
+    VISIBLE.created_at,
+    VISIBLE.id,
     "newest_first",
 )
 

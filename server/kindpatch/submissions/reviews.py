@@ -6,13 +6,12 @@ from sqlalchemy import bindparam, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.auth.actor import Actor
-from kindpatch.classes.members import SELECT_MEMBER_IDS
+from kindpatch.classes.members import SELECT_MEMBER_IDS, select_teacher_ids
 from kindpatch.classes.models import ClassMember
 from kindpatch.classes.permissions import require_writable_class
-from kindpatch.core.errors import ConflictError, InvalidInputError
+from kindpatch.core.errors import ConflictError, InvalidInputError, NotFoundError
 from kindpatch.core.events import get_user_room, queue_event
 from kindpatch.core.models import get_current_time
-from kindpatch.core.records import lock_record
 from kindpatch.journey.awards import award_patches
 from kindpatch.journey.models import Mission
 from kindpatch.mural.service import create_submission_card
@@ -24,6 +23,12 @@ from kindpatch.submissions.service import get_event_ids, invalidate_review_queue
 
 RECENT_REVIEW_COUNT = 200
 PHRASE_COUNT = 12
+
+LOCK_SUBMISSION = (
+    select(Submission, select_teacher_ids(Submission.class_id))
+    .where(Submission.id == bindparam("submission_id"))
+    .with_for_update(key_share=True, of=Submission)
+)
 
 # The share lock keeps the mission in its value until the approval commits, so a concurrent move
 # to another value counts this approval.
@@ -58,7 +63,10 @@ SELECT_FEEDBACK_PHRASES = (
 async def review_submission(
     session: AsyncSession, actor: Actor, submission_id: UUID, body: ReviewCreate
 ) -> None:
-    submission = await lock_record(session, Submission, submission_id, "submission")
+    row = (await session.execute(LOCK_SUBMISSION, {"submission_id": submission_id})).first()
+    if row is None:
+        raise NotFoundError("submission")
+    submission, teacher_ids = row
     require_reviewer(actor, submission)
     await require_writable_class(session, actor, submission.class_id)
     if submission.status != "submitted":
@@ -75,7 +83,7 @@ async def review_submission(
     if is_approval:
         await apply_approval(session, submission)
     await notify_student(session, submission)
-    await invalidate_review_queues(session, submission.class_id)
+    invalidate_review_queues(session, submission.class_id, teacher_ids)
 
 
 async def apply_approval(session: AsyncSession, submission: Submission) -> None:

@@ -7,7 +7,7 @@ from sqlalchemy import and_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.auth.actor import ACTOR_ID, Actor
-from kindpatch.classes.members import list_teacher_ids
+from kindpatch.classes.members import list_teacher_ids, select_teacher_ids
 from kindpatch.classes.permissions import require_writable_class
 from kindpatch.core.errors import ConflictError, ForbiddenError, NotFoundError
 from kindpatch.core.events import get_user_room, queue_event
@@ -35,6 +35,7 @@ SELECT_RELEASE_STATE = (
         Mission.proof_types,
         Submission.status.label("latest_status"),
         func.coalesce(Submission.attempt, 0).label("attempt_count"),
+        select_teacher_ids(Release.class_id),
     )
     .join_from(Release, Mission)
     .outerjoin(
@@ -86,7 +87,7 @@ async def create_submission(
     )
     session.add(submission)
     await session.flush()
-    await notify_teachers(session, submission)
+    await notify_teachers(session, submission, release.teacher_ids)
 
 
 async def delete_submission(session: AsyncSession, actor: Actor, submission_id: UUID) -> None:
@@ -100,7 +101,8 @@ async def delete_submission(session: AsyncSession, actor: Actor, submission_id: 
     if submission.status != "submitted":
         raise ForbiddenError("already_reviewed", "Your teacher has already reviewed this")
     await session.delete(submission)
-    await invalidate_review_queues(session, submission.class_id)
+    teacher_ids = await list_teacher_ids(session, submission.class_id)
+    invalidate_review_queues(session, submission.class_id, teacher_ids)
 
 
 def require_available(status: MissionStatus) -> None:
@@ -126,8 +128,9 @@ def get_event_ids(submission: Submission) -> dict[str, UUID]:
     }
 
 
-async def notify_teachers(session: AsyncSession, submission: Submission) -> None:
-    teacher_ids = await list_teacher_ids(session, submission.class_id)
+async def notify_teachers(
+    session: AsyncSession, submission: Submission, teacher_ids: list[UUID]
+) -> None:
     await notify_users(
         session,
         "submission_received",
@@ -141,6 +144,8 @@ async def notify_teachers(session: AsyncSession, submission: Submission) -> None
     queue_event(session, "submission:new", rooms, get_event_ids(submission))
 
 
-async def invalidate_review_queues(session: AsyncSession, class_id: UUID) -> None:
-    rooms = map(get_user_room, await list_teacher_ids(session, class_id))
+def invalidate_review_queues(
+    session: AsyncSession, class_id: UUID, teacher_ids: list[UUID]
+) -> None:
+    rooms = map(get_user_room, teacher_ids)
     queue_event(session, "mission:changed", rooms, {"classId": class_id})

@@ -41,13 +41,14 @@ async def transfer_archived_submissions(database: Database) -> None:
     """Give each such submission to an active class of the student that has its mission open."""
     async with database.begin_transaction() as session:
         for submission in await session.execute(TRANSFER_SUBMISSIONS):
+            teacher_ids = await list_teacher_ids(session, submission.class_id)
             await notify_users(
                 session,
                 "submission_received",
-                await list_teacher_ids(session, submission.class_id),
+                teacher_ids,
                 sender_id=submission.student_id,
                 class_id=submission.class_id,
                 release_id=submission.release_id,
                 submission_id=submission.id,
             )
-            await invalidate_review_queues(session, submission.class_id)
+            invalidate_review_queues(session, submission.class_id, teacher_ids)
