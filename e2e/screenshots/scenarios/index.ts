@@ -1,8 +1,11 @@
 import type { Scenario } from "../scenario"
+import { contentAdminScenarios } from "./contentAdmin"
 import { missionScenarios } from "./missions"
 import { muralScenarios } from "./mural"
+import { peopleAdminScenarios } from "./peopleAdmin"
 import { profileScenarios } from "./profile"
 import { signedOutScenarios } from "./signedOut"
+import { teachingScenarios } from "./teaching"
 
 function getSortKey({ user, changeData }: Scenario): string {
 	return `${user ?? ""} ${changeData ? 1 : 0}`
@@ -14,4 +17,7 @@ export const SCENARIOS: Scenario[] = [
 	...muralScenarios,
 	...missionScenarios,
 	...profileScenarios,
+	...teachingScenarios,
+	...contentAdminScenarios,
+	...peopleAdminScenarios,
 ].sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)))
