@@ -105,9 +105,9 @@ test("a mission due 10 March in São Paulo is due at the end of that day there",
 	await pressTab(page, "Missions")
 	await pressButton(page, `Send ${mission.title}`)
 	await pressButton(page, /^Due date/)
-	await page.getByRole("button", { name: "Type in date" }).click()
-	await page.getByRole("textbox").fill(`03/10/${year}`)
-	await page.getByRole("button", { name: "Save" }).click()
+	const dueDay = page.getByRole("radio", { name: `March 10, ${year}` })
+	while (!(await dueDay.isVisible())) await pressButton(page, "Next month")
+	await dueDay.click()
 
 	await pressButton(page, "Send mission")
 

@@ -1,13 +1,13 @@
-import dayjs from "dayjs"
 import { useState } from "react"
 import { StyleSheet } from "react-native"
-import { DatePickerModal, en, registerTranslation, TimePickerModal } from "react-native-paper-dates"
 import { formatTime, formatWeekdayDate } from "../../helpers/dates"
+import { Button } from "./Button"
+import { CalendarPicker } from "./CalendarPicker"
 import { FieldMessage } from "./FieldMessage"
 import { PickerField } from "./PickerField"
+import { Sheet } from "./Sheet"
 import { Column, Row } from "./Stack"
-
-registerTranslation("en", en)
+import { TimePicker } from "./TimePicker"
 
 interface DateTimeFieldProps {
 	dateLabel: string
@@ -32,17 +32,11 @@ export function DateTimeField({
 	const [openPicker, setOpenPicker] = useState<"date" | "time">()
 	const closePicker = () => setOpenPicker(undefined)
 
-	function handleDate({ date }: { date: Date | undefined }): void {
+	function handleDayChange(day: Date): void {
 		closePicker()
-		if (!date) return
-		const changedValue = new Date(value ?? getDefaultTime(date))
-		changedValue.setFullYear(date.getFullYear(), date.getMonth(), date.getDate())
+		const changedValue = new Date(value ?? getDefaultTime(day))
+		changedValue.setFullYear(day.getFullYear(), day.getMonth(), day.getDate())
 		onChange(changedValue)
-	}
-
-	function handleTime({ hours, minutes }: { hours: number; minutes: number }): void {
-		closePicker()
-		onChange(dayjs(value).hour(hours).minute(minutes).startOf("minute").toDate())
 	}
 
 	return (
@@ -70,29 +64,15 @@ export function DateTimeField({
 				)}
 			</Row>
 			<FieldMessage error={error} />
-			{openPicker === "date" && (
-				<DatePickerModal
-					visible
-					locale="en"
-					mode="single"
-					label={dateLabel}
-					date={value ?? undefined}
-					startWeekOnMonday
-					onDismiss={closePicker}
-					onConfirm={handleDate}
-				/>
-			)}
-			{openPicker === "time" && (
-				<TimePickerModal
-					visible
-					locale="en"
-					label={timeLabel}
-					use24HourClock
-					hours={value?.getHours()}
-					minutes={value?.getMinutes()}
-					onDismiss={closePicker}
-					onConfirm={handleTime}
-				/>
+
+			<Sheet title={dateLabel} isOpen={openPicker === "date"} onClose={closePicker}>
+				<CalendarPicker value={value} onChange={handleDayChange} />
+			</Sheet>
+			{value && (
+				<Sheet title={timeLabel} isOpen={openPicker === "time"} onClose={closePicker}>
+					<TimePicker value={value} onChange={onChange} />
+					<Button label="Done" onPress={closePicker} />
+				</Sheet>
 			)}
 		</Column>
 	)

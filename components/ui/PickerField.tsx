@@ -35,9 +35,17 @@ export function PickerField({
 				onPress={onPress}
 				style={[styles.field, !!error && styles.invalid]}
 			>
-				<Text variant="caption" color={error ? "error" : "textMuted"} style={styles.label}>
-					{label}
-				</Text>
+				<View style={styles.labelAnchor}>
+					<Text
+						variant="caption"
+						color={error ? "error" : "textMuted"}
+						numberOfLines={1}
+						maxFontSizeMultiplier={1.5}
+						style={styles.label}
+					>
+						{label}
+					</Text>
+				</View>
 				<Text color={valueText ? "text" : "textMuted"} numberOfLines={2} style={styles.value}>
 					{valueText ?? placeholder}
 				</Text>
@@ -62,13 +70,18 @@ const useStyles = createThemedStyles(({ colors }) => ({
 		borderWidth: 1,
 		borderColor: colors.inputOutline,
 	},
-	invalid: { borderColor: colors.error },
-	label: {
+	invalid: { borderWidth: 2, borderColor: colors.error },
+	// Centres the label on the top border at any text size.
+	labelAnchor: {
 		position: "absolute",
-		top: -9,
+		top: -20,
 		left: 10,
-		paddingHorizontal: spacing.xxs,
-		backgroundColor: colors.surface,
+		right: 10,
+		height: 40,
+		flexDirection: "row",
+		alignItems: "center",
+		pointerEvents: "none",
 	},
+	label: { flexShrink: 1, paddingHorizontal: spacing.xxs, backgroundColor: colors.surface },
 	value: { flex: 1 },
 }))

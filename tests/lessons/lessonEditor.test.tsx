@@ -1,5 +1,6 @@
-import { act, screen, waitFor } from "@testing-library/react-native"
+import { screen, waitFor } from "@testing-library/react-native"
 import type { GenericAbortSignal } from "axios"
+import dayjs from "dayjs"
 import { addLesson } from "../../dev/fakeServer/contentRecords"
 import { addMedia } from "../../dev/fakeServer/routes/media"
 import { addClass } from "../../dev/fakeServer/state"
@@ -20,10 +21,13 @@ async function openSavedLesson() {
 	await screen.findByLabelText("Title")
 }
 
-/** The calendar renders no days without layout, so this calls its confirmation directly. */
-async function pickDate(date: Date) {
+/** Picks the 15th of next month, and returns it. */
+async function pickDate() {
+	const day = dayjs().add(1, "month").date(15).startOf("day")
 	await pressButton(/^Date:/)
-	act(() => screen.UNSAFE_getByProps({ mode: "single" }).props.onConfirm({ date }))
+	await pressButton("Next month")
+	await pressChoice("radio", day.format("dddd, MMMM D, YYYY"))
+	return day
 }
 
 /** Leaves uploads at 40%, and returns the abort signal of each. */
@@ -42,7 +46,7 @@ describe("the lesson form", () => {
 		await openAdminArea(environment, "Lessons")
 		await pressButton("New lesson")
 		await fillField("Title", "Our garden")
-		await pickDate(new Date(2027, 2, 15))
+		const day = await pickDate()
 		await attachMedia(environment, "video")
 		await screen.findByText("Video 1")
 		await attachMedia(environment, "video")
@@ -52,8 +56,26 @@ describe("the lesson form", () => {
 
 		await screen.findByRole("button", { name: /^Our garden/ })
 		const videoKeys = environment.state.media.map(({ mediaKey }) => mediaKey)
-		const startsAt = new Date(2027, 2, 15, 9).toISOString()
+		const startsAt = day.hour(9).toISOString()
 		expect(environment.state.lessons).toMatchObject([{ startsAt, videoKeys }])
+	})
+
+	test("saves the picked hour and minute", async () => {
+		await openAdminArea(environment, "Lessons")
+		await pressButton("New lesson")
+		await fillField("Title", "Our garden")
+		const day = await pickDate()
+		await pressButton(/^Time:/)
+		await pressChoice("radio", "Hour 14")
+		await pressChoice("radio", "Minute 45")
+		await pressButton("One minute later")
+		await pressButton("Done")
+
+		await pressButton("Save")
+
+		await screen.findByRole("button", { name: /^Our garden/ })
+		const startsAt = day.hour(14).minute(46).toISOString()
+		expect(environment.state.lessons).toMatchObject([{ startsAt }])
 	})
 
 	test("names each missing field", async () => {
