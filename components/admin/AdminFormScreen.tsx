@@ -12,7 +12,7 @@ interface AdminFormScreenProps {
 	/** From `useAdminForm`. */
 	form: AdminFormState
 	saveLabel?: string
-	isSaveDisabled?: boolean
+
 	/** Omit it while the record does not exist yet. */
 	deletion?: Deletion
 	/** The form's cards. */
@@ -24,7 +24,6 @@ export function AdminFormScreen({
 	title,
 	form,
 	saveLabel = "Save",
-	isSaveDisabled,
 	deletion,
 	children,
 }: AdminFormScreenProps) {
@@ -46,7 +45,7 @@ export function AdminFormScreen({
 					<Button
 						label={saveLabel}
 						isLoading={form.isSubmitting}
-						disabled={isSaveDisabled}
+
 						onPress={handleSave}
 					/>
 				</>

@@ -49,6 +49,8 @@ export function AdminListScreen<Item extends { id: string }>({
 	createAction,
 }: AdminListScreenProps<Item>) {
 	const listRef = useRef<FlashListRef<Item>>(null)
+	const clearAction = { label: "Show everything", onPress: () => search.onChange("") }
+
 	useEffect(() => {
 		listRef.current?.scrollToOffset({ offset: 0, animated: false })
 	}, [search.value, filterId])
@@ -71,7 +73,7 @@ export function AdminListScreen<Item extends { id: string }>({
 						data={items}
 						keyExtractor={({ id }) => id}
 						header={listHeader}
-						empty={search.value.trim() ? NO_MATCH : empty}
+						empty={search.value.trim() ? { ...NO_MATCH, action: clearAction } : empty}
 						renderItem={({ item, index }) => renderItem(item, index)}
 					/>
 				)}

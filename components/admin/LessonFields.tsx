@@ -45,7 +45,12 @@ export function LessonFields({ control, isClassFixed }: LessonFieldsProps) {
 					getDefaultTime={getDefaultLessonStart}
 					error={start.fieldState.error?.message}
 				/>
-				<FormTextField control={control} name="durationMin" label="Minutes" inputMode="numeric" />
+				<FormTextField
+					control={control}
+					name="durationMin"
+					label="Length in minutes"
+					inputMode="numeric"
+				/>
 				<ValueField control={control} name="valueId" isOptional />
 			</FormCard>
 			<FormCard title="Plan" hint="Start a new line for each objective and each step.">

@@ -87,7 +87,12 @@ export function SetupChecklist({ summary }: { summary: Schemas["SchoolSummary"] 
 
 const styles = StyleSheet.create({
 	card: { gap: spacing.xs, paddingBottom: spacing.xs },
-	step: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+	step: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: spacing.sm,
+		paddingVertical: spacing.xxs,
+	},
 	importButton: { marginBottom: spacing.xs },
 	label: { flex: 1 },
 })

@@ -20,12 +20,15 @@ function describeStatus({ status, expiresAt, usedAt }: Invite): string {
 		: `The code works once, until ${formatDate(expiresAt)}.`
 }
 
-export function InviteCard({ invite }: { invite: Invite }) {
+/** The code of an archived class admits nobody, so `isArchived` hides it. */
+export function InviteCard({ invite, isArchived }: { invite: Invite; isArchived?: boolean }) {
 	const name = getInviteeName(invite)
 	return (
 		<Card>
-			<Column align="center" gap="xxs">
-				<Avatar person={{ name }} size={64} />
+			<Column gap="xxs">
+				<Row justify="center">
+					<Avatar person={{ name }} size={64} />
+				</Row>
 				<Text variant="title" align="center" selectable>
 					{name}
 				</Text>
@@ -37,13 +40,15 @@ export function InviteCard({ invite }: { invite: Invite }) {
 			</Column>
 			<Row wrap justify="center">
 				<RoleBadge userRole={invite.role} />
-				{!!invite.className && <Badge label={invite.className} accent="mint" />}
+				{!!invite.className && <Badge label={invite.className} accent="sky" />}
 				<InviteStatusBadge invite={invite} />
 			</Row>
-			{invite.status === "open" && <CodeDisplay code={invite.code} />}
-			<Text variant="small" color="textMuted" align="center">
-				{describeStatus(invite)}
-			</Text>
+			{!isArchived && invite.status === "open" && <CodeDisplay code={invite.code} />}
+			{!isArchived && (
+				<Text variant="small" color="textMuted" align="center">
+					{describeStatus(invite)}
+				</Text>
+			)}
 		</Card>
 	)
 }

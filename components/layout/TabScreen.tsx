@@ -6,8 +6,8 @@ import { useActiveClass, type ActiveClass } from "../../hooks/useActiveClass"
 import { useProfile } from "../../hooks/useProfile"
 import { useSession } from "../../hooks/useSession"
 import { createThemedStyles } from "../../hooks/useTheme"
+import { ArchivedNotice } from "../ui/ArchivedNotice"
 import { EmptyState } from "../ui/EmptyState"
-import { Notice } from "../ui/Notice"
 import { PointsBadge } from "../ui/PointsBadge"
 import { ScrollContent } from "../ui/ScrollContent"
 import { UploadsBanner } from "../uploads/UploadsBanner"
@@ -53,11 +53,7 @@ export function ClassContent({ children }: ClassContentProps) {
 		<>
 			{activeClass?.archived && (
 				<View style={styles.toolbar}>
-					<Notice
-						icon="archive"
-						accent="amber"
-						message="This class is archived. It is read-only."
-					/>
+					<ArchivedNotice />
 				</View>
 			)}
 			{activeClass ? (

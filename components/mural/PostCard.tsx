@@ -8,6 +8,7 @@ import { MediaView } from "../media/MediaView"
 import { Avatar } from "../ui/Avatar"
 import { Badge } from "../ui/Badge"
 import { Card } from "../ui/Card"
+import { FoldedText } from "../ui/FoldedText"
 import { Icon } from "../ui/Icon"
 import { Column, Row } from "../ui/Stack"
 import { Text } from "../ui/Text"
@@ -17,7 +18,6 @@ import { AuthorLine } from "./AuthorLine"
 import { MissionBanner } from "./MissionBanner"
 import { PostMenu } from "./PostMenu"
 import { PostReactions } from "./PostReactions"
-import { PostText } from "./PostText"
 
 interface PostCardProps {
 	post: Post
@@ -39,7 +39,7 @@ export const PostCard = memo(function PostCard({ post: serverPost, detail }: Pos
 		(item) => item.status === "waiting" && item.write.type !== "likePost" && !needsAttention(item),
 	)
 	const text =
-		!!post.text && (detail ? <Text selectable>{post.text}</Text> : <PostText text={post.text} />)
+		!!post.text && (detail ? <Text selectable>{post.text}</Text> : <FoldedText text={post.text} />)
 	const media = post.media && (
 		<MediaView
 			media={post.media}

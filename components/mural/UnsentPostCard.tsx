@@ -5,11 +5,11 @@ import type { QueueItem } from "../../store/uploadQueue/slice"
 import { MediaView } from "../media/MediaView"
 import { Avatar } from "../ui/Avatar"
 import { Card } from "../ui/Card"
+import { FoldedText } from "../ui/FoldedText"
 import { Row } from "../ui/Stack"
 import { UploadCard } from "../uploads/UploadCard"
 import { UploadStatusBadge } from "../uploads/UploadStatusBadge"
 import { AuthorLine } from "./AuthorLine"
-import { PostText } from "./PostText"
 import { UnsentMenu } from "./UnsentMenu"
 
 /** A queued post as it will look. A failed one, or any other write, shows as an `UploadCard`. */
@@ -24,7 +24,7 @@ export const UnsentPostCard = memo(function UnsentPostCard({ item }: { item: Que
 				<AuthorLine author={author} createdAt={item.queuedAt} />
 				<UnsentMenu item={item} contentType="post" />
 			</Row>
-			{!!write.text && <PostText text={write.text} />}
+			{!!write.text && <FoldedText text={write.text} />}
 			{write.attachment && (
 				<MediaView media={write.attachment} label={`your ${write.attachment.mediaType}`} />
 			)}

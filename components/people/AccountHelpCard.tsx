@@ -54,14 +54,14 @@ export function AccountHelpCard({ user }: { user: Profile }) {
 				<ListRow
 					title="Issue a reset code"
 					subtitle="For a forgotten password"
-					leading={<IconTile icon="key" accent="amber" />}
+					leading={<IconTile icon="key" accent="sky" />}
 					onPress={() => setIsResetSheetOpen(true)}
 				/>
 			)}
 			<ListRow
 				title="Export their data"
 				subtitle={user.role === "student" ? "A ZIP file for a guardian" : "A ZIP file"}
-				leading={<IconTile icon="download" accent="sky" />}
+				leading={<IconTile icon="download" accent="green" />}
 				trailing={isExporting ? <ActivityIndicator aria-label="Exporting" /> : undefined}
 				disabled={isExporting}
 				onPress={exportData}

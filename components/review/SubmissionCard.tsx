@@ -8,8 +8,9 @@ import { Avatar } from "../ui/Avatar"
 import { Badge } from "../ui/Badge"
 import { Card } from "../ui/Card"
 import { PointsBadge } from "../ui/PointsBadge"
-import { Column, Row } from "../ui/Stack"
+import { Row } from "../ui/Stack"
 import { Text } from "../ui/Text"
+import { WrappingRow } from "../ui/WrappingRow"
 
 /** A shorter gap between pressing Send and receipt is an ordinary upload. */
 const MIN_NOTABLE_DELAY_MS = 60_000
@@ -27,7 +28,7 @@ export function SubmissionCard({ submission, onPhotoLoadEnd }: SubmissionCardPro
 		<Card>
 			<Row gap="sm">
 				<Avatar person={student} />
-				<Column fill>
+				<WrappingRow fill trailing={<PointsBadge points={mission.points} isReward />}>
 					<Text role="heading" weight="extraBold">
 						{student.name}
 					</Text>
@@ -38,8 +39,7 @@ export function SubmissionCard({ submission, onPhotoLoadEnd }: SubmissionCardPro
 						{hasSeveralClasses && `${submission.className} · `}
 						{formatTimeAgo(submittedAt)}
 					</Text>
-				</Column>
-				<PointsBadge points={mission.points} isReward />
+				</WrappingRow>
 			</Row>
 			{media && (
 				<MediaView

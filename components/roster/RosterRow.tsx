@@ -6,9 +6,10 @@ import type { Schemas } from "../../types/records"
 import { Avatar } from "../ui/Avatar"
 import { Badge } from "../ui/Badge"
 import { PointsBadge } from "../ui/PointsBadge"
-import { Column, Row } from "../ui/Stack"
+import { Row } from "../ui/Stack"
 import { Text } from "../ui/Text"
 import { Touchable } from "../ui/Touchable"
+import { WrappingRow } from "../ui/WrappingRow"
 
 interface RosterRowProps {
 	student: Schemas["RosterStudent"]
@@ -19,6 +20,12 @@ export function RosterRow({ student, onPress }: RosterRowProps) {
 	const { name, totalPoints, patchCount, lastActivityAt, muted } = student
 	const status = `${muted ? "Muted · " : ""}${describeLastActivity(lastActivityAt)}`
 	const patches = formatCount(patchCount, "patch", "patches")
+	const totals = (
+		<Row>
+			<PointsBadge points={totalPoints} />
+			<Badge label={String(patchCount)} icon="ribbon" accent="rose" />
+		</Row>
+	)
 	return (
 		<Touchable
 			aria-label={`${name}, ${formatCount(totalPoints, "point")}, ${patches}, ${status}`}
@@ -26,26 +33,20 @@ export function RosterRow({ student, onPress }: RosterRowProps) {
 			style={styles.row}
 		>
 			<Avatar person={student} />
-			<Row fill wrap gap="xxs">
-				<Column style={styles.name}>
-					<Text weight="extraBold" numberOfLines={2}>
-						{name}
-					</Text>
-					<Text variant="caption" color="textMuted">
-						{status}
-					</Text>
-				</Column>
-				<Row>
-					<PointsBadge points={totalPoints} />
-					<Badge label={String(patchCount)} icon="ribbon" accent="rose" />
-				</Row>
-			</Row>
+			<WrappingRow fill trailing={totals}>
+				<Text weight="extraBold" numberOfLines={2} style={styles.name}>
+					{name}
+				</Text>
+				<Text variant="caption" color="textMuted">
+					{status}
+				</Text>
+			</WrappingRow>
 		</Touchable>
 	)
 }
 
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center", gap: spacing.sm, minHeight: 48 },
-	// The badges move under the name when it would be narrower than this basis.
-	name: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+	// On a narrow screen the totals then sit below short names too.
+	name: { minWidth: 110 },
 })

@@ -57,7 +57,7 @@ export function ReportCard({ report }: { report: Schemas["OpenReport"] }) {
 					<UploadStatusBadge item={decision} />
 				</Row>
 			) : (
-				<Row>
+				<Row align="stretch">
 					<Button
 						label="Dismiss"
 						variant="tonal"

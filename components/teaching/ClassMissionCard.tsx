@@ -12,6 +12,7 @@ import { Icon } from "../ui/Icon"
 import { Column, Row } from "../ui/Stack"
 import { Text } from "../ui/Text"
 import { Touchable } from "../ui/Touchable"
+import { WrappingRow } from "../ui/WrappingRow"
 import { UploadCard } from "../uploads/UploadCard"
 import { UploadStatusBadge } from "../uploads/UploadStatusBadge"
 import { ReleaseStatusBadge, SubmissionBar } from "./ReleaseStatus"
@@ -35,12 +36,21 @@ export function ClassMissionCard({
 	const failedItem = queueItem && needsAttention(queueItem) ? queueItem : undefined
 	const hasCounts = release !== null && getReleaseStatus(release) !== "scheduled"
 	const heading = (
-		<Column fill>
+		<>
 			<Text variant="subtitle">{title}</Text>
 			<Text variant="small" color="textMuted">
 				{describeRelease(release)} · {formatCount(points, "point")}
 			</Text>
-		</Column>
+		</>
+	)
+	const sendButton = !schoolClass.archived && !failedItem && (
+		<Button
+			label="Send"
+			aria-label={`Send ${title}`}
+			icon="paper-plane"
+			isCompact
+			onPress={() => navigation.navigate("SendMission", params)}
+		/>
 	)
 
 	return (
@@ -49,26 +59,14 @@ export function ClassMissionCard({
 				{release ? (
 					<Touchable onPress={() => navigation.navigate("ReleaseDetail", params)}>
 						<Column gap="sm">
-							<Row>
+							<WrappingRow trailing={<ReleaseStatusBadge release={release} />}>
 								{heading}
-								<ReleaseStatusBadge release={release} />
-							</Row>
+							</WrappingRow>
 							{hasCounts && <SubmissionBar mission={mission} />}
 						</Column>
 					</Touchable>
 				) : (
-					<Row>
-						{heading}
-						{!schoolClass.archived && !failedItem && (
-							<Button
-								label="Send"
-								aria-label={`Send ${title}`}
-								icon="paper-plane"
-								isCompact
-								onPress={() => navigation.navigate("SendMission", params)}
-							/>
-						)}
-					</Row>
+					<WrappingRow trailing={sendButton}>{heading}</WrappingRow>
 				)}
 				{hasCounts && (
 					<Row justify="space-between" wrap>

@@ -2,6 +2,7 @@ import { formatProofTypes } from "../../helpers/proof"
 import type { Schemas } from "../../types/records"
 import { Badge } from "../ui/Badge"
 import { Card } from "../ui/Card"
+import { FoldedText } from "../ui/FoldedText"
 import { IconTile } from "../ui/IconTile"
 import { PointsBadge } from "../ui/PointsBadge"
 import { Column, Row } from "../ui/Stack"
@@ -26,7 +27,7 @@ export function MissionSummaryCard({ mission }: MissionSummaryCardProps) {
 					</Text>
 				</Column>
 			</Row>
-			<Text color="textMuted">{instructions}</Text>
+			<FoldedText text={instructions} color="textMuted" />
 			<Row wrap>
 				<PointsBadge points={points} isReward />
 				<Badge label={formatProofTypes(proofTypes)} icon="attach" />

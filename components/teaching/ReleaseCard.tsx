@@ -6,6 +6,7 @@ import type { ClassMission } from "../../hooks/useClassMissions"
 import { useConfirm } from "../../hooks/useOverlays"
 import { useTeachingClasses } from "../../hooks/useTeachingClasses"
 import { useEnqueue } from "../../hooks/useUploadQueue"
+import { Badge } from "../ui/Badge"
 import { Button } from "../ui/Button"
 import { Card } from "../ui/Card"
 import { Row } from "../ui/Stack"
@@ -60,6 +61,16 @@ export function ReleaseCard({ classId, mission, release }: ReleaseCardProps) {
 				<ReleaseStatusBadge release={release} />
 			</Row>
 			<SubmissionBar mission={mission} />
+			{submittedCount > 0 && (
+				<Row wrap>
+					<Badge label={`${mission.approvedCount} approved`} icon="checkmark" accent="green" />
+					<Badge
+						label={`${submittedCount - mission.approvedCount} not approved yet`}
+						icon="time-outline"
+						accent="amber"
+					/>
+				</Row>
+			)}
 			<DateRow label="Opens" instant={release.opensAt} />
 			<DateRow label="Due" instant={release.dueAt} />
 			{canEdit && (

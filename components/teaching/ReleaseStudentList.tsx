@@ -81,7 +81,7 @@ export function ReleaseStudentList({ classId, releaseId, header }: ReleaseStuden
 					title={item.student.name}
 					subtitle={describeAttempt(item)}
 					leading={<Avatar person={item.student} size={40} />}
-					trailing={item.isLate ? <Badge label="Late" accent="red" /> : undefined}
+					badge={item.isLate && <Badge label="Late" accent="red" />}
 					onPress={() => openEntry(item)}
 				/>
 			</GroupedRow>

@@ -2,16 +2,18 @@ import type { ReactNode } from "react"
 import { StyleSheet, useWindowDimensions, View } from "react-native"
 import { spacing, type ColorName } from "../../helpers/theme"
 import { Icon } from "./Icon"
-import { Column } from "./Stack"
 import { Text } from "./Text"
 import { Touchable, type TouchableProps } from "./Touchable"
+import { WrappingRow } from "./WrappingRow"
 
 export interface ListRowProps extends Omit<TouchableProps, "children"> {
 	title: string
 	subtitle?: string
 	titleColor?: ColorName
 	leading?: ReactNode
-	/** A row with `onPress` defaults to a chevron. Pass null for nothing. */
+	/** Sits beside the text, or below it where the row is too narrow. */
+	badge?: ReactNode
+	/** A row with `onPress` and no `badge` defaults to a chevron. Pass null for nothing. */
 	trailing?: ReactNode
 }
 
@@ -20,8 +22,9 @@ export function ListRow({
 	subtitle,
 	titleColor,
 	leading,
+	badge,
 	onPress,
-	trailing = onPress && <Icon name="chevron-forward" size={18} color="textMuted" />,
+	trailing = onPress && !badge && <Icon name="chevron-forward" size={18} color="textMuted" />,
 	style,
 	...props
 }: ListRowProps) {
@@ -30,7 +33,7 @@ export function ListRow({
 	const content = (
 		<>
 			{leading}
-			<Column fill>
+			<WrappingRow fill trailing={badge}>
 				<Text weight="extraBold" color={titleColor} numberOfLines={2 * lineFactor}>
 					{title}
 				</Text>
@@ -39,7 +42,7 @@ export function ListRow({
 						{subtitle}
 					</Text>
 				)}
-			</Column>
+			</WrappingRow>
 			{trailing}
 		</>
 	)

@@ -13,11 +13,13 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, detail, icon, accent }: SectionHeaderProps) {
 	return (
-		<Row>
-			{icon && <Icon name={icon} size={18} accent={accent} />}
-			<Text role="heading" variant="subtitle" accent={accent} style={styles.title}>
-				{title}
-			</Text>
+		<Row wrap style={styles.row}>
+			<Row style={styles.heading}>
+				{icon && <Icon name={icon} size={18} accent={accent} />}
+				<Text role="heading" variant="subtitle" accent={accent} style={styles.title}>
+					{title}
+				</Text>
+			</Row>
 			{!!detail && (
 				<Text variant="small" color="textMuted">
 					{detail}
@@ -27,4 +29,8 @@ export function SectionHeader({ title, detail, icon, accent }: SectionHeaderProp
 	)
 }
 
-const styles = StyleSheet.create({ title: { flex: 1 } })
+const styles = StyleSheet.create({
+	row: { rowGap: 0 },
+	heading: { flexGrow: 1, flexShrink: 1 },
+	title: { flexShrink: 1 },
+})

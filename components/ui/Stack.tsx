@@ -1,7 +1,7 @@
 import { View, type FlexAlignType, type ViewProps, type ViewStyle } from "react-native"
 import { spacing } from "../../helpers/theme"
 
-interface StackProps extends ViewProps {
+export interface StackProps extends ViewProps {
 	gap?: keyof typeof spacing
 	align?: FlexAlignType
 	justify?: ViewStyle["justifyContent"]

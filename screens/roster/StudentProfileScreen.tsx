@@ -3,6 +3,7 @@ import { PatchGrid } from "../../components/profile/PatchGrid"
 import { ProfileCard } from "../../components/profile/ProfileCard"
 import { ProgressCard } from "../../components/profile/ProgressCard"
 import { StudentActionsCard } from "../../components/roster/StudentActionsCard"
+import { ArchivedNotice } from "../../components/ui/ArchivedNotice"
 import { QueryContent } from "../../components/ui/QueryContent"
 import { ScrollContent } from "../../components/ui/ScrollContent"
 import { InlineUploadStatus } from "../../components/uploads/InlineUploadStatus"
@@ -28,6 +29,7 @@ export function StudentProfileScreen({ route }: ScreenProps<"StudentProfile">) {
 		const membership = student.classes.find(({ id }) => id === classId)
 		return (
 			<ScrollContent refreshControl={refreshControl}>
+				{membership?.archived && <ArchivedNotice />}
 				<ProfileCard profile={student} />
 				<ProgressCard title="Journey" progress={student.progress} />
 				<PatchGrid patches={student.patches} progress={student.progress} />

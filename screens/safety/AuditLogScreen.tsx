@@ -42,6 +42,8 @@ export function AuditLogScreen() {
 					<List
 						query={query}
 						data={entries}
+						// No row is a control, so a keyboard needs the list itself to take focus.
+						tabIndex={0}
 						keyExtractor={({ id }) => id}
 						renderItem={({ item }) => <AuditEntryCard entry={item} />}
 						empty={{

@@ -3,10 +3,12 @@ import { MissionLoader } from "../../components/teaching/MissionLoader"
 import { MissionSummaryCard } from "../../components/teaching/MissionSummaryCard"
 import { ReleaseCard } from "../../components/teaching/ReleaseCard"
 import { ReleaseStudentList } from "../../components/teaching/ReleaseStudentList"
+import { ArchivedNotice } from "../../components/ui/ArchivedNotice"
 import { Notice } from "../../components/ui/Notice"
 import { ScrollContent } from "../../components/ui/ScrollContent"
 import { Column } from "../../components/ui/Stack"
 import { UploadCard } from "../../components/uploads/UploadCard"
+import { useClass } from "../../hooks/useActiveClass"
 import type { ClassMission } from "../../hooks/useClassMissions"
 import type { ScreenProps } from "../../types/navigation"
 
@@ -14,8 +16,10 @@ const TITLE = "Mission"
 
 function ReleaseDetail({ classId, mission }: { classId: string; mission: ClassMission }) {
 	const { release, queueItem } = mission
+	const isArchived = useClass(classId)?.archived
 	const header = (
 		<Column gap="sm">
+			{isArchived && <ArchivedNotice />}
 			<MissionSummaryCard mission={mission} />
 			{release ? (
 				<ReleaseCard classId={classId} mission={mission} release={release} />

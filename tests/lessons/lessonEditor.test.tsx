@@ -231,6 +231,7 @@ describe("copying", () => {
 	})
 
 	test("offers neither the source nor an archived class as a schedule's target", async () => {
+		addLesson(environment.state)
 		addClass(environment.state, { name: "Class 4A", archived: true })
 		await renderApp(environment, environment.coordinator)
 		await pressTab("Lessons")
@@ -239,6 +240,16 @@ describe("copying", () => {
 		await pressButton(/^Copy schedule/)
 
 		expect(await screen.findByText("There is no other active class yet.")).toBeOnTheScreen()
+	})
+
+	test("offers no copy of an empty schedule", async () => {
+		await renderApp(environment, environment.coordinator)
+		await pressTab("Lessons")
+		await pressButton("Schedule options")
+
+		await pressButton(/^Copy schedule/)
+
+		expect(await screen.findByText("No lessons to copy")).toBeOnTheScreen()
 	})
 })
 

@@ -183,7 +183,7 @@ describe("the roster import", () => {
 	test("filters the rows by outcome", async () => {
 		await previewRows("Ana Lima,,Class 6B", "Ben Oduya")
 
-		await chooseOption("Invite 1")
+		await chooseOption("Invite (1)")
 
 		expect(await screen.findByText("Ana Lima")).toBeOnTheScreen()
 		expect(screen.queryByText("Ben Oduya")).toBeNull()

@@ -19,12 +19,15 @@ export function PatchPreview({ name, caption, ...patchProps }: PatchPreviewProps
 			<Row gap="md">
 				<Patch size={88} {...patchProps} />
 				<Column fill>
-					<Text variant="title" accent={patchProps.accent} numberOfLines={2}>
+					<Text
+						variant="title"
+						accent={patchProps.accent}
+						numberOfLines={3}
+						maxFontSizeMultiplier={1.3}
+					>
 						{name}
 					</Text>
-					<Text variant="small" numberOfLines={3}>
-						{caption}
-					</Text>
+					<Text variant="small">{caption}</Text>
 				</Column>
 			</Row>
 		</Card>

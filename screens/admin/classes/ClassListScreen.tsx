@@ -38,7 +38,7 @@ export function ClassListScreen({ navigation }: ScreenProps<"ClassList">) {
 							<IconTile icon="school" accent="sky" />
 						)
 					}
-					trailing={schoolClass.archived ? <Badge label="Archived" /> : undefined}
+					badge={schoolClass.archived && <Badge label="Archived" />}
 					onPress={() => navigation.navigate("ClassDetail", { classId: schoolClass.id })}
 				/>
 			)}

@@ -63,7 +63,7 @@ export function MemberPickerScreen({ navigation, route }: ScreenProps<"MemberPic
 					title={user.name}
 					subtitle={describeUser(user)}
 					leading={<Avatar person={user} />}
-					controls={
+					badge={
 						members?.some(({ id }) => id === user.id) ? (
 							<Badge label="In class" icon="checkmark" accent="green" />
 						) : (

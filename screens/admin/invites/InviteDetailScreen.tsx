@@ -109,7 +109,7 @@ export function InviteDetailScreen({ route }: ScreenProps<"InviteDetail">) {
 								message="This class is archived. Nobody can join it."
 							/>
 						)}
-						<InviteCard invite={loadedInvite} />
+						<InviteCard invite={loadedInvite} isArchived={isArchived} />
 						{isOpen && <MailStatus invite={loadedInvite} />}
 						{(isOpen || isExpired) && (
 							<Row gap="sm">

@@ -87,7 +87,7 @@ export function InviteListScreen({ navigation, route }: ScreenProps<"InviteList"
 					title={getInviteeName(invite)}
 					subtitle={describeInvite(invite)}
 					leading={<Avatar person={{ name: getInviteeName(invite) }} />}
-					trailing={<InviteStatusBadge invite={invite} />}
+					badge={<InviteStatusBadge invite={invite} />}
 					onPress={() => navigation.navigate("InviteDetail", { inviteId: invite.id })}
 				/>
 			)}

@@ -8,9 +8,10 @@ import { DetailScreen } from "../../../components/layout/DetailScreen"
 import { Button } from "../../../components/ui/Button"
 import { Card } from "../../../components/ui/Card"
 import { FormTextField } from "../../../components/ui/FormTextField"
-import { ErrorNotice } from "../../../components/ui/Notice"
+import { ErrorNotice, Notice } from "../../../components/ui/Notice"
 import { ScrollContent } from "../../../components/ui/ScrollContent"
 import { SegmentedControl } from "../../../components/ui/SegmentedControl"
+import { spacing, typography } from "../../../helpers/theme"
 import { createTextSchema, MAX_LENGTHS } from "../../../helpers/validation"
 import { useServices } from "../../../hooks/useAppRuntime"
 import { useDiscardGuard } from "../../../hooks/useDiscardGuard"
@@ -133,13 +134,16 @@ export function RosterImportScreen({ navigation, route }: ScreenProps<"RosterImp
 						control={control}
 						name="term"
 						label="Term for new classes (optional)"
-						hint="You will see a preview before anything is saved."
+
 						characterLimit={MAX_LENGTHS.name}
 					/>
 				</Card>
+				<Notice icon="eye" message="You will see a preview before anything is saved." />
 			</ScrollContent>
 		</DetailScreen>
 	)
 }
 
-const styles = StyleSheet.create({ pastedText: { maxHeight: 220 } })
+const styles = StyleSheet.create({
+	pastedText: { maxHeight: 220, marginVertical: spacing.xs, fontSize: typography.small.fontSize },
+})

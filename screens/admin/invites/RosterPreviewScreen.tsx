@@ -72,7 +72,7 @@ export function RosterPreviewScreen({ navigation, route }: ScreenProps<"RosterPr
 					{OUTCOME_ORDER.filter((outcome) => preview.counts[outcome] > 0).map((outcome) => (
 						<Chip
 							key={outcome}
-							label={`${OUTCOME_BADGES[outcome].label} ${formatNumber(preview.counts[outcome])}`}
+							label={`${OUTCOME_BADGES[outcome].label} (${formatNumber(preview.counts[outcome])})`}
 							icon={OUTCOME_BADGES[outcome].icon}
 							isSelected={outcome === outcomeFilter}
 							onPress={() => setOutcomeFilter(outcome)}
@@ -84,6 +84,8 @@ export function RosterPreviewScreen({ navigation, route }: ScreenProps<"RosterPr
 				key={outcomeFilter}
 				query={{ refresh: () => runAction(refreshPreview) }}
 				data={rows}
+				// No row is a control, so a keyboard needs the list itself to take focus.
+				tabIndex={0}
 				header={outcomeFilter ? undefined : <ImportSummary preview={preview} />}
 				empty={{ icon: "document-text", title: "No rows here" }}
 				renderItem={({ item }) => <ImportRowCard row={item} />}

@@ -47,8 +47,10 @@ export function RosterResultScreen({ navigation, route }: ScreenProps<"RosterRes
 					<Card>
 						<ListRow
 							title={name}
-							subtitle={`${formatCount(inviteCount, "invite")}${isNew ? " · New" : ""}`}
-							trailing={id && <PrintCardsButton key={id} classId={id} className={name} />}
+							subtitle={`${inviteCount > 0 ? formatCount(inviteCount, "invite") : "No new invites"}${isNew ? " · New" : ""}`}
+							badge={
+								id && inviteCount > 0 && <PrintCardsButton key={id} classId={id} className={name} />
+							}
 						/>
 					</Card>
 				)}

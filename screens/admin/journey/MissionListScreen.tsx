@@ -36,7 +36,7 @@ export function MissionListScreen({ navigation }: ScreenProps<"MissionList">) {
 						<Button
 							label="Reorder"
 							icon="swap-vertical"
-							variant="text"
+							variant="tonal"
 							isCompact
 							onPress={() => setIsReorderSheetOpen(true)}
 						/>
@@ -52,7 +52,7 @@ export function MissionListScreen({ navigation }: ScreenProps<"MissionList">) {
 						title={title}
 						subtitle={`${value.name} · ${describeReleases(releaseCount)}`}
 						leading={<IconTile icon={value.icon} accent={value.accentColor} />}
-						trailing={<PointsBadge points={points} />}
+						badge={<PointsBadge points={points} />}
 						onPress={() => navigation.navigate("MissionForm", { missionId: id })}
 					/>
 				)}
@@ -68,7 +68,7 @@ export function MissionListScreen({ navigation }: ScreenProps<"MissionList">) {
 				}}
 			/>
 			<ActionSheet
-				title="Reorder the missions of"
+				title="Reorder which missions?"
 				isOpen={isReorderSheetOpen}
 				onClose={() => setIsReorderSheetOpen(false)}
 				actions={reorderableValues.map(({ id, name, icon, accentColor, missionCount }) => ({

@@ -43,7 +43,7 @@ export function PatchListScreen({ navigation }: ScreenProps<"PatchList">) {
 							size={52}
 						/>
 					}
-					trailing={<AwardBadge patch={patch} />}
+					badge={<AwardBadge patch={patch} />}
 					onPress={() => navigation.navigate("PatchForm", { patchId: patch.id })}
 				/>
 			)}

@@ -19,7 +19,7 @@ export function ValueListScreen({ navigation }: ScreenProps<"ValueList">) {
 					<Button
 						label="Reorder"
 						icon="swap-vertical"
-						variant="text"
+						variant="tonal"
 						isCompact
 						onPress={() => navigation.navigate("ValueOrder")}
 					/>

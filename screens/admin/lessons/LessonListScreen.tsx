@@ -31,7 +31,7 @@ export function LessonListScreen({ navigation }: ScreenProps<"LessonList">) {
 		return (
 			<AdminRow
 				title={title}
-				subtitle={`${className}${isClassArchived ? " (archived)" : ""} · ${formatDateTime(startsAt)}`}
+				subtitle={`${formatDateTime(startsAt)} · ${className}${isClassArchived ? " (archived)" : ""}`}
 				leading={<DateTile instant={startsAt} accent={value?.accentColor} />}
 				trailing={null}
 				onPress={() =>
@@ -58,7 +58,7 @@ export function LessonListScreen({ navigation }: ScreenProps<"LessonList">) {
 				classId && (
 					<Button
 						label="Copy schedule"
-						variant="text"
+						variant="tonal"
 						isCompact
 						onPress={() => navigation.navigate("ScheduleCopy", { classId })}
 					/>

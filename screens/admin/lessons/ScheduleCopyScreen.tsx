@@ -2,7 +2,9 @@ import { useController } from "react-hook-form"
 import { AdminFormScreen } from "../../../components/admin/AdminFormScreen"
 import { ClassChecklist } from "../../../components/admin/ClassChecklist"
 import { FormLoader } from "../../../components/admin/FormLoader"
+import { DetailScreen } from "../../../components/layout/DetailScreen"
 import { Card } from "../../../components/ui/Card"
+import { EmptyState } from "../../../components/ui/EmptyState"
 import { IconTile } from "../../../components/ui/IconTile"
 import { ListRow } from "../../../components/ui/ListRow"
 import { Text } from "../../../components/ui/Text"
@@ -17,12 +19,26 @@ import type { ScreenProps } from "../../../types/navigation"
 
 const TITLE = "Copy schedule"
 
-export function ScheduleCopyScreen({ route }: ScreenProps<"ScheduleCopy">) {
+export function ScheduleCopyScreen({ navigation, route }: ScreenProps<"ScheduleCopy">) {
 	const { classId } = route.params
 	const query = useApiQuery("/lessons", { query: { classId } })
 	return (
 		<FormLoader title={TITLE} query={query}>
-			{({ items }) => <ScheduleCopyForm classId={classId} lessonCount={items.length} />}
+			{({ items }) =>
+				items.length > 0 ? (
+					<ScheduleCopyForm classId={classId} lessonCount={items.length} />
+				) : (
+					<DetailScreen title={TITLE}>
+						<EmptyState
+							icon="calendar"
+							accent="green"
+							title="No lessons to copy"
+							message="Choose a class that already has lessons."
+							action={{ label: "Go back", onPress: navigation.goBack }}
+						/>
+					</DetailScreen>
+				)
+			}
 		</FormLoader>
 	)
 }
@@ -48,7 +64,6 @@ function ScheduleCopyForm({ classId, lessonCount }: { classId: string; lessonCou
 			title={TITLE}
 			form={form}
 			saveLabel={`Copy ${formatCount(lessonCount, "lesson")}`}
-			isSaveDisabled={lessonCount === 0}
 		>
 			<Card>
 				<ListRow

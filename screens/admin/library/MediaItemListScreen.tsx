@@ -38,7 +38,7 @@ export function MediaItemListScreen({ navigation }: ScreenProps<"MediaItemList">
 						.filter(Boolean)
 						.join(" · ")}
 					leading={<MediaThumbnail media={video} style={styles.thumbnail} />}
-					trailing={publishedAt ? undefined : <Badge label="Draft" accent="amber" />}
+					badge={!publishedAt && <Badge label="Draft" accent="amber" />}
 					onPress={() => navigation.navigate("MediaItemForm", { itemId: id })}
 				/>
 			)}

@@ -8,6 +8,7 @@ import { IconButton } from "../../../components/ui/IconButton"
 import { ErrorNotice, Notice } from "../../../components/ui/Notice"
 import { QueryContent } from "../../../components/ui/QueryContent"
 import { ScrollContent } from "../../../components/ui/ScrollContent"
+import { Text } from "../../../components/ui/Text"
 import { formatDate } from "../../../helpers/dates"
 import { PEOPLE_URLS } from "../../../helpers/people"
 import { useApiQuery } from "../../../hooks/useApiQuery"
@@ -76,6 +77,9 @@ export function UserDetailScreen({ navigation, route }: ScreenProps<"UserDetail"
 									onDeleted={handleDeleted}
 									onErrorChange={setDeletionError}
 								/>
+								<Text variant="small" color="textMuted" align="center">
+									Deleting is for an account made by mistake, with no class and no work.
+								</Text>
 							</>
 						)}
 					</ScrollContent>

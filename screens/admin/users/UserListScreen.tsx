@@ -74,7 +74,7 @@ export function UserListScreen({ navigation, route }: ScreenProps<"UserList">) {
 					title={user.name}
 					subtitle={describeUser(user)}
 					leading={<Avatar person={user} />}
-					trailing={renderStatusBadge(user)}
+					badge={renderStatusBadge(user)}
 					onPress={() => navigation.navigate("UserDetail", { userId: user.id })}
 				/>
 			)}

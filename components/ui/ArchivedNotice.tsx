@@ -1,0 +1,5 @@
+import { Notice } from "./Notice"
+
+export function ArchivedNotice() {
+	return <Notice icon="archive" accent="amber" message="This class is archived. It is read-only." />
+}
