@@ -122,7 +122,7 @@ describe("an admin form", () => {
 		await pressButton("Delete value")
 		await pressButton("Cancel")
 
-		await waitFor(() => expect(screen.queryByText("Delete this value?")).toBeNull())
+		await waitFor(() => expect(screen.queryByText("Delete this value?")).not.toBeOnTheScreen())
 		expect(getValueNames()).toEqual(["Kindness"])
 	})
 })

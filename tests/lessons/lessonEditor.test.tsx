@@ -262,7 +262,7 @@ describe("the lesson list", () => {
 
 		await fillField("Search lessons", "gard")
 
-		await waitFor(() => expect(screen.queryByText("Friends")).toBeNull())
+		await waitFor(() => expect(screen.queryByText("Friends")).not.toBeOnTheScreen())
 		expect(await screen.findByText("Gardens")).toBeOnTheScreen()
 	})
 

@@ -137,7 +137,7 @@ describe("the proof form", () => {
 
 		await attachMedia(environment, "photo")
 
-		await waitFor(() => expect(screen.queryByRole("alert")).toBeNull())
+		await waitFor(() => expect(screen.queryByRole("alert")).not.toBeOnTheScreen())
 	})
 
 	test("a video, its note and the sharing choice reach the server", async () => {
