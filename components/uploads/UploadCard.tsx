@@ -29,7 +29,7 @@ export function UploadCard({ item }: { item: QueueItem }) {
 
 	return (
 		<Card isPending={!hasFailed}>
-			<Row gap="sm" align="flex-start">
+			<Row gap="sm">
 				{attachment ? (
 					<UnsentAttachment media={attachment} />
 				) : (
@@ -43,16 +43,7 @@ export function UploadCard({ item }: { item: QueueItem }) {
 					<Text weight="extraBold" color={hasFailed ? "error" : "text"}>
 						{title}
 					</Text>
-					{hasFailed ? (
-						<>
-							<Text variant="small" color="textMuted">
-								{item.failureMessage}
-							</Text>
-							<Text variant="small" color="textMuted">
-								Your {noun} is saved on this phone.
-							</Text>
-						</>
-					) : (
+					{!hasFailed && (
 						<Row>
 							<UploadStatusBadge item={item} />
 						</Row>
@@ -60,6 +51,16 @@ export function UploadCard({ item }: { item: QueueItem }) {
 				</Column>
 				<IconButton icon="trash-outline" label="Discard" color="textMuted" onPress={discard} />
 			</Row>
+			{hasFailed && (
+				<Column>
+					<Text variant="small" color="textMuted">
+						{item.failureMessage}
+					</Text>
+					<Text variant="small" color="textMuted">
+						Your {noun} is saved on this phone.
+					</Text>
+				</Column>
+			)}
 			{!!detail && (
 				<Text selectable numberOfLines={item.status === "refused" ? undefined : 3}>
 					{detail}
