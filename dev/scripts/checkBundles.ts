@@ -12,13 +12,12 @@ import {
 } from "./environment"
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "dist")
-const PLATFORMS = ["ios", "android"] as const
 const ENVIRONMENT = { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: "https://school.example" }
 const MAX_BYTECODE_MB = 4.5
 // Hermes ships its compiler for Linux on x86-64 only.
 const CAN_COMPILE_BYTECODE = process.platform !== "linux" || process.arch === "x64"
 
-type Platform = (typeof PLATFORMS)[number]
+type Platform = "ios" | "android"
 type ExportMetadata = { fileMetadata: Record<Platform, { bundle: string }> }
 
 function readJson<Content>(filePath: string): Content {
@@ -49,12 +48,14 @@ function checkSources(platform: Platform): void {
 	console.log(`${platform}: ${sources.length} modules, none from dev/`)
 }
 
-// The source map of a bytecode bundle omits JSON modules, such as the test logins.
-exportBundles("--no-bytecode", ...PLATFORMS.map((platform) => `--platform=${platform}`))
-PLATFORMS.forEach(checkSources)
+// The source map of a bytecode bundle omits JSON modules, such as the test logins. Both platforms
+// import the same files of the app, so the plain iOS bundle covers those.
+exportBundles("--platform=ios", "--no-bytecode")
+checkSources("ios")
+exportBundles("--platform=android", ...(CAN_COMPILE_BYTECODE ? [] : ["--no-bytecode"]))
+checkSources("android")
 
 if (CAN_COMPILE_BYTECODE) {
-	exportBundles("--platform=android")
 	const megabytes = statSync(getBundlePath("android")).size / 1e6
 	console.log(`android: ${megabytes.toFixed(2)} MB of bytecode`)
 	if (megabytes >= MAX_BYTECODE_MB)
