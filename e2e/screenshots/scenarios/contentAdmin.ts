@@ -1,8 +1,7 @@
-import { openFromTab, pressButtons } from "../actions"
+import { openFromTab } from "../actions"
 import type { Scenario } from "../scenario"
 
 const LIST_STATES: Scenario["states"] = ["loading", "empty", "error", "long"]
-const OPEN_LESSON = ["Lessons", "What makes a good"] as const
 
 const scenarios: Scenario[] = [
 	{
@@ -52,40 +51,6 @@ const scenarios: Scenario[] = [
 		open: openFromTab("Admin", "Patches"),
 	},
 	{ name: "admin-patch-form", open: openFromTab("Admin", "Patches", "Kind Heart") },
-	{
-		name: "admin-lessons",
-		states: [...LIST_STATES, "archived"],
-		requestPattern: /^\/lessons/,
-		open: openFromTab("Admin", "Lessons"),
-	},
-	{
-		name: "admin-schedule-sheet",
-		states: ["archived"],
-		open: openFromTab("Lessons", "Schedule options"),
-	},
-	{
-		name: "admin-schedule-copy",
-		states: ["archived", "long"],
-		open: openFromTab("Lessons", "Schedule options", "Copy schedule"),
-	},
-	{ name: "admin-lesson-plan", open: openFromTab(...OPEN_LESSON) },
-	{ name: "admin-lesson-form", states: ["long"], open: openFromTab(...OPEN_LESSON, "Edit") },
-	{ name: "admin-lesson-copy", open: openFromTab(...OPEN_LESSON, "Copy") },
-	{
-		name: "admin-media",
-		states: LIST_STATES,
-		requestPattern: /^\/media-items/,
-		open: openFromTab("Admin", "Media"),
-	},
-	{ name: "admin-media-form", open: openFromTab("Admin", "Media", /The first step/) },
-	{
-		name: "admin-discard-dialog",
-		async open(page) {
-			await openFromTab("Admin", "Media", "New video")(page)
-			await page.getByRole("textbox", { name: "Title" }).fill("Taking turns")
-			await pressButtons(page, "Back")
-		},
-	},
 ]
 
 export const contentAdminScenarios = scenarios.map((scenario): Scenario => ({

@@ -1,5 +1,6 @@
 import type { Scenario } from "../scenario"
 import { contentAdminScenarios } from "./contentAdmin"
+import { lessonAdminScenarios } from "./lessonAdmin"
 import { missionScenarios } from "./missions"
 import { muralScenarios } from "./mural"
 import { peopleAdminScenarios } from "./peopleAdmin"
@@ -19,5 +20,6 @@ export const SCENARIOS: Scenario[] = [
 	...profileScenarios,
 	...teachingScenarios,
 	...contentAdminScenarios,
+	...lessonAdminScenarios,
 	...peopleAdminScenarios,
 ].sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)))
