@@ -87,7 +87,7 @@ const darkAccents: Record<AccentName, Accent> = {
 
 export const spacing = { xxs: 4, xs: 8, sm: 12, md: 16, lg: 24, xl: 32 }
 export const radius = { input: 14, button: 18, card: 24, sheet: 32, pill: 999 }
-export const sizes = { touchTarget: 44, button: 52 }
+export const sizes = { touchTarget: 44, input: 48, button: 52 }
 
 export const fonts = {
 	regular: "Nunito_400Regular",

@@ -24,7 +24,6 @@ export function ProfileCard({ profile, localPhotoUri, action }: ProfileCardProps
 	const isCompact = useIsCompactLayout()
 	const contactDetails = (
 		<Column>
-			{" "}
 			<Text variant="small" color="textMuted" selectable>
 				{profile.email}
 			</Text>

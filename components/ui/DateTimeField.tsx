@@ -1,5 +1,5 @@
 import { useState } from "react"
-import { StyleSheet } from "react-native"
+import { useWindowDimensions } from "react-native"
 import { formatTime, formatWeekdayDate } from "../../helpers/dates"
 import { Button } from "./Button"
 import { CalendarPicker } from "./CalendarPicker"
@@ -8,6 +8,10 @@ import { PickerField } from "./PickerField"
 import { Sheet } from "./Sheet"
 import { Column, Row } from "./Stack"
 import { TimePicker } from "./TimePicker"
+
+/** At the default text size. The time moves below the date where both do not fit. */
+const MIN_DATE_WIDTH = 146
+const MIN_TIME_WIDTH = 98
 
 interface DateTimeFieldProps {
 	dateLabel: string
@@ -29,6 +33,7 @@ export function DateTimeField({
 	placeholder = "Choose",
 	error,
 }: DateTimeFieldProps) {
+	const { fontScale } = useWindowDimensions()
 	const [openPicker, setOpenPicker] = useState<"date" | "time">()
 	const closePicker = () => setOpenPicker(undefined)
 
@@ -41,8 +46,8 @@ export function DateTimeField({
 
 	return (
 		<Column>
-			<Row align="flex-start">
-				<Column style={styles.date}>
+			<Row wrap align="flex-end">
+				<Column style={{ flexGrow: 3, flexShrink: 1, flexBasis: MIN_DATE_WIDTH * fontScale }}>
 					<PickerField
 						label={dateLabel}
 						valueText={value ? formatWeekdayDate(value) : undefined}
@@ -52,7 +57,7 @@ export function DateTimeField({
 					/>
 				</Column>
 				{value && (
-					<Column style={styles.time}>
+					<Column style={{ flexGrow: 2, flexShrink: 1, flexBasis: MIN_TIME_WIDTH * fontScale }}>
 						<PickerField
 							label={timeLabel}
 							valueText={formatTime(value)}
@@ -69,13 +74,15 @@ export function DateTimeField({
 				<CalendarPicker value={value} onChange={handleDayChange} />
 			</Sheet>
 			{value && (
-				<Sheet title={timeLabel} isOpen={openPicker === "time"} onClose={closePicker}>
+				<Sheet
+					title={timeLabel}
+					isOpen={openPicker === "time"}
+					onClose={closePicker}
+					footer={<Button label="Done" onPress={closePicker} />}
+				>
 					<TimePicker value={value} onChange={onChange} />
-					<Button label="Done" onPress={closePicker} />
 				</Sheet>
 			)}
 		</Column>
 	)
 }
-
-const styles = StyleSheet.create({ date: { flex: 3 }, time: { flex: 2 } })

@@ -1,6 +1,7 @@
 import { View } from "react-native"
-import { radius, spacing } from "../../helpers/theme"
+import { radius, sizes, spacing } from "../../helpers/theme"
 import { createThemedStyles } from "../../hooks/useTheme"
+import { FieldLabel } from "./FieldLabel"
 import { FieldMessage } from "./FieldMessage"
 import { Icon, type IconName } from "./Icon"
 import { Text } from "./Text"
@@ -29,23 +30,14 @@ export function PickerField({
 	const styles = useStyles()
 	return (
 		<View>
+			<FieldLabel label={label} />
 			<Touchable
 				aria-label={`${label}: ${valueText ?? placeholder}`}
+				accessibilityHint={error}
 				disabled={disabled}
 				onPress={onPress}
 				style={[styles.field, !!error && styles.invalid]}
 			>
-				<View style={styles.labelAnchor}>
-					<Text
-						variant="caption"
-						color={error ? "error" : "textMuted"}
-						numberOfLines={1}
-						maxFontSizeMultiplier={1.5}
-						style={styles.label}
-					>
-						{label}
-					</Text>
-				</View>
 				<Text color={valueText ? "text" : "textMuted"} numberOfLines={2} style={styles.value}>
 					{valueText ?? placeholder}
 				</Text>
@@ -61,27 +53,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
 		flexDirection: "row",
 		alignItems: "center",
 		gap: spacing.xs,
-		minHeight: 50,
-		marginTop: 6,
+		minHeight: sizes.input,
 		paddingLeft: spacing.md,
 		paddingRight: spacing.sm,
 		paddingVertical: spacing.xs,
 		borderRadius: radius.input,
 		borderWidth: 1,
 		borderColor: colors.inputOutline,
+		backgroundColor: colors.surface,
 	},
 	invalid: { borderWidth: 2, borderColor: colors.error },
-	// Centres the label on the top border at any text size.
-	labelAnchor: {
-		position: "absolute",
-		top: -20,
-		left: 10,
-		right: 10,
-		height: 40,
-		flexDirection: "row",
-		alignItems: "center",
-		pointerEvents: "none",
-	},
-	label: { flexShrink: 1, paddingHorizontal: spacing.xxs, backgroundColor: colors.surface },
 	value: { flex: 1 },
 }))

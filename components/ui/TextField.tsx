@@ -3,6 +3,7 @@ import { StyleSheet, View, type TextInput as NativeTextInput } from "react-nativ
 import { TextInput, type TextInputProps } from "react-native-paper"
 import { countCharacters, formatNumber } from "../../helpers/text"
 import { radius, sizes, spacing } from "../../helpers/theme"
+import { FieldLabel } from "./FieldLabel"
 import { FieldMessage } from "./FieldMessage"
 import { IconButton } from "./IconButton"
 import { Row } from "./Stack"
@@ -12,6 +13,8 @@ const COUNTER_THRESHOLD = 0.8
 
 export interface TextFieldProps extends Omit<TextInputProps, "error" | "label" | "ref"> {
 	label: string
+	/** Shows `label` as the placeholder instead, for a field that is alone in a bar or a card. */
+	isLabelHidden?: boolean
 	value: string
 	error?: string
 	hint?: string
@@ -21,9 +24,9 @@ export interface TextFieldProps extends Omit<TextInputProps, "error" | "label" |
 	ref?: Ref<NativeTextInput>
 }
 
-/** Its floating label is drawn for the surface colour, so it belongs on a card or a sheet. */
 export function TextField({
 	label,
+	isLabelHidden,
 	value,
 	error,
 	hint,
@@ -38,17 +41,21 @@ export function TextField({
 	const hasCounter = !!characterLimit && characterCount >= characterLimit * COUNTER_THRESHOLD
 	return (
 		<View>
+			{!isLabelHidden && <FieldLabel label={label} />}
 			<View>
 				<TextInput
 					mode="outlined"
-					label={label}
+					dense
 					aria-label={label}
+					accessibilityHint={error ?? hint}
+					placeholder={isLabelHidden ? label : undefined}
 					value={value}
 					error={!!error}
 					multiline={multiline}
 					maxFontSizeMultiplier={2}
 					outlineStyle={styles.outline}
 					contentStyle={[
+						styles.input,
 						multiline && styles.multiline,
 						isPassword && styles.password,
 						contentStyle,
@@ -88,8 +95,15 @@ export function TextField({
 
 const styles = StyleSheet.create({
 	outline: { borderRadius: radius.input },
+	// Overrides Paper's fixed height, which would clip large text.
+	input: {
+		height: "auto",
+		minHeight: sizes.input,
+		paddingTop: spacing.sm,
+		paddingBottom: spacing.sm,
+	},
 	multiline: { minHeight: 96 },
 	password: { paddingRight: sizes.touchTarget + spacing.xs },
-	revealButton: { position: "absolute", top: 6, right: spacing.xxs, bottom: 0 },
+	revealButton: { position: "absolute", top: 0, right: spacing.xxs, bottom: 0 },
 	counter: { marginLeft: "auto", paddingTop: spacing.xxs, paddingRight: spacing.xxs },
 })

@@ -2,6 +2,7 @@ import dayjs from "dayjs"
 import { StyleSheet, View } from "react-native"
 import { formatTime } from "../../helpers/dates"
 import { useAnnouncement } from "../../hooks/useAnnouncement"
+import { FieldLabel } from "./FieldLabel"
 import { IconButton } from "./IconButton"
 import { PickerCell } from "./PickerCell"
 import { Column, Row } from "./Stack"
@@ -28,9 +29,7 @@ interface NumberGridProps {
 function NumberGrid({ title, rows, value, onChange }: NumberGridProps) {
 	return (
 		<View role="radiogroup" aria-label={title}>
-			<Text aria-hidden variant="small" weight="bold" color="textMuted">
-				{title}
-			</Text>
+			<FieldLabel label={title} />
 			{rows.map((numbers, rowIndex) => (
 				<View key={rowIndex} style={styles.row}>
 					{numbers.map((number) => (
