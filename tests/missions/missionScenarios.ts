@@ -1,9 +1,11 @@
 import { act, screen } from "@testing-library/react-native"
 import { applyReview } from "../../dev/fakeServer/missionEffects"
-import { addMission, addRelease } from "../../dev/fakeServer/missionRecords"
+import { addMission, addRelease, addSubmission } from "../../dev/fakeServer/missionRecords"
 import type { Schemas } from "../../types/records"
-import { pressButton, pressTab, renderApp } from "../support/renderApp"
+import { fillField, pressButton, pressTab, renderApp } from "../support/renderApp"
 import type { TestEnvironment } from "../support/testEnvironment"
+
+export const TEXT_LABEL = "Tell what you did"
 
 export function releaseMission(
 	{ state }: TestEnvironment,
@@ -33,4 +35,25 @@ export async function openMission(segment = /^Available/): Promise<void> {
 	await pressTab("Missions")
 	await pressTab(segment)
 	await pressButton(/Write a thank-you card/)
+}
+
+/** Releases the default mission and adds one attempt of the student for each status. */
+export function addAttempts(
+	environment: TestEnvironment,
+	...statuses: ("submitted" | "approved" | "redo")[]
+) {
+	const release = releaseMission(environment)
+	return statuses.map((status) =>
+		addSubmission(environment.state, release, environment.student, { status }),
+	)
+}
+
+export async function startOnMission(environment: TestEnvironment, segment?: RegExp) {
+	await renderApp(environment, environment.student)
+	await openMission(segment)
+}
+
+export async function sendText(text: string) {
+	await fillField(TEXT_LABEL, text)
+	await pressButton(/^Send( again)?$/)
 }

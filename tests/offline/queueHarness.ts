@@ -1,4 +1,4 @@
-import { AxiosError } from "axios"
+import { AxiosError, CanceledError } from "axios"
 import { startAppRuntime, type AppRuntime } from "../../store/appRuntime"
 import type { LocalMedia } from "../../types/records"
 import { createTestEnvironment } from "../support/testEnvironment"
@@ -27,6 +27,26 @@ export async function createQueueHarness() {
 		listItems: () => getSession().store.getState().uploadQueue.items,
 		/** The texts of the server's posts, oldest first. */
 		listPostTexts: () => environment.state.posts.map(({ text }) => text).reverse(),
+		/** Lets the server apply the requests that start with `prefix`, and drops its responses. */
+		loseResponses(prefix: string) {
+			return environment.intercept(prefix, (config, forward) =>
+				forward(config).then(dropConnection),
+			)
+		},
+		/** Makes an upload report progress every `intervalMs`, `stepCount` times, and then succeed. */
+		slowDownUploads(stepCount: number, intervalMs: number) {
+			return environment.intercept("POST /media", async (config, forward) => {
+				for (let step = 1; step <= stepCount; step++) {
+					await new Promise((resolve, reject) => {
+						setTimeout(resolve, intervalMs)
+						config.signal?.addEventListener?.("abort", () => reject(new CanceledError()))
+					})
+					const progress = step / stepCount
+					config.onUploadProgress?.({ progress, loaded: step, bytes: 1, lengthComputable: true })
+				}
+				return forward(config)
+			})
+		},
 		async restartApp() {
 			runtime.stop()
 			runtime = await startAppRuntime(environment.services)

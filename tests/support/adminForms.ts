@@ -8,6 +8,15 @@ export async function openAdminArea(environment: TestEnvironment, title: string)
 	await pressButton(new RegExp(`^${title},`))
 }
 
+export async function openAdminForm(
+	environment: TestEnvironment,
+	areaTitle: string,
+	buttonName: string | RegExp,
+): Promise<void> {
+	await openAdminArea(environment, areaTitle)
+	await pressButton(buttonName)
+}
+
 export async function pressChoice(role: "radio" | "checkbox" | "switch", name: string | RegExp) {
 	fireEvent.press(await screen.findByRole(role, { name }))
 }
