@@ -16,6 +16,17 @@ export function normalizeInviteCode(text: string): string {
 	return (parseInviteLink(text) ?? text).replace(/[^a-z0-9]/gi, "").toUpperCase()
 }
 
+export type InviteState = Schemas["InviteDetails"]["status"] | "archived"
+
+/** An open or expired invite of an archived class can be neither accepted nor changed. */
+export function getInviteState({ status, isClassArchived }: Schemas["InviteDetails"]): InviteState {
+	return isClassArchived && (status === "open" || status === "expired") ? "archived" : status
+}
+
+export function hasFailedMail(invite: Schemas["InviteDetails"]): boolean {
+	return getInviteState(invite) === "open" && invite.mailStatus === "failed"
+}
+
 export function getInviteeName({ name, email }: Schemas["InvitePreview"]): string {
 	return name ?? email
 }

@@ -63,7 +63,8 @@ export type RootParams = {
 	UserForm: { userId: string }
 	UserDetail: { userId: string }
 	InviteList: { classId?: string }
-	InviteForm: { classId?: string }
+	/** `previousInvite` is a revoked or archived invite, whose person is invited again. */
+	InviteForm: { classId?: string; previousInvite?: Schemas["InviteDetails"] }
 	InviteDetail: { inviteId: string }
 	RosterImport: { classId?: string }
 	RosterPreview: { upload: RosterUpload; preview: Schemas["ImportResult"] }

@@ -1,5 +1,5 @@
 import { formatDate } from "../../helpers/dates"
-import { getInviteeName } from "../../helpers/invites"
+import { getInviteeName, getInviteState } from "../../helpers/invites"
 import type { Schemas } from "../../types/records"
 import { Avatar } from "../ui/Avatar"
 import { Badge } from "../ui/Badge"
@@ -12,16 +12,23 @@ import { InviteStatusBadge } from "./InviteStatusBadge"
 
 type Invite = Schemas["InviteDetails"]
 
-function describeStatus({ status, expiresAt, usedAt }: Invite): string {
-	if (usedAt) return `Joined on ${formatDate(usedAt)}.`
-	if (status === "revoked") return "This code no longer works."
-	return status === "expired"
-		? `This code expired on ${formatDate(expiresAt)}. Renew it to get a new one.`
-		: `The code works once, until ${formatDate(expiresAt)}.`
+function describeState(invite: Invite): string {
+	const expiryDate = formatDate(invite.expiresAt)
+	switch (getInviteState(invite)) {
+		case "open":
+			return `The code works once, until ${expiryDate}.`
+		case "expired":
+			return `This code expired on ${expiryDate}. Renew it to get a new one.`
+		case "archived":
+			return "This class is archived. Nobody can join it."
+		case "used":
+			return `Joined on ${formatDate(invite.usedAt ?? invite.createdAt)}.`
+		case "revoked":
+			return "This code no longer works."
+	}
 }
 
-/** The code of an archived class admits nobody, so `isArchived` hides it. */
-export function InviteCard({ invite, isArchived }: { invite: Invite; isArchived?: boolean }) {
+export function InviteCard({ invite }: { invite: Invite }) {
 	const name = getInviteeName(invite)
 	return (
 		<Card>
@@ -29,7 +36,7 @@ export function InviteCard({ invite, isArchived }: { invite: Invite; isArchived?
 				<Row justify="center">
 					<Avatar person={{ name }} size={64} />
 				</Row>
-				<Text variant="title" align="center" selectable>
+				<Text role="heading" variant="title" align="center" selectable>
 					{name}
 				</Text>
 				{!!invite.name && (
@@ -43,12 +50,10 @@ export function InviteCard({ invite, isArchived }: { invite: Invite; isArchived?
 				{!!invite.className && <Badge label={invite.className} accent="sky" />}
 				<InviteStatusBadge invite={invite} />
 			</Row>
-			{!isArchived && invite.status === "open" && <CodeDisplay code={invite.code} />}
-			{!isArchived && (
-				<Text variant="small" color="textMuted" align="center">
-					{describeStatus(invite)}
-				</Text>
-			)}
+			{getInviteState(invite) === "open" && <CodeDisplay code={invite.code} />}
+			<Text variant="small" color="textMuted" align="center">
+				{describeState(invite)}
+			</Text>
 		</Card>
 	)
 }

@@ -1,3 +1,4 @@
+import { useAnnouncement } from "../../hooks/useAnnouncement"
 import { usePeopleAction } from "../../hooks/usePeopleAction"
 import { useSession } from "../../hooks/useSession"
 import { Button } from "../ui/Button"
@@ -8,6 +9,7 @@ import { Text } from "../ui/Text"
 export function MailFailureCard({ message }: { message: string }) {
 	const { api } = useSession()
 	const { isRunning, runPeopleAction } = usePeopleAction()
+	useAnnouncement(message)
 	return (
 		<Card accent="red">
 			<Text role="alert" variant="small" weight="bold" accent="red">

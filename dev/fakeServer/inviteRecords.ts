@@ -25,6 +25,9 @@ export function addInvite(
 		role: "student",
 		classId: null,
 		className: state.classes.find(({ id }) => id === overrides.classId)?.name ?? null,
+		get isClassArchived() {
+			return state.classes.some(({ id, archived }) => id === invite.classId && archived)
+		},
 		mailStatus: "not_sent",
 		usedAt: null,
 		createdAt: new Date().toISOString(),

@@ -1,43 +1,23 @@
 import { InviteCard } from "../../../components/invites/InviteCard"
-import { MailFailureCard } from "../../../components/invites/MailFailureCard"
+import { MailStatusNotice } from "../../../components/invites/MailStatusNotice"
 import { DetailScreen } from "../../../components/layout/DetailScreen"
 import { Button } from "../../../components/ui/Button"
-import { Notice } from "../../../components/ui/Notice"
 import { QueryContent } from "../../../components/ui/QueryContent"
 import { ScrollContent } from "../../../components/ui/ScrollContent"
 import { Row } from "../../../components/ui/Stack"
-import { createInviteMessage } from "../../../helpers/invites"
-import { useClass } from "../../../hooks/useActiveClass"
+import { createInviteMessage, getInviteState } from "../../../helpers/invites"
 import { useApiQuery } from "../../../hooks/useApiQuery"
 import { useServices } from "../../../hooks/useAppRuntime"
 import { usePeopleAction } from "../../../hooks/usePeopleAction"
+import { useRefreshControl } from "../../../hooks/useRefreshControl"
 import { useServerAction } from "../../../hooks/useServerAction"
 import { useSession } from "../../../hooks/useSession"
 import type { ScreenProps } from "../../../types/navigation"
 import type { Schemas } from "../../../types/records"
 
-type Invite = Schemas["InviteDetails"]
-
 const MAIL_POLL_INTERVAL_MS = 1500
 
-function MailStatus({ invite: { mailStatus, isEmailGenerated } }: { invite: Invite }) {
-	if (mailStatus === "failed") {
-		return <MailFailureCard message="The e-mail could not be sent. The code still works." />
-	}
-	if (mailStatus === "sent") return <Notice accent="green" icon="mail" message="Sent by e-mail." />
-	if (mailStatus === "pending") return <Notice icon="mail" message="Sending the e-mail…" />
-	return (
-		<Notice
-			message={
-				isEmailGenerated
-					? "The address above is only for signing in. Share the code, or print cards from the class."
-					: "No e-mail was sent. Share the code yourself."
-			}
-		/>
-	)
-}
-
-export function InviteDetailScreen({ route }: ScreenProps<"InviteDetail">) {
+export function InviteDetailScreen({ navigation, route }: ScreenProps<"InviteDetail">) {
 	const path = { invite_id: route.params.inviteId }
 	const { api } = useSession()
 	const { documents } = useServices()
@@ -48,22 +28,21 @@ export function InviteDetailScreen({ route }: ScreenProps<"InviteDetail">) {
 			refreshInterval: (latest) => (latest?.mailStatus === "pending" ? MAIL_POLL_INTERVAL_MS : 0),
 		},
 	)
-	const invite = query.data
+	const refreshControl = useRefreshControl(query.refresh)
 	const { runAction } = useServerAction()
 	const { isRunning, runPeopleAction } = usePeopleAction()
-	const isArchived = useClass(invite?.classId ?? undefined)?.archived
-	const isOpen = !isArchived && invite?.status === "open"
-	const isExpired = !isArchived && invite?.status === "expired"
+	const state = query.data && getInviteState(query.data)
 
 	function renewInvite(): Promise<void> {
 		return runPeopleAction({
-			confirmation: isOpen
-				? {
-						title: "Make a new code?",
-						message: "The old code stops working, also on a printed card.",
-						confirmLabel: "Make a new code",
-					}
-				: undefined,
+			confirmation:
+				state === "open"
+					? {
+							title: "Make a new code?",
+							message: "The old code stops working, also on a printed card.",
+							confirmLabel: "Make a new code",
+						}
+					: undefined,
 			sendRequest: () => api.request("patch", "/invites/{invite_id}", { path }),
 			successMessage: "The invite has a new code",
 		})
@@ -82,38 +61,46 @@ export function InviteDetailScreen({ route }: ScreenProps<"InviteDetail">) {
 		})
 	}
 
-	function renderMainAction() {
-		if (isExpired) {
+	function renderMainAction(invite: Schemas["InviteDetails"]) {
+		const { classId } = invite
+		if (state === "open") {
+			const shareInvite = () => documents.shareText(createInviteMessage(invite))
+			return (
+				<Button label="Share invite" icon="share-outline" onPress={() => runAction(shareInvite)} />
+			)
+		}
+		if (state === "expired") {
 			return <Button label="Renew" icon="refresh" isLoading={isRunning} onPress={renewInvite} />
 		}
-		return (
-			isOpen && (
+		if (state === "used") {
+			if (!classId) return null
+			return (
 				<Button
-					label="Share invite"
-					icon="share-outline"
-					onPress={() => runAction(() => documents.shareText(createInviteMessage(invite)))}
+					label="See the class"
+					icon="school"
+					onPress={() => navigation.navigate("ClassDetail", { classId })}
 				/>
 			)
+		}
+		return (
+			<Button
+				label={invite.isClassArchived ? "Invite to another class" : "Invite again"}
+				icon="ticket"
+				onPress={() => navigation.replace("InviteForm", { previousInvite: invite })}
+			/>
 		)
 	}
 
 	return (
-		<DetailScreen title="Invite" footer={renderMainAction()}>
+		<DetailScreen title="Invite" footer={query.data && renderMainAction(query.data)}>
 			<QueryContent query={query} skeleton="cards">
-				{(loadedInvite) => (
-					<ScrollContent>
-						{isArchived && (
-							<Notice
-								icon="archive"
-								accent="amber"
-								message="This class is archived. Nobody can join it."
-							/>
-						)}
-						<InviteCard invite={loadedInvite} isArchived={isArchived} />
-						{isOpen && <MailStatus invite={loadedInvite} />}
-						{(isOpen || isExpired) && (
+				{(invite) => (
+					<ScrollContent refreshControl={refreshControl}>
+						<InviteCard invite={invite} />
+						{state === "open" && <MailStatusNotice invite={invite} />}
+						{(state === "open" || state === "expired") && (
 							<Row gap="sm">
-								{isOpen && (
+								{state === "open" && (
 									<Button
 										label="Renew"
 										icon="refresh"

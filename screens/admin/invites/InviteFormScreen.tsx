@@ -13,7 +13,7 @@ import { createTextSchema, MAX_LENGTHS } from "../../../helpers/validation"
 import { useWritableClasses } from "../../../hooks/useActiveClass"
 import { useAdminForm } from "../../../hooks/useAdminForm"
 import { useSession } from "../../../hooks/useSession"
-import type { ScreenProps } from "../../../types/navigation"
+import type { RootParams, ScreenProps } from "../../../types/navigation"
 import type { Schemas } from "../../../types/records"
 
 const inviteSchema = object({
@@ -32,6 +32,18 @@ const inviteSchema = object({
 		),
 })
 
+function getDefaultValues({ classId, previousInvite }: RootParams["InviteForm"]) {
+	if (!previousInvite) {
+		return { role: "student" as const, name: "", email: "", classId: classId ?? null }
+	}
+	return {
+		role: previousInvite.role,
+		name: previousInvite.name ?? "",
+		email: previousInvite.isEmailGenerated ? "" : previousInvite.email,
+		classId: previousInvite.isClassArchived ? null : previousInvite.classId,
+	}
+}
+
 function describeOutcome(invite: Schemas["InviteResult"]): string {
 	const name = getInviteeName(invite)
 	if (invite.outcome === "invite") return "The invite is ready"
@@ -44,12 +56,7 @@ export function InviteFormScreen({ navigation, route }: ScreenProps<"InviteForm"
 	const hasActiveClass = useWritableClasses().length > 0
 	const form = useAdminForm({
 		schema: inviteSchema,
-		defaultValues: {
-			role: "student" as const,
-			name: "",
-			email: "",
-			classId: route.params.classId ?? null,
-		},
+		defaultValues: getDefaultValues(route.params),
 		affectedUrls: PEOPLE_URLS,
 		onSave: ({ name, email, ...body }, idempotencyKey) =>
 			api.request("post", "/invites", {

@@ -6,7 +6,7 @@ import { MailFailureCard } from "../../../components/invites/MailFailureCard"
 import { Avatar } from "../../../components/ui/Avatar"
 import { Button } from "../../../components/ui/Button"
 import { Chip, ChipRow } from "../../../components/ui/Chip"
-import { describeInvite, getInviteeName } from "../../../helpers/invites"
+import { describeInvite, getInviteeName, hasFailedMail } from "../../../helpers/invites"
 import { useClass } from "../../../hooks/useActiveClass"
 import { usePagedQuery } from "../../../hooks/useApiQuery"
 import { useDebouncedValue } from "../../../hooks/useDebouncedValue"
@@ -29,9 +29,6 @@ export function InviteListScreen({ navigation, route }: ScreenProps<"InviteList"
 		"/invites",
 		{ query: { classId, status: filter.status, search: useDebouncedValue(search.trim()) } },
 		{ keepPreviousData: true },
-	)
-	const hasFailedMail = query.data?.some(
-		({ status, mailStatus }) => status === "open" && mailStatus === "failed",
 	)
 	return (
 		<AdminListScreen
@@ -64,7 +61,7 @@ export function InviteListScreen({ navigation, route }: ScreenProps<"InviteList"
 			query={query}
 			items={query.data}
 			listHeader={
-				hasFailedMail && isWritable ? (
+				query.data?.some(hasFailedMail) ? (
 					<MailFailureCard message="Some e-mails could not be sent. The codes still work." />
 				) : undefined
 			}

@@ -56,7 +56,9 @@ async def claim_pending_invites(database: Database, settings: Settings) -> list[
 async def send_pending_invite_mails(database: Database, settings: Settings) -> None:
     """Drain the queue. No database connection is held while the SMTP server responds."""
     while invites := await claim_pending_invites(database, settings):
-        open_invites = [invite for invite in invites if invite.status == "open"]
+        open_invites = [
+            invite for invite in invites if invite.status == "open" and not invite.is_class_archived
+        ]
         results = await send_mails(settings, [build_invite_mail(invite) for invite in open_invites])
         statuses = dict.fromkeys((invite.code for invite in invites), "not_sent")
         for invite, is_sent in zip(open_invites, results, strict=True):

@@ -20,7 +20,7 @@ SELECT_INVITES = select(
     *Invite.__table__.columns,
     INVITE_STATUS.label("status"),
     SchoolClass.name.label("class_name"),
-    SchoolClass.archived.label("is_class_archived"),
+    SchoolClass.archived.is_(True).label("is_class_archived"),
 ).outerjoin_from(Invite, SchoolClass)
 SELECT_INVITE = SELECT_INVITES.where(Invite.id == bindparam("invite_id"))
 SELECT_INVITE_PAGE = apply_keyset(SELECT_INVITES, Invite.created_at, Invite.id, "newest_first")

@@ -44,6 +44,7 @@ class InvitePreview(Schema):
 class InviteDetails(InvitePreview):
     id: UUID
     class_id: UUID | None
+    is_class_archived: bool
     code: str
     link: str
     status: InviteStatus

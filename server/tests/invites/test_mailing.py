@@ -63,6 +63,17 @@ async def test_retry_mails_the_same_code(inbox, coordinator_client, invite, fact
     assert invite.code in inbox.messages[0].get_content()
 
 
+async def test_invite_of_an_archived_class_is_not_mailed(
+    inbox, coordinator_client, invite, school_class, factory
+):
+    await factory.save_record(invite, mail_status="failed")
+    await factory.save_record(school_class, archived=True)
+
+    await coordinator_client.post("/invites/retry-mail")
+
+    assert inbox.messages == []
+
+
 async def test_renewal_mails_the_new_code(inbox, coordinator_client, invite):
     renewed_invite = (await coordinator_client.patch(f"/invites/{invite.id}")).json()
 
