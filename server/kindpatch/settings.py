@@ -14,7 +14,7 @@ class Settings(BaseSettings):
     jwt_secret: SecretStr = Field(min_length=32)
     media_directory: Path
     public_url: str | None = Field(default=None, pattern=r"^https?://")
-    smtp_url: str | None = Field(default=None, pattern=r"^smtp", repr=False)
+    smtp_url: str | None = Field(default=None, pattern=r"^smtps?://", repr=False)
     mail_from: str | None = None
     redis_url: str | None = Field(default=None, pattern=r"^(rediss?|unix)://", repr=False)
     cors_origins: Annotated[list[str], NoDecode] = []

@@ -86,6 +86,7 @@ async def close_matching_reports(
     """Close `report` and the other reports of the same snapshot. Return the closed ids."""
     has_same_snapshot = and_(
         CONTENT_ID.is_not(None),
+        ContentReport.content_type == report.content_type,
         ContentReport.post_id == report.post_id,
         ContentReport.comment_id == report.comment_id,
         ContentReport.text == report.text,

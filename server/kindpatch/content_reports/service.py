@@ -10,17 +10,19 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kindpatch.auth.actor import ACTOR_ID, Actor
 from kindpatch.classes.members import list_teacher_ids
 from kindpatch.content_reports.models import ContentReport, ContentType
+from kindpatch.content_reports.permissions import SELECT_COORDINATOR_IDS
 from kindpatch.content_reports.schemas import ReportCreate, ReportReceipt
 from kindpatch.core.errors import InvalidInputError, NotFoundError
 from kindpatch.mural.feed import get_post
 from kindpatch.mural.locks import lock_visible_comment, lock_visible_post
 from kindpatch.notifications.delivery import notify_users
 from kindpatch.users.models import User
-from kindpatch.users.permissions import IS_ACTIVE_COORDINATOR
 
 # Unique indexes allow one open report per reporter and content.
 INSERT_REPORT = insert(ContentReport).on_conflict_do_nothing().returning(ContentReport.id)
-SELECT_COORDINATOR_IDS = select(User.id).where(IS_ACTIVE_COORDINATOR)
+SELECT_SCHOOL_TEACHER_IDS = select(User.id).where(
+    User.role == "teacher", User.deactivated_at.is_(None)
+)
 # A repeated report inserts no row, so its receipt is the earlier report of the same content.
 SELECT_OWN_REPORT = (
     select(ContentReport)
@@ -77,6 +79,15 @@ async def capture_content(
     raise InvalidInputError("invalid_request", "Exactly one of postId and commentId is required")
 
 
+async def list_recipient_ids(session: AsyncSession, snapshot: ContentSnapshot) -> set[UUID]:
+    """Return the staff for whom `IS_REPORT_VISIBLE` holds, escalation included."""
+    teacher_ids = await list_teacher_ids(session, snapshot.class_id)
+    coordinator_ids = await session.scalars(SELECT_COORDINATOR_IDS)
+    if recipient_ids := {*teacher_ids, *coordinator_ids} - {snapshot.author_id}:
+        return recipient_ids
+    return set(await session.scalars(SELECT_SCHOOL_TEACHER_IDS)) - {snapshot.author_id}
+
+
 async def create_report(
     session: AsyncSession, actor: Actor, report_id: UUID, body: ReportCreate
 ) -> None:
@@ -85,12 +96,10 @@ async def create_report(
     connection = await session.connection()
     if await connection.scalar(INSERT_REPORT, values) is None:
         return
-    teacher_ids = await list_teacher_ids(session, snapshot.class_id)
-    coordinator_ids = await session.scalars(SELECT_COORDINATOR_IDS)
     await notify_users(
         session,
         "content_reported",
-        {*teacher_ids, *coordinator_ids} - {snapshot.author_id},
+        await list_recipient_ids(session, snapshot),
         sender_id=actor.id,
         class_id=snapshot.class_id,
         report_id=report_id,

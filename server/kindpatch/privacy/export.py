@@ -11,7 +11,7 @@ from sqlalchemy import Row, Select, Uuid, bindparam, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.audit.service import record_staff_action
-from kindpatch.auth.actor import Actor
+from kindpatch.auth.actor import ACTOR_ID, Actor
 from kindpatch.classes.models import SchoolClass
 from kindpatch.content_reports.models import ContentReport
 from kindpatch.core.database import Database
@@ -77,7 +77,8 @@ DOCUMENT_QUERIES: dict[str, Select[*tuple[Any, ...]]] = {
         CLASS_NAME, ContentReport.content_type, ContentReport.reason, ContentReport.created_at
     )
     .join_from(ContentReport, SchoolClass)
-    .where(ContentReport.reporter_id == USER_ID)
+    # A coordinator must not learn from an export who reported their content.
+    .where(ContentReport.reporter_id == USER_ID, ContentReport.author_id != ACTOR_ID)
     .order_by(ContentReport.created_at),
     "notifications.json": select(Notification.kind, Notification.created_at, Notification.read_at)
     .where(Notification.user_id == USER_ID)
@@ -104,10 +105,10 @@ def format_record(row: Row[*tuple[Any, ...]], entry_names: dict[UUID, str]) -> d
 
 
 async def create_export(
-    session: AsyncSession, media_directory: Path, user_id: UUID
+    session: AsyncSession, media_directory: Path, actor: Actor, user_id: UUID
 ) -> Iterator[bytes]:
     """Return the archive's chunks. Iterating over them needs no database connection."""
-    parameters = {"user_id": user_id}
+    parameters = actor.get_parameters(user_id=user_id)
     rows_by_document = {
         name: (await session.execute(statement, parameters)).all()
         for name, statement in DOCUMENT_QUERIES.items()
@@ -132,4 +133,4 @@ async def create_audited_export(
     async with database.begin_transaction() as session:
         await get_visible_user(session, actor, user_id)
         record_staff_action(session, actor, "user_exported", subject_id=user_id)
-        return await create_export(session, media_directory, user_id)
+        return await create_export(session, media_directory, actor, user_id)

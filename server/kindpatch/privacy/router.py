@@ -28,7 +28,7 @@ def create_export_response(chunks: Iterator[bytes]) -> StreamingResponse:
 async def export_my_data(
     actor: CurrentActor, session: Session, settings: AppSettings
 ) -> StreamingResponse:
-    chunks = await export.create_export(session, settings.media_directory, actor.id)
+    chunks = await export.create_export(session, settings.media_directory, actor, actor.id)
     return create_export_response(chunks)
 
 

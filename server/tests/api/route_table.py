@@ -7,7 +7,7 @@
 from functools import partial
 
 from tests.api.routes import Route
-from tests.api.scenario import encode_photo
+from tests.media.samples import PHOTO
 from tests.support.factory import PASSWORD
 
 OWNER = ("owner",)
@@ -175,7 +175,7 @@ LESSON_AND_MEDIA_ROUTES = [
     Route("GET /media-items/{item_id}", USERS),
     SchoolWrite("PATCH /media-items/{item_id}", COORDINATOR, {"title": "Filming"}),
     SchoolWrite("DELETE /media-items/{item_id}", COORDINATOR),
-    SchoolWrite("POST /media", USERS, file=("photo.jpg", encode_photo())),
+    SchoolWrite("POST /media", USERS, file=("photo.jpg", PHOTO)),
     Route("GET /media/{key}", CLASS_READERS),
     Route("HEAD /media/{key}", CLASS_READERS),
     Route("GET /media/{key}/thumbnail", CLASS_READERS),

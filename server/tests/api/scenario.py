@@ -1,30 +1,19 @@
 """A school with one record of each kind, which tests restore after each write."""
 
 from dataclasses import dataclass
-from datetime import timedelta
-from io import BytesIO
 from typing import Any
 
 from fastapi import FastAPI
-from httpx import ASGITransport, AsyncClient
-from PIL import Image
 
 from kindpatch.auth.reset_codes import create_reset_code
 from kindpatch.auth.sessions import start_session
-from kindpatch.content_reports.models import ContentReport
-from kindpatch.core.codes import generate_code
 from kindpatch.core.models import Base, get_current_time
-from kindpatch.invites.models import Invite
-from kindpatch.media.storage import get_media_path, get_thumbnail_path
 from kindpatch.notifications.models import Notification
-from tests.support.application import delete_all_rows
+from tests.media.samples import PHOTO
+from tests.support.clients import create_asgi_client
+from tests.support.databases import delete_all_rows
 from tests.support.factory import Factory
-
-
-def encode_photo():
-    output = BytesIO()
-    Image.new("RGB", (8, 8)).save(output, "JPEG")
-    return output.getvalue()
+from tests.support.media import write_media_files
 
 
 @dataclass(frozen=True)
@@ -41,21 +30,14 @@ class Scenario:
         return {} if is_anonymous else {"Authorization": f"Bearer {self.tokens[actor_name]}"}
 
     def create_client(self, actor_name):
-        return AsyncClient(
-            transport=ASGITransport(self.app),
-            base_url="http://test",
-            headers=self.get_headers(actor_name),
-        )
+        return create_asgi_client(self.app, self.get_headers(actor_name))
 
     async def restore_records(self):
         async with self.app.state.database.write_engine.begin() as connection:
             await delete_all_rows(connection)
             for table, rows in self.rows_by_table.items():
                 await connection.execute(table.insert(), rows)
-        for get_path in (get_media_path, get_thumbnail_path):
-            path = get_path(self.app.state.settings.media_directory, self.values["key"])
-            path.parent.mkdir(exist_ok=True)
-            path.write_bytes(encode_photo())
+        write_media_files(self.app.state.settings.media_directory, self.values["key"], PHOTO)
 
 
 async def create_content(factory, school_class, users):
@@ -71,15 +53,6 @@ async def create_content(factory, school_class, users):
     video = await factory.create_video(users["coordinator"])
     post = await factory.create_post(school_class, owner, media_key=photo.key)
     approval = {"status": "approved", "reviewed_by": teacher.id, "reviewed_at": get_current_time()}
-    report = ContentReport(
-        class_id=school_class.id,
-        content_type="post",
-        post_id=post.id,
-        reporter_id=users["classmate"].id,
-        author_id=owner.id,
-        reason="unkind",
-        text=post.text,
-    )
     notification = Notification(
         user_id=owner.id,
         kind="mission_released",
@@ -97,7 +70,7 @@ async def create_content(factory, school_class, users):
         "approved_submission_id": await factory.create_submission(releases[2], owner, **approval),
         "post_id": post,
         "comment_id": await factory.create_comment(post, owner),
-        "report_id": await factory.save_record(report),
+        "report_id": await factory.create_report(post, users["classmate"], media_key=None),
         "notification_id": await factory.save_record(notification),
         "lesson_id": await factory.create_lesson(school_class),
         "item_id": await factory.create_media_item(video),
@@ -122,14 +95,7 @@ async def create_scenario(app):
         "other_teacher": await factory.create_user("teacher", other_class),
         "coordinator": await factory.create_user("coordinator"),
     }
-    invite = Invite(
-        email="invitee@example.org",
-        role="student",
-        class_id=school_class.id,
-        code=generate_code(),
-        expires_at=get_current_time() + timedelta(days=14),
-    )
-    await factory.save_record(invite)
+    invite = await factory.create_invite(school_class)
     async with database.begin_transaction() as session:
         tokens = {
             name: await start_session(session, settings, user.id) for name, user in users.items()

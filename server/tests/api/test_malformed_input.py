@@ -33,7 +33,7 @@ def list_parameters(route, location):
     return [parameter["name"] for parameter in parameters if parameter["in"] == location]
 
 
-def list_unrefused(responses):
+def list_unrefused_cases(responses):
     return [key for key, response in responses.items() if not response.is_client_error]
 
 
@@ -56,7 +56,7 @@ async def test_malformed_body_field_is_4xx(scenario, route):
         for description, json_value in MALFORMED_JSON_VALUES.items()
     }
 
-    assert list_unrefused(responses) == []
+    assert list_unrefused_cases(responses) == []
 
 
 @pytest.mark.parametrize(
@@ -73,7 +73,7 @@ async def test_malformed_query_parameter_is_4xx(scenario, route):
         for description, value in MALFORMED_URL_VALUES.items()
     }
 
-    assert list_unrefused(responses) == []
+    assert list_unrefused_cases(responses) == []
 
 
 @pytest.mark.parametrize("route", [route for route in ROUTES if "{" in route.path], ids=str)

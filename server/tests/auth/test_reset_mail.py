@@ -1,7 +1,5 @@
 import re
 
-import pytest
-
 from kindpatch.core.models import get_current_time
 from tests.support.sign_in import accept_reset_code, issue_reset_code
 
@@ -14,15 +12,7 @@ def get_code(message):
     return re.search(r"\w{4}-\w{4}-\w{4}", message.get_content())[0]
 
 
-@pytest.fixture
-async def inbox(app, start_smtp_server, settings):
-    inbox = await start_smtp_server()
-    app.state.settings = inbox.settings
-    yield inbox
-    app.state.settings = settings
-
-
-async def test_server_without_mail_says_so(anonymous_client, student):
+async def test_receipt_reports_that_mail_is_disabled(anonymous_client, student):
     response = await request_reset(anonymous_client, student.email)
 
     assert response.json() == {"isMailEnabled": False}
@@ -52,13 +42,16 @@ async def test_mailbox_gets_three_mails_an_hour(anonymous_client, student, inbox
     assert len(inbox.messages) == 3
 
 
-async def test_unknown_and_deactivated_addresses_get_no_mail(
-    anonymous_client, factory, student, inbox
-):
+async def test_unknown_address_gets_no_mail(anonymous_client, inbox):
+    (await request_reset(anonymous_client, "nobody@school.example")).raise_for_status()
+
+    assert inbox.messages == []
+
+
+async def test_deactivated_user_gets_no_mail(anonymous_client, factory, student, inbox):
     await factory.save_record(student, deactivated_at=get_current_time())
 
-    await request_reset(anonymous_client, student.email)
-    await request_reset(anonymous_client, "nobody@school.example")
+    (await request_reset(anonymous_client, student.email)).raise_for_status()
 
     assert inbox.messages == []
 

@@ -3,7 +3,6 @@ from collections import Counter
 from datetime import timedelta
 
 import pytest
-from httpx import ASGITransport, AsyncClient
 
 from kindpatch.auth.models import ThrottleCounter
 from kindpatch.auth.throttling import (
@@ -13,17 +12,17 @@ from kindpatch.auth.throttling import (
     throttle_failures,
 )
 from kindpatch.core.errors import ThrottledError
-from kindpatch.core.models import get_current_time
-from kindpatch.main import create_app
+from tests.support.clients import create_asgi_client, open_app_client
 from tests.support.responses import get_error
 from tests.support.sign_in import exhaust_client_limit, fail_sign_ins, sign_in
+from tests.support.times import get_relative_time
 
 SINGLE_ATTEMPT_LIMIT = Limit("test", "subject", max_count=1, window=timedelta(minutes=1))
 
 
 async def expire_counters(factory):
     for counter in await factory.list_records(ThrottleCounter):
-        await factory.save_record(counter, expires_at=get_current_time() - timedelta(seconds=1))
+        await factory.save_record(counter, expires_at=get_relative_time(seconds=-1))
 
 
 async def test_nine_failures_do_not_block_the_account(anonymous_client, student):
@@ -53,7 +52,7 @@ async def test_unknown_address_is_blocked_like_an_account(anonymous_client):
     assert (await sign_in(anonymous_client, "nobody@school.example")).status_code == 429
 
 
-async def test_parallel_failures_get_only_ten_answers(anonymous_client, student):
+async def test_parallel_failures_are_throttled_after_ten(anonymous_client, student):
     requests = [sign_in(anonymous_client, student.email, "wrong") for _ in range(30)]
 
     responses = await asyncio.gather(*requests)
@@ -84,13 +83,8 @@ async def test_block_ends_with_its_window(anonymous_client, student, factory):
 
 async def test_block_holds_in_another_application_instance(anonymous_client, student, settings):
     await fail_sign_ins(anonymous_client, student.email, 10)
-    other_app = create_app(settings)
-
-    response = await sign_in(
-        AsyncClient(transport=ASGITransport(other_app), base_url="http://test"), student.email
-    )
-
-    await other_app.state.database.close()
+    async with open_app_client(settings) as other_client:
+        response = await sign_in(other_client, student.email)
     assert response.status_code == 429
 
 
@@ -107,11 +101,7 @@ async def test_blocked_client_address_does_not_block_another(
     anonymous_client, app, student, factory
 ):
     await exhaust_client_limit(anonymous_client, factory)
-    transport = ASGITransport(app, client=("192.0.2.1", 1234))
-
-    response = await sign_in(
-        AsyncClient(transport=transport, base_url="http://test"), student.email
-    )
+    response = await sign_in(create_asgi_client(app, client_address="192.0.2.1"), student.email)
 
     assert response.status_code == 200
 

@@ -25,11 +25,11 @@ def target_settings(settings, empty_database_url, tmp_path):
 
 @pytest.fixture
 def run_restore(run_command, backup_directory, target_settings):
-    def run(**overrides):
+    def run_restore(**overrides):
         target = {
             "DATABASE_URL": target_settings.database_url,
             "MEDIA_DIRECTORY": str(target_settings.media_directory),
         }
         return run_command("restore", backup_directory, **(target | overrides))
 
-    return run
+    return run_restore

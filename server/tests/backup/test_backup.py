@@ -13,7 +13,7 @@ def count_rows(settings, table_name):
 
 
 def run_before_copies(monkeypatch, action):
-    """Runs `action` after each snapshot is taken, as a concurrent request would."""
+    """Run `action` after each snapshot is taken, as a concurrent request would."""
     mirror_files = create.mirror_files
 
     def run_action_and_mirror(*arguments):
@@ -34,7 +34,7 @@ async def test_media_deleted_during_a_backup_is_left_out_with_its_row(
     run_before_copies(monkeypatch, delete_photo)
 
     assert (await run_command("backup", backup_directory)).exit_code == 0
-    await run_restore()
+    assert (await run_restore()).exit_code == 0
     assert count_rows(target_settings, "media_files") == 0
 
 
@@ -48,7 +48,7 @@ async def test_write_after_the_snapshot_is_left_out(
     run_before_copies(monkeypatch, insert_class)
 
     await run_command("backup", backup_directory)
-    await run_restore()
+    assert (await run_restore()).exit_code == 0
     assert (count_rows(settings, "classes"), count_rows(target_settings, "classes")) == (2, 1)
 
 
@@ -99,4 +99,5 @@ async def test_database_without_tables_is_refused(
 ):
     result = await run_command("backup", backup_directory, DATABASE_URL=empty_database_url)
 
+    assert result.stderr == "The database of DATABASE_URL has no Kindpatch tables.\n"
     assert (result.exit_code, backup_directory.exists()) == (1, False)

@@ -1,8 +1,7 @@
 import pytest
-from httpx import ASGITransport, AsyncClient
 
 from kindpatch.backup.layout import DUMP_NAME, MANIFEST_NAME, list_files
-from kindpatch.main import create_app
+from tests.support.clients import open_app_client
 from tests.support.missions import post_review, post_submission
 
 
@@ -17,10 +16,8 @@ async def backup(photo_key, run_command, backup_directory, student_client, teach
 async def restored_client(backup, run_restore, target_settings, teacher_client):
     """The teacher's session, on a server of the restored backup."""
     assert (await run_restore()).exit_code == 0
-    app = create_app(target_settings)
-    transport = ASGITransport(app)
-    yield AsyncClient(transport=transport, base_url="http://test", headers=teacher_client.headers)
-    await app.state.database.close()
+    async with open_app_client(target_settings, teacher_client.headers) as client:
+        yield client
 
 
 def read_files(directory):

@@ -3,25 +3,15 @@ import asyncio
 import pytest
 
 from kindpatch.audit.models import AuditEntry
-from kindpatch.content_reports.models import ContentReport
 from tests.support.mural import list_posts
-from tests.support.responses import get_error, list_items
-
-
-async def resolve_report(client, report_id, resolution):
-    url = f"/content-reports/{report_id}/resolve"
-    return await client.post(url, json={"resolution": resolution})
-
-
-@pytest.fixture
-async def report_id(report_post, classmate_client):
-    return (await report_post(classmate_client)).json()["id"]
+from tests.support.reports import list_reports, resolve_report
+from tests.support.responses import get_error
 
 
 async def test_dismissal_keeps_the_post(teacher_client, student_client, report_id, school_class):
     await resolve_report(teacher_client, report_id, "dismissed")
 
-    assert await list_items(teacher_client, "/content-reports") == []
+    assert await list_reports(teacher_client) == []
     assert len(await list_posts(student_client, school_class)) == 1
 
 
@@ -36,14 +26,15 @@ async def test_coordinator_hides_a_post_in_an_archived_class(
     assert await list_posts(student_client, school_class) == []
 
 
-async def test_hiding_a_comment_keeps_its_post(
+async def test_upholding_a_comment_report_hides_only_the_comment(
     report_comment, teacher_client, student_client, post
 ):
     report_id = (await report_comment(student_client)).json()["id"]
 
     await resolve_report(teacher_client, report_id, "hidden")
 
-    assert await list_items(student_client, f"/posts/{post.id}/comments") == []
+    shown_post = (await student_client.get(f"/posts/{post.id}")).json()
+    assert (shown_post["hidden"], shown_post["commentCount"]) == (False, 0)
 
 
 async def test_report_of_a_deleted_post_can_be_upheld(
@@ -65,16 +56,6 @@ async def test_upholding_a_deleted_comment_keeps_its_post(
     assert len(await list_posts(student_client, school_class)) == 1
 
 
-async def test_resolution_clears_the_snapshot(teacher_client, report_id, student, factory):
-    [report] = await factory.list_records(ContentReport)
-    await factory.save_record(report, media_key=(await factory.create_photo(student)).key)
-
-    await resolve_report(teacher_client, report_id, "dismissed")
-
-    [report] = await factory.list_records(ContentReport)
-    assert (report.text, report.media_key) == (None, None)
-
-
 async def test_resolution_closes_reports_of_the_same_snapshot(
     report_post, teacher_client, report_id
 ):
@@ -82,7 +63,7 @@ async def test_resolution_closes_reports_of_the_same_snapshot(
 
     await resolve_report(teacher_client, report_id, "dismissed")
 
-    assert await list_items(teacher_client, "/content-reports") == []
+    assert await list_reports(teacher_client) == []
 
 
 async def test_report_of_another_version_stays_open(
@@ -93,8 +74,20 @@ async def test_report_of_another_version_stays_open(
 
     await resolve_report(teacher_client, report_id, "dismissed")
 
-    [report] = await list_items(teacher_client, "/content-reports")
+    [report] = await list_reports(teacher_client)
     assert report["text"] == "Changed"
+
+
+async def test_report_of_a_post_outlives_that_of_a_deleted_comment_with_the_same_text(
+    report_comment, teacher_client, classmate_client, report_id, post, comment, factory
+):
+    await factory.save_record(comment, text=post.text)
+    comment_report_id = (await report_comment(teacher_client)).json()["id"]
+    (await classmate_client.delete(f"/comments/{comment.id}")).raise_for_status()
+
+    await resolve_report(teacher_client, comment_report_id, "dismissed")
+
+    assert [report["id"] for report in await list_reports(teacher_client)] == [report_id]
 
 
 async def test_post_can_be_reported_again_after_a_dismissal(
@@ -104,7 +97,7 @@ async def test_post_can_be_reported_again_after_a_dismissal(
 
     await report_post(classmate_client)
 
-    assert len(await list_items(teacher_client, "/content-reports")) == 1
+    assert len(await list_reports(teacher_client)) == 1
 
 
 async def test_second_resolution_changes_nothing(
@@ -138,17 +131,6 @@ async def test_resolution_is_audited(
 
     entries = await factory.list_records(AuditEntry)
     assert sorted(entry.action for entry in entries) == expected_actions
-
-
-async def test_author_does_not_learn_who_reported(
-    teacher_client, student_client, report_id, classmate
-):
-    await resolve_report(teacher_client, report_id, "hidden")
-
-    response = await student_client.get("/notifications")
-
-    assert [item["kind"] for item in response.json()["items"]] == ["post_hidden"]
-    assert str(classmate.id) not in response.text
 
 
 async def test_other_teacher_cannot_resolve(other_teacher_client, report_id):

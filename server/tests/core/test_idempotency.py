@@ -11,25 +11,25 @@ HEADERS = {"Idempotency-Key": "key-1"}
 
 @pytest.fixture
 def send_post(school_class):
-    async def send(client, text="Hello", headers=HEADERS):
+    async def send_post(client, text="Hello", headers=HEADERS):
         body = {"classId": str(school_class.id), "text": text}
         return await client.post("/posts", json=body, headers=headers)
 
-    return send
+    return send_post
 
 
 @pytest.fixture
 async def admin_bodies(factory, coordinator, school_class, value):
     in_class, in_value = {"classId": str(school_class.id)}, {"valueId": str(value.id)}
     video = await factory.create_video(coordinator)
-    task = {"instructions": "Help at home", "points": 5, "proofTypes": ["text"]}
-    start = {"startsAt": "2100-01-04T09:00:00Z", "durationMin": 45}
+    mission_fields = {"instructions": "Help at home", "points": 5, "proofTypes": ["text"]}
+    lesson_fields = {"startsAt": "2100-01-04T09:00:00Z", "durationMin": 45}
     return {
         "/classes": {"name": "7A", "term": "Autumn"},
         "/values": {"name": "Honesty"},
-        "/missions": {"title": "Help", **task, **in_value},
+        "/missions": {"title": "Help", **mission_fields, **in_value},
         "/patches": {"name": "Star", "ruleMissionsApproved": 1, **in_value},
-        "/lessons": {"title": "Friends", **start, **in_class},
+        "/lessons": {"title": "Friends", **lesson_fields, **in_class},
         "/media-items": {"title": "Seeds", "section": "value", "videoKey": str(video.key)},
         "/invites": {"name": "Noor Haddad", "role": "student", **in_class},
     }

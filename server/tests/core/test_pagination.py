@@ -19,7 +19,7 @@ def get_ids(records):
     return [str(record.id) for record in records]
 
 
-async def test_paging_while_posts_arrive_skips_and_repeats_nothing(
+async def test_concurrent_inserts_do_not_shift_the_pages(
     student_client, school_class, student, factory
 ):
     posts = [await factory.create_post(school_class, student) for _ in range(5)]
@@ -33,8 +33,10 @@ async def test_paging_while_posts_arrive_skips_and_repeats_nothing(
 
 
 async def test_equal_timestamps_are_ordered_by_id(student_client, school_class, student, factory):
-    now = get_current_time()
-    posts = [await factory.create_post(school_class, student, created_at=now) for _ in range(5)]
+    created_at = get_current_time()
+    posts = [
+        await factory.create_post(school_class, student, created_at=created_at) for _ in range(5)
+    ]
 
     pages = iterate_pages(student_client, "/posts", classId=school_class.id)
 

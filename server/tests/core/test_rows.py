@@ -8,7 +8,7 @@ MISSING = cast(null(), Integer).label("missing")
 
 async def fetch_row(database, *columns):
     async with database.open_read_session() as session:
-        (row,) = await fetch_rows(session, select(*columns))
+        [row] = await fetch_rows(session, select(*columns))
     return row
 
 

@@ -1,12 +1,9 @@
-from httpx import ASGITransport, AsyncClient
-
-from kindpatch.main import create_app
+from tests.support.clients import open_app_client
 
 
 async def get_readiness_error(settings, **overrides):
-    app = create_app(settings.model_copy(update=overrides))
-    response = await AsyncClient(transport=ASGITransport(app)).get("http://test/health/ready")
-    await app.state.database.close()
+    async with open_app_client(settings.model_copy(update=overrides)) as client:
+        response = await client.get("/health/ready")
     return response.status_code, response.json()["message"]
 
 
@@ -26,3 +23,12 @@ async def test_missing_media_directory_fails_readiness(settings, tmp_path):
     error = await get_readiness_error(settings, media_directory=tmp_path / "unmounted")
 
     assert error == (503, "Unavailable: media directory")
+
+
+async def test_health_does_not_depend_on_the_database(settings):
+    overrides = {"database_url": f"{settings.database_url}_missing"}
+
+    async with open_app_client(settings.model_copy(update=overrides)) as client:
+        response = await client.get("/health")
+
+    assert (response.status_code, response.json()) == (200, {"service": "kindpatch"})

@@ -9,8 +9,3 @@ from tests.media.samples import upload_file
 async def key(student_client):
     """The key of a photo that the student uploaded and has not attached."""
     return UUID((await upload_file(student_client)).json()["mediaKey"])
-
-
-@pytest.fixture
-def media_directory(app, settings):
-    return settings.media_directory

@@ -19,12 +19,14 @@ def encode_image(image, image_format="JPEG", **options):
     return buffer.getvalue()
 
 
-def encode_video(codec_name="libx264", container_format="mp4", size=(64, 48), metadata=None):
+def encode_video(codec_name="libx264", container_format="mp4", frame_count=20, metadata=None):
+    """The video is 64 by 48 pixels, at 10 frames a second."""
+    size = (64, 48)
     buffer = BytesIO()
     with av.open(buffer, "w", container_format) as container:
         stream = container.add_stream(codec_name, rate=10, width=size[0], height=size[1])
         stream.metadata.update(metadata or {})
-        for _ in range(20):
+        for _ in range(frame_count):
             container.mux(stream.encode(av.VideoFrame.from_image(Image.new("RGB", size, "red"))))
         container.mux(stream.encode())
     return buffer.getvalue()

@@ -1,23 +1,22 @@
 import asyncio
 import os
-from datetime import timedelta
 from uuid import uuid4
 
 import pytest
 from sqlalchemy import inspect, update
 
 from kindpatch.auth.actor import Actor
-from kindpatch.core.models import get_current_time
 from kindpatch.media.attachments import get_attachable_media
 from kindpatch.media.cleanup import delete_expired_media
 from kindpatch.media.models import MediaFile
 from kindpatch.media.permissions import REFERRING_COLUMNS
 from kindpatch.media.storage import get_media_path, get_temporary_directory
 from tests.media.samples import list_files
+from tests.support.times import get_relative_time
 
 
 def set_file_age(path, age_hours):
-    timestamp = (get_current_time() - timedelta(hours=age_hours)).timestamp()
+    timestamp = (get_relative_time(hours=-age_hours)).timestamp()
     os.utime(path, (timestamp, timestamp))
 
 
@@ -31,14 +30,14 @@ def create_file(path, age_hours):
 
 @pytest.fixture
 async def student(factory, school_class):
-    created_at = get_current_time() - timedelta(hours=100)
+    created_at = get_relative_time(hours=-100)
     return await factory.create_user("student", school_class, created_at=created_at)
 
 
 @pytest.fixture
 async def expired_key(database, media_directory, key):
     async with database.begin_transaction() as session:
-        created_at = get_current_time() - timedelta(hours=25)
+        created_at = get_relative_time(hours=-25)
         await session.execute(update(MediaFile).values(created_at=created_at))
     for path in list_files(media_directory):
         set_file_age(path, 25)
@@ -96,7 +95,9 @@ async def test_every_foreign_key_counts_as_a_reference(database):
     [(23, True), (25, False), (101, True)],
     ids=["recent", "expired", "older than the first account"],
 )
-async def test_file_without_row(database, media_directory, age_hours, is_kept):
+async def test_file_without_a_row_is_deleted_only_once_expired(
+    database, media_directory, age_hours, is_kept
+):
     path = create_file(get_media_path(media_directory, uuid4()), age_hours)
 
     await delete_expired_media(database, media_directory)
@@ -113,7 +114,7 @@ async def test_empty_database_deletes_no_file(database, media_directory):
 
 
 @pytest.mark.usefixtures("student")
-async def test_foreign_file_is_kept(database, media_directory):
+async def test_file_with_an_unknown_name_is_kept(database, media_directory):
     path = create_file(media_directory / "ab" / "notes.txt", 25)
 
     await delete_expired_media(database, media_directory)
@@ -122,7 +123,9 @@ async def test_foreign_file_is_kept(database, media_directory):
 
 
 @pytest.mark.parametrize(("age_hours", "is_kept"), [(23, True), (25, False)])
-async def test_interrupted_upload(database, media_directory, age_hours, is_kept):
+async def test_interrupted_upload_is_deleted_only_once_expired(
+    database, media_directory, age_hours, is_kept
+):
     path = create_file(get_temporary_directory(media_directory) / "upload" / "source", age_hours)
 
     await delete_expired_media(database, media_directory)

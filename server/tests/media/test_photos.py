@@ -15,6 +15,9 @@ from tests.support.responses import get_error
 
 RED = pytest.approx((255, 0, 0), abs=40)
 SRGB_PROFILE = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+RED_BLUE_SWAP_PROFILE = (
+    SRGB_PROFILE.replace(b"rXYZ", b"swap").replace(b"bXYZ", b"rXYZ").replace(b"swap", b"bXYZ")
+)
 
 
 async def test_upload_reports_upright_size(student_client):
@@ -31,13 +34,22 @@ async def test_upload_reports_upright_size(student_client):
 
 
 @pytest.mark.parametrize("path_suffix", ["", "/thumbnail"])
-async def test_rotated_photo_is_upright_without_exif(student_client, path_suffix):
+async def test_rotated_photo_is_stored_upright(student_client, path_suffix):
+    image = await upload_and_decode(
+        student_client, read_fixture("rotated-with-gps.jpg"), path_suffix
+    )
+
+    assert image.size == (300, 400)
+    assert image.getpixel((150, 10)) == RED
+
+
+@pytest.mark.parametrize("path_suffix", ["", "/thumbnail"])
+async def test_exif_is_removed(student_client, path_suffix):
     content = read_fixture("rotated-with-gps.jpg")
 
     image = await upload_and_decode(student_client, content, path_suffix)
 
-    assert image.size == (300, 400)
-    assert image.getpixel((150, 10)) == RED
+    assert ExifTags.IFD.GPSInfo in Image.open(BytesIO(content)).getexif()
     assert not image.getexif()
 
 
@@ -131,16 +143,16 @@ async def test_color_is_kept(student_client, content, expected_color):
     assert image.getpixel((16, 16)) == pytest.approx(expected_color, abs=4)
 
 
-async def test_color_profile_is_applied_and_removed(student_client):
-    swapped_profile = (
-        SRGB_PROFILE.replace(b"rXYZ", b"swap").replace(b"bXYZ", b"rXYZ").replace(b"swap", b"bXYZ")
-    )
-    content = encode_image(Image.new("RGB", (8, 8), "blue"), icc_profile=swapped_profile)
+async def test_color_profile_is_applied(student_client):
+    content = encode_image(Image.new("RGB", (8, 8), "blue"), icc_profile=RED_BLUE_SWAP_PROFILE)
 
-    image = await upload_and_decode(student_client, content)
+    assert (await upload_and_decode(student_client, content)).getpixel((4, 4)) == RED
 
-    assert image.getpixel((4, 4)) == RED
-    assert "icc_profile" not in image.info
+
+async def test_color_profile_is_removed(student_client):
+    content = encode_image(RED_IMAGE, icc_profile=RED_BLUE_SWAP_PROFILE)
+
+    assert "icc_profile" not in (await upload_and_decode(student_client, content)).info
 
 
 @pytest.mark.parametrize(

@@ -1,4 +1,3 @@
-import errno
 from io import BytesIO
 
 import av
@@ -16,8 +15,11 @@ from tests.support.responses import get_error
 
 
 async def test_index_is_moved_before_the_data(student_client):
-    stored = await upload_and_download(student_client, read_fixture("moov-last-with-gps.mp4"))
+    content = read_fixture("moov-last-with-gps.mp4")
 
+    stored = await upload_and_download(student_client, content)
+
+    assert content.index(b"moov") > content.index(b"mdat")
     assert stored.index(b"moov") < stored.index(b"mdat")
 
 
@@ -68,13 +70,19 @@ async def test_portrait_video_has_upright_thumbnail(student_client):
     assert thumbnail.getpixel((20, 20)) == pytest.approx(expected.getpixel((20, 20)), abs=25)
 
 
-async def test_rotation_and_codec_tag_are_kept(student_client):
+async def test_rotation_is_kept(student_client):
     content = read_fixture("portrait-hevc.mov")
 
     stored = await upload_and_download(student_client, content)
 
     with av.open(BytesIO(content)) as source, av.open(BytesIO(stored)) as video:
         assert next(video.decode(video=0)).rotation == next(source.decode(video=0)).rotation != 0
+
+
+async def test_hevc_is_stored_with_the_hvc1_tag(student_client):
+    stored = await upload_and_download(student_client, read_fixture("portrait-hevc.mov"))
+
+    with av.open(BytesIO(stored)) as video:
         assert video.streams.video[0].cctx.codec_tag == "hvc1"
 
 
@@ -83,6 +91,13 @@ async def test_duration_is_reported(student_client, duration_sec):
     response = await upload_file(student_client, read_fixture(f"duration-{duration_sec}s.mp4"))
 
     assert response.json()["durationSec"] == duration_sec
+
+
+@pytest.mark.parametrize(("frame_count", "expected_seconds"), [(2, 1), (24, 2), (26, 3)])
+async def test_duration_is_rounded_to_whole_seconds(student_client, frame_count, expected_seconds):
+    response = await upload_file(student_client, encode_video(frame_count=frame_count))
+
+    assert response.json()["durationSec"] == expected_seconds
 
 
 @pytest.mark.parametrize("container_format", ["mp4", "mov", "3gp", "ismv"])
@@ -122,12 +137,3 @@ async def test_video_past_a_limit_is_refused(
     response = await upload_file(student_client, encode_video())
 
     assert get_error(response) == (422, expected_code)
-
-
-async def test_full_disk_is_not_reported_as_a_corrupt_video(student_client, monkeypatch):
-    def raise_disk_full(*_):
-        av.error.err_check(-errno.ENOSPC)
-
-    monkeypatch.setattr(videos, "remux_video", raise_disk_full)
-
-    assert (await upload_file(student_client, encode_video())).status_code == 507

@@ -1,13 +1,12 @@
 import pytest
 
-from kindpatch.classes.models import ClassMember
 from kindpatch.mural.service import create_submission_card
 
 
 @pytest.fixture
 async def second_class(factory, other_class, teacher):
     """`other_class`, which `teacher` also teaches."""
-    await factory.save_record(ClassMember(class_id=other_class.id, user_id=teacher.id))
+    await factory.add_member(other_class, teacher)
     return other_class
 
 
@@ -28,3 +27,8 @@ async def submission(factory, release, student):
 async def card_id(database, submission):
     async with database.begin_transaction() as session:
         return await create_submission_card(session, submission)
+
+
+@pytest.fixture
+def mute_path(school_class, student):
+    return f"/classes/{school_class.id}/members/{student.id}/mute"

@@ -23,12 +23,12 @@ async def test_new_comment_event_carries_ids_only(student_socket, student_client
     assert student_socket.events[0][1] == expected
 
 
-async def test_submission_card_is_announced(student_socket, card_id):
+async def test_submission_card_emits_post_new(student_socket, card_id):
     assert await student_socket.list_event_names() == ["post:new"]
 
 
 @pytest.mark.parametrize("method", ["PATCH", "DELETE"])
-async def test_authors_change_is_announced(student_socket, student_client, post, method):
+async def test_authors_change_emits_post_changed(student_socket, student_client, post, method):
     await student_client.request(method, f"/posts/{post.id}", json={"text": "Changed"})
 
     assert await student_socket.list_event_names() == ["post:changed"]

@@ -1,4 +1,3 @@
-from kindpatch.classes.models import ClassMember
 from tests.support.mural import list_posts
 from tests.support.responses import get_error
 
@@ -73,7 +72,7 @@ async def test_sharing_a_share_refers_to_the_original(
     teacher_client, share, post, factory, teacher
 ):
     third_class = await factory.create_class()
-    await factory.save_record(ClassMember(class_id=third_class.id, user_id=teacher.id))
+    await factory.add_member(third_class, teacher)
 
     response = await send_share(teacher_client, share, third_class)
 
@@ -97,7 +96,7 @@ async def test_teacher_shares_only_to_their_own_classes(teacher_client, post, ot
 
 
 async def test_student_cannot_share(student_client, post, other_class, factory, student):
-    await factory.save_record(ClassMember(class_id=other_class.id, user_id=student.id))
+    await factory.add_member(other_class, student)
 
     response = await send_share(student_client, post, other_class)
 

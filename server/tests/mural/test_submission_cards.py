@@ -36,3 +36,13 @@ async def test_deleting_a_card_keeps_the_points(student_client, card_id):
 
     assert response.status_code == 204
     assert (await student_client.get("/me")).json()["totalPoints"] == 20
+
+
+async def test_hiding_a_card_keeps_the_students_own_proof(
+    teacher_client, student_client, card_id, submission
+):
+    await teacher_client.post(f"/posts/{card_id}/hide")
+
+    response = await student_client.get(f"/submissions/{submission.id}")
+
+    assert response.json()["mediaKey"] == str(submission.media_key)

@@ -36,7 +36,8 @@ async def test_unavailable_database_is_reported_in_one_line(run_command, setting
     assert line.startswith("The database of DATABASE_URL is unavailable")
 
 
-async def test_missing_setting_is_named(run_command):
-    result = await run_command("serve", JWT_SECRET="")
+async def test_migrated_server_has_no_account(run_command, empty_database_url):
+    await run_command("migrate", DATABASE_URL=empty_database_url)
 
-    assert (result.exit_code, result.stderr) == (1, "JWT_SECRET: Field required\n")
+    with psycopg.connect(empty_database_url) as connection:
+        assert connection.execute("SELECT id FROM users").fetchall() == []

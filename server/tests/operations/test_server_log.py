@@ -20,7 +20,7 @@ async def server(settings, tmp_path_factory):
 
 @pytest.fixture
 def failing_posts_table(app, settings):
-    """Makes each insert fail with an error that quotes the post's text."""
+    """Make each insert fail with an error that quotes the post's text."""
     with psycopg.connect(settings.database_url, autocommit=True) as connection:
         connection.execute("ALTER TABLE posts ADD CONSTRAINT fails CHECK (text::integer > 0)")
         yield
@@ -28,7 +28,7 @@ def failing_posts_table(app, settings):
 
 
 async def read_request_lines(server, response, expected_count=1):
-    """Every line of the log must be JSON."""
+    """Wait for the lines of the request behind `response`. A line that is not JSON raises."""
 
     def list_lines():
         lines = map(json.loads, server.log_path.read_text().splitlines())
@@ -81,5 +81,8 @@ async def test_websocket_url_is_not_logged(server, path):
     async with ClientSession() as session:
         with pytest.raises(WSServerHandshakeError):
             await session.ws_connect(server.url + path)
+
+    # The handshake's lines precede those of a later request.
+    await read_request_lines(server, await server.create_client().get("/unknown"))
 
     assert SECRET not in server.log_path.read_text()

@@ -24,9 +24,7 @@ async def test_shutdown_finishes_a_request_in_progress(start_server, student_cli
     writer.close()
 
 
-async def test_shutdown_closes_sockets_and_logs_no_error(
-    start_server, connect_socket, student_client
-):
+async def test_shutdown_with_an_open_socket_is_clean(start_server, connect_socket, student_client):
     server = await start_server()
     socket = await connect_socket(student_client, url=server.url)
 

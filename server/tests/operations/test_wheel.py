@@ -16,7 +16,7 @@ def run_program(*command, **options):
 
 @pytest.fixture
 def installed_program(tmp_path):
-    """Installs the wheel offline: its dependencies come from this environment's site-packages."""
+    """Install the wheel offline: its dependencies come from this environment's site-packages."""
     run_program("poetry", "build", "--format=wheel", f"--output={tmp_path}", cwd=SERVER_DIRECTORY)
     [wheel_path] = tmp_path.glob("*.whl")
     run_program(sys.executable, "-m", "venv", tmp_path / "venv")

@@ -1,15 +1,14 @@
 """Requests that authenticate before an erasure commits leave nothing behind."""
 
 from contextlib import asynccontextmanager
-from io import BytesIO
 
 import pytest
-from PIL import Image
 
 from kindpatch.core.idempotency import claim_write
 from kindpatch.mural.models import Post
 from kindpatch.privacy.erasure import anonymize_user
 from kindpatch.users.models import User
+from tests.media.samples import upload_file
 from tests.support.locks import start_blocked_request
 
 
@@ -37,12 +36,8 @@ async def test_write_that_waits_for_an_erasure_is_refused(
 async def test_upload_that_waits_for_an_erasure_leaves_no_file(
     database, settings, student_client, student
 ):
-    photo = BytesIO()
-    Image.new("RGB", (8, 8)).save(photo, "JPEG")
-
     async with begin_erasure(database, student):
-        request = student_client.post("/media", files={"file": photo.getvalue()})
-        task = await start_blocked_request(database, request)
+        task = await start_blocked_request(database, upload_file(student_client))
 
     assert (await task).status_code == 401
     assert list(settings.media_directory.glob("*/*")) == []

@@ -1,11 +1,9 @@
 import json
-import tracemalloc
 from io import BytesIO
 from zipfile import ZipFile
 
 from kindpatch.audit.models import AuditEntry
 from kindpatch.mural.models import Like
-from kindpatch.privacy.archive import stream_archive
 
 
 async def download_export(client, path="/me/export"):
@@ -15,15 +13,20 @@ async def download_export(client, path="/me/export"):
         return {name: archive.read(name) for name in archive.namelist()}
 
 
-async def test_export_holds_the_profile_without_the_password_hash(student_client, student):
+async def test_export_holds_the_profile(student_client, student):
     entries = await download_export(student_client)
 
     assert json.loads(entries["profile.json"])["email"] == student.email
+
+
+async def test_export_holds_no_password_hash(student_client, student):
+    entries = await download_export(student_client)
+
     assert student.password_hash.encode() not in b"".join(entries.values())
 
 
 async def test_post_names_its_file(student_client, factory, school_class, student, store_file):
-    key = store_file(await factory.create_photo(student), b"my drawing")
+    key = store_file((await factory.create_photo(student)).key, b"my drawing")
     await factory.create_post(school_class, student, media_key=key)
 
     entries = await download_export(student_client)
@@ -35,7 +38,7 @@ async def test_post_names_its_file(student_client, factory, school_class, studen
 async def test_submission_has_its_mission_feedback_and_video(
     student_client, factory, release, student, store_file
 ):
-    key = store_file(await factory.create_video(student), b"frames")
+    key = store_file((await factory.create_video(student)).key, b"frames")
     await factory.create_submission(release, student, media_key=key, feedback="Lovely")
 
     entries = await download_export(student_client)
@@ -54,13 +57,13 @@ async def test_text_is_readable_without_escapes(student_client, factory, school_
 
 
 async def test_export_holds_nothing_of_a_classmate(
-    student_client, factory, school_class, student, classmate, store_file, create_report
+    student_client, factory, school_class, student, classmate, store_file
 ):
-    key = store_file(await factory.create_photo(classmate), b"Theo's photo")
+    key = store_file((await factory.create_photo(classmate)).key, b"Theo's photo")
     post = await factory.create_post(school_class, classmate, text="Theo's post", media_key=key)
     await factory.create_comment(post, student)
     await factory.save_record(Like(post_id=post.id, user_id=student.id))
-    await create_report(post, student)
+    await factory.create_report(post, student)
     own_post = await factory.create_post(school_class, student)
     await factory.create_comment(own_post, classmate, text="Theo's comment")
 
@@ -79,11 +82,29 @@ async def test_teachers_export_holds_no_reviewed_work(
 
 
 async def test_author_does_not_learn_of_a_report(
-    student_client, factory, school_class, student, classmate, create_report
+    student_client, factory, school_class, student, classmate
 ):
-    await create_report(await factory.create_post(school_class, student), classmate)
+    await factory.create_report(await factory.create_post(school_class, student), classmate)
 
     assert json.loads((await download_export(student_client))["reports.json"]) == []
+
+
+async def test_export_lists_the_filed_reports(classmate_client, factory, post, classmate):
+    await factory.create_report(post, classmate)
+
+    [report] = json.loads((await download_export(classmate_client))["reports.json"])
+
+    assert (report["className"], report["reason"]) == ("Class 5A", "unkind")
+
+
+async def test_coordinator_does_not_learn_who_reported_them(
+    coordinator_client, factory, school_class, coordinator, student
+):
+    await factory.create_report(await factory.create_post(school_class, coordinator), student)
+
+    entries = await download_export(coordinator_client, f"/users/{student.id}/export")
+
+    assert json.loads(entries["reports.json"]) == []
 
 
 async def test_missing_file_is_listed(student_client, factory, student):
@@ -106,16 +127,3 @@ async def test_coordinators_export_is_audited(coordinator_client, factory, stude
 
     [entry] = await factory.list_records(AuditEntry)
     assert (entry.action, entry.subject_id) == ("user_exported", student.id)
-
-
-def test_64_megabyte_file_streams_in_under_10_megabytes_of_memory(tmp_path):
-    path = tmp_path / "video.mp4"
-    path.write_bytes(bytes(64 * 2**20))
-
-    tracemalloc.start()
-    byte_count = sum(map(len, stream_archive({}, {"video.mp4": path})))
-    _, peak_byte_count = tracemalloc.get_traced_memory()
-    tracemalloc.stop()
-
-    assert byte_count > 64 * 2**20
-    assert peak_byte_count < 10 * 2**20

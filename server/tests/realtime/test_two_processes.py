@@ -51,37 +51,36 @@ async def classmate_socket(connect_socket, classmate_client, school_class, socke
 
 @pytest.fixture
 def create_post(teacher_client, school_class):
-    async def create(server):
+    async def create_post(server):
         body = {"classId": str(school_class.id), "text": "Hello"}
         return await server.create_client(teacher_client).post("/posts", json=body)
 
-    return create
+    return create_post
 
 
 @pytest.fixture
 def remove_student(api_server, coordinator_client, school_class, student):
-    async def remove():
+    async def remove_student():
         client = api_server.create_client(coordinator_client)
         (await client.delete(f"/classes/{school_class.id}/members/{student.id}")).raise_for_status()
 
-    return remove
+    return remove_student
+
+
+async def restart_redis(redis, servers):
+    if not redis.is_ready():
+        await redis.start()
+    for server in servers:
+        await server.poll_until(server.is_ready)
 
 
 @pytest.fixture
-async def resume_redis(redis, servers):
-    """Stops Redis, and returns a function that restarts it and waits for both servers."""
-
-    async def resume():
-        if not redis.is_ready():
-            await redis.start()
-        for server in servers:
-            await server.poll_until(server.is_ready)
-
+async def redis_outage(redis, servers):
     await redis.stop()
     for server in servers:
         await server.poll_until(lambda server=server: not server.is_ready())
-    yield resume
-    await resume()
+    yield
+    await restart_redis(redis, servers)
 
 
 async def wait_for_event(socket, expected_name):
@@ -98,7 +97,7 @@ async def test_event_reaches_a_socket_on_the_other_process(student_socket, creat
     ]
 
 
-async def test_removal_silences_a_socket_on_the_other_process(
+async def test_removal_stops_the_events_of_a_socket_on_the_other_process(
     student_socket, classmate_socket, remove_student, create_post, api_server
 ):
     await remove_student()
@@ -128,15 +127,15 @@ async def test_release_is_notified_once(student_socket, factory, release, create
     assert len(await factory.list_records(Notification)) == 1
 
 
-@pytest.mark.usefixtures("resume_redis")
+@pytest.mark.usefixtures("redis_outage")
 async def test_readiness_names_a_stopped_redis(api_server):
     response = await api_server.create_client().get("/health/ready")
 
     assert (response.status_code, response.json()["message"]) == (503, "Unavailable: Redis")
 
 
-@pytest.mark.usefixtures("resume_redis")
-async def test_removal_silences_a_socket_while_redis_is_down(
+@pytest.mark.usefixtures("redis_outage")
+async def test_removal_stops_the_events_of_a_socket_while_redis_is_down(
     student_socket, classmate_socket, remove_student, create_post, socket_server
 ):
     await remove_student()
@@ -147,12 +146,12 @@ async def test_removal_silences_a_socket_while_redis_is_down(
 
 
 async def test_removal_during_an_outage_holds_after_redis_returns(
-    student_socket, classmate_socket, resume_redis, remove_student, create_post, api_server
+    student_socket, classmate_socket, redis_outage, redis, servers, remove_student, create_post
 ):
     await remove_student()
 
-    await resume_redis()
-    await create_post(api_server)
+    await restart_redis(redis, servers)
+    await create_post(servers[0])
 
     await wait_for_event(classmate_socket, "post:new")
     assert "post:new" not in await student_socket.list_event_names()

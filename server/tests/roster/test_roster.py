@@ -5,8 +5,9 @@ from datetime import datetime
 import pytest
 
 from kindpatch.audit.models import AuditEntry
-from tests.support.missions import get_relative_time, mute_student, post_review
+from tests.support.missions import post_review
 from tests.support.responses import list_items
+from tests.support.times import get_relative_time
 
 
 @pytest.fixture
@@ -42,7 +43,7 @@ async def test_deactivated_student_is_omitted(list_roster, factory, student):
 
 
 async def test_roster_marks_muted_students(list_roster, factory, student, classmate):
-    await mute_student(factory, student)
+    await factory.mute_student(student)
 
     assert [item["muted"] for item in await list_roster()] == [True, False]
 

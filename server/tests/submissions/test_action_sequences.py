@@ -6,8 +6,8 @@ from dataclasses import dataclass, field
 import pytest
 
 from kindpatch.releases.models import Release
-from tests.support.missions import get_profile, post_review, post_submission
-from tests.support.responses import list_items
+from tests.support.missions import post_review, post_submission
+from tests.support.responses import get_profile, list_items
 
 MISSION_POINTS = (5, 20, 100)
 PATCH_RULES = (1, 2, 3)
@@ -22,7 +22,7 @@ class MissionModel:
     attempt_ids: list[str] = field(default_factory=list)
     statuses: list[str] = field(default_factory=list)
 
-    async def submit(self, client):
+    async def submit_attempt(self, client):
         response = await post_submission(client, self.release)
         if "submitted" in self.statuses or "approved" in self.statuses:
             assert response.status_code == 409
@@ -32,14 +32,14 @@ class MissionModel:
             self.attempt_ids.append(response.json()["id"])
             self.statuses.append("submitted")
 
-    async def withdraw(self, client):
+    async def withdraw_attempt(self, client):
         response = await client.delete(f"/submissions/{self.attempt_ids[-1]}")
         if self.statuses[-1] == "submitted":
             del self.attempt_ids[-1], self.statuses[-1]
         else:
             assert response.status_code == 403
 
-    async def review(self, client, outcome):
+    async def review_attempt(self, client, outcome):
         response = await post_review(client, self.attempt_ids[-1], outcome, "Feedback")
         if self.statuses[-1] == "submitted":
             self.statuses[-1] = "approved" if outcome == "approve" else "redo"
@@ -76,9 +76,9 @@ async def test_points_attempts_and_awards_match_the_model(
     for action in actions:
         model = generator.choice(models)
         if action == "submit" or not model.attempt_ids:
-            await model.submit(student_client)
+            await model.submit_attempt(student_client)
         elif action == "withdraw":
-            await model.withdraw(student_client)
+            await model.withdraw_attempt(student_client)
         else:
-            await model.review(teacher_client, action)
+            await model.review_attempt(teacher_client, action)
         await assert_state_matches(student_client, school_class, models)

@@ -32,24 +32,30 @@ async def test_redo_is_not_celebrated(student_client, factory, submission):
     assert await list_items(student_client, "/me/celebrations") == []
 
 
-async def test_classmate_neither_sees_nor_dismisses_it(classmate_client, factory, submission):
+async def test_classmate_does_not_see_the_celebration(classmate_client, factory, submission):
+    await factory.save_record(submission, status="approved")
+
+    assert await list_items(classmate_client, "/me/celebrations") == []
+
+
+async def test_classmate_cannot_mark_it_as_seen(classmate_client, factory, submission):
     await factory.save_record(submission, status="approved")
 
     response = await classmate_client.post(f"/me/celebrations/{submission.id}/seen")
 
     assert response.status_code == 404
-    assert await list_items(classmate_client, "/me/celebrations") == []
 
 
-async def test_marking_as_seen_is_idempotent_in_an_archived_class(
-    student_client, factory, submission, school_class
-):
+async def test_seen_celebration_is_not_listed(student_client, factory, submission):
     await factory.save_record(submission, status="approved")
-    await factory.save_record(school_class, archived=True)
 
-    responses = [
-        await student_client.post(f"/me/celebrations/{submission.id}/seen") for _ in range(2)
-    ]
+    await student_client.post(f"/me/celebrations/{submission.id}/seen")
 
-    assert [response.status_code for response in responses] == [204, 204]
     assert await list_items(student_client, "/me/celebrations") == []
+
+
+async def test_marking_as_seen_is_idempotent(student_client, factory, submission):
+    await factory.save_record(submission, status="approved")
+    url = f"/me/celebrations/{submission.id}/seen"
+
+    assert [(await student_client.post(url)).status_code for _ in range(2)] == [204, 204]

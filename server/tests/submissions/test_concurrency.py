@@ -4,8 +4,8 @@ from kindpatch.journey.models import PatchAward
 from kindpatch.mural.models import Post
 from kindpatch.releases.models import Release
 from kindpatch.submissions.models import Submission
-from tests.support.missions import add_member, get_profile, post_review, post_submission
-from tests.support.responses import get_error
+from tests.support.missions import post_review, post_submission
+from tests.support.responses import get_error, get_profile
 
 
 async def gather_statuses(*requests):
@@ -48,8 +48,8 @@ async def test_concurrent_approvals_award_a_two_mission_patch(
 async def test_mission_released_to_two_classes_counts_once(
     student_client, teacher_client, factory, student, teacher, other_class, release, other_release
 ):
-    await add_member(factory, other_class, student)
-    await add_member(factory, other_class, teacher)
+    await factory.add_member(other_class, student)
+    await factory.add_member(other_class, teacher)
 
     statuses = await gather_statuses(
         post_submission(student_client, release), post_submission(student_client, other_release)

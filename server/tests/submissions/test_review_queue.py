@@ -1,30 +1,41 @@
 import pytest
 
-from tests.support.missions import add_member, get_relative_time
 from tests.support.responses import list_items
+from tests.support.times import get_relative_time
 
 
 @pytest.fixture
 async def two_class_submissions(factory, submission, other_release, outsider, other_class, teacher):
-    await add_member(factory, other_class, teacher)
+    await factory.add_member(other_class, teacher)
     return [submission, await factory.create_submission(other_release, outsider)]
 
 
-async def test_queue_pages_oldest_first_with_a_total(
-    teacher_client, release_new_mission, factory, student
-):
+@pytest.fixture
+async def queue_pages(teacher_client, release_new_mission, factory, student):
+    """Both pages of a queue of three. A submission's text is its age in hours."""
     for age_hours in (1, 3, 2):
         submitted_at = get_relative_time(hours=-age_hours)
         release = await release_new_mission()
         await factory.create_submission(
             release, student, text=str(age_hours), submitted_at=submitted_at
         )
-
     first_page = (await teacher_client.get("/submissions?limit=2")).json()
     last_page = (await teacher_client.get(f"/submissions?cursor={first_page['nextCursor']}")).json()
+    return [first_page, last_page]
 
-    assert [item["text"] for item in first_page["items"] + last_page["items"]] == ["3", "2", "1"]
-    assert (first_page["totalCount"], last_page["totalCount"]) == (3, 3)
+
+async def test_queue_is_paged_oldest_first(queue_pages):
+    assert [item["text"] for page in queue_pages for item in page["items"]] == ["3", "2", "1"]
+
+
+async def test_each_page_has_the_total(queue_pages):
+    assert [page["totalCount"] for page in queue_pages] == [3, 3]
+
+
+async def test_page_past_the_end_has_the_total(teacher_client, submission):
+    response = await teacher_client.get(f"/submissions?cursor={'9' * 16}_{'f' * 32}")
+
+    assert (response.json()["items"], response.json()["totalCount"]) == ([], 1)
 
 
 async def test_status_filter_applies_to_items_and_total(

@@ -1,25 +1,24 @@
 import asyncio
-from datetime import timedelta
 
 import pytest
 
-from kindpatch.classes.models import ClassMember
-from kindpatch.core.models import get_current_time
 from kindpatch.notifications.models import Notification
 from kindpatch.submissions.models import Submission
 from kindpatch.submissions.transfers import transfer_archived_submissions
+from tests.support.missions import post_review
+from tests.support.times import get_relative_time
 
 
 @pytest.fixture
-async def pending_submission(factory, release, student, school_class):
+async def pending_submission(factory, shared_submission, school_class):
     await factory.save_record(school_class, archived=True)
-    return await factory.create_submission(release, student, share_on_mural=True)
+    return shared_submission
 
 
 @pytest.fixture
-async def next_release(factory, mission, student, other_class, other_teacher):
-    await factory.save_record(ClassMember(class_id=other_class.id, user_id=student.id))
-    return await factory.create_release(mission, other_class, other_teacher)
+async def next_release(factory, other_release, other_class, student):
+    await factory.add_member(other_class, student)
+    return other_release
 
 
 async def test_next_teacher_can_approve_work_left_in_an_archived_class(
@@ -27,9 +26,7 @@ async def test_next_teacher_can_approve_work_left_in_an_archived_class(
 ):
     await transfer_archived_submissions(database)
 
-    await other_teacher_client.post(
-        f"/submissions/{pending_submission.id}/review", json={"outcome": "approve"}
-    )
+    await post_review(other_teacher_client, pending_submission.id)
 
     assert (await student_client.get("/me")).json()["totalPoints"] == 20
 
@@ -55,7 +52,7 @@ async def test_concurrent_runs_notify_the_next_teacher_once(
 async def test_submission_stays_until_the_next_release_opens(
     database, factory, pending_submission, next_release, school_class
 ):
-    await factory.save_record(next_release, opens_at=get_current_time() + timedelta(days=1))
+    await factory.save_record(next_release, opens_at=get_relative_time(days=1))
 
     await transfer_archived_submissions(database)
 

@@ -7,6 +7,9 @@ from uuid import uuid4
 
 import psycopg
 from sqlalchemy import make_url
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from kindpatch.core.models import Base
 
 
 @contextmanager
@@ -22,3 +25,8 @@ def create_temporary_database() -> Iterator[str]:
     finally:
         with psycopg.connect(maintenance_url, autocommit=True) as connection:
             connection.execute(f"DROP DATABASE {database_name} WITH (FORCE)")
+
+
+async def delete_all_rows(connection: AsyncConnection) -> None:
+    deletions = (f"DELETE FROM {table.name}" for table in reversed(Base.metadata.sorted_tables))
+    await connection.exec_driver_sql("; ".join(deletions))

@@ -4,12 +4,15 @@ from datetime import timedelta
 from typing import Any, TypeVar
 from uuid import uuid4
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, delete, select
 
 from kindpatch.auth.passwords import PASSWORD_CONTEXT
 from kindpatch.classes.models import ClassMember, SchoolClass
+from kindpatch.content_reports.models import ContentReport
+from kindpatch.core.codes import generate_code
 from kindpatch.core.database import Database
 from kindpatch.core.models import Base, apply_changes, get_current_time
+from kindpatch.invites.models import Invite
 from kindpatch.journey.models import Mission, Patch, Value
 from kindpatch.lessons.models import Lesson
 from kindpatch.media.models import MediaFile
@@ -53,8 +56,30 @@ class Factory:
         )
         await self.save_record(user, **overrides)
         for school_class in classes:
-            await self.save_record(ClassMember(class_id=school_class.id, user_id=user.id))
+            await self.add_member(school_class, user)
         return user
+
+    async def add_member(self, school_class: SchoolClass, user: User) -> None:
+        await self.save_record(ClassMember(class_id=school_class.id, user_id=user.id))
+
+    async def remove_memberships(self, user: User) -> None:
+        async with self.database.begin_transaction() as session:
+            await session.execute(delete(ClassMember).where(ClassMember.user_id == user.id))
+
+    async def mute_student(self, student: User) -> None:
+        [membership] = await self.list_records(ClassMember, ClassMember.user_id == student.id)
+        await self.save_record(membership, muted=True)
+
+    async def create_invite(self, school_class: SchoolClass, **overrides: Any) -> Invite:
+        invite = Invite(
+            email=f"{uuid4().hex}@school.example",
+            name="Ana Reis",
+            role="student",
+            class_id=school_class.id,
+            code=generate_code(),
+            expires_at=get_current_time() + timedelta(days=14),
+        )
+        return await self.save_record(invite, **overrides)
 
     async def create_value(self, **overrides: Any) -> Value:
         value = Value(name="Kindness", description="", order=0, icon="heart", accent_color="rose")
@@ -111,6 +136,19 @@ class Factory:
     async def create_comment(self, post: Post, author: User, **overrides: Any) -> Comment:
         comment = Comment(post_id=post.id, author_id=author.id, text="Nice")
         return await self.save_record(comment, **overrides)
+
+    async def create_report(self, post: Post, reporter: User, **overrides: Any) -> ContentReport:
+        report = ContentReport(
+            class_id=post.class_id,
+            content_type="post",
+            post_id=post.id,
+            reporter_id=reporter.id,
+            author_id=post.author_id,
+            reason="unkind",
+            text=post.text,
+            media_key=post.media_key,
+        )
+        return await self.save_record(report, **overrides)
 
     async def create_photo(self, owner: User, **overrides: Any) -> MediaFile:
         """Create the row only. Upload through `POST /media` when a test needs the file."""

@@ -1,4 +1,4 @@
-"""Fixtures for one post and one comment, and a function that reads the feed."""
+"""Requests and fixtures for the mural."""
 
 import pytest
 
@@ -7,6 +7,11 @@ from tests.support.responses import list_items
 
 async def list_posts(client, school_class, **parameters):
     return await list_items(client, "/posts", classId=str(school_class.id), **parameters)
+
+
+async def send_comment(client, post):
+    response = await client.post(f"/posts/{post.id}/comments", json={"text": "Wow"})
+    return response.raise_for_status().json()
 
 
 @pytest.fixture

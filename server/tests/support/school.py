@@ -103,8 +103,8 @@ async def other_release(factory, mission, other_class, other_teacher):
 def release_new_mission(factory, value, school_class, teacher):
     """Return a function that creates a mission and opens it in `school_class`."""
 
-    async def create(due_at=None, **mission_overrides):
+    async def release_new_mission(due_at=None, **mission_overrides):
         mission = await factory.create_mission(value, **mission_overrides)
         return await factory.create_release(mission, school_class, teacher, due_at=due_at)
 
-    return create
+    return release_new_mission

@@ -20,13 +20,13 @@ def empty_database_url():
 def run_command(settings):
     """Return a function that runs `kindpatch` in this process, with overridden settings."""
 
-    async def run(*arguments, **overrides):
+    async def run_command(*arguments, **overrides):
         environment = create_environment(settings, **overrides)
         return await asyncio.to_thread(
             CliRunner().invoke, cli, list(map(str, arguments)), env=environment
         )
 
-    return run
+    return run_command
 
 
 @pytest.fixture
@@ -34,12 +34,12 @@ async def start_server(app, settings, tmp_path):
     """Return a function that starts `kindpatch serve`, with overridden settings."""
     servers = []
 
-    async def start(*arguments, **overrides):
+    async def start_server(*arguments, **overrides):
         server = ServerProcess(tmp_path, create_environment(settings, **overrides), *arguments)
         servers.append(server)
         await server.start()
         return server
 
-    yield start
+    yield start_server
     for server in servers:
         await server.stop()

@@ -29,7 +29,7 @@ async def start_smtp_server(settings):
     """Return a function that starts a server. `options` go to aiosmtpd's `SMTP`."""
     servers = []
 
-    async def start(url_prefix="smtp://", implicit_tls_context=None, **options):
+    async def start_smtp_server(url_prefix="smtp://", implicit_tls_context=None, **options):
         inbox = Inbox()
         server = await asyncio.get_running_loop().create_server(
             lambda: SMTP(inbox, hostname="localhost", **options),
@@ -42,6 +42,15 @@ async def start_smtp_server(settings):
         inbox.settings = settings.model_copy(update=mail_settings)
         return inbox
 
-    yield start
+    yield start_smtp_server
     for server in servers:
         server.close()
+
+
+@pytest.fixture
+async def inbox(app, start_smtp_server, settings):
+    """The inbox of the SMTP server that the application mails through."""
+    inbox = await start_smtp_server()
+    app.state.settings = inbox.settings
+    yield inbox
+    app.state.settings = settings

@@ -58,7 +58,7 @@ async def connect_socket(server_url):
     """Return a function that opens a socket as an HTTP client's user and joins `classes`."""
     sockets = []
 
-    async def connect(http_client, *classes, url=server_url):
+    async def connect_socket(http_client, *classes, url=server_url):
         recording_socket = RecordingSocket()
         sockets.append(recording_socket)
         token = http_client.headers.get("Authorization", "").removeprefix("Bearer ")
@@ -67,6 +67,6 @@ async def connect_socket(server_url):
             assert await recording_socket.join_class(school_class.id) == {"ok": True}
         return recording_socket
 
-    yield connect
+    yield connect_socket
     for recording_socket in sockets:
         await recording_socket.client.disconnect()
