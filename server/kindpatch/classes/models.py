@@ -1,19 +1,32 @@
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, false
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import ForeignKey, Index, false
+from sqlalchemy.orm import Mapped, mapped_column, validates
 
-from kindpatch.core.models import Base, CreationTime, PrimaryKey
+from kindpatch.core.models import Base, CreationTime, PrimaryKey, create_search_index
+from kindpatch.core.text import get_search_key
 
 
 class SchoolClass(Base):
     __tablename__ = "classes"
+    __table_args__ = (
+        Index(None, "archived", "name", "term", "id"),
+        create_search_index("classes", "search_key"),
+        create_search_index("classes", "term"),
+    )
 
     id: Mapped[PrimaryKey]
     name: Mapped[str]
     term: Mapped[str]
     archived: Mapped[bool] = mapped_column(default=False, server_default=false())
     created_at: Mapped[CreationTime]
+    # `get_search_key(name)`. A search and a roster import find classes by it.
+    search_key: Mapped[str] = mapped_column(index=True)
+
+    @validates("name")
+    def update_search_key(self, _: str, name: str) -> str:
+        self.search_key = get_search_key(name)
+        return name
 
 
 class ClassMember(Base):

@@ -1,25 +1,30 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
 from kindpatch.auth.dependencies import CoordinatorActor, CurrentActor, IdempotentWrite
-from kindpatch.classes import membership, service
+from kindpatch.classes import directory, membership, service
 from kindpatch.classes.schemas import (
     ClassCreate,
     ClassDetail,
+    ClassQuery,
     ClassSummary,
     ClassUpdate,
     MemberAddition,
 )
 from kindpatch.core.dependencies import Session
-from kindpatch.core.pagination import Page, create_single_page
+from kindpatch.core.pagination import Page
 
 router = APIRouter(tags=["classes"])
 
 
 @router.get("/classes")
-async def list_classes(actor: CurrentActor, session: Session) -> Page[ClassSummary]:
-    return create_single_page(await service.list_classes(session, actor))
+async def list_classes(
+    actor: CurrentActor, session: Session, query: Annotated[ClassQuery, Query()]
+) -> Page[ClassSummary]:
+    """Each word of `search` is in the name or the term. Archived classes come last."""
+    return await directory.list_classes(session, actor, query)
 
 
 @router.post("/classes", status_code=201)

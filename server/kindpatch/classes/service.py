@@ -2,13 +2,14 @@
 
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, delete, func, select
+from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.auth.actor import Actor
+from kindpatch.classes.directory import CLASS_COLUMNS, IS_ACTIVE_MEMBER
 from kindpatch.classes.models import ClassMember, SchoolClass
-from kindpatch.classes.permissions import is_class_readable, require_class_reader
-from kindpatch.classes.schemas import ClassCreate, ClassDetail, ClassSummary, ClassUpdate
+from kindpatch.classes.permissions import require_class_reader
+from kindpatch.classes.schemas import ClassCreate, ClassDetail, ClassUpdate
 from kindpatch.content_reports.models import ContentReport
 from kindpatch.core.errors import NotFoundError
 from kindpatch.core.models import apply_changes
@@ -23,30 +24,6 @@ from kindpatch.users.models import User
 from kindpatch.users.person_columns import PERSON_COLUMNS
 from kindpatch.users.schemas import Person
 
-CLASS_COLUMNS = (SchoolClass.id, SchoolClass.name, SchoolClass.term, SchoolClass.archived)
-IS_ACTIVE_MEMBER = and_(User.id == ClassMember.user_id, User.deactivated_at.is_(None))
-
-MEMBER_COUNTS = (
-    select(
-        ClassMember.class_id,
-        func.count().filter(User.role == "student").label("student_count"),
-        func.count().filter(User.role != "student").label("teacher_count"),
-    )
-    .join(User, IS_ACTIVE_MEMBER)
-    .where(is_class_readable(ClassMember.class_id))
-    .group_by(ClassMember.class_id)
-    .subquery()
-)
-SELECT_CLASSES = (
-    select(
-        *CLASS_COLUMNS,
-        func.coalesce(MEMBER_COUNTS.c.student_count, 0).label("student_count"),
-        func.coalesce(MEMBER_COUNTS.c.teacher_count, 0).label("teacher_count"),
-    )
-    .outerjoin(MEMBER_COUNTS, MEMBER_COUNTS.c.class_id == SchoolClass.id)
-    .where(is_class_readable(SchoolClass.id))
-    .order_by(SchoolClass.archived, SchoolClass.name, SchoolClass.term)
-)
 SELECT_CLASS = select(*CLASS_COLUMNS).where(SchoolClass.id == bindparam("class_id"))
 SELECT_MEMBERS = (
     select(*PERSON_COLUMNS)
@@ -63,11 +40,6 @@ DELETE_DEACTIVATED_MEMBERS = delete(ClassMember).where(
 DELETE_CLOSED_INVITES = delete(Invite).where(
     Invite.class_id == bindparam("class_id"), ~IS_INVITE_OUTSTANDING
 )
-
-
-async def list_classes(session: AsyncSession, actor: Actor) -> list[ClassSummary]:
-    rows = await fetch_rows(session, SELECT_CLASSES, actor.get_parameters())
-    return [ClassSummary.model_validate(row) for row in rows]
 
 
 async def get_class(session: AsyncSession, actor: Actor, class_id: UUID) -> ClassDetail:

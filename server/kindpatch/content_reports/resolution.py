@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, case, or_, select, update
+from sqlalchemy import Integer, and_, bindparam, case, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -54,6 +54,9 @@ SELECT_OPEN_REPORTS = apply_keyset(
     ContentReport.created_at,
     ContentReport.id,
     "oldest_first",
+).limit(
+    # Without the limit's value, the planner reads a teacher's page from the whole school's reports.
+    bindparam("row_limit", type_=Integer, literal_execute=True)
 )
 SELECT_REPORT = select(ContentReport).where(
     ContentReport.id == bindparam("report_id"), IS_REPORT_VISIBLE

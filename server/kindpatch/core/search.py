@@ -4,10 +4,11 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Annotated
 
-from sqlalchemy import ColumnElement, or_, text
+from sqlalchemy import ColumnElement, and_, func, or_, text
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
+from kindpatch.core.email_indexes import reverse_local_part
 from kindpatch.core.pagination import SelectT
 from kindpatch.core.schemas import constrain_text
 
@@ -23,6 +24,33 @@ def apply_search(
 ) -> SelectT:
     """Keep the rows where each word of `search` is in one of `columns`, ignoring case."""
     return statement.where(*(contains_word(word, *columns) for word in search.split()))
+
+
+def email_contains(word: str, email: QueryableAttribute[str]) -> ColumnElement[bool]:
+    """The same result as `contains_word`.
+
+    Most addresses share the trigrams of their domain, so a word with an @ is looked up by the text
+    before it. `strpos` checks the whole word, and cannot use the trigram index.
+    """
+    local_text, at_sign, _ = word.lower().partition("@")
+    if not (local_text and at_sign):
+        return contains_word(word, email)
+    return and_(
+        reverse_local_part(email).startswith(local_text[::-1], autoescape=True),
+        func.strpos(email, word.lower()) > 0,
+    )
+
+
+def apply_person_search(
+    statement: SelectT,
+    search: str,
+    name: QueryableAttribute[str | None],
+    email: QueryableAttribute[str],
+) -> SelectT:
+    """Keep the rows where each word of `search` is in `name` or `email`, ignoring case."""
+    return statement.where(
+        *(contains_word(word, name) | email_contains(word, email) for word in search.split())
+    )
 
 
 @asynccontextmanager

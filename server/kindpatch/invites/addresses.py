@@ -6,9 +6,10 @@ from collections.abc import Iterable
 from itertools import count
 
 from email_validator import validate_email
-from sqlalchemy import ARRAY, Text, bindparam, func, select, union
+from sqlalchemy import ARRAY, Text, any_, bindparam, func, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from kindpatch.core.email_indexes import extract_stem
 from kindpatch.core.mail import GENERATED_EMAIL_DOMAIN
 from kindpatch.invites.models import Invite
 from kindpatch.users.models import User
@@ -23,10 +24,8 @@ ASCII_REPLACEMENTS = str.maketrans(
 SELECT_RESERVED_EMAILS = union(
     *(
         select(email_column).where(
-            email_column.endswith(f"@{GENERATED_EMAIL_DOMAIN}"),
-            func.rtrim(func.split_part(email_column, "@", 1), "0123456789").in_(
-                select(func.unnest(bindparam("local_parts", type_=ARRAY(Text))))
-            ),
+            func.split_part(email_column, "@", 2) == GENERATED_EMAIL_DOMAIN,
+            extract_stem(email_column) == any_(bindparam("local_parts", type_=ARRAY(Text))),
         )
         for email_column in (User.email, Invite.email)
     )

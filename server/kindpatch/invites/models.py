@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index, and_, case, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
+from kindpatch.core.email_indexes import create_email_indexes
 from kindpatch.core.models import (
     Base,
     CreationTime,
@@ -30,6 +31,7 @@ class Invite(Base):
         Index(None, "expires_at", postgresql_where=text("used_at IS NULL AND revoked_at IS NULL")),
         create_search_index("invites", "name"),
         create_search_index("invites", "email"),
+        *create_email_indexes("invites"),
     )
 
     id: Mapped[PrimaryKey]

@@ -10,7 +10,7 @@ from kindpatch.classes.models import SchoolClass
 from kindpatch.core.errors import NotFoundError
 from kindpatch.core.mail import is_generated_email
 from kindpatch.core.pagination import Page, PageRequest, apply_keyset
-from kindpatch.core.search import apply_search, plan_for_search
+from kindpatch.core.search import apply_person_search, plan_for_search
 from kindpatch.invites.links import get_invite_link
 from kindpatch.invites.models import INVITE_STATUS, IS_INVITE_OUTSTANDING, Invite
 from kindpatch.invites.schemas import InviteDetails, InviteFilter
@@ -52,7 +52,7 @@ async def list_invites(
         statement = statement.where(IS_INVITE_OUTSTANDING)
     elif invite_filter.status:
         statement = statement.where(INVITE_STATUS.in_([invite_filter.status]))
-    statement = apply_search(statement, invite_filter.search, Invite.name, Invite.email)
+    statement = apply_person_search(statement, invite_filter.search, Invite.name, Invite.email)
     async with plan_for_search(session, invite_filter.search):
         rows = await session.execute(statement, page.get_parameters("newest_first"))
     invites = [build_invite_details(settings, row) for row in rows]

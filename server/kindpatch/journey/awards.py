@@ -1,38 +1,59 @@
-"""Awards patches to the students who qualify. Awards are never revoked."""
+"""Awards patches to the students who qualify. Awards are never revoked.
+
+A value's row lock serialises the changes to its approval counts and awards, so each one sees the
+approvals and patch rules that the previous one committed.
+"""
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, bindparam, exists, func, select
+from sqlalchemy import ARRAY, ColumnElement, FromClause, Uuid, any_, bindparam, exists, func, select
 from sqlalchemy.dialects.postgresql import Insert, insert
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
-from kindpatch.journey.models import Mission, Patch, PatchAward, Value
+from kindpatch.journey.models import ApprovalCount, Mission, Patch, PatchAward, Value
 from kindpatch.submissions.models import Submission
+from kindpatch.users.models import User
+
+IS_APPROVED = Submission.status == "approved"
+COUNTED_VALUE_ID = bindparam("counted_value_id", type_=Uuid)
 
 
-def build_award_insert(*submission_conditions: ColumnElement[bool]) -> Insert:
-    """Insert the missing awards of the students whose submissions meet the conditions."""
-    approvals = (
-        select(Submission.student_id, func.count().label("approved_count"))
+def build_count_upsert(student_condition: ColumnElement[bool]) -> Insert:
+    """Recount, in one value, the approvals of the students who meet `student_condition`."""
+    approved_count = (
+        select(func.count())
         .join_from(Submission, Mission)
-        .where(Submission.status == "approved", Mission.value_id == bindparam("value_id"))
-        .where(*submission_conditions)
-        .group_by(Submission.student_id)
-        .subquery()
+        .where(Submission.student_id == User.id, IS_APPROVED, Mission.value_id == COUNTED_VALUE_ID)
     )
+    # The lock waits for a concurrent erasure, whose student must not get a row.
+    counts = (
+        select(User.id, COUNTED_VALUE_ID, approved_count.scalar_subquery())
+        .where(student_condition, User.erased_at.is_(None))
+        .with_for_update(read=True, key_share=True, of=User)
+    )
+    upsert = insert(ApprovalCount).from_select(["student_id", "value_id", "approved_count"], counts)
+    return upsert.on_conflict_do_update(
+        index_elements=[ApprovalCount.student_id, ApprovalCount.value_id],
+        set_={"approved_count": upsert.excluded.approved_count},
+    )
+
+
+def build_award_insert(counts: FromClause, *patch_conditions: ColumnElement[bool]) -> Insert:
+    """Insert the missing awards that `counts`, which are rows of `approval_counts`, have earned."""
     earned_patches = (
         select(
             func.gen_random_uuid(),
             Patch.id,
-            approvals.c.student_id,
-            bindparam("approved_submission_id", type_=Uuid),
+            counts.c.student_id,
+            bindparam("approved_submission_id", None, type_=Uuid),
         )
-        .join_from(approvals, Patch, Patch.rule_missions_approved <= approvals.c.approved_count)
+        .join_from(counts, Patch, Patch.value_id == counts.c.value_id)
         .where(
-            Patch.value_id == bindparam("value_id"),
+            counts.c.approved_count >= Patch.rule_missions_approved,
             ~exists().where(
-                PatchAward.patch_id == Patch.id, PatchAward.student_id == approvals.c.student_id
+                PatchAward.patch_id == Patch.id, PatchAward.student_id == counts.c.student_id
             ),
+            *patch_conditions,
         )
     )
     column_names = ["id", "patch_id", "student_id", "submission_id"]
@@ -43,34 +64,64 @@ def build_award_insert(*submission_conditions: ColumnElement[bool]) -> Insert:
     )
 
 
-INSERT_VALUE_AWARDS = build_award_insert()
-INSERT_STUDENT_AWARDS = build_award_insert(Submission.student_id == bindparam("awarded_student_id"))
-LOCK_VALUE = (
-    select(Value.id).where(Value.id == bindparam("value_id")).with_for_update(key_share=True)
+def build_recount_and_award(count_upsert: Insert) -> Insert:
+    return build_award_insert(count_upsert.returning(ApprovalCount).cte("new_counts"))
+
+
+MISSION_STUDENT_IDS = select(Submission.student_id).where(
+    Submission.mission_id == bindparam("moved_mission_id"), IS_APPROVED
 )
+UPSERT_MISSION_COUNTS = build_count_upsert(User.id.in_(MISSION_STUDENT_IDS))
+UPSERT_STUDENT_COUNT = build_count_upsert(User.id == bindparam("awarded_student_id"))
+
+INSERT_MISSION_AWARDS = build_recount_and_award(UPSERT_MISSION_COUNTS)
+INSERT_STUDENT_AWARDS = build_recount_and_award(UPSERT_STUDENT_COUNT)
+INSERT_PATCH_AWARDS = build_award_insert(
+    ApprovalCount.__table__, Patch.id == bindparam("awarded_patch_id")
+)
+
+# Two transactions that lock several values cannot deadlock, because both lock in id order.
+LOCK_ALL_VALUES = select(Value.id).order_by(Value.id).with_for_update(key_share=True)
+LOCK_VALUES = LOCK_ALL_VALUES.where(Value.id == any_(bindparam("value_ids", type_=ARRAY(Uuid))))
+
+
+async def lock_values(session: AsyncSession, *value_ids: UUID) -> AsyncConnection:
+    """Flush `session`, take the locks, and return the connection that holds them."""
+    await session.flush()
+    connection = await session.connection()
+    await connection.execute(LOCK_VALUES, {"value_ids": list(value_ids)})
+    return connection
 
 
 async def award_patches(
-    session: AsyncSession, value_id: UUID, approved_submission: Submission | None = None
+    session: AsyncSession, value_id: UUID, approved_submission: Submission
 ) -> None:
-    """Award the value's patches to the author of `approved_submission`, or to every student.
-
-    The row lock serialises awards within a value, so each one counts the approvals and patch
-    rules that the previous one committed.
-    """
-    await session.flush()
-    connection = await session.connection()
-    await connection.execute(LOCK_VALUE, {"value_id": value_id})
-    if approved_submission is None:
-        await connection.execute(
-            INSERT_VALUE_AWARDS, {"value_id": value_id, "approved_submission_id": None}
-        )
-        return
+    """Count the approval, and award its author the patches of the value that they have earned."""
+    connection = await lock_values(session, value_id)
     await connection.execute(
         INSERT_STUDENT_AWARDS,
         {
-            "value_id": value_id,
+            "counted_value_id": value_id,
             "approved_submission_id": approved_submission.id,
             "awarded_student_id": approved_submission.student_id,
         },
+    )
+
+
+async def award_changed_patch(session: AsyncSession, patch: Patch) -> None:
+    """Award a new, moved or easier patch to every student who qualifies."""
+    connection = await lock_values(session, patch.value_id)
+    await connection.execute(INSERT_PATCH_AWARDS, {"awarded_patch_id": patch.id})
+
+
+async def move_approvals(session: AsyncSession, mission: Mission, previous_value_id: UUID) -> None:
+    """Recount both values for the students who finished `mission`, and award in its new value."""
+    connection = await lock_values(session, previous_value_id, mission.value_id)
+    await connection.execute(
+        UPSERT_MISSION_COUNTS,
+        {"moved_mission_id": mission.id, "counted_value_id": previous_value_id},
+    )
+    await connection.execute(
+        INSERT_MISSION_AWARDS,
+        {"moved_mission_id": mission.id, "counted_value_id": mission.value_id},
     )

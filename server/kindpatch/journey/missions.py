@@ -5,19 +5,21 @@ from uuid import UUID
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from kindpatch.core.counts import count_rows
 from kindpatch.core.errors import NotFoundError
 from kindpatch.core.models import apply_changes
 from kindpatch.core.records import lock_record
 from kindpatch.core.references import require_unreferenced
 from kindpatch.core.rows import fetch_rows
-from kindpatch.journey.awards import award_patches
+from kindpatch.journey.awards import move_approvals
 from kindpatch.journey.models import Mission, Value
 from kindpatch.journey.progress import MISSION_ORDER, VALUE_ORDER
 from kindpatch.journey.schemas import MissionCreate, MissionRecord, MissionUpdate
 from kindpatch.journey.value_references import NESTED_VALUE_COLUMNS, require_value
 from kindpatch.releases.models import Release
 
-RELEASE_COUNT = select(func.count()).where(Release.mission_id == Mission.id).scalar_subquery()
+# The list has a count for each of up to hundreds of missions, so its limit is lower.
+RELEASE_COUNT = count_rows(Release, Release.mission_id == Mission.id, limit=100)
 
 SELECT_MISSIONS = (
     select(
@@ -71,12 +73,13 @@ async def create_mission(session: AsyncSession, mission_id: UUID, body: MissionC
 
 async def update_mission(session: AsyncSession, mission_id: UUID, body: MissionUpdate) -> None:
     mission = await lock_record(session, Mission, mission_id, "mission")
-    is_moved = body.value_id not in (None, mission.value_id)
+    previous_value_id = mission.value_id
+    is_moved = body.value_id not in (None, previous_value_id)
     if is_moved:
         await append_to_value(session, mission, body.value_id)
     apply_changes(mission, body.model_dump(exclude_unset=True))
     if is_moved:
-        await award_patches(session, mission.value_id)
+        await move_approvals(session, mission, previous_value_id)
 
 
 async def delete_mission(session: AsyncSession, mission_id: UUID) -> None:

@@ -1,7 +1,7 @@
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Text, UniqueConstraint
+from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Index, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kindpatch.core.models import Base, CreationTime, PrimaryKey, create_literal_check
@@ -60,6 +60,22 @@ class Patch(Base):
     image_key: Mapped[UUID | None] = mapped_column(ForeignKey("media_files.key"), index=True)
     rule_missions_approved: Mapped[int]
     created_at: Mapped[CreationTime]
+
+
+class ApprovalCount(Base):
+    """A student's approved missions in a value. `awards.py` maintains it.
+
+    With it, the students who qualify for a patch are a range of an index.
+    """
+
+    __tablename__ = "approval_counts"
+    __table_args__ = (Index(None, "value_id", "approved_count"),)
+
+    student_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    value_id: Mapped[UUID] = mapped_column(
+        ForeignKey("journey_values.id", ondelete="CASCADE"), primary_key=True
+    )
+    approved_count: Mapped[int]
 
 
 class PatchAward(Base):

@@ -7,11 +7,11 @@ from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.core.errors import ConflictError, NotFoundError
+from kindpatch.journey.awards import LOCK_ALL_VALUES
 from kindpatch.journey.models import Mission, Value
 
 ORDERED_IDS = bindparam("ordered_ids", type_=ARRAY(Uuid))
 
-SELECT_VALUE_IDS = select(Value.id)
 SELECT_MISSION_IDS = select(Mission.id).where(Mission.value_id == bindparam("value_id"))
 UPDATE_VALUE_ORDER = (
     update(Value)
@@ -33,7 +33,7 @@ def require_permutation(ordered_ids: list[UUID], stored_ids: Iterable[UUID]) -> 
 
 
 async def reorder_values(session: AsyncSession, ordered_ids: list[UUID]) -> None:
-    require_permutation(ordered_ids, await session.scalars(SELECT_VALUE_IDS))
+    require_permutation(ordered_ids, await session.scalars(LOCK_ALL_VALUES))
     await session.execute(UPDATE_VALUE_ORDER, {"ordered_ids": ordered_ids})
 
 

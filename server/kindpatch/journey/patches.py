@@ -2,16 +2,17 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, case, func, select
+from sqlalchemy import bindparam, case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.auth.actor import ACTOR_IS_COORDINATOR, Actor
+from kindpatch.core.counts import count_rows
 from kindpatch.core.errors import NotFoundError
 from kindpatch.core.models import apply_changes
 from kindpatch.core.records import lock_record
 from kindpatch.core.references import require_unreferenced
 from kindpatch.core.rows import fetch_rows
-from kindpatch.journey.awards import award_patches
+from kindpatch.journey.awards import award_changed_patch
 from kindpatch.journey.models import Patch, PatchAward, Value
 from kindpatch.journey.progress import VALUE_ORDER
 from kindpatch.journey.schemas import PatchCreate, PatchRecord, PatchUpdate
@@ -19,7 +20,7 @@ from kindpatch.journey.value_references import NESTED_VALUE_COLUMNS, require_val
 from kindpatch.journey.values import VALUE_MISSION_COUNT
 from kindpatch.media.attachments import get_attachable_media
 
-AWARD_COUNT = select(func.count()).where(PatchAward.patch_id == Patch.id).scalar_subquery()
+AWARD_COUNT = count_rows(PatchAward, PatchAward.patch_id == Patch.id)
 
 SELECT_PATCHES = (
     select(
@@ -60,7 +61,7 @@ async def create_patch(
     patch = Patch(id=patch_id, icon=value.icon)
     apply_changes(patch, body.model_dump(exclude_none=True))
     session.add(patch)
-    await award_patches(session, patch.value_id)
+    await award_changed_patch(session, patch)
 
 
 async def update_patch(
@@ -75,7 +76,7 @@ async def update_patch(
     previous_value_id, previous_rule = patch.value_id, patch.rule_missions_approved
     apply_changes(patch, body.model_dump(exclude_unset=True))
     if patch.value_id != previous_value_id or patch.rule_missions_approved < previous_rule:
-        await award_patches(session, patch.value_id)
+        await award_changed_patch(session, patch)
 
 
 async def delete_patch(session: AsyncSession, patch_id: UUID) -> None:

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, func, select
+from sqlalchemy import ColumnElement, and_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.core.rows import fetch_rows
@@ -16,6 +16,14 @@ MISSION_ORDER = (Mission.stage_order, Mission.created_at, Mission.id)
 APPROVED_COUNT = func.count(Submission.mission_id)
 MISSION_COUNT = func.count(Mission.id)
 
+
+def compute_percent(
+    approved_count: ColumnElement[int], mission_count: ColumnElement[int]
+) -> ColumnElement[int]:
+    """A value without missions is at 0%."""
+    return func.round(100 * approved_count / func.greatest(mission_count, 1))
+
+
 SELECT_VALUE_PROGRESS = (
     select(
         Value.id.label("value_id"),
@@ -27,7 +35,7 @@ SELECT_VALUE_PROGRESS = (
         func.coalesce(func.sum(Mission.points).filter(Submission.mission_id.is_not(None)), 0).label(
             "points"
         ),
-        func.round(100 * APPROVED_COUNT / func.greatest(MISSION_COUNT, 1)).label("percent"),
+        compute_percent(APPROVED_COUNT, MISSION_COUNT).label("percent"),
     )
     .outerjoin_from(Value, Mission)
     .outerjoin(

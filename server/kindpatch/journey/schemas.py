@@ -56,6 +56,8 @@ class ValueUpdate(Schema):
 
 
 class MissionRecord(Schema):
+    """`releaseCount` stops at 100."""
+
     id: UUID
     value_id: UUID
     value: ValueSummary
@@ -90,7 +92,7 @@ class MissionUpdate(Schema):
 
 
 class PatchRecord(Schema):
-    """`awardCount` is null unless the user is a coordinator."""
+    """`awardCount` stops at 1,000, and is null unless the user is a coordinator."""
 
     id: UUID
     value_id: UUID

@@ -7,6 +7,7 @@ from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, literal, sel
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.auth.actor import Actor
+from kindpatch.classes.directory import class_name_contains
 from kindpatch.classes.models import SchoolClass
 from kindpatch.classes.permissions import require_class_reader
 from kindpatch.core.errors import ForbiddenError, NotFoundError
@@ -88,9 +89,7 @@ async def list_class_lessons(
 
 async def build_word_condition(session: AsyncSession, word: str) -> ColumnElement[bool]:
     """Match the title or the class name. An OR across the join could use no index."""
-    class_ids = await session.scalars(
-        select(SchoolClass.id).where(contains_word(word, SchoolClass.name))
-    )
+    class_ids = await session.scalars(select(SchoolClass.id).where(class_name_contains(word)))
     has_matching_class = Lesson.class_id == any_(literal(class_ids.all(), ARRAY(Uuid)))
     return contains_word(word, Lesson.title) | has_matching_class
 

@@ -17,7 +17,7 @@ from kindpatch.core.database import Database
 from kindpatch.core.idempotency import IdempotencyKey
 from kindpatch.core.mail import GENERATED_EMAIL_DOMAIN
 from kindpatch.core.models import get_current_time
-from kindpatch.journey.models import PatchAward
+from kindpatch.journey.models import ApprovalCount, PatchAward
 from kindpatch.media.cleanup import delete_unreferenced_rows
 from kindpatch.media.models import MediaFile
 from kindpatch.media.storage import delete_media_files
@@ -44,6 +44,7 @@ OWNER_COLUMNS = (
     Comment.author_id,
     Like.user_id,
     PatchAward.student_id,
+    ApprovalCount.student_id,
     Submission.student_id,
     Notification.user_id,
     ClassMember.user_id,

@@ -8,7 +8,7 @@ from dataclasses import dataclass
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import and_, select, true
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.audit.service import record_staff_action
@@ -16,7 +16,8 @@ from kindpatch.auth.actor import Actor
 from kindpatch.classes.members import SELECT_STUDENT_IDS
 from kindpatch.classes.models import SchoolClass
 from kindpatch.journey.models import Mission, Value
-from kindpatch.journey.progress import SELECT_VALUE_PROGRESS, VALUE_ORDER
+from kindpatch.journey.progress import VALUE_ORDER, compute_percent
+from kindpatch.journey.values import VALUE_MISSION_COUNT
 from kindpatch.roster.service import list_roster
 from kindpatch.submissions.models import Submission
 
@@ -26,23 +27,19 @@ Cell = str | int
 
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r", "\n")
 
-STUDENTS = SELECT_STUDENT_IDS.subquery()
-PROGRESS_COLUMNS = SELECT_VALUE_PROGRESS.selected_columns
-
 SELECT_VALUES = select(Value.id, Value.name).order_by(*VALUE_ORDER)
+# A student has a row for each value in which they have an approval.
 SELECT_CLASS_PROGRESS = (
-    select(STUDENTS.c.id, Value.id, PROGRESS_COLUMNS.points, PROGRESS_COLUMNS.percent)
-    .join_from(STUDENTS, Value, true())
-    .join(Mission, Mission.value_id == Value.id)
-    .outerjoin(
-        Submission,
-        and_(
-            Submission.mission_id == Mission.id,
-            Submission.student_id == STUDENTS.c.id,
-            Submission.status == "approved",
-        ),
+    select(
+        Submission.student_id,
+        Value.id,
+        func.sum(Mission.points),
+        compute_percent(func.count(), VALUE_MISSION_COUNT.correlate(Value)),
     )
-    .group_by(STUDENTS.c.id, Value.id)
+    .join_from(Submission, Mission)
+    .join(Value)
+    .where(Submission.student_id.in_(SELECT_STUDENT_IDS), Submission.status == "approved")
+    .group_by(Submission.student_id, Value.id)
 )
 
 

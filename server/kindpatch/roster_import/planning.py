@@ -4,11 +4,11 @@ from dataclasses import dataclass, replace
 from uuid import UUID, uuid4
 
 from kindpatch.core.mail import is_generated_email
+from kindpatch.core.text import get_match_key
 from kindpatch.invites.addresses import EmailGenerator
 from kindpatch.roster_import.parsing import RosterEntry, RowRejectedError
 from kindpatch.roster_import.schemas import RowOutcome
 from kindpatch.roster_import.snapshot import Account, SchoolSnapshot, TargetClass
-from kindpatch.roster_import.tables import get_match_key
 
 
 @dataclass(frozen=True)

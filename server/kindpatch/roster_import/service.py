@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kindpatch.auth.actor import Actor
 from kindpatch.classes.models import SchoolClass
 from kindpatch.classes.permissions import require_writable_class
+from kindpatch.core.text import get_search_key
 from kindpatch.invites.enrollment import enroll_users, generate_code_columns, lock_invites
 from kindpatch.invites.models import Invite
 from kindpatch.roster_import.parsing import MAX_EMAIL_LENGTH, MAX_NAME_LENGTH, parse_roster
@@ -35,7 +36,12 @@ def list_target_classes(rows: list[PlannedRow]) -> list[TargetClass]:
 
 async def apply_plan(session: AsyncSession, settings: Settings, rows: list[PlannedRow]) -> None:
     new_classes = [
-        {"id": target.id, "name": target.name, "term": target.term}
+        {
+            "id": target.id,
+            "name": target.name,
+            "term": target.term,
+            "search_key": get_search_key(target.name),
+        }
         for target in list_target_classes(rows)
         if target.is_new
     ]

@@ -8,16 +8,21 @@ from sqlalchemy import ARRAY, Executable, Text, Uuid, any_, bindparam, select, u
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.classes.models import ClassMember, SchoolClass
+from kindpatch.core.text import get_match_key, get_search_key
 from kindpatch.invites.addresses import load_reserved_emails
 from kindpatch.invites.models import IS_INVITE_OPEN, IS_INVITE_OUTSTANDING, Invite
 from kindpatch.roster_import.parsing import RosterEntry
-from kindpatch.roster_import.tables import get_match_key
 from kindpatch.users.models import Role, User
 
 EMAILS = bindparam("emails", type_=ARRAY(Text))
 CLASS_IDS = bindparam("class_ids", type_=ARRAY(Uuid))
 
-SELECT_CLASSES = select(SchoolClass.id, SchoolClass.name, SchoolClass.term, SchoolClass.archived)
+SELECT_CLASSES = select(
+    SchoolClass.id, SchoolClass.name, SchoolClass.term, SchoolClass.archived
+).where(
+    (SchoolClass.search_key == any_(bindparam("search_keys", type_=ARRAY(Text))))
+    | (SchoolClass.id == bindparam("default_class_id"))
+)
 # Used invites count too: a child can change the imported name when they accept.
 SELECT_CLASS_PEOPLE: Executable = union_all(
     select(ClassMember.class_id, User.role, User.name, User.email)
@@ -76,6 +81,17 @@ class SchoolSnapshot:
     reserved_emails: set[str]
 
 
+async def load_classes(
+    session: AsyncSession, names: set[str], default_class_id: UUID | None
+) -> list[TargetClass]:
+    """Load the default class, and those whose name equals one of `names` but for accents."""
+    search_keys = [get_search_key(name) for name in names]
+    rows = await session.execute(
+        SELECT_CLASSES, {"search_keys": search_keys, "default_class_id": default_class_id}
+    )
+    return [TargetClass(*row) for row in rows]
+
+
 async def load_accounts(session: AsyncSession, emails: list[str]) -> dict[str, Account]:
     accounts: dict[str, Account] = {}
     for row in await session.execute(SELECT_ACCOUNTS, {"emails": emails}):
@@ -96,15 +112,14 @@ async def load_invites(
 async def load_snapshot(
     session: AsyncSession, entries: list[RosterEntry], default_class_id: UUID | None
 ) -> SchoolSnapshot:
-    classes = [TargetClass(*row) for row in await session.execute(SELECT_CLASSES)]
+    class_names = {entry.class_name for entry in entries}
+    classes = await load_classes(session, class_names, default_class_id)
     classes_by_name = defaultdict(list)
     for school_class in classes:
         classes_by_name[get_match_key(school_class.name)].append(school_class)
 
-    class_names = {get_match_key(entry.class_name) for entry in entries}
-    class_ids = [match.id for name in class_names for match in classes_by_name[name]]
     people = await session.execute(
-        SELECT_CLASS_PEOPLE, {"class_ids": [default_class_id, *class_ids]}
+        SELECT_CLASS_PEOPLE, {"class_ids": [school_class.id for school_class in classes]}
     )
     emails_by_person = {
         (row.class_id, row.role, get_match_key(row.name)): row.email for row in people

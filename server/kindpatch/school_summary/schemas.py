@@ -2,7 +2,9 @@ from kindpatch.core.schemas import Schema
 
 
 class SchoolSummary(Schema):
-    """User counts leave out deactivated accounts. `mediaItemCount` includes drafts."""
+    """Each count stops at 1,000. User counts leave out deactivated accounts, `openInviteCount`
+    leaves out invites to archived classes, and `mediaItemCount` includes drafts.
+    """
 
     active_class_count: int
     teacher_count: int

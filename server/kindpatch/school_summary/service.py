@@ -1,13 +1,13 @@
 """Counts the school's records for the Admin screen and its set-up checklist."""
 
-from sqlalchemy import ColumnElement, ScalarSelect, func, select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.auth.actor import Actor
 from kindpatch.classes.models import SchoolClass
 from kindpatch.content_reports.models import ContentReport
 from kindpatch.content_reports.permissions import IS_REPORT_VISIBLE
-from kindpatch.core.models import Base
+from kindpatch.core.counts import count_rows
 from kindpatch.invites.models import IS_INVITE_OPEN, Invite
 from kindpatch.journey.models import Mission, Patch, Value
 from kindpatch.lessons.models import Lesson
@@ -15,25 +15,21 @@ from kindpatch.media_items.models import MediaItem
 from kindpatch.school_summary.schemas import SchoolSummary
 from kindpatch.users.models import User
 
-
-def count_rows(model: type[Base], *conditions: ColumnElement[bool]) -> ScalarSelect[int]:
-    return select(func.count()).select_from(model).where(*conditions).scalar_subquery()
-
-
 IS_USER_ACTIVE = User.deactivated_at.is_(None)
+IS_INVITE_CLASS_ARCHIVED = exists().where(SchoolClass.id == Invite.class_id, SchoolClass.archived)
 
 COUNTS = {
     "active_class_count": count_rows(SchoolClass, ~SchoolClass.archived),
     "teacher_count": count_rows(User, User.role == "teacher", IS_USER_ACTIVE),
     "student_count": count_rows(User, User.role == "student", IS_USER_ACTIVE),
-    "open_invite_count": count_rows(Invite, IS_INVITE_OPEN),
+    "open_invite_count": count_rows(Invite, IS_INVITE_OPEN, ~IS_INVITE_CLASS_ARCHIVED),
     "value_count": count_rows(Value),
     "mission_count": count_rows(Mission),
     "patch_count": count_rows(Patch),
     "lesson_count": count_rows(Lesson),
     "media_item_count": count_rows(MediaItem),
     "open_report_count": count_rows(
-        ContentReport, ContentReport.resolved_at.is_(None), IS_REPORT_VISIBLE
+        ContentReport, ContentReport.resolution.is_(None), IS_REPORT_VISIBLE
     ),
     "erasure_request_count": count_rows(
         User, User.erasure_requested_at.is_not(None), User.erased_at.is_(None)

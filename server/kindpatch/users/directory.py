@@ -1,6 +1,5 @@
 """The coordinator's list of users, sorted by name."""
 
-from base64 import urlsafe_b64decode, urlsafe_b64encode
 from typing import Annotated
 from uuid import UUID
 
@@ -8,11 +7,11 @@ from sqlalchemy import ColumnElement, exists, func, literal, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.classes.models import ClassMember, SchoolClass
-from kindpatch.core.errors import InvalidInputError
+from kindpatch.core.cursors import Cursor
 from kindpatch.core.pagination import Page
 from kindpatch.core.rows import fetch_rows
-from kindpatch.core.schemas import Schema, constrain_text
-from kindpatch.core.search import apply_search, plan_for_search
+from kindpatch.core.schemas import constrain_text
+from kindpatch.core.search import apply_person_search, plan_for_search
 from kindpatch.users.admin_schemas import UserQuery, UserSummary
 from kindpatch.users.models import User
 from kindpatch.users.person_columns import PERSON_COLUMNS
@@ -40,21 +39,9 @@ SELECT_USERS = (
 )
 
 
-class UserCursor(Schema):
+class UserCursor(Cursor):
     name: Annotated[str, constrain_text(max_length=100)]
     id: UUID
-
-
-def encode_cursor(user: UserSummary) -> str:
-    return urlsafe_b64encode(UserCursor.model_validate(user).model_dump_json().encode()).decode()
-
-
-def decode_cursor(cursor: str) -> UserCursor:
-    try:
-        return UserCursor.model_validate_json(urlsafe_b64decode(cursor))
-    except ValueError as error:
-        message = "cursor must be the nextCursor of an earlier page"
-        raise InvalidInputError("invalid_request", message, {"cursor": message}) from error
 
 
 def build_conditions(query: UserQuery) -> list[ColumnElement[bool]]:
@@ -69,17 +56,17 @@ def build_conditions(query: UserQuery) -> list[ColumnElement[bool]]:
         is_requested = User.erasure_requested_at.is_not(None)
         conditions.append(is_requested if query.erasure_requested else ~is_requested)
     if query.cursor:
-        cursor = decode_cursor(query.cursor)
+        cursor = UserCursor.decode(query.cursor)
         cursor_key = tuple_(func.lower(cursor.name), literal(cursor.id))
         conditions.append(tuple_(SORT_NAME, User.id) > cursor_key)
     return conditions
 
 
 async def list_users(session: AsyncSession, query: UserQuery) -> Page[UserSummary]:
-    statement = apply_search(SELECT_USERS, query.search, User.name, User.email)
+    statement = apply_person_search(SELECT_USERS, query.search, User.name, User.email)
     statement = statement.where(*build_conditions(query)).limit(query.limit + 1)
     async with plan_for_search(session, query.search):
         rows = await fetch_rows(session, statement)
     users = [UserSummary.model_validate(row) for row in rows[: query.limit]]
-    next_cursor = encode_cursor(users[-1]) if len(rows) > query.limit else None
+    next_cursor = UserCursor.encode(users[-1]) if len(rows) > query.limit else None
     return Page(items=users, next_cursor=next_cursor)

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
+from kindpatch.core.email_indexes import create_email_indexes
 from kindpatch.core.models import (
     Base,
     CreationTime,
@@ -28,6 +29,7 @@ class User(Base):
         Index("ix_users_active_role", "role", postgresql_where=text("deactivated_at IS NULL")),
         create_search_index("users", "name"),
         create_search_index("users", "email"),
+        *create_email_indexes("users"),
     )
 
     id: Mapped[PrimaryKey]

@@ -43,7 +43,10 @@ async def test_write_after_the_snapshot_is_left_out(
 ):
     def insert_class():
         with psycopg.connect(settings.database_url) as connection:
-            connection.execute("INSERT INTO classes VALUES (gen_random_uuid(), '6A', 'Spring')")
+            connection.execute(
+                "INSERT INTO classes (id, name, search_key, term)"
+                " VALUES (gen_random_uuid(), '6A', '6a', 'Spring')"
+            )
 
     run_before_copies(monkeypatch, insert_class)
 

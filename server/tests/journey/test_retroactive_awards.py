@@ -1,11 +1,12 @@
 import pytest
 
 from kindpatch.journey.models import PatchAward
+from tests.support.missions import post_review
 
 
 @pytest.fixture(autouse=True)
-async def approved_submission(factory, release, student):
-    return await factory.create_submission(release, student, status="approved")
+async def approved_submission(teacher_client, submission):
+    (await post_review(teacher_client, submission.id)).raise_for_status()
 
 
 @pytest.fixture

@@ -91,3 +91,11 @@ async def test_completed_erasure_is_not_counted(coordinator_client, factory):
     await factory.create_user("student", erasure_requested_at=now, erased_at=now)
 
     assert (await get_summary(coordinator_client))["erasureRequestCount"] == 1
+
+
+async def test_invite_to_an_archived_class_is_not_counted(coordinator_client, factory):
+    expires_at = get_current_time() + timedelta(days=1)
+    invite = Invite(email="new@school.example", role="student", code="CODE", expires_at=expires_at)
+    await factory.save_record(invite, class_id=(await factory.create_class(archived=True)).id)
+
+    assert (await get_summary(coordinator_client))["openInviteCount"] == 0
