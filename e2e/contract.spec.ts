@@ -78,7 +78,16 @@ async function createClassroom(connection: Connection, { email, password }: Cred
 	const listPosts = async () =>
 		(await student.request("get", "/posts", { query: { classId } })).items
 	const actions = { submitPhoto, submitAndReview, listPosts }
-	return { connection, anonymous, teacher, student, classId, release, ...actions }
+	return {
+		connection,
+		anonymous,
+		coordinator: { request },
+		teacher,
+		student,
+		classId,
+		release,
+		...actions,
+	}
 }
 
 for (const serverKind of ["fake", "real"]) {
@@ -98,6 +107,24 @@ for (const serverKind of ["fake", "real"]) {
 			const signIn = anonymous.request("post", "/auth/login", { body })
 
 			await expect(signIn).rejects.toMatchObject({ status: 401, code: "wrong_credentials" })
+		})
+
+		test("a class search is paged by name, with archived classes last", async ({ classroom }) => {
+			const { request } = classroom.coordinator
+			for (const name of ["Música C", "Música A", "Música B"]) {
+				await request("post", "/classes", {
+					body: { name, term: "Fall", archived: name.endsWith("A") },
+				})
+			}
+			const query = { search: "fall musica", limit: 2 }
+
+			const first = await request("get", "/classes", { query })
+			const second = await request("get", "/classes", {
+				query: { ...query, cursor: first.nextCursor },
+			})
+
+			expect(first.items).toMatchObject([{ name: "Música B" }, { name: "Música C" }])
+			expect(second).toMatchObject({ items: [{ name: "Música A" }], nextCursor: null })
 		})
 
 		test("a replayed post is stored once, under the derived id", async ({ classroom }) => {

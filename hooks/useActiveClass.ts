@@ -1,12 +1,18 @@
+import { toUntaughtClass } from "../helpers/classes"
 import type { Schemas } from "../types/records"
 import { createRequiredContext } from "./createRequiredContext"
+import { useApiQuery } from "./useApiQuery"
 
 export type ActiveClass = Schemas["ProfileClass"]
 
 interface ClassSelection {
-	/** The classes that the user can open: their own, or the whole school's for a coordinator. */
+	/** The user's own classes. A coordinator also has the school's first page and the active class. */
 	classes: ActiveClass[]
 	activeClass: ActiveClass | undefined
+	/** The school has more than one page of classes, so choosing one needs a search. */
+	hasMoreClasses: boolean
+	/** The same, for the classes that are not archived. */
+	hasMoreWritableClasses: boolean
 }
 
 export const [ClassSelectionContext, useClassSelection] =
@@ -17,11 +23,16 @@ export function useActiveClass(): ActiveClass | undefined {
 	return useClassSelection().activeClass
 }
 
+/** A class beyond the school's first page is undefined until it has loaded. */
 export function useClass(classId: string | undefined): ActiveClass | undefined {
-	return useClassSelection().classes.find(({ id }) => id === classId)
+	const { classes, hasMoreClasses } = useClassSelection()
+	const listedClass = classes.find(({ id }) => id === classId)
+	const input = classId && !listedClass && hasMoreClasses ? { path: { class_id: classId } } : null
+	const { data: fetchedClass } = useApiQuery("/classes/{class_id}", input)
+	return listedClass ?? (fetchedClass && toUntaughtClass(fetchedClass))
 }
 
-/** The classes that are not archived. */
+/** The loaded classes that are not archived. See `hasMoreWritableClasses`. */
 export function useWritableClasses(): ActiveClass[] {
 	return useClassSelection().classes.filter(({ archived }) => !archived)
 }

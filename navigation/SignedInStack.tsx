@@ -14,6 +14,7 @@ import { ScheduleCopyScreen } from "../screens/admin/lessons/ScheduleCopyScreen"
 import { MediaItemFormScreen } from "../screens/admin/library/MediaItemFormScreen"
 import { MediaItemListScreen } from "../screens/admin/library/MediaItemListScreen"
 import { ClassPickerScreen } from "../screens/classes/ClassPickerScreen"
+import { ClassSearchScreen } from "../screens/classes/ClassSearchScreen"
 import { CelebrationScreen } from "../screens/journey/CelebrationScreen"
 import { LessonPlanScreen } from "../screens/lessons/LessonPlanScreen"
 import { MediaItemScreen } from "../screens/library/MediaItemScreen"
@@ -46,6 +47,7 @@ export function SignedInStack() {
 		>
 			<Stack.Screen name="Tabs" component={RoleTabs} />
 			<Stack.Screen name="ClassPicker" component={ClassPickerScreen} />
+			<Stack.Screen name="ClassSearch" component={ClassSearchScreen} />
 			<Stack.Screen name="Compose" component={ComposeScreen} />
 			<Stack.Screen name="PostDetail" component={PostDetailScreen} />
 			{PEOPLE_ADMIN_SCREENS}

@@ -1,7 +1,7 @@
 import type { Emitter } from "../helpers/emitter"
 import type { SocketEvent } from "../services/types"
 import type { DraftKey } from "../types/drafts"
-import type { LocalMedia } from "../types/records"
+import type { ClassOption, LocalMedia } from "../types/records"
 import type { Write } from "../types/writes"
 
 export type SessionEvent =
@@ -11,6 +11,8 @@ export type SessionEvent =
 	| { type: "writeApplied"; write: Write; result: unknown }
 	/** A capture outlived its form, and is now the attachment of the draft `draftKey`. */
 	| { type: "captureSaved"; draftKey: DraftKey; media: LocalMedia }
+	/** The selection changed in the class search that was opened with `requestId`. */
+	| { type: "classesSelected"; requestId: string; classes: ClassOption[] }
 	| ({ type: "socket" } & SocketEvent)
 
 export type SessionEvents = Emitter<SessionEvent>

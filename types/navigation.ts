@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
-import type { LocalMedia, Media, Schemas } from "./records"
+import type { ClassOption, LocalMedia, Media, Schemas } from "./records"
 import type { RosterUpload } from "./rosterImport"
 
 export type TeachingSection = "missions" | "review" | "roster"
@@ -25,6 +25,16 @@ export type RootParams = {
 	ResetPassword: undefined
 	Tabs: NavigatorScreenParams<TabParams> | undefined
 	ClassPicker: undefined
+	/** `emptyLabel` adds the option for no class. */
+	ClassSearch: {
+		requestId: string
+		title: string
+		selectedClasses?: ClassOption[]
+		emptyLabel?: string
+		excludedId?: string
+		includesArchived?: boolean
+		isMultiple?: boolean
+	}
 	EditProfile: { queueItemId?: string }
 	Settings: undefined
 	ChangePassword: undefined

@@ -14,3 +14,6 @@ export interface LocalMedia extends Omit<Media, "mediaKey"> {
 	fileName: string
 	mimeType: string
 }
+
+/** What a list of choices shows of a class. */
+export type ClassOption = Pick<Schemas["ClassSummary"], "id" | "name" | "term" | "archived">

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 import { StyleSheet, useWindowDimensions } from "react-native"
-import { formatCount, formatNumber } from "../../helpers/text"
+import { COUNT_LIMITS, formatLimitedCount } from "../../helpers/counts"
 import { spacing } from "../../helpers/theme"
 import type { Schemas } from "../../types/records"
 import { Card } from "../ui/Card"
@@ -25,7 +25,9 @@ const AREAS = [
 ] as const
 
 function describeCount(count: number, singular: string, plural?: string): string {
-	return count === 0 ? "None yet" : formatCount(count, singular, plural)
+	return count === 0
+		? "None yet"
+		: formatLimitedCount(count, COUNT_LIMITS.summary, singular, plural)
 }
 
 function describeAreas(summary: Summary): Record<(typeof AREAS)[number]["route"], string> {
@@ -33,14 +35,14 @@ function describeAreas(summary: Summary): Record<(typeof AREAS)[number]["route"]
 	return {
 		ClassList: describeCount(summary.activeClassCount, "active", "active"),
 		UserList: openInviteCount
-			? `${formatCount(openInviteCount, "invite")} open`
+			? `${describeCount(openInviteCount, "invite")} open`
 			: describeCount(summary.studentCount, "student"),
 		ValueList: describeCount(summary.valueCount, "value"),
 		MissionList: describeCount(summary.missionCount, "mission"),
 		PatchList: describeCount(summary.patchCount, "patch", "patches"),
 		LessonList: describeCount(summary.lessonCount, "lesson"),
 		MediaItemList: describeCount(summary.mediaItemCount, "video"),
-		Reports: openReportCount ? `${formatNumber(openReportCount)} to check` : "All clear",
+		Reports: openReportCount ? describeCount(openReportCount, "to check", "to check") : "All clear",
 	}
 }
 

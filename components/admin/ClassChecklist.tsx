@@ -1,5 +1,8 @@
+import { useState } from "react"
 import { toggleItem } from "../../helpers/content"
-import { useWritableClasses } from "../../hooks/useActiveClass"
+import { useClassSelection, useWritableClasses } from "../../hooks/useActiveClass"
+import { useClassSearch } from "../../hooks/useClassSearch"
+import type { ClassOption } from "../../types/records"
 import { Button } from "../ui/Button"
 import { Card } from "../ui/Card"
 import { ChoiceRow } from "../ui/ChoiceRow"
@@ -15,9 +18,19 @@ interface ClassChecklistProps {
 	error?: string
 }
 
-/** Picks the classes that receive a copy. Archived classes are not offered. */
+/**
+ * Picks the classes that receive a copy. Archived classes are not offered. If the school has too
+ * many to list, it lists those that were chosen in the search.
+ */
 export function ClassChecklist({ selectedIds, onChange, excludedId, error }: ClassChecklistProps) {
-	const classes = useWritableClasses().filter(({ id }) => id !== excludedId)
+	const { hasMoreWritableClasses: needsSearch } = useClassSelection()
+	const writableClasses = useWritableClasses().filter(({ id }) => id !== excludedId)
+	const [chosenClasses, setChosenClasses] = useState<ClassOption[]>([])
+	const openSearch = useClassSearch((selection) => {
+		setChosenClasses(selection)
+		onChange(selection.map(({ id }) => id))
+	})
+	const classes = needsSearch ? chosenClasses : writableClasses
 	const areAllSelected = selectedIds.length === classes.length
 	return (
 		<Card>
@@ -35,7 +48,22 @@ export function ClassChecklist({ selectedIds, onChange, excludedId, error }: Cla
 				)}
 			</Row>
 			<FieldMessage error={error} />
-			{classes.length === 0 && <Notice message="There is no other active class yet." />}
+			{needsSearch && (
+				<Button
+					label="Choose classes"
+					icon="search"
+					variant="tonal"
+					onPress={() =>
+						openSearch({
+							title: "Copy to",
+							isMultiple: true,
+							excludedId,
+							selectedClasses: classes.filter(({ id }) => selectedIds.includes(id)),
+						})
+					}
+				/>
+			)}
+			{writableClasses.length === 0 && <Notice message="There is no other active class yet." />}
 			{classes.map(({ id, name, term }) => (
 				<ChoiceRow
 					key={id}

@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native"
 import { useState } from "react"
 import { formatClassName } from "../../helpers/text"
-import { useWritableClasses } from "../../hooks/useActiveClass"
+import { useClassSelection, useWritableClasses } from "../../hooks/useActiveClass"
+import { useClassSearch } from "../../hooks/useClassSearch"
 import { usePeopleAction } from "../../hooks/usePeopleAction"
 import { useSession } from "../../hooks/useSession"
 import type { Person, Schemas } from "../../types/records"
@@ -22,6 +23,10 @@ export function MemberSheet({ schoolClass, member, onClose }: MemberSheetProps) 
 	const { runPeopleAction } = usePeopleAction()
 	const [movingStudent, setMovingStudent] = useState<Person>()
 	const targetClasses = useWritableClasses().filter(({ id }) => id !== schoolClass.id)
+	const { hasMoreWritableClasses: needsSearch } = useClassSelection()
+	const openSearch = useClassSearch(([target]) => {
+		if (movingStudent && target) void moveStudent(movingStudent, target)
+	})
 
 	function removeMember({ id, name, role }: Person): Promise<void> {
 		return runPeopleAction({
@@ -51,7 +56,12 @@ export function MemberSheet({ schoolClass, member, onClose }: MemberSheetProps) 
 		})
 	}
 
-	if (movingStudent) {
+	function chooseTargetClass(student: Person): void {
+		setMovingStudent(student)
+		if (needsSearch) openSearch({ title: `Move ${student.name} to`, excludedId: schoolClass.id })
+	}
+
+	if (movingStudent && !needsSearch) {
 		return (
 			<ActionSheet
 				title={`Move ${movingStudent.name} to`}
@@ -83,7 +93,7 @@ export function MemberSheet({ schoolClass, member, onClose }: MemberSheetProps) 
 						label: "Move to another class",
 						description: "Points and patches move too",
 						icon: "swap-horizontal",
-						onPress: () => setMovingStudent(member),
+						onPress: () => chooseTargetClass(member),
 					},
 				{
 					label: "Remove from class",

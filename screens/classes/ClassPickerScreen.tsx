@@ -1,26 +1,60 @@
 import { useState } from "react"
+import { useSWRConfig } from "swr"
+import { ClassChoiceList } from "../../components/classes/ClassChoiceList"
 import { DetailScreen } from "../../components/layout/DetailScreen"
 import { Toolbar } from "../../components/layout/TabScreen"
-import { Card } from "../../components/ui/Card"
-import { ChoiceRow } from "../../components/ui/ChoiceRow"
-import { IconTile } from "../../components/ui/IconTile"
-import { List } from "../../components/ui/List"
 import { SearchField } from "../../components/ui/SearchField"
-import { formatClassName, matchesSearch } from "../../helpers/text"
+import { filterClasses, mergeClasses } from "../../helpers/classes"
 import { useClassSelection } from "../../hooks/useActiveClass"
+import type { PagedQuery, Query } from "../../hooks/useApiQuery"
+import { useSchoolClasses } from "../../hooks/useSchoolClasses"
+import { useServerAction } from "../../hooks/useServerAction"
 import { useSession } from "../../hooks/useSession"
+import { buildUrl } from "../../services/api/client"
 import type { ScreenProps } from "../../types/navigation"
+import type { ClassOption } from "../../types/records"
 
 const SEARCHABLE_CLASS_COUNT = 8
 
-export function ClassPickerScreen({ navigation }: ScreenProps<"ClassPicker">) {
-	const { selectClass, invalidate } = useSession()
-	const { classes, activeClass } = useClassSelection()
-	const [search, setSearch] = useState("")
+function useClassChoices(search: string): Query<ClassOption[]> | PagedQuery<ClassOption> {
+	const { invalidate } = useSession()
+	const { classes, activeClass, hasMoreClasses } = useClassSelection()
+	const schoolClasses = useSchoolClasses(search)
+	const refresh = () => invalidate("/me", "/classes")
+	if (!hasMoreClasses) return { data: filterClasses(classes, search), error: undefined, refresh }
 
-	function handleSelect(classId: string): void {
+	// The active class and the coordinator's own come first, whichever page they are on.
+	const leadingClasses = filterClasses(
+		classes.filter((each) => each === activeClass || (each.isTeaching && !each.archived)),
+		search,
+	)
+	const data = schoolClasses.data && mergeClasses<ClassOption>(leadingClasses, schoolClasses.data)
+	return { ...schoolClasses, data, refresh }
+}
+
+export function ClassPickerScreen({ navigation }: ScreenProps<"ClassPicker">) {
+	const { api, selectClass } = useSession()
+	const { mutate } = useSWRConfig()
+	const { classes, activeClass } = useClassSelection()
+	const { isRunning, runAction } = useServerAction()
+	const [search, setSearch] = useState("")
+	const [pressedId, setPressedId] = useState<string>()
+	const query = useClassChoices(search)
+
+	async function openClass(classId: string): Promise<void> {
+		// ProfileProvider reads the class from this entry. Without it, the tabs would show another.
+		if (!classes.some(({ id }) => id === classId)) {
+			const url = buildUrl("/classes/{class_id}", { path: { class_id: classId } })
+			await mutate(url, await api.getUrl(url), { revalidate: false })
+		}
 		selectClass(classId)
-		navigation.goBack()
+		if (navigation.isFocused()) navigation.goBack()
+	}
+
+	function handlePress({ id }: ClassOption): void {
+		if (isRunning) return
+		setPressedId(id)
+		void runAction(() => openClass(id))
 	}
 
 	return (
@@ -30,27 +64,11 @@ export function ClassPickerScreen({ navigation }: ScreenProps<"ClassPicker">) {
 					<SearchField label="Search classes" value={search} onChange={setSearch} />
 				</Toolbar>
 			)}
-			<List
-				query={{ refresh: () => invalidate("/me", "/classes") }}
-				data={classes.filter((schoolClass) => matchesSearch(formatClassName(schoolClass), search))}
-				keyExtractor={({ id }) => id}
-				empty={{ icon: "search", title: "No class matches", message: "Try another name." }}
-				renderItem={({ item: { id, name, term, archived } }) => (
-					<Card>
-						<ChoiceRow
-							title={name}
-							subtitle={archived ? `${term} · Archived` : term}
-							leading={
-								<IconTile
-									icon={archived ? "archive" : "school"}
-									accent={archived ? "neutral" : "sky"}
-								/>
-							}
-							isChecked={id === activeClass?.id}
-							onPress={() => handleSelect(id)}
-						/>
-					</Card>
-				)}
+			<ClassChoiceList
+				query={query}
+				search={search}
+				isSelected={(classId) => classId === (isRunning ? pressedId : activeClass?.id)}
+				onPress={handlePress}
 			/>
 		</DetailScreen>
 	)

@@ -1,5 +1,6 @@
+import { filterClasses } from "../../../helpers/classes"
 import type { Profile, Schemas } from "../../../types/records"
-import { defineRoute, FakeRefusal, findRecord } from "../route"
+import { createPage, defineRoute, FakeRefusal, findRecord } from "../route"
 import { addClass, enrollUser, toPerson, type FakeState } from "../state"
 
 const MEMBER_PATH = "/classes/{class_id}/members/{user_id}"
@@ -28,6 +29,13 @@ function getClassDetail(state: FakeState, classId: string | undefined): Schemas[
 }
 
 export const CLASS_ROUTES = [
+	defineRoute("get", "/classes", ({ state, user, query }) => {
+		const classes = filterClasses(state.classes, query.search ?? "")
+			.filter(({ id }) => user.role === "coordinator" || isMember(user, id))
+			.sort((a, b) => Number(a.archived) - Number(b.archived) || a.name.localeCompare(b.name))
+		return createPage(classes, query)
+	}),
+
 	defineRoute("post", "/classes", ({ state, body }) =>
 		getClassDetail(state, addClass(state, body).id),
 	),

@@ -1,6 +1,6 @@
 import uuid from "react-native-uuid"
 import type { Profile, Schemas } from "../../../types/records"
-import { createSinglePage, defineRoute, FakeRefusal } from "../route"
+import { defineRoute, FakeRefusal } from "../route"
 import type { FakeState } from "../state"
 
 export function startSession(state: FakeState, user: Profile): Schemas["SignInResult"] {
@@ -25,6 +25,4 @@ export const SESSION_ROUTES = [
 	defineRoute("get", "/me", ({ user }) => user),
 
 	defineRoute("patch", "/me", ({ user, body }) => Object.assign(user, body)),
-
-	defineRoute("get", "/classes", ({ state }) => createSinglePage(state.classes)),
 ]

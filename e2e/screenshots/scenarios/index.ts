@@ -1,5 +1,6 @@
 import type { Scenario } from "../scenario"
 import { contentAdminScenarios } from "./contentAdmin"
+import { districtScenarios } from "./district"
 import { lessonAdminScenarios } from "./lessonAdmin"
 import { missionScenarios } from "./missions"
 import { muralScenarios } from "./mural"
@@ -22,4 +23,5 @@ export const SCENARIOS: Scenario[] = [
 	...contentAdminScenarios,
 	...lessonAdminScenarios,
 	...peopleAdminScenarios,
+	...districtScenarios,
 ].sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)))

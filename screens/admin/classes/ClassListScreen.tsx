@@ -4,19 +4,19 @@ import { AdminRow } from "../../../components/admin/AdminRow"
 import { Badge } from "../../../components/ui/Badge"
 import { IconTile } from "../../../components/ui/IconTile"
 import { describeClassSize } from "../../../helpers/people"
-import { formatClassName, matchesSearch } from "../../../helpers/text"
-import { useApiQuery } from "../../../hooks/useApiQuery"
+import { formatClassName } from "../../../helpers/text"
+import { useSchoolClasses } from "../../../hooks/useSchoolClasses"
 import type { ScreenProps } from "../../../types/navigation"
 
 export function ClassListScreen({ navigation }: ScreenProps<"ClassList">) {
-	const query = useApiQuery("/classes", {})
 	const [search, setSearch] = useState("")
+	const query = useSchoolClasses(search)
 	return (
 		<AdminListScreen
 			title="Classes"
 			search={{ label: "Search classes", value: search, onChange: setSearch }}
 			query={query}
-			items={query.data?.items.filter((item) => matchesSearch(formatClassName(item), search))}
+			items={query.data}
 			empty={{
 				icon: "school",
 				title: "No classes yet",

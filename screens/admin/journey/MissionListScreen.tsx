@@ -6,6 +6,7 @@ import { Button } from "../../../components/ui/Button"
 import { FilterChips } from "../../../components/ui/FilterChips"
 import { IconTile } from "../../../components/ui/IconTile"
 import { PointsBadge } from "../../../components/ui/PointsBadge"
+import { COUNT_LIMITS, formatLimitedCount } from "../../../helpers/counts"
 import { formatCount, matchesSearch } from "../../../helpers/text"
 import { useApiQuery } from "../../../hooks/useApiQuery"
 import type { ScreenProps } from "../../../types/navigation"
@@ -13,7 +14,7 @@ import type { ScreenProps } from "../../../types/navigation"
 function describeReleases(releaseCount: number): string {
 	return releaseCount === 0
 		? "Not sent"
-		: `Sent to ${formatCount(releaseCount, "class", "classes")}`
+		: `Sent to ${formatLimitedCount(releaseCount, COUNT_LIMITS.releases, "class", "classes")}`
 }
 
 export function MissionListScreen({ navigation }: ScreenProps<"MissionList">) {

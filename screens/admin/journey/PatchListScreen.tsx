@@ -4,7 +4,8 @@ import { AdminRow } from "../../../components/admin/AdminRow"
 import { Badge } from "../../../components/ui/Badge"
 import { FilterChips } from "../../../components/ui/FilterChips"
 import { Patch } from "../../../components/ui/Patch"
-import { formatCount, formatNumber, matchesSearch } from "../../../helpers/text"
+import { COUNT_LIMITS, formatLimitedCount } from "../../../helpers/counts"
+import { formatCount, matchesSearch } from "../../../helpers/text"
 import { useApiQuery } from "../../../hooks/useApiQuery"
 import type { ScreenProps } from "../../../types/navigation"
 import type { Schemas } from "../../../types/records"
@@ -13,7 +14,11 @@ function AwardBadge({ patch }: { patch: Schemas["PatchRecord"] }) {
 	if (patch.ruleMissionsApproved > patch.valueMissionCount) {
 		return <Badge label="Needs missions" accent="amber" />
 	}
-	return <Badge label={`${formatNumber(patch.awardCount ?? 0)} earned`} />
+	return (
+		<Badge
+			label={formatLimitedCount(patch.awardCount ?? 0, COUNT_LIMITS.awards, "earned", "earned")}
+		/>
+	)
 }
 
 export function PatchListScreen({ navigation }: ScreenProps<"PatchList">) {

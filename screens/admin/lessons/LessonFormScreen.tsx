@@ -50,12 +50,13 @@ function LessonForm({ classId, lesson }: LessonFormProps) {
 	const navigation = useNavigation()
 	const { api } = useSession()
 	const activeClass = useActiveClass()
-	const initialClass = useClass(classId) ?? activeClass
+	const initialClassId = classId ?? activeClass?.id ?? ""
+	const isInitialClassArchived = useClass(initialClassId)?.archived
 	const path = lesson && { lesson_id: lesson.id }
 	const form = useAdminForm({
 		schema: lessonSchema,
 		defaultValues: {
-			classId: lesson?.classId ?? (initialClass?.archived === false ? initialClass.id : ""),
+			classId: lesson?.classId ?? (isInitialClassArchived ? "" : initialClassId),
 			title: lesson?.title ?? "",
 			startsAt: lesson && new Date(lesson.startsAt),
 			durationMin: lesson?.durationMin ?? DEFAULT_DURATION_MIN,

@@ -1,29 +1,21 @@
 import { useState } from "react"
 import { AdminListScreen } from "../../../components/admin/AdminListScreen"
 import { AdminRow } from "../../../components/admin/AdminRow"
+import { ClassFilterChips } from "../../../components/classes/ClassFilterChips"
 import { DateTile } from "../../../components/lessons/DateTile"
 import { Button } from "../../../components/ui/Button"
-import { FilterChips } from "../../../components/ui/FilterChips"
 import { IconButton } from "../../../components/ui/IconButton"
 import { formatDateTime } from "../../../helpers/dates"
-import { formatClassName } from "../../../helpers/text"
-import { useClassSelection } from "../../../hooks/useActiveClass"
 import { usePagedQuery } from "../../../hooks/useApiQuery"
 import { useDebouncedValue } from "../../../hooks/useDebouncedValue"
 import type { ScreenProps } from "../../../types/navigation"
 import type { Schemas } from "../../../types/records"
 
 export function LessonListScreen({ navigation }: ScreenProps<"LessonList">) {
-	const { classes } = useClassSelection()
 	const [search, setSearch] = useState("")
 	const [classId, setClassId] = useState<string>()
 	const debouncedSearch = useDebouncedValue(search.trim())
 	const query = usePagedQuery("/lessons", { query: { classId, search: debouncedSearch } })
-	// An archived class often has the name of an active one.
-	const classOptions = classes.map((each) => ({
-		id: each.id,
-		name: each.archived ? formatClassName(each) : each.name,
-	}))
 
 	function renderLesson(lesson: Schemas["LessonRecord"]) {
 		const { id: lessonId, title, startsAt, value, className, isClassArchived } = lesson
@@ -65,7 +57,7 @@ export function LessonListScreen({ navigation }: ScreenProps<"LessonList">) {
 				)
 			}
 			search={{ label: "Search lessons", value: search, onChange: setSearch }}
-			filters={<FilterChips options={classOptions} selectedId={classId} onSelect={setClassId} />}
+			filters={<ClassFilterChips classId={classId} onSelect={setClassId} />}
 			filterId={classId}
 			query={query}
 			items={query.data}
