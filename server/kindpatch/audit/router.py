@@ -5,8 +5,9 @@ from kindpatch.audit.schemas import AuditEntryDetail
 from kindpatch.auth.dependencies import CoordinatorActor
 from kindpatch.core.dependencies import Session
 from kindpatch.core.pagination import Page, Pagination
+from kindpatch.core.routing import SessionRoute
 
-router = APIRouter(tags=["audit"])
+router = APIRouter(tags=["audit"], route_class=SessionRoute)
 
 
 @router.get("/audit-entries")

@@ -1,6 +1,5 @@
 """FastAPI dependencies that identify the user and their write."""
 
-from collections.abc import AsyncIterator
 from typing import Annotated
 
 from fastapi import Depends, Header, Request
@@ -8,8 +7,8 @@ from fastapi.security import HTTPBearer
 
 from kindpatch.auth.actor import Actor
 from kindpatch.auth.sessions import authenticate_token
-from kindpatch.core.dependencies import Session
-from kindpatch.core.errors import ForbiddenError, GoneError, NotFoundError, UnauthorizedError
+from kindpatch.core.dependencies import get_session, get_settings
+from kindpatch.core.errors import ForbiddenError, UnauthorizedError
 from kindpatch.core.idempotency import WriteClaim, claim_write
 
 
@@ -20,8 +19,8 @@ class ActorBearer(HTTPBearer):
         credentials = await super().__call__(request)
         if credentials is None:
             raise UnauthorizedError("missing_token", "The Authorization header has no bearer token")
-        state = request.app.state
-        return await authenticate_token(state.database, state.settings, credentials.credentials)
+        session, settings = await get_session(request), await get_settings(request)
+        return await authenticate_token(session, settings, credentials.credentials)
 
 
 CurrentActor = Annotated[Actor, Depends(ActorBearer(scheme_name="HTTPBearer", auto_error=False))]
@@ -39,25 +38,26 @@ async def require_coordinator(actor: CurrentActor) -> Actor:
     return actor
 
 
+async def release_connection(request: Request, _: CurrentActor) -> None:
+    """Return the connection that authenticated the request to its pool.
+
+    For a route that waits for an upload or a password hash, or that opens sessions of its own:
+    requests that each wait for a second connection can exhaust a pool.
+    """
+    await (await get_session(request)).close()
+
+
 async def claim_request(
     request: Request,
     actor: CurrentActor,
-    session: Session,
     key: Annotated[str | None, Header(alias="Idempotency-Key", pattern=r"^[!-~]{1,200}$")] = None,
-) -> AsyncIterator[WriteClaim]:
+) -> WriteClaim:
     """A route skips its write when `is_replay` is set, and returns the record as it is now."""
-    claim = await claim_write(session, actor.id, key, f"{request.method} {request.url.path}")
-    try:
-        yield claim
-    except (NotFoundError, ForbiddenError) as error:
-        if not claim.is_replay:
-            raise
-        raise GoneError(
-            "already_applied",
-            f"The write with Idempotency-Key {key} was applied; its record is no longer available",
-        ) from error
+    request_line = f"{request.method} {request.scope['path']}"
+    return await claim_write(await get_session(request), actor.id, key, request_line)
 
 
 StaffActor = Annotated[Actor, Depends(require_staff)]
 CoordinatorActor = Annotated[Actor, Depends(require_coordinator)]
-IdempotentWrite = Annotated[WriteClaim, Depends(claim_request, scope="function")]
+IdempotentWrite = Annotated[WriteClaim, Depends(claim_request)]
+RELEASE_CONNECTION = Depends(release_connection)

@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter, BackgroundTasks
 
 from kindpatch.auth import recovery, service
-from kindpatch.auth.dependencies import CurrentActor, StaffActor
+from kindpatch.auth.dependencies import RELEASE_CONNECTION, CurrentActor, StaffActor
 from kindpatch.auth.schemas import (
     IssuedResetCode,
     PasswordChange,
@@ -14,11 +14,12 @@ from kindpatch.auth.schemas import (
 )
 from kindpatch.auth.throttling import ClientLimit
 from kindpatch.core.dependencies import AppDatabase, AppSettings, Session
+from kindpatch.core.routing import SessionRoute
 
-router = APIRouter(tags=["auth"])
+router = APIRouter(tags=["auth"], route_class=SessionRoute)
 
 
-@router.post("/me/password", status_code=204)
+@router.post("/me/password", status_code=204, dependencies=[RELEASE_CONNECTION])
 async def change_my_password(
     change: PasswordChange, actor: CurrentActor, database: AppDatabase, session: Session
 ) -> None:

@@ -5,8 +5,9 @@ from kindpatch.auth.dependencies import CurrentActor
 from kindpatch.auth.schemas import Credentials, SignInResult
 from kindpatch.auth.throttling import ClientLimit
 from kindpatch.core.dependencies import AppDatabase, AppSettings, Session
+from kindpatch.core.routing import SessionRoute
 
-router = APIRouter(tags=["auth"])
+router = APIRouter(tags=["auth"], route_class=SessionRoute)
 
 
 @router.post("/auth/login")

@@ -16,6 +16,7 @@ from kindpatch.core.database import Database
 from kindpatch.core.errors import UnauthorizedError
 from kindpatch.core.events import queue_access_change
 from kindpatch.core.models import get_current_time
+from kindpatch.core.rows import execute_statement
 from kindpatch.settings import Settings
 from kindpatch.users.models import User
 
@@ -72,10 +73,8 @@ async def revoke_sessions(
     queue_access_change(session, user_id)
 
 
-async def load_actor(database: Database, session_id: UUID) -> Actor:
-    # The connection is released here, so an upload does not hold it while the body arrives.
-    async with database.read_engine.connect() as connection:
-        rows = (await connection.execute(SELECT_ACTOR, {"session_id": session_id})).all()
+async def load_actor(session: AsyncSession, session_id: UUID) -> Actor:
+    rows = (await execute_statement(session, SELECT_ACTOR, {"session_id": session_id})).all()
     if not rows:
         raise UnauthorizedError("invalid_token", "The session of the access token has ended")
     memberships = {
@@ -84,12 +83,12 @@ async def load_actor(database: Database, session_id: UUID) -> Actor:
     return Actor(rows[0].id, session_id, rows[0].role, memberships)
 
 
-async def authenticate_token(database: Database, settings: Settings, token: str) -> Actor:
+async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Actor:
     try:
         claims = jwt.decode(token, load_signing_key(settings.jwt_secret), [TOKEN_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("invalid_token", "The access token is not valid") from error
-    return await load_actor(database, UUID(claims["sid"]))
+    return await load_actor(session, UUID(claims["sid"]))
 
 
 async def delete_expired_sessions(database: Database) -> None:

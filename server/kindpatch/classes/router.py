@@ -15,8 +15,9 @@ from kindpatch.classes.schemas import (
 )
 from kindpatch.core.dependencies import Session
 from kindpatch.core.pagination import Page
+from kindpatch.core.routing import SessionRoute
 
-router = APIRouter(tags=["classes"])
+router = APIRouter(tags=["classes"], route_class=SessionRoute)
 
 
 @router.get("/classes")

@@ -12,8 +12,9 @@ from kindpatch.content_reports.schemas import (
 )
 from kindpatch.core.dependencies import Session
 from kindpatch.core.pagination import Page, Pagination
+from kindpatch.core.routing import SessionRoute
 
-router = APIRouter(tags=["content reports"])
+router = APIRouter(tags=["content reports"], route_class=SessionRoute)
 
 
 @router.post("/content-reports", status_code=201)

@@ -2,7 +2,7 @@
 
 import select
 from collections.abc import AsyncIterator, Awaitable, Callable
-from contextlib import asynccontextmanager
+from contextlib import aclosing, asynccontextmanager
 
 from sqlalchemy import URL, AdaptedConnection, event, make_url
 from sqlalchemy.exc import DisconnectionError
@@ -71,13 +71,14 @@ class Database:
         self.counter_engine = create_engine(database_url, "AUTOCOMMIT", COUNTER_POOL_SIZE)
         self.subscribers: list[MessageSubscriber] = []
 
-    def open_read_session(self) -> AsyncSession:
-        return AsyncSession(self.read_engine, autoflush=False)
+    def open_read_session(self) -> aclosing[AsyncSession]:
+        # `aclosing` closes the session in this task. Its own `__aexit__` would start another.
+        return aclosing(AsyncSession(self.read_engine, autoflush=False))
 
     @asynccontextmanager
     async def begin_transaction(self) -> AsyncIterator[AsyncSession]:
         """Commit on exit, then publish the realtime messages queued on the session."""
-        async with AsyncSession(self.write_engine, expire_on_commit=False) as session:
+        async with aclosing(AsyncSession(self.write_engine, expire_on_commit=False)) as session:
             yield session
             await session.commit()
         for message in get_pending_messages(session):

@@ -1,6 +1,5 @@
 """FastAPI dependencies for settings and database access."""
 
-from collections.abc import AsyncIterator
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -20,15 +19,12 @@ async def get_database(request: Request) -> Database:
     return database
 
 
-async def open_session(request: Request) -> AsyncIterator[AsyncSession]:
-    """Yield a read session for GET and HEAD, and one transaction for any other method."""
-    database = await get_database(request)
-    is_read = request.method in ("GET", "HEAD")
-    async with database.open_read_session() if is_read else database.begin_transaction() as session:
-        yield session
+async def get_session(request: Request) -> AsyncSession:
+    """`SessionRoute` opens and closes the session."""
+    session: AsyncSession = request.state.session
+    return session
 
 
 AppSettings = Annotated[Settings, Depends(get_settings)]
 AppDatabase = Annotated[Database, Depends(get_database)]
-# The function scope commits before the response starts, so a failed commit is never a 200.
-Session = Annotated[AsyncSession, Depends(open_session, scope="function")]
+Session = Annotated[AsyncSession, Depends(get_session)]

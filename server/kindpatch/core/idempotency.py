@@ -1,5 +1,7 @@
 """Idempotency keys, stored in the transaction of the write that they identify."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass
 from uuid import UUID, uuid4, uuid5
 
@@ -8,8 +10,15 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kindpatch.core.errors import ConflictError, UnauthorizedError
+from kindpatch.core.errors import (
+    ConflictError,
+    ForbiddenError,
+    GoneError,
+    NotFoundError,
+    UnauthorizedError,
+)
 from kindpatch.core.models import Base, CreationTime
+from kindpatch.core.rows import execute_statement
 
 
 class IdempotencyKey(Base):
@@ -69,11 +78,9 @@ async def claim_write(
     if key is None:
         await lock_account(session, user_id)
         return WriteClaim(uuid4(), is_replay=False)
-    connection = await session.connection()
-    inserted_key = await connection.scalar(
-        INSERT_KEY, {"account_id": user_id, "new_key": key, "line": request_line}
-    )
-    if inserted_key is None:
+    parameters = {"account_id": user_id, "new_key": key, "line": request_line}
+    is_replay = (await execute_statement(session, INSERT_KEY, parameters)).first() is None
+    if is_replay:
         await lock_account(session, user_id)
         stored_key = await session.get_one(IdempotencyKey, (user_id, key))
         if stored_key.request_line != request_line:
@@ -81,4 +88,19 @@ async def claim_write(
                 "idempotency_key_reused",
                 f"Idempotency-Key {key} was already used for {stored_key.request_line}",
             )
-    return WriteClaim(uuid5(user_id, key), is_replay=inserted_key is None)
+        session.info["replayed_key"] = key
+    return WriteClaim(uuid5(user_id, key), is_replay)
+
+
+@contextmanager
+def translate_replay_errors(session: AsyncSession) -> Iterator[None]:
+    """Raise 410 for a replay whose record was deleted, or is no longer visible to the user."""
+    try:
+        yield
+    except (NotFoundError, ForbiddenError) as error:
+        if not (key := session.info.get("replayed_key")):
+            raise
+        raise GoneError(
+            "already_applied",
+            f"The write with Idempotency-Key {key} was applied; its record is no longer available",
+        ) from error

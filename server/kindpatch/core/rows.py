@@ -8,8 +8,9 @@ from functools import cache
 from itertools import groupby
 from typing import Any, NamedTuple
 
-from sqlalchemy import Executable, Label
+from sqlalchemy import CursorResult, Executable, Label
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Session
 
 RowDict = dict[str, Any]
 
@@ -46,12 +47,22 @@ def parse_row(fields: Sequence[RowField], row: Sequence[Any]) -> RowDict:
     }
 
 
+async def execute_statement(
+    session: AsyncSession, statement: Executable, parameters: Mapping[str, Any] | None = None
+) -> CursorResult[*tuple[Any, ...]]:
+    """Like `session.execute` without the ORM's work: no entity is loaded or synchronised."""
+
+    def execute(sync_session: Session) -> CursorResult[*tuple[Any, ...]]:
+        if sync_session.autoflush:
+            sync_session.flush()
+        return sync_session.connection().execute(statement, parameters)
+
+    return await session.run_sync(execute)
+
+
 async def fetch_rows(
     session: AsyncSession, statement: Executable, parameters: Mapping[str, Any] | None = None
 ) -> list[RowDict]:
-    if session.autoflush:
-        await session.flush()
-    connection = await session.connection()
-    result = await connection.execute(statement, parameters)
+    result = await execute_statement(session, statement, parameters)
     fields = build_fields(tuple(result.keys()))
     return [parse_row(fields, tuple(row)) for row in result.all()]

@@ -9,6 +9,7 @@ from kindpatch.auth.throttling import ClientLimit
 from kindpatch.core.codes import format_code
 from kindpatch.core.dependencies import AppDatabase, AppSettings, Session
 from kindpatch.core.errors import ApiError
+from kindpatch.core.routing import SessionRoute
 from kindpatch.invites import acceptance
 from kindpatch.invites.links import get_app_link
 from kindpatch.invites.rendering import render_template
@@ -25,7 +26,7 @@ PAGE_HEADERS = {
     "X-Robots-Tag": "noindex",
 }
 
-router = APIRouter(tags=["invites"])
+router = APIRouter(tags=["invites"], route_class=SessionRoute)
 
 
 @router.post("/auth/invite/lookup")

@@ -9,6 +9,7 @@ from kindpatch.auth.dependencies import CoordinatorActor, IdempotentWrite, requi
 from kindpatch.classes.permissions import require_writable_class
 from kindpatch.core.dependencies import AppSettings, Session
 from kindpatch.core.pagination import Page, Pagination
+from kindpatch.core.routing import SessionRoute
 from kindpatch.core.search import SearchText
 from kindpatch.invites import cards, mailing, queries, service
 from kindpatch.invites.dependencies import SEND_MAIL_AFTER_COMMIT
@@ -22,7 +23,9 @@ from kindpatch.invites.schemas import (
     StatusFilter,
 )
 
-router = APIRouter(tags=["invites"], dependencies=[Depends(require_coordinator)])
+router = APIRouter(
+    tags=["invites"], dependencies=[Depends(require_coordinator)], route_class=SessionRoute
+)
 
 
 @router.get("/invites")

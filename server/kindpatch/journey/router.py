@@ -6,6 +6,7 @@ from fastapi import APIRouter, Query
 from kindpatch.auth.dependencies import CoordinatorActor, CurrentActor, IdempotentWrite, StaffActor
 from kindpatch.core.dependencies import Session
 from kindpatch.core.pagination import Page, create_single_page
+from kindpatch.core.routing import SessionRoute
 from kindpatch.journey import missions, ordering, patches, values
 from kindpatch.journey.schemas import (
     MissionCreate,
@@ -20,7 +21,7 @@ from kindpatch.journey.schemas import (
     ValueUpdate,
 )
 
-router = APIRouter(tags=["journey"])
+router = APIRouter(tags=["journey"], route_class=SessionRoute)
 
 
 @router.get("/values")

@@ -6,6 +6,7 @@ from fastapi import APIRouter, Query
 from kindpatch.auth.dependencies import CoordinatorActor, IdempotentWrite, StaffActor
 from kindpatch.core.dependencies import Session
 from kindpatch.core.pagination import Page, Pagination
+from kindpatch.core.routing import SessionRoute
 from kindpatch.core.search import SearchText
 from kindpatch.lessons import copying, queries, service
 from kindpatch.lessons.schemas import (
@@ -17,7 +18,7 @@ from kindpatch.lessons.schemas import (
     ScheduleCopyRequest,
 )
 
-router = APIRouter(tags=["lessons"])
+router = APIRouter(tags=["lessons"], route_class=SessionRoute)
 
 
 @router.get("/lessons")

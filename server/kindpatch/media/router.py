@@ -4,8 +4,9 @@ from uuid import UUID
 
 from fastapi import APIRouter, Request, Response
 
-from kindpatch.auth.dependencies import CurrentActor
-from kindpatch.core.dependencies import AppDatabase, AppSettings
+from kindpatch.auth.dependencies import RELEASE_CONNECTION, CurrentActor
+from kindpatch.core.dependencies import AppDatabase, AppSettings, Session
+from kindpatch.core.routing import SessionRoute
 from kindpatch.media import service
 from kindpatch.media.multipart import receive_file
 from kindpatch.media.photos import THUMBNAIL_CONTENT_TYPE
@@ -13,7 +14,7 @@ from kindpatch.media.responses import create_file_response
 from kindpatch.media.schemas import Media
 from kindpatch.media.storage import get_media_path, get_thumbnail_path
 
-router = APIRouter(prefix="/media", tags=["media"])
+router = APIRouter(prefix="/media", tags=["media"], route_class=SessionRoute)
 
 BINARY_SCHEMA = {"type": "string", "format": "binary"}
 # Declared by hand: with an `UploadFile` parameter, FastAPI reads the body before authentication.
@@ -40,7 +41,12 @@ DOWNLOAD_OPTIONS: dict[str, Any] = {
 }
 
 
-@router.post("", status_code=201, openapi_extra={"requestBody": UPLOAD_BODY})
+@router.post(
+    "",
+    status_code=201,
+    openapi_extra={"requestBody": UPLOAD_BODY},
+    dependencies=[RELEASE_CONNECTION],
+)
 async def upload_media(
     request: Request, actor: CurrentActor, database: AppDatabase, settings: AppSettings
 ) -> Media:
@@ -60,9 +66,9 @@ async def upload_media(
 @router.head("/{key}", name="get_media_headers", **DOWNLOAD_OPTIONS)
 @router.get("/{key}", **DOWNLOAD_OPTIONS)
 async def download_media(
-    key: UUID, request: Request, actor: CurrentActor, database: AppDatabase, settings: AppSettings
+    key: UUID, request: Request, actor: CurrentActor, session: Session, settings: AppSettings
 ) -> Response:
-    content_type = await service.authorize_download(database, actor, key)
+    content_type = await service.authorize_download(session, actor, key)
     path = get_media_path(settings.media_directory, key)
     return await create_file_response(request, path, content_type)
 
@@ -70,9 +76,9 @@ async def download_media(
 @router.head("/{key}/thumbnail", name="get_thumbnail_headers", **DOWNLOAD_OPTIONS)
 @router.get("/{key}/thumbnail", **DOWNLOAD_OPTIONS)
 async def download_thumbnail(
-    key: UUID, request: Request, actor: CurrentActor, database: AppDatabase, settings: AppSettings
+    key: UUID, request: Request, actor: CurrentActor, session: Session, settings: AppSettings
 ) -> Response:
     """A WebP picture of up to 800 pixels on its long edge, for a photo or a video."""
-    await service.authorize_download(database, actor, key)
+    await service.authorize_download(session, actor, key)
     path = get_thumbnail_path(settings.media_directory, key)
     return await create_file_response(request, path, THUMBNAIL_CONTENT_TYPE)

@@ -9,11 +9,13 @@ from pathlib import Path
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.auth.actor import Actor
 from kindpatch.core.database import Database
 from kindpatch.core.errors import ApiError, NotFoundError
 from kindpatch.core.idempotency import lock_account
+from kindpatch.core.rows import execute_statement
 from kindpatch.media.models import MediaFile
 from kindpatch.media.permissions import IS_MEDIA_VISIBLE, MEDIA_KEY
 from kindpatch.media.processing import import_media_file
@@ -79,12 +81,13 @@ async def create_media_file(
     return media_file
 
 
-async def authorize_download(database: Database, actor: Actor, key: UUID) -> str:
+async def authorize_download(session: AsyncSession, actor: Actor, key: UUID) -> str:
     """Return the content type of the file. A refusal looks the same as an unknown `key`."""
-    async with database.read_engine.connect() as connection:
-        content_type = await connection.scalar(
-            SELECT_VISIBLE_CONTENT_TYPE, actor.get_parameters(media_key=key)
-        )
+    parameters = actor.get_parameters(media_key=key)
+    result = await execute_statement(session, SELECT_VISIBLE_CONTENT_TYPE, parameters)
+    # The connection is released before the file is read, because a disk can be slow.
+    await session.close()
+    content_type: str | None = result.scalar()
     if content_type is None:
         raise NotFoundError("file")
     return content_type

@@ -6,6 +6,7 @@ from fastapi import APIRouter, Query
 from kindpatch.auth.dependencies import CoordinatorActor, CurrentActor, IdempotentWrite
 from kindpatch.core.dependencies import Session
 from kindpatch.core.pagination import Pagination
+from kindpatch.core.routing import SessionRoute
 from kindpatch.core.search import SearchText
 from kindpatch.media_items import queries, service
 from kindpatch.media_items.models import MediaSection
@@ -17,7 +18,7 @@ from kindpatch.media_items.schemas import (
     MediaItemUpdate,
 )
 
-router = APIRouter(tags=["media items"])
+router = APIRouter(tags=["media items"], route_class=SessionRoute)
 
 
 @router.get("/media-items")

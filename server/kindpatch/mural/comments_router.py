@@ -5,10 +5,11 @@ from fastapi import APIRouter
 from kindpatch.auth.dependencies import CurrentActor, IdempotentWrite
 from kindpatch.core.dependencies import Session
 from kindpatch.core.pagination import Page, Pagination
+from kindpatch.core.routing import SessionRoute
 from kindpatch.mural import comments, moderation
 from kindpatch.mural.schemas import CommentCreate, PostComment
 
-router = APIRouter(tags=["mural"])
+router = APIRouter(tags=["mural"], route_class=SessionRoute)
 
 
 @router.get("/posts/{post_id}/comments")

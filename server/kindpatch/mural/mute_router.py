@@ -4,9 +4,10 @@ from fastapi import APIRouter
 
 from kindpatch.auth.dependencies import CurrentActor, IdempotentWrite
 from kindpatch.core.dependencies import Session
+from kindpatch.core.routing import SessionRoute
 from kindpatch.mural import moderation
 
-router = APIRouter(tags=["mural"])
+router = APIRouter(tags=["mural"], route_class=SessionRoute)
 
 
 @router.post("/classes/{class_id}/members/{user_id}/mute", status_code=204)

@@ -6,10 +6,11 @@ from fastapi import APIRouter, Query
 from kindpatch.auth.dependencies import CurrentActor, IdempotentWrite
 from kindpatch.core.dependencies import Session
 from kindpatch.core.pagination import Page, Pagination
+from kindpatch.core.routing import SessionRoute
 from kindpatch.mural import feed, moderation, service
 from kindpatch.mural.schemas import MuralPost, PostCreate, PostUpdate, ShareCreate
 
-router = APIRouter(tags=["mural"])
+router = APIRouter(tags=["mural"], route_class=SessionRoute)
 
 
 @router.get("/posts")

@@ -3,10 +3,11 @@ from fastapi import APIRouter
 from kindpatch.auth.dependencies import CurrentActor, IdempotentWrite
 from kindpatch.core.dependencies import Session
 from kindpatch.core.pagination import Pagination
+from kindpatch.core.routing import SessionRoute
 from kindpatch.notifications import service
 from kindpatch.notifications.schemas import Inbox, ReadSelection
 
-router = APIRouter(tags=["notifications"])
+router = APIRouter(tags=["notifications"], route_class=SessionRoute)
 
 
 @router.get("/notifications")

@@ -5,8 +5,14 @@ from uuid import UUID
 from fastapi import APIRouter
 from fastapi.responses import StreamingResponse
 
-from kindpatch.auth.dependencies import CoordinatorActor, CurrentActor, IdempotentWrite
+from kindpatch.auth.dependencies import (
+    RELEASE_CONNECTION,
+    CoordinatorActor,
+    CurrentActor,
+    IdempotentWrite,
+)
 from kindpatch.core.dependencies import AppDatabase, AppSettings, Session
+from kindpatch.core.routing import SessionRoute
 from kindpatch.privacy import erasure, export
 from kindpatch.users.profile import get_profile
 from kindpatch.users.schemas import Profile
@@ -16,7 +22,7 @@ ZIP_RESPONSES: dict[int | str, dict[str, Any]] = {
     200: {"content": {ZIP_MEDIA_TYPE: {"schema": {"type": "string", "format": "binary"}}}}
 }
 
-router = APIRouter(tags=["privacy"])
+router = APIRouter(tags=["privacy"], route_class=SessionRoute)
 
 
 def create_export_response(chunks: Iterator[bytes]) -> StreamingResponse:
@@ -32,7 +38,12 @@ async def export_my_data(
     return create_export_response(chunks)
 
 
-@router.get("/users/{user_id}/export", response_class=StreamingResponse, responses=ZIP_RESPONSES)
+@router.get(
+    "/users/{user_id}/export",
+    response_class=StreamingResponse,
+    responses=ZIP_RESPONSES,
+    dependencies=[RELEASE_CONNECTION],
+)
 async def export_user_data(
     user_id: UUID, actor: CoordinatorActor, database: AppDatabase, settings: AppSettings
 ) -> StreamingResponse:
@@ -58,7 +69,7 @@ async def withdraw_my_erasure_request(
         await erasure.clear_erasure_request(session, actor.id)
 
 
-@router.post("/users/{user_id}/erase", status_code=204)
+@router.post("/users/{user_id}/erase", status_code=204, dependencies=[RELEASE_CONNECTION])
 async def erase_user(
     user_id: UUID, actor: CoordinatorActor, database: AppDatabase, settings: AppSettings
 ) -> None:

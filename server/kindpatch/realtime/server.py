@@ -10,6 +10,7 @@ import socketio
 from pydantic import ValidationError
 from sqlalchemy.exc import SQLAlchemyError
 
+from kindpatch.auth.actor import Actor
 from kindpatch.auth.sessions import authenticate_token, load_actor
 from kindpatch.core.database import Database
 from kindpatch.core.errors import UnauthorizedError
@@ -67,10 +68,15 @@ class RealtimeServer:
     def run_tasks(self) -> AbstractAsyncContextManager[None]:
         return self.redis_manager.run_tasks() if self.redis_manager else nullcontext()
 
+    async def reload_actor(self, session_id: UUID) -> Actor:
+        async with self.database.open_read_session() as session:
+            return await load_actor(session, session_id)
+
     async def handle_connect(self, sid: str, environ: dict[str, Any], auth: object = None) -> None:
         token = get_handshake_token(environ, auth)
         try:
-            actor = await authenticate_token(self.database, self.settings, token)
+            async with self.database.open_read_session() as session:
+                actor = await authenticate_token(session, self.settings, token)
             socket_session = {
                 "session_id": actor.session_id,
                 "lock": asyncio.Lock(),
@@ -80,7 +86,7 @@ class RealtimeServer:
             await self.socket_server.save_session(sid, socket_session)
             await self.socket_server.enter_room(sid, get_user_room(actor.id))
             # An access change during the first query did not find this socket in its room.
-            await load_actor(self.database, actor.session_id)
+            await self.reload_actor(actor.session_id)
         except UnauthorizedError as error:
             raise socketio.exceptions.ConnectionRefusedError(error.code) from error
         except SQLAlchemyError as error:
@@ -106,7 +112,7 @@ class RealtimeServer:
         # The lock keeps a join that read the old access from finishing after its revocation.
         async with lock:
             try:
-                actor = await load_actor(self.database, socket_session["session_id"])
+                actor = await self.reload_actor(socket_session["session_id"])
             except UnauthorizedError:
                 await self.socket_server.disconnect(sid, ignore_queue=True)
                 return False

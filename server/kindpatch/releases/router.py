@@ -6,6 +6,7 @@ from fastapi import APIRouter, Query
 from kindpatch.auth.dependencies import CurrentActor, IdempotentWrite
 from kindpatch.core.dependencies import Session
 from kindpatch.core.pagination import Page, create_single_page
+from kindpatch.core.routing import SessionRoute
 from kindpatch.releases import class_missions, service
 from kindpatch.releases.schemas import (
     ClassMission,
@@ -15,7 +16,7 @@ from kindpatch.releases.schemas import (
     ReleaseUpdate,
 )
 
-router = APIRouter(tags=["releases"])
+router = APIRouter(tags=["releases"], route_class=SessionRoute)
 
 
 @router.get("/releases")

@@ -4,13 +4,14 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
 
-from kindpatch.auth.dependencies import CurrentActor
+from kindpatch.auth.dependencies import RELEASE_CONNECTION, CurrentActor
 from kindpatch.core.dependencies import AppDatabase, Session
 from kindpatch.core.pagination import Page, create_single_page
+from kindpatch.core.routing import SessionRoute
 from kindpatch.roster import export, service
 from kindpatch.roster.schemas import RosterStudent
 
-router = APIRouter(tags=["roster"])
+router = APIRouter(tags=["roster"], route_class=SessionRoute)
 
 ClassId = Annotated[UUID, Query(alias="classId")]
 
@@ -26,6 +27,7 @@ async def list_roster(
 
 @router.get(
     "/roster/export",
+    dependencies=[RELEASE_CONNECTION],
     response_class=Response,
     responses={200: {"content": {CSV_MEDIA_TYPE: {"schema": {"type": "string"}}}}},
 )

@@ -1,18 +1,19 @@
 from fastapi import APIRouter, Request
 
-from kindpatch.auth.dependencies import CoordinatorActor
+from kindpatch.auth.dependencies import RELEASE_CONNECTION, CoordinatorActor
 from kindpatch.core.dependencies import AppSettings, Session
+from kindpatch.core.routing import SessionRoute
 from kindpatch.invites.dependencies import SEND_MAIL_AFTER_COMMIT
 from kindpatch.roster_import import service
 from kindpatch.roster_import.schemas import ImportResult
 from kindpatch.roster_import.upload import describe_request_body, read_upload
 
-router = APIRouter(tags=["invites"])
+router = APIRouter(tags=["invites"], route_class=SessionRoute)
 
 
 @router.post(
     "/invites/import",
-    dependencies=[SEND_MAIL_AFTER_COMMIT],
+    dependencies=[RELEASE_CONNECTION, SEND_MAIL_AFTER_COMMIT],
     openapi_extra={"requestBody": describe_request_body()},
 )
 async def import_roster(

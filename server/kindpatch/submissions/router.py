@@ -6,6 +6,7 @@ from fastapi import APIRouter, Query
 from kindpatch.auth.dependencies import CurrentActor, IdempotentWrite, StaffActor
 from kindpatch.core.dependencies import Session
 from kindpatch.core.pagination import Page, Pagination, create_single_page
+from kindpatch.core.routing import SessionRoute
 from kindpatch.submissions import celebrations, queries, reviews, service, student_missions
 from kindpatch.submissions.models import SubmissionStatus
 from kindpatch.submissions.schemas import (
@@ -19,7 +20,7 @@ from kindpatch.submissions.schemas import (
     SubmissionPage,
 )
 
-router = APIRouter(tags=["submissions"])
+router = APIRouter(tags=["submissions"], route_class=SessionRoute)
 
 
 @router.get("/submissions")

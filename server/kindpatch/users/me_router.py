@@ -2,10 +2,11 @@ from fastapi import APIRouter
 
 from kindpatch.auth.dependencies import CurrentActor, IdempotentWrite
 from kindpatch.core.dependencies import Session
+from kindpatch.core.routing import SessionRoute
 from kindpatch.users import profile, service
 from kindpatch.users.schemas import Profile, ProfileChanges
 
-router = APIRouter(tags=["me"])
+router = APIRouter(tags=["me"], route_class=SessionRoute)
 
 
 @router.get("/me")

@@ -6,11 +6,12 @@ from fastapi import APIRouter, Query
 from kindpatch.auth.dependencies import CoordinatorActor, CurrentActor, IdempotentWrite, StaffActor
 from kindpatch.core.dependencies import Session
 from kindpatch.core.pagination import Page
+from kindpatch.core.routing import SessionRoute
 from kindpatch.users import directory, permissions, profile, service
 from kindpatch.users.admin_schemas import UserChanges, UserQuery, UserSummary
 from kindpatch.users.schemas import Profile
 
-router = APIRouter(tags=["users"])
+router = APIRouter(tags=["users"], route_class=SessionRoute)
 
 
 @router.get("/users")
