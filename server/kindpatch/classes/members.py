@@ -6,6 +6,7 @@ from sqlalchemy import Label, SQLColumnExpression, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.classes.models import ClassMember
+from kindpatch.core.rows import execute_statement
 from kindpatch.users.models import User
 
 IS_TEACHER = User.role != "student"
@@ -26,7 +27,8 @@ def select_teacher_ids(class_id: SQLColumnExpression[UUID]) -> Label[list[UUID]]
 
 
 async def list_teacher_ids(session: AsyncSession, class_id: UUID) -> list[UUID]:
-    return list(await session.scalars(SELECT_TEACHER_IDS, {"class_id": class_id}))
+    result = await execute_statement(session, SELECT_TEACHER_IDS, {"class_id": class_id})
+    return list(result.scalars())
 
 
 async def list_student_ids(session: AsyncSession, class_id: UUID) -> list[UUID]:

@@ -57,7 +57,9 @@ INSERT_KEY = (
     insert(IdempotencyKey)
     .from_select(
         ["user_id", "key", "request_line"],
-        LOCK_ACCOUNT.add_columns(bindparam("new_key", type_=Text), bindparam("line", type_=Text)),
+        LOCK_ACCOUNT.add_columns(
+            bindparam("new_key", type_=Text), bindparam("new_request_line", type_=Text)
+        ),
         include_defaults=False,
     )
     .on_conflict_do_nothing()
@@ -78,7 +80,7 @@ async def claim_write(
     if key is None:
         await lock_account(session, user_id)
         return WriteClaim(uuid4(), is_replay=False)
-    parameters = {"account_id": user_id, "new_key": key, "line": request_line}
+    parameters = {"account_id": user_id, "new_key": key, "new_request_line": request_line}
     is_replay = (await execute_statement(session, INSERT_KEY, parameters)).first() is None
     if is_replay:
         await lock_account(session, user_id)

@@ -1,12 +1,15 @@
-"""Loads the record that a write changes."""
+"""Loads the record that a write changes, and inserts the one that it creates."""
 
-from typing import TypeVar
+from functools import cache
+from typing import Any, TypeVar, cast
 from uuid import UUID
 
+from sqlalchemy import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.core.errors import NotFoundError
 from kindpatch.core.models import Base
+from kindpatch.core.rows import execute_statement
 
 RecordT = TypeVar("RecordT", bound=Base)
 
@@ -19,3 +22,14 @@ async def lock_record(
     if record is None:
         raise NotFoundError(resource_name)
     return record
+
+
+@cache
+def build_insert(model: type[Base]) -> Insert:
+    return insert(model)
+
+
+async def insert_record(session: AsyncSession, model: type[RecordT], **values: Any) -> RecordT:
+    """Insert a row at less cost than `session.add`. The session does not track the result."""
+    result = await execute_statement(session, build_insert(model), values)
+    return model(**cast("dict[str, Any]", result.last_inserted_params()))

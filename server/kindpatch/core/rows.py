@@ -8,19 +8,18 @@ from functools import cache
 from itertools import groupby
 from typing import Any, NamedTuple
 
-from sqlalchemy import CursorResult, Executable, Label
+from sqlalchemy import ColumnElement, CursorResult, Executable, Label, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Session
 
 RowDict = dict[str, Any]
 
 
-class RowField(NamedTuple):
-    """A nested object has `children`, and `column_index` is that of its first column."""
+class RowShape(NamedTuple):
+    """The fields of one object. A nested object's index is that of its first column."""
 
-    name: str
-    column_index: int
-    children: Sequence["RowField"]
+    column_indexes: dict[str, int]
+    nested_shapes: dict[str, "RowShape"]
 
 
 def nest_columns(name: str, *columns: Any) -> list[Label[Any]]:
@@ -28,23 +27,31 @@ def nest_columns(name: str, *columns: Any) -> list[Label[Any]]:
     return [column.label(f"{name}.{column.key}") for column in columns]
 
 
+def nest_rows(statement: Select[*tuple[Any, ...]]) -> ColumnElement[Any]:
+    """Select the rows of `statement`, in order, as one column that holds a list of JSON objects."""
+    rows = statement.subquery().table_valued()
+    return func.to_json(func.array(select(rows).scalar_subquery()))
+
+
 @cache
-def build_fields(labels: tuple[str, ...], column_index: int = 0) -> list[RowField]:
+def build_shape(labels: tuple[str, ...], column_index: int = 0) -> RowShape:
     """Group consecutive labels such as `author.id` and `author.name` by their first part."""
-    fields = []
+    shape = RowShape({}, {})
     for name, group in groupby(labels, lambda label: label.partition(".")[0]):
         child_labels = tuple(label.partition(".")[2] for label in group)
-        children = build_fields(child_labels, column_index) if child_labels[0] else []
-        fields.append(RowField(name, column_index, children))
+        shape.column_indexes[name] = column_index
+        if child_labels[0]:
+            shape.nested_shapes[name] = build_shape(child_labels, column_index)
         column_index += len(child_labels)
+    return shape
+
+
+def parse_row(shape: RowShape, row: Sequence[Any]) -> RowDict:
+    fields = {name: row[index] for name, index in shape.column_indexes.items()}
+    for name, nested_shape in shape.nested_shapes.items():
+        if fields[name] is not None:
+            fields[name] = parse_row(nested_shape, row)
     return fields
-
-
-def parse_row(fields: Sequence[RowField], row: Sequence[Any]) -> RowDict:
-    return {
-        name: parse_row(children, row) if children and row[index] is not None else row[index]
-        for name, index, children in fields
-    }
 
 
 async def execute_statement(
@@ -64,5 +71,5 @@ async def fetch_rows(
     session: AsyncSession, statement: Executable, parameters: Mapping[str, Any] | None = None
 ) -> list[RowDict]:
     result = await execute_statement(session, statement, parameters)
-    fields = build_fields(tuple(result.keys()))
-    return [parse_row(fields, tuple(row)) for row in result.all()]
+    shape = build_shape(tuple(result.keys()))
+    return [parse_row(shape, tuple(row)) for row in result.all()]

@@ -42,7 +42,7 @@ SELECT_VALUE_PROGRESS = (
         Submission,
         and_(
             Submission.mission_id == Mission.id,
-            Submission.student_id == bindparam("student_id"),
+            Submission.student_id == bindparam("user_id"),
             Submission.status == "approved",
         ),
     )
@@ -64,17 +64,17 @@ SELECT_PATCH_PROGRESS = (
     .join_from(Patch, Value)
     .outerjoin(
         PatchAward,
-        and_(PatchAward.patch_id == Patch.id, PatchAward.student_id == bindparam("student_id")),
+        and_(PatchAward.patch_id == Patch.id, PatchAward.student_id == bindparam("user_id")),
     )
     .order_by(*VALUE_ORDER, Patch.rule_missions_approved, Patch.id)
 )
 
 
 async def list_value_progress(session: AsyncSession, student_id: UUID) -> list[ValueProgress]:
-    rows = await fetch_rows(session, SELECT_VALUE_PROGRESS, {"student_id": student_id})
+    rows = await fetch_rows(session, SELECT_VALUE_PROGRESS, {"user_id": student_id})
     return [ValueProgress.model_validate(row) for row in rows]
 
 
 async def list_patch_progress(session: AsyncSession, student_id: UUID) -> list[PatchProgress]:
-    rows = await fetch_rows(session, SELECT_PATCH_PROGRESS, {"student_id": student_id})
+    rows = await fetch_rows(session, SELECT_PATCH_PROGRESS, {"user_id": student_id})
     return [PatchProgress.model_validate(row) for row in rows]

@@ -54,7 +54,7 @@ IS_MEDIA_VISIBLE = or_(
         LessonVideo.media_key == MEDIA_KEY, Lesson.id == LessonVideo.lesson_id, IS_LESSON_VISIBLE
     ),
     exists().where(
-        ContentReport.media_key == MEDIA_KEY, ContentReport.resolved_at.is_(None), IS_REPORT_VISIBLE
+        ContentReport.media_key == MEDIA_KEY, ContentReport.resolution.is_(None), IS_REPORT_VISIBLE
     ),
     # Once the file is attached, its record decides for the uploader too.
     and_(MediaFile.owner_id == ACTOR_ID, IS_UNREFERENCED),

@@ -10,6 +10,7 @@ from kindpatch.classes.members import list_teacher_ids
 from kindpatch.classes.permissions import require_writable_class
 from kindpatch.core.errors import NotFoundError
 from kindpatch.core.pagination import Page, PageRequest, apply_keyset
+from kindpatch.core.records import insert_record
 from kindpatch.core.rows import fetch_rows
 from kindpatch.mural.events import notify_post_author, queue_post_event
 from kindpatch.mural.locks import lock_visible_comment, lock_visible_post
@@ -72,8 +73,9 @@ async def create_comment(
 ) -> None:
     post = await lock_visible_post(session, actor, post_id)
     await require_contributor(session, actor, post.class_id)
-    session.add(Comment(id=comment_id, post_id=post_id, author_id=actor.id, text=text))
-    await session.flush()
+    await insert_record(
+        session, Comment, id=comment_id, post_id=post_id, author_id=actor.id, text=text
+    )
     await queue_post_event(session, "comment:new", post, comment_id)
     if not post.hidden or post.author_id in await list_teacher_ids(session, post.class_id):
         await notify_post_author(session, actor, "comment_added", post, comment_id)

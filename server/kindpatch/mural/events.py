@@ -2,28 +2,17 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, or_, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.auth.actor import Actor
 from kindpatch.classes.members import list_teacher_ids
-from kindpatch.classes.models import ClassMember
 from kindpatch.core.events import EventName, get_class_room, get_user_room, queue_event
 from kindpatch.mural.models import Post
 from kindpatch.notifications.delivery import notify_users
 from kindpatch.notifications.models import NotificationKind
-from kindpatch.users.models import User
 
 SELECT_SHARES = select(Post).where(Post.shared_from_post_id == bindparam("post_id"))
-SELECT_AUTHOR_WITH_ACCESS = select(User.id).where(
-    User.id == bindparam("author_id"),
-    or_(
-        User.role == "coordinator",
-        exists().where(
-            ClassMember.user_id == User.id, ClassMember.class_id == bindparam("class_id")
-        ),
-    ),
-)
 
 
 async def queue_post_event(
@@ -55,15 +44,13 @@ async def notify_post_author(
     comment_id: UUID | None = None,
 ) -> None:
     """Notify the author, unless they have left the post's class."""
-    author_ids = await session.scalars(
-        SELECT_AUTHOR_WITH_ACCESS, {"author_id": post.author_id, "class_id": post.class_id}
-    )
     await notify_users(
         session,
         kind,
-        author_ids,
+        [post.author_id],
         sender_id=actor.id,
         class_id=post.class_id,
         post_id=post.id,
         comment_id=comment_id,
+        class_readers_only=True,
     )

@@ -1,8 +1,9 @@
 """Creates, edits, deletes, shares and likes posts."""
 
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete
+from sqlalchemy import bindparam, delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -10,6 +11,8 @@ from kindpatch.auth.actor import Actor
 from kindpatch.classes.permissions import require_class_teacher, require_writable_class
 from kindpatch.core.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
 from kindpatch.core.models import get_current_time
+from kindpatch.core.records import insert_record
+from kindpatch.core.rows import execute_statement
 from kindpatch.media.attachments import get_attachable_media
 from kindpatch.mural.events import queue_content_change, queue_post_event
 from kindpatch.mural.locks import lock_visible_post
@@ -18,6 +21,11 @@ from kindpatch.mural.permissions import require_author, require_contributor, req
 from kindpatch.mural.schemas import PostCreate, PostUpdate
 from kindpatch.submissions.models import Submission
 
+HAS_SHARE_IN_CLASS = select(
+    exists().where(
+        Post.shared_from_post_id == bindparam("post_id"), Post.class_id == bindparam("class_id")
+    )
+)
 INSERT_LIKE = insert(Like).on_conflict_do_nothing()
 DELETE_LIKE = delete(Like).where(
     Like.post_id == bindparam("post_id"), Like.user_id == bindparam("user_id")
@@ -34,27 +42,27 @@ async def validate_content(
         raise InvalidInputError("empty_post", message, {"text": message})
 
 
-async def publish_post(session: AsyncSession, post: Post) -> None:
-    session.add(post)
-    await session.flush()
+async def publish_post(session: AsyncSession, **values: Any) -> Post:
+    post = await insert_record(session, Post, **values)
     await queue_post_event(session, "post:new", post)
+    return post
 
 
 async def create_post(session: AsyncSession, actor: Actor, post_id: UUID, body: PostCreate) -> None:
     await require_contributor(session, actor, body.class_id)
     await validate_content(session, actor, body.text, body.media_key)
-    await publish_post(session, Post(id=post_id, author_id=actor.id, **body.model_dump()))
+    await publish_post(session, id=post_id, author_id=actor.id, **body.model_dump())
 
 
 async def create_submission_card(session: AsyncSession, submission: Submission) -> UUID:
     """Post the card of an approved `submission`, and return the post id."""
-    card = Post(
+    card = await publish_post(
+        session,
         class_id=submission.class_id,
         author_id=submission.student_id,
         kind="submission",
         submission_id=submission.id,
     )
-    await publish_post(session, card)
     return card.id
 
 
@@ -68,7 +76,9 @@ async def update_post(session: AsyncSession, actor: Actor, post_id: UUID, body: 
     media_key = body.media_key if "media_key" in body.model_fields_set else post.media_key
     if (text, media_key) == (post.text, post.media_key):
         return
-    await validate_content(session, actor, text, media_key)
+    # A file that the post already shows stays allowed, whatever became of its other uses.
+    if media_key is None or media_key != post.media_key:
+        await validate_content(session, actor, text, media_key)
     post.text = text
     post.media_key = media_key
     post.edited_at = get_current_time()
@@ -97,13 +107,13 @@ async def share_post(
     original = await session.get(Post, post.shared_from_post_id or post.id)
     if original is None:
         raise NotFoundError("post")
-    if class_id in (post.class_id, original.class_id):
+    parameters = {"post_id": original.id, "class_id": class_id}
+    if class_id == original.class_id or await session.scalar(HAS_SHARE_IN_CLASS, parameters):
         message = "This post is already on that class's mural"
         raise InvalidInputError("same_class", message, {"classId": message})
-    share = Post(
-        id=share_id, class_id=class_id, author_id=actor.id, shared_from_post_id=original.id
+    await publish_post(
+        session, id=share_id, class_id=class_id, author_id=actor.id, shared_from_post_id=original.id
     )
-    await publish_post(session, share)
 
 
 async def set_post_liked(
@@ -111,7 +121,6 @@ async def set_post_liked(
 ) -> None:
     post = await lock_visible_post(session, actor, post_id)
     await require_writable_class(session, actor, post.class_id)
-    connection = await session.connection()
-    await connection.execute(
-        INSERT_LIKE if liked else DELETE_LIKE, {"post_id": post_id, "user_id": actor.id}
+    await execute_statement(
+        session, INSERT_LIKE if liked else DELETE_LIKE, {"post_id": post_id, "user_id": actor.id}
     )

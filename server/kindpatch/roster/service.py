@@ -14,28 +14,43 @@ from kindpatch.roster.schemas import RosterStudent
 from kindpatch.submissions.models import Submission
 from kindpatch.users.models import User
 
-TOTAL_POINTS = (
-    select(func.coalesce(func.sum(Mission.points), 0))
-    .join_from(Submission, Mission)
-    .where(Submission.student_id == User.id, Submission.status == "approved")
+STUDENTS = SELECT_STUDENT_IDS.add_columns(
+    User.name, User.role, User.photo_key, ClassMember.muted
+).cte("students")
+
+# One pass for the class: a subquery for each student would join the missions each time.
+SUBMISSION_TOTALS = (
+    select(
+        Submission.student_id,
+        func.sum(Mission.points).filter(Submission.status == "approved").label("points"),
+        func.max(Submission.submitted_at).label("last_submitted_at"),
+    )
+    .join_from(STUDENTS, Submission, Submission.student_id == STUDENTS.c.id)
+    .join(Mission)
+    .group_by(Submission.student_id)
+    .subquery()
 )
 
 # A submission card is created by the teacher's approval, so it is not the student's activity.
-ACTIVITY_TIMES = (
-    select(func.max(Submission.submitted_at)).where(Submission.student_id == User.id),
-    select(func.max(Post.created_at)).where(Post.author_id == User.id, Post.kind == "post"),
-    select(func.max(Comment.created_at)).where(Comment.author_id == User.id),
+LAST_POSTED_AT = select(func.max(Post.created_at)).where(
+    Post.author_id == STUDENTS.c.id, Post.kind == "post"
 )
+LAST_COMMENTED_AT = select(func.max(Comment.created_at)).where(Comment.author_id == STUDENTS.c.id)
 
-SELECT_ROSTER = SELECT_STUDENT_IDS.add_columns(
-    User.name,
-    User.role,
-    User.photo_key,
-    ClassMember.muted,
-    TOTAL_POINTS.label("total_points"),
-    select(func.count()).where(PatchAward.student_id == User.id).label("patch_count"),
-    func.greatest(*(query.scalar_subquery() for query in ACTIVITY_TIMES)).label("last_activity_at"),
-).order_by(func.lower(User.name), User.id)
+SELECT_ROSTER = (
+    select(
+        STUDENTS,
+        func.coalesce(SUBMISSION_TOTALS.c.points, 0).label("total_points"),
+        select(func.count()).where(PatchAward.student_id == STUDENTS.c.id).label("patch_count"),
+        func.greatest(
+            SUBMISSION_TOTALS.c.last_submitted_at,
+            LAST_POSTED_AT.scalar_subquery(),
+            LAST_COMMENTED_AT.scalar_subquery(),
+        ).label("last_activity_at"),
+    )
+    .outerjoin_from(STUDENTS, SUBMISSION_TOTALS, SUBMISSION_TOTALS.c.student_id == STUDENTS.c.id)
+    .order_by(func.lower(STUDENTS.c.name), STUDENTS.c.id)
+)
 
 
 async def list_roster(session: AsyncSession, actor: Actor, class_id: UUID) -> list[RosterStudent]:

@@ -1,6 +1,6 @@
 """SQL expressions and rules over one student's attempts at one mission."""
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import case, exists, func, select
 from sqlalchemy.orm import aliased
 
 from kindpatch.core.rows import nest_columns
@@ -37,6 +37,14 @@ IS_LATE = func.coalesce(
     False,
 )
 
+# The condition saves an index lookup for each attempt that cannot have a card.
+SHARED_POST_ID = case(
+    (
+        Submission.share_on_mural & (Submission.status == "approved"),
+        select(Post.id).where(Post.submission_id == Submission.id).scalar_subquery(),
+    )
+)
+
 # The fields of `Attempt`.
 SELECT_ATTEMPTS = (
     select(
@@ -51,7 +59,7 @@ SELECT_ATTEMPTS = (
         MediaFile.media_type,
         *nest_columns("media", *MEDIA_COLUMNS),
         Submission.share_on_mural,
-        select(Post.id).where(Post.submission_id == Submission.id).label("shared_post_id"),
+        SHARED_POST_ID.label("shared_post_id"),
         Submission.status,
         Submission.feedback,
         Submission.reviewed_by,

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.auth.actor import ACTOR_ID, Actor
 from kindpatch.core.errors import NotFoundError
-from kindpatch.core.rows import fetch_rows
+from kindpatch.core.rows import execute_statement, fetch_rows
 from kindpatch.journey.models import Mission, PatchAward
 from kindpatch.journey.progress import list_patch_progress, list_value_progress
 from kindpatch.submissions.models import Submission
@@ -64,7 +64,6 @@ async def list_celebrations(session: AsyncSession, actor: Actor) -> list[Celebra
 
 async def mark_celebration_seen(session: AsyncSession, actor: Actor, submission_id: UUID) -> None:
     """This changes no class content, so an archived class or a former member allows it."""
-    connection = await session.connection()
     parameters = {"actor_id": actor.id, "submission_id": submission_id}
-    if await connection.scalar(MARK_APPROVAL_SEEN, parameters) is None:
+    if (await execute_statement(session, MARK_APPROVAL_SEEN, parameters)).first() is None:
         raise NotFoundError("submission")

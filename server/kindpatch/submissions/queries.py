@@ -139,7 +139,11 @@ async def list_submissions(
 def get_listed_class_ids(actor: Actor, class_id: UUID | None) -> list[UUID]:
     """Without `class_id`, omit the archived classes: their submissions cannot be reviewed."""
     if class_id is None:
-        return [key for key, member in actor.memberships.items() if not member.is_class_archived]
+        return [
+            member_class_id
+            for member_class_id, membership in actor.memberships.items()
+            if not membership.is_class_archived
+        ]
     if actor.is_staff:
         require_class_teacher(actor, class_id)
     else:

@@ -2,20 +2,22 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, case, func, select
+from sqlalchemy import bindparam, case, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.auth.actor import Actor
-from kindpatch.classes.members import SELECT_MEMBER_IDS, select_teacher_ids
+from kindpatch.classes.members import SELECT_ACTIVE_IDS, select_teacher_ids
 from kindpatch.classes.models import ClassMember
 from kindpatch.classes.permissions import require_writable_class
 from kindpatch.core.errors import ConflictError, InvalidInputError, NotFoundError
 from kindpatch.core.events import get_user_room, queue_event
 from kindpatch.core.models import get_current_time
+from kindpatch.core.rows import execute_statement
 from kindpatch.journey.awards import award_patches
 from kindpatch.journey.models import Mission
 from kindpatch.mural.service import create_submission_card
 from kindpatch.notifications.delivery import notify_users
+from kindpatch.notifications.models import NotificationKind
 from kindpatch.submissions.models import Submission
 from kindpatch.submissions.permissions import require_reviewer
 from kindpatch.submissions.schemas import FeedbackPhrase, ReviewCreate
@@ -24,20 +26,30 @@ from kindpatch.submissions.service import get_event_ids, invalidate_review_queue
 RECENT_REVIEW_COUNT = 200
 PHRASE_COUNT = 12
 
+CAN_STUDENT_POST = SELECT_ACTIVE_IDS.where(
+    ClassMember.class_id == Submission.class_id,
+    ClassMember.user_id == Submission.student_id,
+    ~ClassMember.muted,
+).exists()
+
 LOCK_SUBMISSION = (
-    select(Submission, select_teacher_ids(Submission.class_id))
+    select(Submission, select_teacher_ids(Submission.class_id), CAN_STUDENT_POST)
     .where(Submission.id == bindparam("submission_id"))
     .with_for_update(key_share=True, of=Submission)
 )
 
-# The share lock keeps the mission in its value until the approval commits, so a concurrent move
-# to another value counts this approval.
-LOCK_MISSION_VALUE_ID = (
-    select(Mission.value_id).where(Mission.id == bindparam("mission_id")).with_for_update(read=True)
+# The share lock keeps the mission in its value until the review commits, so a concurrent move to
+# another value counts an approval.
+LOCKED_VALUE_ID = (
+    select(Mission.value_id)
+    .where(Mission.id == bindparam("reviewed_mission_id"))
+    .with_for_update(read=True)
+    .scalar_subquery()
 )
 
-SELECT_UNMUTED_MEMBER = SELECT_MEMBER_IDS.where(
-    ClassMember.user_id == bindparam("student_id"), ~ClassMember.muted
+# The other parameters name the columns to set.
+STORE_REVIEW = (
+    update(Submission).where(Submission.id == bindparam("submission_id")).returning(LOCKED_VALUE_ID)
 )
 
 RECENT_FEEDBACK = (
@@ -66,7 +78,7 @@ async def review_submission(
     row = (await session.execute(LOCK_SUBMISSION, {"submission_id": submission_id})).first()
     if row is None:
         raise NotFoundError("submission")
-    submission, teacher_ids = row
+    submission, teacher_ids, can_student_post = row
     require_reviewer(actor, submission)
     await require_writable_class(session, actor, submission.class_id)
     if submission.status != "submitted":
@@ -76,34 +88,32 @@ async def review_submission(
         message = "Tell the student what to change"
         raise InvalidInputError("feedback_required", message, {"feedback": message})
 
-    submission.status = "approved" if is_approval else "redo"
-    submission.feedback = body.feedback or None
-    submission.reviewed_by = actor.id
-    submission.reviewed_at = get_current_time()
+    parameters = {
+        "submission_id": submission.id,
+        "reviewed_mission_id": submission.mission_id,
+        "status": "approved" if is_approval else "redo",
+        "feedback": body.feedback or None,
+        "reviewed_by": actor.id,
+        "reviewed_at": get_current_time(),
+    }
+    value_id = (await execute_statement(session, STORE_REVIEW, parameters)).scalar_one()
     if is_approval:
-        await apply_approval(session, submission)
-    await notify_student(session, submission)
+        await award_patches(session, value_id, submission)
+        if submission.share_on_mural and can_student_post:
+            await create_submission_card(session, submission)
+    kind: NotificationKind = "submission_approved" if is_approval else "submission_redo"
+    await notify_student(session, actor, kind, submission)
     invalidate_review_queues(session, submission.class_id, teacher_ids)
 
 
-async def apply_approval(session: AsyncSession, submission: Submission) -> None:
-    result = await session.execute(LOCK_MISSION_VALUE_ID, {"mission_id": submission.mission_id})
-    await award_patches(session, result.scalar_one(), submission)
-    if submission.share_on_mural and await can_student_post(session, submission):
-        await create_submission_card(session, submission)
-
-
-async def can_student_post(session: AsyncSession, submission: Submission) -> bool:
-    parameters = {"class_id": submission.class_id, "student_id": submission.student_id}
-    return await session.scalar(SELECT_UNMUTED_MEMBER, parameters) is not None
-
-
-async def notify_student(session: AsyncSession, submission: Submission) -> None:
+async def notify_student(
+    session: AsyncSession, actor: Actor, kind: NotificationKind, submission: Submission
+) -> None:
     await notify_users(
         session,
-        "submission_approved" if submission.status == "approved" else "submission_redo",
+        kind,
         [submission.student_id],
-        sender_id=submission.reviewed_by,
+        sender_id=actor.id,
         class_id=submission.class_id,
         release_id=submission.release_id,
         submission_id=submission.id,

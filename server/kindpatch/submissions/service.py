@@ -12,6 +12,8 @@ from kindpatch.classes.permissions import require_writable_class
 from kindpatch.core.errors import ConflictError, ForbiddenError, NotFoundError
 from kindpatch.core.events import get_user_room, queue_event
 from kindpatch.core.models import get_current_time
+from kindpatch.core.records import insert_record
+from kindpatch.core.rows import execute_statement
 from kindpatch.journey.models import Mission
 from kindpatch.media.attachments import get_attachable_media
 from kindpatch.notifications.delivery import notify_users
@@ -62,7 +64,7 @@ async def create_submission(
 ) -> None:
     require_student(actor)
     parameters = actor.get_parameters(release_id=body.release_id)
-    release = (await session.execute(SELECT_RELEASE_STATE, parameters)).first()
+    release = (await execute_statement(session, SELECT_RELEASE_STATE, parameters)).first()
     if release is None:
         raise NotFoundError("mission")
     await require_writable_class(session, actor, release.class_id)
@@ -71,7 +73,9 @@ async def create_submission(
     validate_proof(release.proof_types, body.text, media)
 
     received_at = get_current_time()
-    submission = Submission(
+    submission = await insert_record(
+        session,
+        Submission,
         id=submission_id,
         release_id=body.release_id,
         mission_id=release.mission_id,
@@ -85,8 +89,6 @@ async def create_submission(
         queued_at=clamp_queued_at(body.queued_at or received_at, release.opens_at, received_at),
         submitted_at=received_at,
     )
-    session.add(submission)
-    await session.flush()
     await notify_teachers(session, submission, release.teacher_ids)
 
 

@@ -9,10 +9,9 @@ from sqlalchemy.orm import aliased
 from kindpatch.classes.members import list_teacher_ids
 from kindpatch.classes.models import ClassMember, SchoolClass
 from kindpatch.core.database import Database
-from kindpatch.notifications.delivery import notify_users
 from kindpatch.releases.models import Release
 from kindpatch.submissions.models import Submission
-from kindpatch.submissions.service import invalidate_review_queues
+from kindpatch.submissions.service import notify_teachers
 
 ArchivedClass = aliased(SchoolClass, name="archived_class")
 
@@ -32,7 +31,7 @@ TRANSFER_SUBMISSIONS = (
     )
     # The student agreed to share with the earlier class only.
     .values(class_id=Release.class_id, release_id=Release.id, share_on_mural=False)
-    .returning(Submission.id, Submission.student_id, Submission.class_id, Submission.release_id)
+    .returning(Submission)
     .execution_options(synchronize_session=False)
 )
 
@@ -40,15 +39,6 @@ TRANSFER_SUBMISSIONS = (
 async def transfer_archived_submissions(database: Database) -> None:
     """Give each such submission to an active class of the student that has its mission open."""
     async with database.begin_transaction() as session:
-        for submission in await session.execute(TRANSFER_SUBMISSIONS):
+        for submission in await session.scalars(TRANSFER_SUBMISSIONS):
             teacher_ids = await list_teacher_ids(session, submission.class_id)
-            await notify_users(
-                session,
-                "submission_received",
-                teacher_ids,
-                sender_id=submission.student_id,
-                class_id=submission.class_id,
-                release_id=submission.release_id,
-                submission_id=submission.id,
-            )
-            invalidate_review_queues(session, submission.class_id, teacher_ids)
+            await notify_teachers(session, submission, teacher_ids)
