@@ -1,3 +1,5 @@
+import gc
+
 pytest_plugins = [
     "tests.support.application",
     "tests.support.invites",
@@ -9,3 +11,6 @@ pytest_plugins = [
     "tests.support.sockets",
     "tests.support.statements",
 ]
+
+# With the default thresholds, collections take a sixth of the suite's CPU time.
+gc.set_threshold(50_000, 10, 100)

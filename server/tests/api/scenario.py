@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from typing import Any
 
 from fastapi import FastAPI
+from sqlalchemy import text
 
 from kindpatch.auth.reset_codes import create_reset_code
 from kindpatch.auth.sessions import start_session
@@ -23,7 +24,7 @@ class Scenario:
     app: FastAPI
     values: dict[str, Any]
     tokens: dict[str, str]
-    rows_by_table: dict
+    insert_script: str
 
     def get_headers(self, actor_name):
         is_anonymous = actor_name == "anonymous"
@@ -35,8 +36,9 @@ class Scenario:
     async def restore_records(self):
         async with self.app.state.database.write_engine.begin() as connection:
             await delete_all_rows(connection)
-            for table, rows in self.rows_by_table.items():
-                await connection.execute(table.insert(), rows)
+            await connection.exec_driver_sql(
+                self.insert_script, execution_options={"no_parameters": True}
+            )
         write_media_files(self.app.state.settings.media_directory, self.values["key"], PHOTO)
 
 
@@ -112,13 +114,20 @@ async def create_scenario(app):
         "code": invite.code,
         "reset_code": reset_code.code,
     }
-    return Scenario(app, values, tokens, await read_all_rows(database))
+    return Scenario(app, values, tokens, await dump_all_rows(database))
 
 
-async def read_all_rows(database):
+async def dump_all_rows(database):
+    """Return SQL that inserts the current rows. It runs in one round trip."""
+    statements = []
     async with database.read_engine.connect() as connection:
-        rows_by_table = {
-            table: [row._asdict() for row in await connection.execute(table.select())]
-            for table in Base.metadata.sorted_tables
-        }
-    return {table: rows for table, rows in rows_by_table.items() if rows}
+        for table in Base.metadata.sorted_tables:
+            rows = await connection.scalar(
+                text(f"SELECT quote_literal(json_agg(record)) FROM {table.name} AS record")
+            )
+            if rows:
+                statements.append(
+                    f"INSERT INTO {table.name}"
+                    f" SELECT * FROM json_populate_recordset(NULL::{table.name}, {rows})"
+                )
+    return "; ".join(statements)

@@ -7,6 +7,8 @@ is sent as generated, then by each actor with the ids of existing records. Each 
 
 import asyncio
 import os
+import sys
+from concurrent.futures import ThreadPoolExecutor
 
 import hypothesis
 import pytest
@@ -122,14 +124,21 @@ def http_session():
         yield session
 
 
+@pytest.fixture(scope="module")
+def untraced_executor():
+    """A thread without coverage's tracer, which would only slow Schemathesis down."""
+    with ThreadPoolExecutor(1, initializer=sys.settrace, initargs=[None]) as executor:
+        yield executor
+
+
 @pytest.mark.parametrize("route", ROUTES, ids=str)
 async def test_responses_match_the_schema_and_are_never_5xx(
-    scenario, server_url, http_session, route, record_property
+    scenario, server_url, http_session, untraced_executor, route, record_property
 ):
     loop = asyncio.get_running_loop()
 
-    status_codes = await asyncio.to_thread(
-        fuzz_route, route, scenario, server_url, http_session, loop
+    status_codes = await loop.run_in_executor(
+        untraced_executor, fuzz_route, route, scenario, server_url, http_session, loop
     )
 
     record_property("request_count", len(status_codes))

@@ -19,8 +19,9 @@ def installed_program(tmp_path):
     """Install the wheel offline: its dependencies come from this environment's site-packages."""
     run_program("poetry", "build", "--format=wheel", f"--output={tmp_path}", cwd=SERVER_DIRECTORY)
     [wheel_path] = tmp_path.glob("*.whl")
-    run_program(sys.executable, "-m", "venv", tmp_path / "venv")
-    run_program(tmp_path / "venv/bin/pip", "install", "--no-deps", "--no-index", wheel_path)
+    run_program(sys.executable, "-m", "venv", "--without-pip", tmp_path / "venv")
+    pip_command = (sys.executable, "-m", "pip", f"--python={tmp_path / 'venv'}")
+    run_program(*pip_command, "install", "--no-deps", "--no-index", wheel_path)
     # Python does not process the .pth files there, so the checkout stays off the path.
     [site_directory] = tmp_path.glob("venv/lib/*/site-packages")
     (site_directory / "dependencies.pth").write_text(sysconfig.get_path("purelib"))

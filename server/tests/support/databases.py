@@ -20,6 +20,8 @@ def create_temporary_database() -> Iterator[str]:
     database_name = f"kindpatch_test_{uuid4().hex}"
     with psycopg.connect(maintenance_url, autocommit=True) as connection:
         connection.execute(f"CREATE DATABASE {database_name}")
+        # No test crashes PostgreSQL, so a commit need not wait for the disk.
+        connection.execute(f"ALTER DATABASE {database_name} SET synchronous_commit = off")
     try:
         yield server_url.set(database=database_name).render_as_string(hide_password=False)
     finally:
