@@ -41,7 +41,8 @@ export function ReportSheet({ target, onClose }: ReportSheetProps) {
 
 	async function reportContent(reason: Reason): Promise<void> {
 		const queueItem = await enqueue({ type: "reportContent", report: { ...target, reason } })
-		if (queueItem) showToast({ message: "Thank you for telling us. Your school will take a look." })
+		// The report can still be queued, or have no recipient, so this promises no response.
+		if (queueItem) showToast({ message: "Thank you. Please also tell a grown-up you trust." })
 	}
 
 	return (
