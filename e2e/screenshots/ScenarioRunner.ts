@@ -1,10 +1,13 @@
 import type { Browser, Page, Request } from "@playwright/test"
 import testLogins from "../../dev/testLogins.json"
+import { createRecordStore } from "../../services/storage/recordStore"
+import { createMemoryStorage } from "../../tests/support/memoryDevice"
+import { ApiClient } from "../support/ApiClient"
 import { School } from "../support/School"
 import type { TestServer } from "../support/TestServer"
-import { test as base, expect, PHONE_OPTIONS, signIn } from "../support/fixtures"
+import { test as base, expect, PHONE_OPTIONS } from "../support/fixtures"
 import { SQL_BY_STATE } from "./dataSets"
-import { clearUserStorage, waitForStableDom } from "./pageScripts"
+import { isContentLoaded, resetStorage, waitForStableDom } from "./pageScripts"
 import { ROUTE_HANDLERS } from "./requestStates"
 import type { Login, Scenario, State } from "./scenario"
 
@@ -44,10 +47,9 @@ export class ScenarioRunner {
 		await page.emulateMedia({ colorScheme: "light" })
 		await page.setViewportSize(PHONE_VIEWPORT)
 		await this.startApp(page)
+		if (scenario.heldRequestPattern) await this.holdRequests(page, scenario.heldRequestPattern)
 		await scenario.open?.(page, backend)
-		if (state !== "loading") {
-			await expect(page.getByLabel(/^Loading/).filter({ visible: true })).toHaveCount(0)
-		}
+		if (state !== "loading") await page.waitForFunction(isContentLoaded)
 		await this.waitUntilIdle(page)
 		if (state === "offline") await page.context().setOffline(true)
 		return page
@@ -79,25 +81,41 @@ export class ScenarioRunner {
 		await this.closePage()
 		const context = await this.browser.newContext({ ...PHONE_OPTIONS, reducedMotion: "reduce" })
 		const page = await context.newPage()
-		await page.addInitScript(clearUserStorage)
+		await page.addInitScript(resetStorage, user ? await this.createCredentialRows(user) : [])
 		page.on("request", (request) => {
 			if (["xhr", "fetch"].includes(request.resourceType())) this.pendingRequests.add(request)
 		})
 		page.on("requestfinished", (request) => this.pendingRequests.delete(request))
 		page.on("requestfailed", (request) => this.pendingRequests.delete(request))
-		if (user) {
-			await this.startApp(page)
-			await signIn(page, getTestLogin(user))
-		}
 		this.session = { user, page }
 		return page
+	}
+
+	/** Returns the storage rows that the app saves when `user` signs in. */
+	private async createCredentialRows(user: Login): Promise<[string, string][]> {
+		const { email, password } = getTestLogin(user)
+		const credentials = await new ApiClient(this.server.url).send("post", "/auth/login", {
+			body: { email, password },
+		})
+		const storage = createMemoryStorage()
+		await createRecordStore(storage, "credentials").save("current", credentials)
+		return [...storage.rows]
 	}
 
 	private async startApp(page: Page): Promise<void> {
 		const query = new URLSearchParams({ api: this.server.url })
 		await page.goto(`${this.previewUrl.href}?${query}`, { waitUntil: "commit" })
 		this.pendingRequests.clear()
-		await page.getByRole("heading").first().waitFor()
+		// Checked on every frame. A locator would sleep for up to 500 ms between checks.
+		await page.waitForFunction(() => document.querySelector("[role=heading]"))
+	}
+
+	/** Intercepts the requests whose pathname matches `pattern`, and never answers them. */
+	private async holdRequests(page: Page, pattern: RegExp): Promise<void> {
+		await page.route(
+			({ pathname }) => pattern.test(pathname),
+			(route) => void this.pendingRequests.delete(route.request()),
+		)
 	}
 
 	private async interceptRequests(page: Page, scenario: Scenario, state: State): Promise<void> {

@@ -32,3 +32,19 @@ export function openFromTab(tabName: Name, ...buttonNames: Name[]) {
 		await pressButtons(page, ...buttonNames)
 	}
 }
+
+export async function fillField(page: Page, label: string, text: string): Promise<void> {
+	await page.getByLabel(label, { exact: true }).fill(text)
+}
+
+/** Answers every later request that matches `urlPattern`, until the scenario ends. */
+export async function respondWith(
+	page: Page,
+	urlPattern: string,
+	status: number,
+	json: object,
+): Promise<void> {
+	await page.route(urlPattern, (route) =>
+		route.fulfill({ status, json, headers: { "Access-Control-Allow-Origin": "*" } }),
+	)
+}

@@ -16,11 +16,16 @@ export async function waitForStableDom(): Promise<void> {
 	observer.disconnect()
 }
 
-/** Removes cached reads, drafts and queued writes, and keeps the user signed in. */
-export function clearUserStorage(): void {
-	for (const key of Object.keys(localStorage)) {
-		if (!key.includes("credentials")) localStorage.removeItem(key)
-	}
+export function isContentLoaded(): boolean {
+	return [...document.querySelectorAll("[aria-label^=Loading]")].every(
+		(indicator) => !indicator.checkVisibility({ visibilityProperty: true }),
+	)
+}
+
+/** Leaves only `rows` in storage, which removes cached reads, drafts and queued writes. */
+export function resetStorage(rows: [key: string, value: string][]): void {
+	localStorage.clear()
+	for (const [key, value] of rows) localStorage.setItem(key, value)
 }
 
 interface Hook {

@@ -4,6 +4,7 @@ import type { State } from "./scenario"
 function removeListItems(body: unknown): unknown {
 	return JSON.parse(JSON.stringify(body), (key, value) => {
 		if (key === "nextCursor") return null
+		if (key === "unreadCount") return 0
 		return Array.isArray(value) ? [] : value
 	})
 }

@@ -30,6 +30,8 @@ export interface Scenario {
 	states?: Exclude<State, "content">[]
 	/** The pathnames of the GET requests that `loading`, `empty` and `error` intercept. */
 	requestPattern?: RegExp
+	/** The pathnames of requests that `open` starts and that get no answer, such as an upload. */
+	heldRequestPattern?: RegExp
 	/** Runs before the app starts. The demo school is reloaded for the next scenario. */
 	changeData?(backend: Backend): Promise<unknown>
 	/** The taps from the user's first screen. `long` appends to names, so match their start. */

@@ -1,10 +1,10 @@
 import type { Page } from "@playwright/test"
-import { pressButtons } from "../actions"
+import { fillField, pressButtons, respondWith } from "../actions"
 import type { Backend, Scenario } from "../scenario"
 
 async function enterInviteCode(page: Page, code: string): Promise<void> {
 	await pressButtons(page, "I have an invite code")
-	await page.getByLabel("Invite code", { exact: true }).fill(code)
+	await fillField(page, "Invite code", code)
 	await pressButtons(page, "Continue")
 }
 
@@ -21,14 +21,45 @@ export const signedOutScenarios: Scenario[] = [
 	{
 		name: "sign-in-refused",
 		async open(page) {
-			await page.getByLabel("E-mail", { exact: true }).fill("nobody@school.example")
-			await page.getByLabel("Password", { exact: true }).fill("a wrong password")
+			await fillField(page, "E-mail", "nobody@school.example")
+			await fillField(page, "Password", "a wrong password")
 			await pressButtons(page, "Sign in")
 			await page.getByRole("alert").waitFor()
+		},
+	},
+	{ name: "sign-in-invalid", open: (page) => pressButtons(page, "Sign in") },
+	{
+		name: "sign-in-expired",
+		user: "maya",
+		async open(page) {
+			await respondWith(page, "**/me", 401, { code: "unauthorized", message: "Sign in again." })
+			await page.reload()
+			await page.getByText("Please sign in again").waitFor()
+		},
+	},
+	{
+		name: "recovery",
+		user: "maya",
+		async open(page) {
+			await respondWith(page, "**/posts?*", 200, { items: [null] })
+			await page.reload()
+			await page.getByRole("button", { name: "Start again" }).waitFor()
 		},
 	},
 	{ name: "invite-code", open: (page) => pressButtons(page, "I have an invite code") },
 	{ name: "invite-code-refused", open: (page) => enterInviteCode(page, "ABCD-EFGH-JKMN") },
 	{ name: "invite-account", states: ["long"], open: openInviteAccountForm },
 	{ name: "reset-password", open: (page) => pressButtons(page, "Forgot your password?") },
+	{
+		name: "reset-password-refused",
+		async open(page) {
+			await pressButtons(page, "Forgot your password?")
+			await fillField(page, "Your e-mail", "maya@school.example")
+			await pressButtons(page, "Send me a code")
+			await fillField(page, "Reset code", "ABCD-EFGH-JKMN")
+			await fillField(page, "New password", "a new password")
+			await pressButtons(page, "Save and sign in")
+			await page.getByRole("alert").waitFor()
+		},
+	},
 ]
