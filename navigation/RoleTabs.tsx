@@ -29,6 +29,7 @@ export function RoleTabs() {
 			{role === "student" ? <StudentSync /> : <StaffSync />}
 			<Tabs.Navigator
 				initialRouteName={role === "coordinator" ? "Admin" : undefined}
+				backBehavior="initialRoute"
 				tabBar={(props) => <TabBar {...props} />}
 				screenOptions={{ headerShown: false }}
 			>

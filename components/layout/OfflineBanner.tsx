@@ -1,6 +1,6 @@
 import { countDaysFromToday, formatDate, formatTime } from "../../helpers/dates"
 import { spacing } from "../../helpers/theme"
-import { useAnnouncement } from "../../hooks/useAnnouncement"
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout"
 import { useIsOnline, useSession } from "../../hooks/useSession"
 import { createThemedStyles } from "../../hooks/useTheme"
 import { Icon } from "../ui/Icon"
@@ -9,18 +9,18 @@ import { Text } from "../ui/Text"
 
 function describeSaveTime(savedAt: number): string {
 	const isToday = countDaysFromToday(savedAt) === 0
-	return `showing what was saved ${isToday ? `at ${formatTime(savedAt)}` : `on ${formatDate(savedAt)}`}`
+	return isToday ? `at ${formatTime(savedAt)}` : `on ${formatDate(savedAt)}`
 }
 
 export function OfflineBanner() {
 	const styles = useStyles()
 	const isOnline = useIsOnline()
 	const savedAt = useSession().cache.getLastSaveTime()
-	useAnnouncement(isOnline ? undefined : "Offline")
+	const prefix = useIsCompactLayout() ? "saved" : "showing what was saved"
 	if (isOnline) return null
 	return (
 		<Row role="status" style={styles.banner}>
-			<Icon name="cloud-offline" size={18} color="onInverseSurface" />
+			<Icon name="cloud-offline" size={18} color="onInverseSurface" isInline />
 			<Text
 				variant="small"
 				color="onInverseSurface"
@@ -35,7 +35,7 @@ export function OfflineBanner() {
 				>
 					Offline
 				</Text>
-				{savedAt !== undefined && ` · ${describeSaveTime(savedAt)}`}
+				{savedAt !== undefined && ` · ${prefix} ${describeSaveTime(savedAt)}`}
 			</Text>
 		</Row>
 	)

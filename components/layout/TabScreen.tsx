@@ -47,14 +47,13 @@ export function ClassTabScreen({ title, actions, children }: ClassTabScreenProps
 
 /** Content of the active class, with the archived and no-class states. */
 export function ClassContent({ children }: ClassContentProps) {
-	const styles = useStyles()
 	const activeClass = useActiveClass()
 	return (
 		<>
 			{activeClass?.archived && (
-				<View style={styles.toolbar}>
+				<Toolbar>
 					<ArchivedNotice />
-				</View>
+				</Toolbar>
 			)}
 			{activeClass ? (
 				<Fragment key={activeClass.id}>{children(activeClass)}</Fragment>
@@ -97,5 +96,13 @@ function NoClass() {
 
 const useStyles = createThemedStyles(({ colors }) => ({
 	screen: { flex: 1, backgroundColor: colors.background },
-	toolbar: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.md },
+	// Covers half of the list's top padding, so that scrolled rows stop short of the controls.
+	toolbar: {
+		zIndex: 1,
+		gap: spacing.sm,
+		marginBottom: -spacing.xs,
+		padding: spacing.md,
+		paddingBottom: spacing.xs,
+		backgroundColor: colors.background,
+	},
 }))

@@ -1,7 +1,7 @@
 import { View } from "react-native"
 import { formatTimeAgo } from "../../helpers/dates"
 import { describeNotification, type InboxItem } from "../../helpers/notifications"
-import { radius } from "../../helpers/theme"
+import { radius, spacing } from "../../helpers/theme"
 import { useClassSelection } from "../../hooks/useActiveClass"
 import { createThemedStyles } from "../../hooks/useTheme"
 import { Card } from "../ui/Card"
@@ -27,14 +27,24 @@ export function InboxRow({ item, isUnread, onPress }: InboxRowProps) {
 			style={[styles.row, isUnread && styles.unread]}
 		>
 			<NotificationSummary item={item} caption={caption} />
-			<View style={[styles.dot, isUnread && styles.unreadDot]} />
+			{isUnread && <View style={styles.unreadDot} />}
 		</Card>
 	)
 }
 
 const useStyles = createThemedStyles(({ colors, accents }) => ({
-	row: { flexDirection: "row", alignItems: "center" },
+	row: { flexDirection: "row", alignItems: "flex-start" },
 	unread: { borderColor: accents.rose.fill },
-	dot: { width: 12, height: 12, borderRadius: radius.pill },
-	unreadDot: { backgroundColor: colors.primary },
+	// On the corner of the icon tile.
+	unreadDot: {
+		position: "absolute",
+		top: spacing.sm,
+		left: spacing.sm,
+		width: 16,
+		height: 16,
+		borderRadius: radius.pill,
+		borderWidth: 2,
+		borderColor: colors.surface,
+		backgroundColor: colors.primary,
+	},
 }))

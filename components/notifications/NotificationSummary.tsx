@@ -8,7 +8,7 @@ import { Text } from "../ui/Text"
 interface NotificationSummaryProps {
 	item: InboxItem
 	caption?: string
-	/** Limits title and detail to one line each. */
+	/** Keeps it to the height of a banner. */
 	isCompact?: boolean
 }
 
@@ -26,6 +26,7 @@ const TILES: Record<InboxItem["kind"], { icon: IconName; accent: AccentName }> =
 /** The icon and text of a notification, for a parent that lays its children out in a row. */
 export function NotificationSummary({ item, caption, isCompact }: NotificationSummaryProps) {
 	const { title, detail } = describeNotification(item)
+	const maxFontSizeMultiplier = isCompact ? 1.4 : 2
 	return (
 		<>
 			<IconTile {...TILES[item.kind]} size={isCompact ? 36 : 44} />
@@ -33,11 +34,17 @@ export function NotificationSummary({ item, caption, isCompact }: NotificationSu
 				<Text
 					variant={isCompact ? "small" : "body"}
 					weight="extraBold"
-					numberOfLines={isCompact ? 1 : undefined}
+					numberOfLines={isCompact ? 2 : undefined}
+					maxFontSizeMultiplier={maxFontSizeMultiplier}
 				>
 					{title}
 				</Text>
-				<Text variant="small" color="textMuted" numberOfLines={isCompact ? 1 : 2}>
+				<Text
+					variant="small"
+					color="textMuted"
+					numberOfLines={isCompact ? 1 : 2}
+					maxFontSizeMultiplier={maxFontSizeMultiplier}
+				>
 					{detail}
 				</Text>
 				{!!caption && (

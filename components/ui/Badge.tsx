@@ -21,7 +21,7 @@ export function Badge({ label, accent = "neutral", icon, spokenLabel, isLarge }:
 			style={[styles.badge, isLarge && styles.large, { backgroundColor }]}
 			{...(spokenLabel && { accessible: true, role: "img", "aria-label": spokenLabel })}
 		>
-			{icon && <Icon name={icon} size={isLarge ? 16 : 13} accent={accent} />}
+			{icon && <Icon name={icon} size={isLarge ? 16 : 13} accent={accent} isInline />}
 			<Text
 				variant={isLarge ? "small" : "caption"}
 				weight="extraBold"

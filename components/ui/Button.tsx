@@ -53,7 +53,7 @@ export function Button({
 			{...props}
 		>
 			{isLoading && <ActivityIndicator color={colors[color]} aria-hidden />}
-			{!isLoading && icon && <Icon name={icon} color={color} size={isCompact ? 18 : 20} />}
+			{!isLoading && icon && <Icon name={icon} color={color} size={isCompact ? 18 : 20} isInline />}
 			<Text
 				variant={isCompact ? "small" : "body"}
 				weight="extraBold"
@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
 		gap: spacing.xs,
 		minHeight: sizes.button,
 		paddingHorizontal: spacing.md,
-		paddingVertical: spacing.xxs,
+		paddingVertical: spacing.xs,
 		borderRadius: radius.button,
 	},
 	compact: { minHeight: sizes.touchTarget, borderRadius: radius.input },

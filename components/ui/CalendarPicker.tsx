@@ -169,7 +169,11 @@ const styles = StyleSheet.create({
 	titleButton: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.xxs },
 	title: { flexShrink: 1 },
 	// Seven touch targets fit a 320-point screen only by reaching into the sheet's padding.
-	dayGrid: { marginHorizontal: -18 },
+	dayGrid: {
+		alignSelf: "center",
+		width: "100%",
+		minWidth: WEEKDAY_LABELS.length * sizes.touchTarget,
+	},
 	row: { flexDirection: "row" },
 	weekdays: { alignItems: "center", height: WEEKDAY_ROW_HEIGHT },
 	weekday: { flex: 1 },

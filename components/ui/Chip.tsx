@@ -26,7 +26,7 @@ export function Chip({ label, onPress, icon, isSelected, selectionRole = "radio"
 			onPress={onPress}
 			style={[styles.chip, isSelected && styles.selected]}
 		>
-			{icon && <Icon name={icon} size={16} color={color} />}
+			{icon && <Icon name={icon} size={16} color={color} isInline />}
 			<Text variant="small" weight="extraBold" color={color} numberOfLines={1} style={styles.label}>
 				{label}
 			</Text>

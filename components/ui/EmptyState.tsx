@@ -1,6 +1,7 @@
 import Ionicons from "@expo/vector-icons/Ionicons"
 import { useWindowDimensions, View } from "react-native"
 import { radius, spacing, type AccentName } from "../../helpers/theme"
+import { useAnnouncement } from "../../hooks/useAnnouncement"
 import { createThemedStyles, useTheme } from "../../hooks/useTheme"
 import { Button } from "./Button"
 import type { IconName } from "./Icon"
@@ -15,19 +16,38 @@ export interface EmptyStateProps {
 	accent?: AccentName
 	title: string
 	message?: string
+	/** Announces `title`, and leaves out the cheerful decorations. */
+	isFailure?: boolean
 	action?: { label: string; icon?: IconName; onPress: () => void }
 }
 
-export function EmptyState({ icon, accent = "sky", title, message, action }: EmptyStateProps) {
+export function EmptyState({
+	icon,
+	accent = "sky",
+	title,
+	message,
+	isFailure,
+	action,
+}: EmptyStateProps) {
 	const styles = useStyles()
 	const { accents } = useTheme()
 	const { fontScale } = useWindowDimensions()
+	useAnnouncement(isFailure ? title : undefined)
 	return (
 		<View style={styles.container}>
 			<View aria-hidden style={styles.halo}>
 				<Patch icon={icon} accent={accent} size={112} />
-				<Ionicons name="sparkles" size={34} color={accents.amber.fill} style={styles.sparkles} />
-				<Ionicons name="heart" size={22} color={accents.rose.fill} style={styles.heart} />
+				{!isFailure && (
+					<>
+						<Ionicons
+							name="sparkles"
+							size={34}
+							color={accents.amber.fill}
+							style={styles.sparkles}
+						/>
+						<Ionicons name="heart" size={22} color={accents.rose.fill} style={styles.heart} />
+					</>
+				)}
 			</View>
 			<Text role="heading" variant="subtitle" align="center">
 				{title}

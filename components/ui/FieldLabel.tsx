@@ -12,5 +12,5 @@ export function FieldLabel({ label }: { label: string }) {
 }
 
 const styles = StyleSheet.create({
-	label: { paddingHorizontal: spacing.xxs, paddingBottom: spacing.xxs },
+	label: { paddingBottom: spacing.xxs },
 })

@@ -10,13 +10,21 @@ interface NoticeProps {
 	message: string
 	accent?: AccentName
 	icon?: IconName
+	/** For a notice that reports the result of an action. */
+	isAnnounced?: boolean
 }
 
-export function Notice({ message, accent = "sky", icon = "information-circle" }: NoticeProps) {
+export function Notice({
+	message,
+	accent = "sky",
+	icon = "information-circle",
+	isAnnounced,
+}: NoticeProps) {
 	const backgroundColor = useTheme().accents[accent].container
+	useAnnouncement(isAnnounced ? message : undefined)
 	return (
 		<Row role={accent === "red" ? "alert" : undefined} style={[styles.notice, { backgroundColor }]}>
-			<Icon name={icon} size={20} accent={accent} />
+			<Icon name={icon} size={20} accent={accent} isInline />
 			<Text variant="small" weight="bold" accent={accent} style={styles.message}>
 				{message}
 			</Text>
@@ -26,8 +34,7 @@ export function Notice({ message, accent = "sky", icon = "information-circle" }:
 
 /** Announces `message`, and renders nothing without one. */
 export function ErrorNotice({ message }: { message: string | undefined }) {
-	useAnnouncement(message)
-	return message ? <Notice message={message} accent="red" icon="alert-circle" /> : null
+	return message ? <Notice message={message} accent="red" icon="alert-circle" isAnnounced /> : null
 }
 
 const styles = StyleSheet.create({

@@ -9,6 +9,7 @@ import {
 	type ViewStyle,
 } from "react-native"
 import { Portal } from "react-native-paper"
+import Animated, { FadeIn } from "react-native-reanimated"
 import { useAnnouncement } from "../../hooks/useAnnouncement"
 import { useHasOpenOverlay, useOverlayRegistration } from "../../hooks/useOpenOverlays"
 import { createThemedStyles } from "../../hooks/useTheme"
@@ -48,10 +49,12 @@ export function Overlay({ label, onClose, style, children }: OverlayProps) {
 				aria-modal
 				aria-label={label}
 				onAccessibilityEscape={onClose}
-				style={[styles.fill, style]}
+				style={[StyleSheet.absoluteFill, style]}
 			>
 				{/* Screen readers use the Close or Cancel button that every overlay has. */}
-				<Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+				<Animated.View entering={FadeIn.duration(200)} style={StyleSheet.absoluteFill}>
+					<Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+				</Animated.View>
 				{children}
 			</View>
 		</Portal>
@@ -75,6 +78,5 @@ export function OverlayBackground({ children }: { children: ReactNode }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-	fill: { position: "absolute", inset: 0 },
-	backdrop: { position: "absolute", inset: 0, backgroundColor: colors.backdrop },
+	backdrop: { flex: 1, backgroundColor: colors.backdrop },
 }))

@@ -35,6 +35,7 @@ export function QueryContent<Data>({ query, skeleton, children }: QueryContentPr
 		<ScrollView contentContainerStyle={styles.content}>
 			<EmptyState
 				{...describeFailure(query.error, isOnline)}
+				isFailure
 				action={{ label: "Retry", icon: "refresh", onPress: query.refresh }}
 			/>
 		</ScrollView>

@@ -27,7 +27,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
 				autoCapitalize="none"
 				autoCorrect={false}
 				returnKeyType="search"
-				maxFontSizeMultiplier={2}
+				maxFontSizeMultiplier={1.5}
 				style={styles.input}
 			/>
 			{!!value && (

@@ -15,7 +15,7 @@ export function SectionHeader({ title, detail, icon, accent }: SectionHeaderProp
 	return (
 		<Row wrap style={styles.row}>
 			<Row style={styles.heading}>
-				{icon && <Icon name={icon} size={18} accent={accent} />}
+				{icon && <Icon name={icon} size={18} accent={accent} isInline />}
 				<Text role="heading" variant="subtitle" accent={accent} style={styles.title}>
 					{title}
 				</Text>

@@ -114,7 +114,7 @@ const useStyles = createThemedStyles(({ colors, accents }) => ({
 		paddingLeft: spacing.lg,
 	},
 	title: { flex: 1 },
-	content: { gap: spacing.xs, paddingHorizontal: spacing.lg },
+	content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 	lastSection: { paddingBottom: spacing.lg },
 	footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 }))

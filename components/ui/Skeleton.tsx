@@ -1,15 +1,23 @@
 import { View } from "react-native"
+import Animated, { useReducedMotion, type CSSAnimationProperties } from "react-native-reanimated"
 import { radius, spacing } from "../../helpers/theme"
 import { createThemedStyles } from "../../hooks/useTheme"
 import { Card } from "./Card"
 import { Column, Row } from "./Stack"
 
 const CARD_SHAPES = {
-	rows: { cardCount: 6, bodyHeight: 0 },
-	cards: { cardCount: 4, bodyHeight: 24 },
-	media: { cardCount: 2, bodyHeight: 180 },
+	rows: { cardCount: 9, bodyHeight: 0 },
+	cards: { cardCount: 6, bodyHeight: 24 },
+	media: { cardCount: 3, bodyHeight: 180 },
 }
 const PATH_NODE_OFFSETS = ["22%", "52%", "16%", "48%", "22%"] as const
+
+const PULSE: CSSAnimationProperties = {
+	animationName: { to: { opacity: 0.55 } },
+	animationDuration: 900,
+	animationDirection: "alternate",
+	animationIterationCount: "infinite",
+}
 
 export type SkeletonShape = keyof typeof CARD_SHAPES | "path"
 
@@ -48,10 +56,17 @@ function SkeletonCards({ cardCount, bodyHeight }: { cardCount: number; bodyHeigh
 }
 
 export function Skeleton({ shape }: { shape: SkeletonShape }) {
+	const styles = useStyles()
+	const isMotionReduced = useReducedMotion()
 	return (
-		<View accessible role="progressbar" aria-label="Loading" style={useStyles().container}>
+		<Animated.View
+			accessible
+			role="progressbar"
+			aria-label="Loading"
+			style={[styles.container, !isMotionReduced && PULSE]}
+		>
 			{shape === "path" ? <SkeletonPath /> : <SkeletonCards {...CARD_SHAPES[shape]} />}
-		</View>
+		</Animated.View>
 	)
 }
 

@@ -3,6 +3,7 @@ import { StyleSheet, View, type TextInput as NativeTextInput } from "react-nativ
 import { TextInput, type TextInputProps } from "react-native-paper"
 import { countCharacters, formatNumber } from "../../helpers/text"
 import { radius, sizes, spacing } from "../../helpers/theme"
+import { useTheme } from "../../hooks/useTheme"
 import { FieldLabel } from "./FieldLabel"
 import { FieldMessage } from "./FieldMessage"
 import { IconButton } from "./IconButton"
@@ -36,6 +37,7 @@ export function TextField({
 	contentStyle,
 	...props
 }: TextFieldProps) {
+	const { accents } = useTheme()
 	const [isRevealed, setIsRevealed] = useState(false)
 	const characterCount = countCharacters(value)
 	const hasCounter = !!characterLimit && characterCount >= characterLimit * COUNTER_THRESHOLD
@@ -53,6 +55,8 @@ export function TextField({
 					error={!!error}
 					multiline={multiline}
 					maxFontSizeMultiplier={2}
+					// The primary colour is too close to the error colour to mark focus.
+					activeOutlineColor={accents.sky.text}
 					outlineStyle={styles.outline}
 					contentStyle={[
 						styles.input,
@@ -103,7 +107,7 @@ const styles = StyleSheet.create({
 		paddingBottom: spacing.sm,
 	},
 	multiline: { minHeight: 96 },
-	password: { paddingRight: sizes.touchTarget + spacing.xs },
+	password: { marginRight: spacing.xl },
 	revealButton: { position: "absolute", top: 0, right: spacing.xxs, bottom: 0 },
-	counter: { marginLeft: "auto", paddingTop: spacing.xxs, paddingRight: spacing.xxs },
+	counter: { marginLeft: "auto", paddingTop: spacing.xxs },
 })

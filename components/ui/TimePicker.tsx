@@ -1,7 +1,9 @@
 import dayjs from "dayjs"
-import { StyleSheet, View } from "react-native"
+import { View } from "react-native"
 import { formatTime } from "../../helpers/dates"
+import { radius } from "../../helpers/theme"
 import { useAnnouncement } from "../../hooks/useAnnouncement"
+import { createThemedStyles } from "../../hooks/useTheme"
 import { FieldLabel } from "./FieldLabel"
 import { IconButton } from "./IconButton"
 import { PickerCell } from "./PickerCell"
@@ -27,22 +29,25 @@ interface NumberGridProps {
 }
 
 function NumberGrid({ title, rows, value, onChange }: NumberGridProps) {
+	const styles = useStyles()
 	return (
 		<View role="radiogroup" aria-label={title}>
 			<FieldLabel label={title} />
-			{rows.map((numbers, rowIndex) => (
-				<View key={rowIndex} style={styles.row}>
-					{numbers.map((number) => (
-						<PickerCell
-							key={number}
-							label={String(number).padStart(2, "0")}
-							spokenLabel={`${title} ${number}`}
-							isSelected={number === value}
-							onPress={() => onChange(number)}
-						/>
-					))}
-				</View>
-			))}
+			<View style={styles.grid}>
+				{rows.map((numbers, rowIndex) => (
+					<View key={rowIndex} style={styles.row}>
+						{numbers.map((number) => (
+							<PickerCell
+								key={number}
+								label={String(number).padStart(2, "0")}
+								spokenLabel={`${title} ${number}`}
+								isSelected={number === value}
+								onPress={() => onChange(number)}
+							/>
+						))}
+					</View>
+				))}
+			</View>
 		</View>
 	)
 }
@@ -83,4 +88,7 @@ export function TimePicker({ value, onChange }: { value: Date; onChange: (value:
 	)
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: "row" } })
+const useStyles = createThemedStyles(({ colors }) => ({
+	grid: { borderRadius: radius.input, backgroundColor: colors.background },
+	row: { flexDirection: "row" },
+}))

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from "react"
-import { View } from "react-native"
 import { KeyboardStickyView } from "react-native-keyboard-controller"
+import Animated, { FadeInDown } from "react-native-reanimated"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { radius, sizes, spacing } from "../../helpers/theme"
 import { useAnnouncement } from "../../hooks/useAnnouncement"
@@ -34,8 +34,16 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 		<ToastContext value={setToast}>
 			{children}
 			{toast && (
-				<KeyboardStickyView style={[styles.position, { bottom: bottom + BOTTOM_OFFSET }]}>
-					<View role="status" style={[styles.toast, !toast.action && styles.inert]}>
+				<KeyboardStickyView
+					offset={{ opened: bottom }}
+					style={[styles.position, { bottom: bottom + BOTTOM_OFFSET }]}
+				>
+					<Animated.View
+						key={toast.message}
+						entering={FadeInDown.duration(160)}
+						role="status"
+						style={[styles.toast, !toast.action && styles.inert]}
+					>
 						<Text variant="small" weight="bold" color="onInverseSurface" style={styles.message}>
 							{toast.message}
 						</Text>
@@ -46,7 +54,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 								</Text>
 							</Touchable>
 						)}
-					</View>
+					</Animated.View>
 				</KeyboardStickyView>
 			)}
 		</ToastContext>

@@ -21,7 +21,7 @@ export function Touchable({ style, disabled, ...props }: TouchableProps) {
 				styles.target,
 				style,
 				pressed && styles.pressed,
-				disabled && styles.disabled,
+				disabled && !props["aria-busy"] && styles.disabled,
 			]}
 			{...props}
 		/>

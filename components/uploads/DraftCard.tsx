@@ -4,11 +4,8 @@ import { useServerAction } from "../../hooks/useServerAction"
 import { useSession } from "../../hooks/useSession"
 import type { StoredDraft } from "../../hooks/useStoredDrafts"
 import { Card } from "../ui/Card"
-import { IconButton } from "../ui/IconButton"
-import { IconTile } from "../ui/IconTile"
-import { Column, Row } from "../ui/Stack"
 import { Text } from "../ui/Text"
-import { UNSENT_THUMBNAIL_SIZE, UnsentAttachment } from "./UnsentAttachment"
+import { UnsentHeader } from "./UnsentHeader"
 
 /** A draft in full, with Discard. It does not depend on the record that the draft is for. */
 export function DraftCard({ draftKey, draft: { text, attachment } }: StoredDraft) {
@@ -22,25 +19,18 @@ export function DraftCard({ draftKey, draft: { text, attachment } }: StoredDraft
 
 	return (
 		<Card>
-			<Row gap="sm">
-				{attachment ? (
-					<UnsentAttachment media={attachment} />
-				) : (
-					<IconTile icon="create" accent="violet" size={UNSENT_THUMBNAIL_SIZE} />
-				)}
-				<Column fill gap="xxs">
-					<Text weight="extraBold">Your {getDraftNoun(draftKey)} draft</Text>
+			<UnsentHeader
+				title={`Your ${getDraftNoun(draftKey)} draft`}
+				attachment={attachment}
+				tile={{ icon: "create", accent: "violet" }}
+				status={
 					<Text variant="small" color="textMuted">
 						Only on this phone
 					</Text>
-				</Column>
-				<IconButton
-					icon="trash-outline"
-					label="Discard draft"
-					color="textMuted"
-					onPress={() => runAction(discardDraft)}
-				/>
-			</Row>
+				}
+				discardLabel="Discard draft"
+				onDiscard={() => runAction(discardDraft)}
+			/>
 			{!!text && <Text selectable>{text}</Text>}
 		</Card>
 	)

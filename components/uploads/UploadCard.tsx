@@ -7,12 +7,11 @@ import { needsAttention, useTransferProgress } from "../../hooks/useUploadQueue"
 import type { QueueItem } from "../../store/uploadQueue/slice"
 import { Button } from "../ui/Button"
 import { Card } from "../ui/Card"
-import { IconButton } from "../ui/IconButton"
-import { IconTile } from "../ui/IconTile"
+import { Notice } from "../ui/Notice"
 import { ProgressBar } from "../ui/ProgressBar"
-import { Column, Row } from "../ui/Stack"
+import { Row } from "../ui/Stack"
 import { Text } from "../ui/Text"
-import { UNSENT_THUMBNAIL_SIZE, UnsentAttachment } from "./UnsentAttachment"
+import { UnsentHeader } from "./UnsentHeader"
 import { UploadStatusBadge } from "./UploadStatusBadge"
 
 /** A queued write with its progress or failure, and Retry, Edit, Set aside and Discard. */
@@ -22,45 +21,36 @@ export function UploadCard({ item }: { item: QueueItem }) {
 	const attachment = getAttachment(item.write)
 	const { noun, detail } = describeWrite(item.write, item.id)
 	const isSending = fraction !== undefined
-	const hasFailed = item.failureMessage !== null && !isSending
+	const { failureMessage } = item
+	const hasFailed = failureMessage !== null && !isSending
 	const failedNoun = attachment && !item.mediaKey ? attachment.mediaType : noun
 	const title = hasFailed ? `Your ${failedNoun} didn’t upload` : `Your ${noun}`
+	const canSetAside = item.status === "waiting" && (!!attachment || hasFailed)
+	const canRetry = needsAttention(item) && !isSending && !item.isSuperseded
 	useAnnouncement(hasFailed ? title : undefined)
 
 	return (
 		<Card isPending={!hasFailed}>
-			<Row gap="sm">
-				{attachment ? (
-					<UnsentAttachment media={attachment} />
-				) : (
-					<IconTile
-						icon="cloud-upload"
-						accent={hasFailed ? "red" : "sky"}
-						size={UNSENT_THUMBNAIL_SIZE}
-					/>
-				)}
-				<Column fill gap="xxs">
-					<Text weight="extraBold" color={hasFailed ? "error" : "text"}>
-						{title}
-					</Text>
-					{!hasFailed && (
+			<UnsentHeader
+				title={title}
+				titleColor={hasFailed ? "error" : "text"}
+				attachment={attachment}
+				tile={{ icon: "cloud-upload", accent: hasFailed ? "red" : "sky" }}
+				status={
+					hasFailed ? (
+						<Text variant="small" color="textMuted">
+							Your {noun} is saved on this phone.
+						</Text>
+					) : (
 						<Row>
 							<UploadStatusBadge item={item} />
 						</Row>
-					)}
-				</Column>
-				<IconButton icon="trash-outline" label="Discard" color="textMuted" onPress={discard} />
-			</Row>
-			{hasFailed && (
-				<Column>
-					<Text variant="small" color="textMuted">
-						{item.failureMessage}
-					</Text>
-					<Text variant="small" color="textMuted">
-						Your {noun} is saved on this phone.
-					</Text>
-				</Column>
-			)}
+					)
+				}
+				discardLabel="Discard"
+				onDiscard={discard}
+			/>
+			{hasFailed && <Notice accent="red" icon="alert-circle" message={failureMessage} />}
 			{!!detail && (
 				<Text selectable numberOfLines={item.status === "refused" ? undefined : 3}>
 					{detail}
@@ -69,23 +59,25 @@ export function UploadCard({ item }: { item: QueueItem }) {
 			{isSending && attachment && (
 				<ProgressBar percent={fraction * 100} label="Upload progress" accent="sky" />
 			)}
-			<Row wrap>
-				{edit && (
-					<Button label="Edit" variant="tonal" isCompact onPress={edit} style={styles.action} />
-				)}
-				{item.status === "waiting" && (attachment || hasFailed) && (
-					<Button
-						label="Set aside"
-						variant="tonal"
-						isCompact
-						onPress={setAside}
-						style={styles.action}
-					/>
-				)}
-				{needsAttention(item) && !isSending && !item.isSuperseded && (
-					<Button label="Retry" icon="refresh" isCompact onPress={retry} style={styles.action} />
-				)}
-			</Row>
+			{(edit || canSetAside || canRetry) && (
+				<Row wrap>
+					{edit && (
+						<Button label="Edit" variant="tonal" isCompact onPress={edit} style={styles.action} />
+					)}
+					{canSetAside && (
+						<Button
+							label="Set aside"
+							variant="tonal"
+							isCompact
+							onPress={setAside}
+							style={styles.action}
+						/>
+					)}
+					{canRetry && (
+						<Button label="Retry" icon="refresh" isCompact onPress={retry} style={styles.action} />
+					)}
+				</Row>
+			)}
 		</Card>
 	)
 }

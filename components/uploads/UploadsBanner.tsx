@@ -23,8 +23,19 @@ export function UploadsBanner() {
 			onPress={() => navigation.navigate("Uploads")}
 			style={[styles.banner, { backgroundColor: accents[accent].container }]}
 		>
-			<Icon name={hasProblem ? "alert-circle" : "cloud-upload"} size={18} accent={accent} />
-			<Text variant="small" weight="bold" accent={accent} style={styles.message}>
+			<Icon
+				name={hasProblem ? "alert-circle" : "cloud-upload"}
+				size={18}
+				accent={accent}
+				isInline
+			/>
+			<Text
+				variant="small"
+				weight="bold"
+				accent={accent}
+				maxFontSizeMultiplier={1.4}
+				style={styles.message}
+			>
 				{formatCount(items.length, "upload")} not sent yet
 			</Text>
 			<Icon name="chevron-forward" size={16} accent={accent} />

@@ -1,5 +1,6 @@
 import { useState } from "react"
 import { object, string } from "yup"
+import { PatchHeading } from "../../components/invites/PatchHeading"
 import { DetailScreen } from "../../components/layout/DetailScreen"
 import { Button } from "../../components/ui/Button"
 import { Card } from "../../components/ui/Card"
@@ -7,7 +8,6 @@ import { FormTextField } from "../../components/ui/FormTextField"
 import { ErrorNotice, Notice } from "../../components/ui/Notice"
 import { ScrollContent } from "../../components/ui/ScrollContent"
 import { SectionHeader } from "../../components/ui/SectionHeader"
-import { Text } from "../../components/ui/Text"
 import { newPasswordSchema } from "../../helpers/validation"
 import { useAppRuntime } from "../../hooks/useAppRuntime"
 import { useServerForm } from "../../hooks/useServerForm"
@@ -28,17 +28,27 @@ export function ResetPasswordScreen() {
 	})
 	return (
 		<DetailScreen
-			title="Forgot your password?"
-			footer={<Button label="Save and sign in" isLoading={isSubmitting} onPress={submit} />}
+			title="Reset password"
+			footer={
+				<>
+					<ErrorNotice message={formError} />
+					<Button label="Save and sign in" isLoading={isSubmitting} onPress={submit} />
+				</>
+			}
 		>
 			<ScrollContent>
-				<CodeRequestCard />
+				<PatchHeading
+					icon="key"
+					accent="violet"
+					title="Get back in"
+					message="Ask your teacher for a reset code, or get one by e-mail below."
+				/>
 				<Card>
-					<SectionHeader title="2. Choose a new password" />
 					<FormTextField
 						control={control}
 						name="code"
 						label="Reset code"
+						placeholder="XXXX-XXXX-XXXX"
 						autoCapitalize="characters"
 						autoComplete="one-time-code"
 						autoCorrect={false}
@@ -56,8 +66,8 @@ export function ResetPasswordScreen() {
 						returnKeyType="go"
 						onSubmitEditing={submit}
 					/>
-					<ErrorNotice message={formError} />
 				</Card>
+				<CodeRequestCard />
 			</ScrollContent>
 		</DetailScreen>
 	)
@@ -74,10 +84,18 @@ function CodeRequestCard() {
 			setIsMailEnabled(receipt.isMailEnabled)
 		},
 	})
+	if (isMailEnabled === false) {
+		return (
+			<Notice
+				isAnnounced
+				accent="amber"
+				message="Your school does not send e-mail. Ask your teacher for a code."
+			/>
+		)
+	}
 	return (
 		<Card>
-			<SectionHeader title="1. Get a reset code" />
-			<Text color="textMuted">Ask your teacher or coordinator for one, or get it by e-mail.</Text>
+			<SectionHeader title="No code yet?" />
 			<FormTextField
 				control={control}
 				name="email"
@@ -90,17 +108,12 @@ function CodeRequestCard() {
 				onSubmitEditing={submit}
 			/>
 			<ErrorNotice message={formError} />
-			{isMailEnabled === true && (
+			{isMailEnabled && (
 				<Notice
+					isAnnounced
 					accent="green"
 					icon="mail"
 					message="If that address has an account, a code is on its way."
-				/>
-			)}
-			{isMailEnabled === false && (
-				<Notice
-					accent="amber"
-					message="Your school does not send e-mail. Ask your teacher for a code."
 				/>
 			)}
 			<Button label="Send me a code" variant="tonal" isLoading={isSubmitting} onPress={submit} />

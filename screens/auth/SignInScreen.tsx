@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native"
+import { StyleSheet, useWindowDimensions } from "react-native"
 import { SafeAreaView } from "react-native-safe-area-context"
 import { object, string } from "yup"
 import { BrandMark } from "../../components/layout/BrandMark"
@@ -13,6 +13,9 @@ import { useAppRuntime, useAuthSnapshot } from "../../hooks/useAppRuntime"
 import { useServerForm } from "../../hooks/useServerForm"
 import type { ScreenProps } from "../../types/navigation"
 
+/** On a shorter screen the full layout would push the invite button out of view. */
+const MIN_REGULAR_HEIGHT = 740
+
 const credentialsSchema = object({
 	email: string().trim().required("Enter your e-mail"),
 	password: string().required("Enter your password"),
@@ -26,14 +29,19 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
 		defaultValues: { email: "", password: "" },
 		onSubmit: async (body) => signIn(await anonymousApi.request("post", "/auth/login", { body })),
 	})
+	const { height, fontScale } = useWindowDimensions()
+	const isCompact = height / fontScale < MIN_REGULAR_HEIGHT
 	return (
 		<SafeAreaView style={styles.screen}>
 			<ScrollContent>
-				<Column justify="center" gap="lg" style={styles.content}>
-					<BrandMark />
-					<Card style={styles.form}>
+				<Column justify="center" gap={isCompact ? "sm" : "lg"} style={styles.content}>
+					<BrandMark isCompact={isCompact} />
+					<Card style={[styles.form, !isCompact && styles.spaciousForm]}>
 						{hasSessionExpired && (
-							<Notice message="Please sign in again. Anything you had not sent is still saved." />
+							<Notice
+								isAnnounced
+								message="Please sign in again. Anything you had not sent is still saved."
+							/>
 						)}
 						<FormTextField
 							control={control}
@@ -71,7 +79,6 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
 					icon="ticket-outline"
 					variant="surface"
 					onPress={() => navigation.navigate("AcceptInvite", {})}
-					style={styles.inviteButton}
 				/>
 			</ScrollContent>
 		</SafeAreaView>
@@ -80,7 +87,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
 
 const styles = StyleSheet.create({
 	screen: { flex: 1 },
-	content: { flexGrow: 1, padding: spacing.xs },
-	form: { gap: spacing.md, padding: 20, paddingBottom: spacing.sm },
-	inviteButton: { margin: spacing.xs },
+	content: { flexGrow: 1 },
+	form: { paddingBottom: spacing.xxs },
+	spaciousForm: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.sm },
 })

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 import { TabScreen } from "../../components/layout/TabScreen"
+import { ClassesCard } from "../../components/profile/ClassesCard"
 import { PatchGrid } from "../../components/profile/PatchGrid"
 import { ProfileCard } from "../../components/profile/ProfileCard"
 import { ProgressCard } from "../../components/profile/ProgressCard"
@@ -16,6 +17,7 @@ export function ProfileScreen() {
 	const { invalidate } = useSession()
 	const { profile, localPhotoUri } = useDisplayedProfile()
 	const refreshControl = useRefreshControl(() => invalidate("/me"))
+	const isStudent = profile.role === "student"
 	return (
 		<TabScreen
 			title="Profile"
@@ -30,7 +32,8 @@ export function ProfileScreen() {
 		>
 			<ScrollContent refreshControl={refreshControl}>
 				<ProfileCard
-					profile={profile}
+					// Staff get a card for their classes instead of badges.
+					profile={isStudent ? profile : { ...profile, classes: [] }}
 					localPhotoUri={localPhotoUri}
 					action={
 						<IconButton
@@ -41,13 +44,17 @@ export function ProfileScreen() {
 						/>
 					}
 				/>
-				{profile.role === "student" && (
+				{isStudent ? (
 					<>
 						<ProgressCard title="My journey" progress={profile.progress} />
 						<PatchGrid patches={profile.patches} progress={profile.progress} />
 					</>
+				) : (
+					<>
+						<ReportsRow />
+						<ClassesCard classes={profile.classes} />
+					</>
 				)}
-				{profile.role !== "student" && <ReportsRow />}
 				<SignOutButton />
 			</ScrollContent>
 		</TabScreen>

@@ -1,9 +1,10 @@
 import { object, string } from "yup"
+import { PatchHeading } from "../../components/invites/PatchHeading"
 import { DetailScreen } from "../../components/layout/DetailScreen"
 import { Button } from "../../components/ui/Button"
 import { Card } from "../../components/ui/Card"
 import { FormTextField } from "../../components/ui/FormTextField"
-import { ErrorNotice, Notice } from "../../components/ui/Notice"
+import { ErrorNotice } from "../../components/ui/Notice"
 import { ScrollContent } from "../../components/ui/ScrollContent"
 import { newPasswordSchema } from "../../helpers/validation"
 import { useToast } from "../../hooks/useOverlays"
@@ -31,9 +32,20 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<"ChangePassword
 	return (
 		<DetailScreen
 			title="Change password"
-			footer={<Button label="Save password" isLoading={isSubmitting} onPress={submit} />}
+			footer={
+				<>
+					<ErrorNotice message={formError} />
+					<Button label="Save password" isLoading={isSubmitting} onPress={submit} />
+				</>
+			}
 		>
 			<ScrollContent>
+				<PatchHeading
+					icon="key"
+					accent="violet"
+					title="Keep it secret"
+					message="You will be signed out on your other phones."
+				/>
 				<Card>
 					<FormTextField
 						control={control}
@@ -55,8 +67,6 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<"ChangePassword
 						returnKeyType="go"
 						onSubmitEditing={submit}
 					/>
-					<ErrorNotice message={formError} />
-					<Notice message="You will be signed out on your other phones." />
 				</Card>
 			</ScrollContent>
 		</DetailScreen>

@@ -1,6 +1,6 @@
 import { DetailScreen } from "../../components/layout/DetailScreen"
 import { List } from "../../components/ui/List"
-import { Text } from "../../components/ui/Text"
+import { Notice } from "../../components/ui/Notice"
 import { DraftCard } from "../../components/uploads/DraftCard"
 import { UploadCard } from "../../components/uploads/UploadCard"
 import { useSession } from "../../hooks/useSession"
@@ -22,10 +22,7 @@ export function UploadsScreen() {
 				}
 				header={
 					items.length > 0 ? (
-						<Text variant="small" color="textMuted">
-							These are saved on this phone. Uploads go out in order while Kindpatch is open and
-							online.
-						</Text>
+						<Notice message="These go out in order while Kindpatch is open and online." />
 					) : undefined
 				}
 				empty={{

@@ -1,0 +1,50 @@
+import { render, screen } from "@testing-library/react-native"
+import { PatchGrid } from "../../components/profile/PatchGrid"
+import type { Schemas } from "../../types/records"
+import { pressButton, pressTab, renderApp } from "../support/renderApp"
+import { createTestEnvironment } from "../support/testEnvironment"
+
+function createPatch(
+	name: string,
+	ruleMissionsApproved: number,
+	awardedAt: string | null = null,
+): Schemas["PatchProgress"] {
+	const artwork = { icon: "heart", accentColor: "rose", imageKey: null } as const
+	return { id: name, valueId: "kindness", name, ruleMissionsApproved, awardedAt, ...artwork }
+}
+
+test("earned patches come first, then the locked patch that is closest", () => {
+	const patches = [
+		createPatch("Distant", 5),
+		createPatch("Close", 1),
+		createPatch("Earned", 9, new Date().toISOString()),
+	]
+
+	render(<PatchGrid patches={patches} progress={[]} />)
+
+	const names = screen.getAllByText(/Distant|Close|Earned/).map(({ props }) => props.children)
+	expect(names).toEqual(["Earned", "Close", "Distant"])
+})
+
+test("a teacher's profile lists their classes with the term", async () => {
+	const environment = createTestEnvironment()
+	await renderApp(environment, environment.teacher)
+
+	await pressTab("Profile")
+
+	expect(await screen.findByText(environment.schoolClass.term)).toBeOnTheScreen()
+})
+
+test("the sign-out question reminds the user of their sign-in address", async () => {
+	const environment = createTestEnvironment()
+	await renderApp(environment, environment.student)
+	await pressTab("Profile")
+
+	await pressButton("Sign out")
+
+	expect(
+		await screen.findByText(
+			`Next time, sign in with ${environment.student.email} and your password.`,
+		),
+	).toBeOnTheScreen()
+})
