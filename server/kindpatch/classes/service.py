@@ -16,7 +16,7 @@ from kindpatch.core.models import apply_changes
 from kindpatch.core.records import lock_record
 from kindpatch.core.references import require_unreferenced
 from kindpatch.core.rows import fetch_rows
-from kindpatch.invites.models import IS_INVITE_OUTSTANDING, Invite
+from kindpatch.invites.models import IS_INVITE_CLASS_ARCHIVED, IS_INVITE_OUTSTANDING, Invite
 from kindpatch.lessons.models import Lesson
 from kindpatch.mural.models import Post
 from kindpatch.releases.models import Release
@@ -38,7 +38,10 @@ DELETE_DEACTIVATED_MEMBERS = delete(ClassMember).where(
     User.deactivated_at.is_not(None),
 )
 DELETE_CLOSED_INVITES = delete(Invite).where(
-    Invite.class_id == bindparam("class_id"), ~IS_INVITE_OUTSTANDING
+    Invite.class_id == bindparam("class_id"), ~IS_INVITE_OUTSTANDING | IS_INVITE_CLASS_ARCHIVED
+)
+DELETE_RESOLVED_REPORTS = delete(ContentReport).where(
+    ContentReport.class_id == bindparam("class_id"), ContentReport.resolution.is_not(None)
 )
 
 
@@ -73,10 +76,11 @@ async def update_class(session: AsyncSession, class_id: UUID, body: ClassUpdate)
 
 async def delete_class(session: AsyncSession, class_id: UUID) -> None:
     school_class = await lock_record(session, SchoolClass, class_id, "class")
-    # The class does not list these rows, so they must not block its deletion. A refusal below
-    # rolls both statements back.
+    # No user can remove these rows, so they must not block the deletion. A refusal below rolls
+    # the statements back.
     await session.execute(DELETE_DEACTIVATED_MEMBERS, {"class_id": class_id})
     await session.execute(DELETE_CLOSED_INVITES, {"class_id": class_id})
+    await session.execute(DELETE_RESOLVED_REPORTS, {"class_id": class_id})
     await require_unreferenced(
         session,
         class_id,

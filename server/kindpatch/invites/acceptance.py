@@ -7,11 +7,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.auth.passwords import hash_password
 from kindpatch.auth.throttling import Limit, throttle_failures
-from kindpatch.classes.models import SchoolClass
 from kindpatch.core.database import Database
 from kindpatch.core.errors import ConflictError, ForbiddenError, GoneError, NotFoundError
 from kindpatch.invites.enrollment import enroll_users, lock_invites
-from kindpatch.invites.models import IS_INVITE_OPEN, Invite
+from kindpatch.invites.models import IS_INVITE_ACCEPTABLE, Invite
 from kindpatch.invites.queries import SELECT_INVITES
 from kindpatch.invites.schemas import InviteAcceptance, InvitePreview
 from kindpatch.users.models import User
@@ -30,10 +29,7 @@ USE_OPEN_INVITES = (
     .where(
         Invite.email == bindparam("invitee_email"),
         Invite.role == bindparam("invitee_role"),
-        IS_INVITE_OPEN,
-        ~select(SchoolClass.id)
-        .where(SchoolClass.id == Invite.class_id, SchoolClass.archived)
-        .exists(),
+        IS_INVITE_ACCEPTABLE,
     )
     .values(used_at=func.now())
     .returning(Invite.class_id)

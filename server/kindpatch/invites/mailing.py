@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.core.database import Database
 from kindpatch.core.mail import Mail, send_mails
-from kindpatch.invites.models import IS_INVITE_OPEN, Invite
+from kindpatch.invites.models import IS_INVITE_ACCEPTABLE, Invite
 from kindpatch.invites.queries import SELECT_INVITES, build_invite_details
 from kindpatch.invites.rendering import render_template
 from kindpatch.invites.schemas import InviteDetails
@@ -35,7 +35,7 @@ CLAIM_BATCH = (
 )
 REQUEUE_FAILED_MAILS = (
     update(Invite)
-    .where(Invite.mail_status == literal("failed", literal_execute=True), IS_INVITE_OPEN)
+    .where(Invite.mail_status == literal("failed", literal_execute=True), IS_INVITE_ACCEPTABLE)
     .values(mail_status="pending", mail_claimed_at=None)
     .returning(Invite.id)
 )

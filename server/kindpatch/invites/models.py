@@ -2,9 +2,10 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, and_, case, func, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, and_, case, exists, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
+from kindpatch.classes.models import SchoolClass
 from kindpatch.core.email_indexes import create_email_indexes
 from kindpatch.core.models import (
     Base,
@@ -51,6 +52,13 @@ class Invite(Base):
 # An outstanding invite is open or expired: its invitee has not joined yet.
 IS_INVITE_OUTSTANDING = and_(Invite.used_at.is_(None), Invite.revoked_at.is_(None))
 IS_INVITE_OPEN = and_(IS_INVITE_OUTSTANDING, Invite.expires_at > func.now())
+# An open invite to an archived class can be neither accepted nor revoked.
+IS_INVITE_CLASS_ARCHIVED = (
+    exists()
+    .where(SchoolClass.id == Invite.class_id, SchoolClass.archived)
+    .correlate_except(SchoolClass)
+)
+IS_INVITE_ACCEPTABLE = and_(IS_INVITE_OPEN, ~IS_INVITE_CLASS_ARCHIVED)
 INVITE_STATUS = case(
     (Invite.used_at.is_not(None), "used"),
     (Invite.revoked_at.is_not(None), "revoked"),

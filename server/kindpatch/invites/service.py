@@ -11,7 +11,7 @@ from kindpatch.core.errors import ConflictError, InvalidInputError, NotFoundErro
 from kindpatch.core.models import apply_changes, get_current_time
 from kindpatch.invites.addresses import EmailGenerator, load_reserved_emails
 from kindpatch.invites.enrollment import enroll_users, generate_code_columns, lock_invites
-from kindpatch.invites.models import IS_INVITE_OPEN, IS_INVITE_OUTSTANDING, Invite
+from kindpatch.invites.models import IS_INVITE_ACCEPTABLE, IS_INVITE_OUTSTANDING, Invite
 from kindpatch.invites.queries import get_invite
 from kindpatch.invites.schemas import InviteOutcome, InviteResult, NewInvite
 from kindpatch.settings import Settings
@@ -40,7 +40,7 @@ async def find_invitee(session: AsyncSession, invite: Invite) -> User | None:
     if user is None and (
         other_role := await session.scalar(
             select(Invite.role).where(
-                Invite.email == invite.email, Invite.role != invite.role, IS_INVITE_OPEN
+                Invite.email == invite.email, Invite.role != invite.role, IS_INVITE_ACCEPTABLE
             )
         )
     ):

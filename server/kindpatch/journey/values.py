@@ -13,6 +13,7 @@ from kindpatch.core.rows import fetch_rows
 from kindpatch.journey.models import AccentColor, Icon, Mission, Patch, Value
 from kindpatch.journey.progress import VALUE_ORDER
 from kindpatch.journey.schemas import ValueCreate, ValueRecord, ValueUpdate
+from kindpatch.journey.value_references import VALUE_COLUMNS
 from kindpatch.lessons.models import Lesson
 from kindpatch.media_items.models import MediaItem
 
@@ -29,12 +30,9 @@ VALUE_MISSION_COUNT = select(func.count()).where(Mission.value_id == Value.id).s
 VALUE_PATCH_COUNT = select(func.count()).where(Patch.value_id == Value.id).scalar_subquery()
 
 SELECT_VALUES = select(
-    Value.id,
-    Value.name,
+    *VALUE_COLUMNS,
     Value.description,
     Value.order,
-    Value.icon,
-    Value.accent_color,
     VALUE_MISSION_COUNT.label("mission_count"),
     VALUE_PATCH_COUNT.label("patch_count"),
 ).order_by(*VALUE_ORDER)

@@ -26,7 +26,7 @@ TARGETS = (
     .table_valued("source_id", "class_id", "starts_at")
     .render_derived("targets")
 )
-EXISTING_LESSON = aliased(Lesson)
+ExistingLesson = aliased(Lesson)
 COPIES = (
     select(
         func.gen_random_uuid().label("id"),
@@ -42,9 +42,9 @@ COPIES = (
     .join_from(TARGETS, Lesson, Lesson.id == TARGETS.c.source_id)
     .where(
         ~exists().where(
-            EXISTING_LESSON.class_id == TARGETS.c.class_id,
-            EXISTING_LESSON.starts_at == TARGETS.c.starts_at,
-            EXISTING_LESSON.title == Lesson.title,
+            ExistingLesson.class_id == TARGETS.c.class_id,
+            ExistingLesson.starts_at == TARGETS.c.starts_at,
+            ExistingLesson.title == Lesson.title,
         )
     )
     .cte("copies")

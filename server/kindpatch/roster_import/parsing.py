@@ -44,13 +44,20 @@ class RosterEntry:
     rejection: RowRejectedError | None = None
 
 
+def contains_name_part(name: str, part: str) -> bool:
+    """`part` must be whole words, unless its script has no case and so may have no spaces."""
+    if part.lower() == part.upper():
+        return part in name
+    return re.search(rf"(?<!\w){re.escape(part)}(?!\w)", name) is not None
+
+
 def read_name(columns: Columns, row: TableRow) -> str:
     name, first_name = columns.get_value(row, "name"), columns.get_value(row, "first_name")
     last_name = columns.get_value(row, "last_name")
     # "Name" holds one part of the name when the only other name column holds the other.
-    if "first_name" not in columns.indexes and last_name not in name:
+    if "first_name" not in columns.indexes and not contains_name_part(name, last_name):
         return f"{name} {last_name}".strip()
-    if "last_name" not in columns.indexes and first_name not in name:
+    if "last_name" not in columns.indexes and not contains_name_part(name, first_name):
         return f"{first_name} {name}".strip()
     return name or f"{first_name} {last_name}".strip()
 

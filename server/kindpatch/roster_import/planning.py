@@ -101,12 +101,12 @@ class ImportPlanner:
     def plan_invite(self, entry: RosterEntry, target_class: TargetClass | None) -> PlannedRow:
         invites = self.snapshot.invites_by_email.get(entry.email, [])
         for invite in invites:
-            if invite.is_open and invite.role != entry.role:
+            if invite.is_acceptable and invite.role != entry.role:
                 raise RowRejectedError("error", f"Already invited as a {invite.role}")
         for invite in invites:
             if (invite.role, invite.class_id) != (entry.role, get_class_id(target_class)):
                 continue
-            if invite.is_open:
+            if invite.is_acceptable:
                 return PlannedRow(entry, "unchanged", "Already invited", target_class)
             message = "Replaces an expired invite"
             return PlannedRow(entry, "invite", message, target_class, replaced_invite_id=invite.id)

@@ -1,7 +1,8 @@
-from typing import Annotated, Literal
+from typing import Literal
 from uuid import UUID
 
-from kindpatch.core.schemas import Schema, constrain_text
+from kindpatch.classes.schemas import Term
+from kindpatch.core.schemas import Schema
 from kindpatch.invites.schemas import InviteOutcome
 from kindpatch.users.models import Role
 
@@ -13,7 +14,7 @@ class ImportOptions(Schema):
 
     class_id: UUID | None = None
     dry_run: bool = False
-    term: Annotated[str, constrain_text(max_length=100)] = ""
+    term: Term = ""
 
 
 class ImportedRow(Schema):

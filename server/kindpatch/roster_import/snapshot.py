@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kindpatch.classes.models import ClassMember, SchoolClass
 from kindpatch.core.text import get_match_key, get_search_key
 from kindpatch.invites.addresses import load_reserved_emails
-from kindpatch.invites.models import IS_INVITE_OPEN, IS_INVITE_OUTSTANDING, Invite
+from kindpatch.invites.models import IS_INVITE_ACCEPTABLE, IS_INVITE_OUTSTANDING, Invite
 from kindpatch.roster_import.parsing import RosterEntry
 from kindpatch.users.models import Role, User
 
@@ -38,7 +38,11 @@ SELECT_ACCOUNTS = (
     .where(User.email == any_(EMAILS))
 )
 SELECT_OUTSTANDING_INVITES = select(
-    Invite.id, Invite.email, Invite.role, Invite.class_id, IS_INVITE_OPEN.label("is_open")
+    Invite.id,
+    Invite.email,
+    Invite.role,
+    Invite.class_id,
+    IS_INVITE_ACCEPTABLE.label("is_acceptable"),
 ).where(Invite.email == any_(EMAILS), IS_INVITE_OUTSTANDING)
 
 
@@ -64,7 +68,7 @@ class OutstandingInvite:
     id: UUID
     role: Role
     class_id: UUID | None
-    is_open: bool
+    is_acceptable: bool
 
 
 # Class id, role and the match key of the name.
@@ -105,7 +109,9 @@ async def load_invites(
 ) -> dict[str, list[OutstandingInvite]]:
     invites = defaultdict(list)
     for row in await session.execute(SELECT_OUTSTANDING_INVITES, {"emails": emails}):
-        invites[row.email].append(OutstandingInvite(row.id, row.role, row.class_id, row.is_open))
+        invites[row.email].append(
+            OutstandingInvite(row.id, row.role, row.class_id, row.is_acceptable)
+        )
     return invites
 
 

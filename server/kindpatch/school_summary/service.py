@@ -1,6 +1,6 @@
 """Counts the school's records for the Admin screen and its set-up checklist."""
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.auth.actor import Actor
@@ -8,7 +8,7 @@ from kindpatch.classes.models import SchoolClass
 from kindpatch.content_reports.models import ContentReport
 from kindpatch.content_reports.permissions import IS_REPORT_VISIBLE
 from kindpatch.core.counts import count_rows
-from kindpatch.invites.models import IS_INVITE_OPEN, Invite
+from kindpatch.invites.models import IS_INVITE_ACCEPTABLE, Invite
 from kindpatch.journey.models import Mission, Patch, Value
 from kindpatch.lessons.models import Lesson
 from kindpatch.media_items.models import MediaItem
@@ -16,13 +16,12 @@ from kindpatch.school_summary.schemas import SchoolSummary
 from kindpatch.users.models import User
 
 IS_USER_ACTIVE = User.deactivated_at.is_(None)
-IS_INVITE_CLASS_ARCHIVED = exists().where(SchoolClass.id == Invite.class_id, SchoolClass.archived)
 
 COUNTS = {
     "active_class_count": count_rows(SchoolClass, ~SchoolClass.archived),
     "teacher_count": count_rows(User, User.role == "teacher", IS_USER_ACTIVE),
     "student_count": count_rows(User, User.role == "student", IS_USER_ACTIVE),
-    "open_invite_count": count_rows(Invite, IS_INVITE_OPEN, ~IS_INVITE_CLASS_ARCHIVED),
+    "open_invite_count": count_rows(Invite, IS_INVITE_ACCEPTABLE),
     "value_count": count_rows(Value),
     "mission_count": count_rows(Mission),
     "patch_count": count_rows(Patch),
