@@ -1,8 +1,8 @@
-import { act, screen, waitFor } from "@testing-library/react-native"
+import { screen, waitFor } from "@testing-library/react-native"
 import { AxiosError } from "axios"
 import { addValue } from "../../dev/fakeServer/missionRecords"
-import { openAdminArea, openAdminForm, pressChoice } from "../support/adminForms"
-import { fillField, pressButton } from "../support/renderApp"
+import { openAdminArea, openAdminForm } from "../support/adminForms"
+import { chooseOption, fillField, pressButton, setOnline } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 
 let environment: TestEnvironment
@@ -17,7 +17,7 @@ describe("an admin form", () => {
 	test("keeps what was typed when saving offline fails", async () => {
 		await openAdminForm(environment, "Values", "New value")
 		await fillField("Name", "Courage")
-		act(() => environment.services.network.setOnline(false))
+		await setOnline(environment, false)
 
 		await pressButton("Save")
 
@@ -69,7 +69,7 @@ describe("an admin form", () => {
 
 	test("asks before discarding an edit", async () => {
 		await openAdminForm(environment, "Values", "New value")
-		await pressChoice("radio", "Purple")
+		await chooseOption("Purple")
 
 		await pressButton("Back")
 
@@ -80,10 +80,10 @@ describe("an admin form", () => {
 		const value = addValue(environment.state)
 		await openAdminForm(environment, "Values", /^Kindness/)
 		await fillField("Name", "Caring")
-		await pressChoice("radio", "Purple")
+		await chooseOption("Purple")
 		value.description = "Written elsewhere"
-		act(() => environment.services.network.setOnline(false))
-		act(() => environment.services.network.setOnline(true))
+		await setOnline(environment, false)
+		await setOnline(environment, true)
 		await screen.findByDisplayValue("Written elsewhere")
 
 		await pressButton("Save")

@@ -2,8 +2,8 @@ import { screen } from "@testing-library/react-native"
 import { addMission, addRelease, addValue } from "../../dev/fakeServer/missionRecords"
 import { listValueMissions } from "../../dev/fakeServer/progress"
 import { missionSchema } from "../../helpers/contentSchemas"
-import { confirmDeletion, openAdminArea, openAdminForm, pressChoice } from "../support/adminForms"
-import { fillField, pressButton } from "../support/renderApp"
+import { confirmDeletion, openAdminArea, openAdminForm } from "../support/adminForms"
+import { chooseOption, fillField, pressButton, pressRole } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 
 let environment: TestEnvironment
@@ -15,12 +15,12 @@ beforeEach(() => {
 test("a new mission starts in the filtered value", async () => {
 	const value = addValue(environment.state)
 	await openAdminArea(environment, "Missions")
-	await pressChoice("radio", "Kindness")
+	await chooseOption("Kindness")
 	await pressButton("New mission")
 	await fillField("Title", "Help out")
 	await fillField("Instructions", "Help at home.")
 	await fillField("Points", "35")
-	await pressChoice("checkbox", "Text")
+	await pressRole("checkbox", "Text")
 
 	await pressButton("Save")
 
@@ -49,7 +49,7 @@ test("a mission needs a kind of proof", async () => {
 	addMission(environment.state, { proofTypes: ["text"] })
 	await openAdminForm(environment, "Missions", /^Write a thank-you card/)
 
-	await pressChoice("checkbox", "Text")
+	await pressRole("checkbox", "Text")
 	await pressButton("Save")
 
 	expect(await screen.findByText("Choose at least one kind of proof")).toBeOnTheScreen()

@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native"
 import { addMission, addPatch, addValue } from "../../dev/fakeServer/missionRecords"
 import { addMedia } from "../../dev/fakeServer/routes/media"
-import { openAdminArea, openAdminForm, pressChoice, selectOption } from "../support/adminForms"
+import { openAdminArea, openAdminForm, selectOption } from "../support/adminForms"
 import { attachMedia } from "../support/media"
-import { fillField, pressButton } from "../support/renderApp"
+import { chooseOption, fillField, pressButton } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 
 let environment: TestEnvironment
@@ -32,7 +32,7 @@ test("an icon can replace the picture", async () => {
 	await openAdminForm(environment, "Patches", /^Kind Heart/)
 
 	await pressButton("Remove picture")
-	await pressChoice("radio", "Trophy")
+	await chooseOption("Trophy")
 	await pressButton("Save")
 
 	await screen.findByText("Patch saved")
@@ -54,7 +54,7 @@ test("the list shows only the selected value's patches", async () => {
 	addValue(environment.state, { name: "Courage" })
 	await openAdminArea(environment, "Patches")
 
-	await pressChoice("radio", "Courage")
+	await chooseOption("Courage")
 
 	expect(await screen.findByText("No patches yet")).toBeOnTheScreen()
 })

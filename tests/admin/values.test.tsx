@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native"
 import { addValue } from "../../dev/fakeServer/missionRecords"
-import { confirmDeletion, openAdminArea, openAdminForm, pressChoice } from "../support/adminForms"
-import { fillField, pressButton } from "../support/renderApp"
+import { confirmDeletion, openAdminArea, openAdminForm } from "../support/adminForms"
+import { chooseOption, fillField, pressButton } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 
 let environment: TestEnvironment
@@ -17,8 +17,8 @@ function listOrderedNames() {
 test("a new value keeps its icon and colour", async () => {
 	await openAdminForm(environment, "Values", "New value")
 	await fillField("Name", " Courage ")
-	await pressChoice("radio", "Flame")
-	await pressChoice("radio", "Purple")
+	await chooseOption("Flame")
+	await chooseOption("Purple")
 
 	await pressButton("Save")
 

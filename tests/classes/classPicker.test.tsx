@@ -1,6 +1,6 @@
-import { fireEvent, screen } from "@testing-library/react-native"
+import { screen } from "@testing-library/react-native"
 import { addClass, enrollUser } from "../../dev/fakeServer/state"
-import { fillField, pressButton, renderApp } from "../support/renderApp"
+import { chooseOption, fillField, pressButton, renderApp, restartApp } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 
 let environment: TestEnvironment
@@ -25,11 +25,10 @@ test("the picked class is still active after a restart", async () => {
 	enrollTeacher("Class 5B")
 	await renderApp(environment, environment.teacher)
 	await pressButton(/Change class/)
-	fireEvent.press(await screen.findByRole("radio", { name: /Class 5B/ }))
+	await chooseOption(/Class 5B/)
 	await screen.findByText("Class 5B · Spring")
-	screen.unmount()
 
-	await renderApp(environment)
+	await restartApp(environment)
 
 	expect(screen.getByText("Class 5B · Spring")).toBeOnTheScreen()
 })

@@ -24,14 +24,11 @@ async function emitNetworkChange(state: Partial<NetInfoState> = {}): Promise<voi
 }
 
 beforeEach(() => {
-	jest.useFakeTimers()
 	jest.clearAllMocks()
 	httpAdapter.mockResolvedValue(HEALTHY_RESPONSE)
 	const api = createApiClient({ apiUrl: "https://school.example", httpAdapter })
 	unsubscribe = createNetworkStatus(api).subscribe(listener)
 })
-
-afterEach(() => jest.useRealTimers())
 
 test("NetInfo's own polling is turned off", () => {
 	expect(jest.mocked(NetInfo.configure).mock.calls[0]![0].reachabilityShouldRun?.()).toBe(false)

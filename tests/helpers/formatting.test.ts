@@ -1,8 +1,7 @@
 import { formatDate, formatDueDate, formatDuration, formatTimeAgo } from "../../helpers/dates"
 import { countCharacters, getInitials } from "../../helpers/text"
 
-beforeAll(() => jest.useFakeTimers({ now: new Date("2027-01-11T12:00") }))
-afterAll(() => jest.useRealTimers())
+beforeEach(() => jest.setSystemTime(new Date("2027-01-11T12:00")))
 
 test.each([
 	["2027-01-11T11:59:30", "Just now"],

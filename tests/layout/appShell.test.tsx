@@ -1,8 +1,8 @@
-import { act, screen } from "@testing-library/react-native"
+import { screen } from "@testing-library/react-native"
 import { hideAsync } from "expo-splash-screen"
 import { BackHandler } from "react-native"
 import { createRecordStore } from "../../services/storage/recordStore"
-import { pressButton, pressTab, renderApp } from "../support/renderApp"
+import { pressButton, pressTab, renderApp, runAndFlush } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 
 jest.mock("expo-splash-screen", () => ({ hideAsync: jest.fn() }))
@@ -85,7 +85,7 @@ describe("an open dialog", () => {
 		await openDialog()
 
 		const handleBack = addEventListener.mock.lastCall![1] as () => boolean
-		act(() => void handleBack())
+		await runAndFlush(() => handleBack())
 
 		expect(await screen.findByRole("tab", { name: "Profile" })).toBeOnTheScreen()
 	})

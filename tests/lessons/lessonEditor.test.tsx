@@ -4,9 +4,16 @@ import dayjs from "dayjs"
 import { addLesson } from "../../dev/fakeServer/contentRecords"
 import { addMedia } from "../../dev/fakeServer/routes/media"
 import { addClass } from "../../dev/fakeServer/state"
-import { confirmDeletion, openAdminArea, pressChoice } from "../support/adminForms"
+import { confirmDeletion, openAdminArea } from "../support/adminForms"
 import { attachMedia } from "../support/media"
-import { fillField, pressButton, pressTab, renderApp } from "../support/renderApp"
+import {
+	chooseOption,
+	fillField,
+	pressButton,
+	pressRole,
+	pressTab,
+	renderApp,
+} from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 
 let environment: TestEnvironment
@@ -26,7 +33,7 @@ async function pickDate() {
 	const day = dayjs().add(1, "month").date(15).startOf("day")
 	await pressButton(/^Date:/)
 	await pressButton("Next month")
-	await pressChoice("radio", day.format("dddd, MMMM D, YYYY"))
+	await chooseOption(day.format("dddd, MMMM D, YYYY"))
 	return day
 }
 
@@ -66,8 +73,8 @@ describe("the lesson form", () => {
 		await fillField("Title", "Our garden")
 		const day = await pickDate()
 		await pressButton(/^Time:/)
-		await pressChoice("radio", "Hour 14")
-		await pressChoice("radio", "Minute 45")
+		await chooseOption("Hour 14")
+		await chooseOption("Minute 45")
 		await pressButton("One minute later")
 		await pressButton("Done")
 
@@ -219,10 +226,10 @@ describe("copying", () => {
 		addLesson(environment.state, { title: "Friends" })
 		addLesson(environment.state, { title: "Gardens" })
 		await openAdminArea(environment, "Lessons")
-		await pressChoice("radio", "Class 5A")
+		await chooseOption("Class 5A")
 		await pressButton("Copy schedule")
 
-		await pressChoice("checkbox", /Class 5B/)
+		await pressRole("checkbox", /Class 5B/)
 		await pressButton("Copy 2 lessons")
 
 		await screen.findByText("2 lessons added")

@@ -1,11 +1,11 @@
-import { act, screen } from "@testing-library/react-native"
+import { screen } from "@testing-library/react-native"
 import dayjs from "dayjs"
 import { addLesson } from "../../dev/fakeServer/contentRecords"
 import { addValue } from "../../dev/fakeServer/missionRecords"
 import { addMedia } from "../../dev/fakeServer/routes/media"
 import type { Profile } from "../../types/records"
 import { getVideoPlayers } from "../support/mockExpoVideo"
-import { pressButton, pressTab, renderApp } from "../support/renderApp"
+import { pressButton, pressTab, renderApp, setOnline } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 
 let environment: TestEnvironment
@@ -82,7 +82,7 @@ test("a plan that was never opened is readable offline", async () => {
 	addLesson(environment.state, { objectives: "Name three things", steps: "Sit down\nTalk" })
 	await openSchedule(environment.teacher)
 	await screen.findByText("This week")
-	act(() => environment.services.network.setOnline(false))
+	await setOnline(environment, false)
 
 	await pressButton(/^What makes a good friend/)
 

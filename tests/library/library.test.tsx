@@ -1,10 +1,17 @@
 import { screen } from "@testing-library/react-native"
 import { addMediaItem } from "../../dev/fakeServer/contentRecords"
 import { addValue } from "../../dev/fakeServer/missionRecords"
-import { confirmDeletion, openAdminArea, pressChoice, selectOption } from "../support/adminForms"
+import { confirmDeletion, openAdminArea, selectOption } from "../support/adminForms"
 import { attachMedia } from "../support/media"
 import { getVideoPlayers } from "../support/mockExpoVideo"
-import { fillField, pressButton, pressTab, renderApp } from "../support/renderApp"
+import {
+	chooseOption,
+	fillField,
+	pressButton,
+	pressRole,
+	pressTab,
+	renderApp,
+} from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 
 let environment: TestEnvironment
@@ -31,7 +38,7 @@ describe("the library", () => {
 		addMediaItem(state, { title: "Be brave", valueId: addValue(state, { name: "Courage" }).id })
 		await openLibrary()
 
-		await pressChoice("radio", "Courage")
+		await chooseOption("Courage")
 
 		const card = await screen.findByRole("button", { name: /^Play / })
 		expect(card).toHaveAccessibleName("Play Be brave, 0:12, Courage")
@@ -41,7 +48,7 @@ describe("the library", () => {
 		addMediaItem(environment.state, { valueId: addValue(environment.state).id })
 		addMediaItem(environment.state, { title: "Sorting paper", section: "technical" })
 		await openLibrary()
-		await pressChoice("radio", "Kindness")
+		await chooseOption("Kindness")
 
 		await pressTab("Technical content")
 
@@ -103,7 +110,7 @@ describe("the media admin", () => {
 		await openAdminArea(environment, "Media")
 		await pressButton(/The first step/)
 
-		await pressChoice("switch", /Published/)
+		await pressRole("switch", /Published/)
 		await pressButton("Save and publish")
 
 		await screen.findByText("Video published")
@@ -127,7 +134,7 @@ describe("the media admin", () => {
 		addMediaItem(environment.state)
 		await openAdminArea(environment, "Media")
 
-		await pressChoice("radio", "Drafts")
+		await chooseOption("Drafts")
 
 		expect(await screen.findByText("No drafts")).toBeOnTheScreen()
 	})

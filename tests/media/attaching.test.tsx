@@ -1,6 +1,6 @@
-import { act, screen, waitFor } from "@testing-library/react-native"
+import { screen, waitFor } from "@testing-library/react-native"
 import { attachMedia } from "../support/media"
-import { pressButton } from "../support/renderApp"
+import { pressButton, runAndFlush } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 import { AttachmentForm, listFileUris, renderInApp, startCompression } from "./support"
 
@@ -50,7 +50,7 @@ test("compression shows its percentage", async () => {
 	await renderInApp(environment, AttachmentForm)
 	const { controls } = await startCompression(environment)
 
-	act(() => controls.onProgress(0.42))
+	await runAndFlush(() => controls.onProgress(0.42))
 
 	expect(screen.getByText("Getting your video ready · 42%")).toBeOnTheScreen()
 })

@@ -3,7 +3,7 @@ import { useState } from "react"
 import { Button } from "../../components/ui/Button"
 import { createRecordStore } from "../../services/storage/recordStore"
 import type { Draft, DraftKey } from "../../types/drafts"
-import { pressAndSettle, pressButton } from "../support/renderApp"
+import { pressButton } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 import {
 	AttachmentForm,
@@ -89,7 +89,7 @@ test("a cancelled compression is not kept for the next start", async () => {
 	await renderInApp(environment, AttachmentForm)
 	await startCompression(environment)
 
-	await pressAndSettle("Cancel")
+	await pressButton("Cancel")
 
 	expect([...environment.services.storage.rows.keys()].join()).not.toContain("/imports/")
 })

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { useState } from "react"
 import { MediaView } from "../../components/media/MediaView"
 import { Button } from "../../components/ui/Button"
@@ -7,7 +7,7 @@ import { addMedia } from "../../dev/fakeServer/routes/media"
 import type { Media } from "../../types/records"
 import { attachMedia } from "../support/media"
 import { getVideoPlayers } from "../support/mockExpoVideo"
-import { pressAndSettle, pressButton, pressTab } from "../support/renderApp"
+import { pressButton, pressTab, runAndFlush, setOnline } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 import { AttachmentForm, listFileUris, renderInApp } from "./support"
 
@@ -32,7 +32,7 @@ describe("a list of videos", () => {
 	}
 
 	async function playVideo(label = "first video") {
-		await pressAndSettle(`Play ${label}`)
+		await pressButton(`Play ${label}`)
 		await screen.findByLabelText(label)
 	}
 
@@ -93,20 +93,20 @@ describe("a list of videos", () => {
 
 	test("Retry after a playback error creates a new player", async () => {
 		await playVideo()
-		act(() => getVideoPlayers()[0]?.emitStatus("error"))
+		await runAndFlush(() => getVideoPlayers()[0]?.emitStatus("error"))
 
-		await pressAndSettle("Retry")
+		await pressButton("Retry")
 
 		await waitFor(() => expect(getVideoPlayers()).toMatchObject([{ playing: true }]))
 	})
 
 	test("offline, a video asks for a connection and starts when it returns", async () => {
-		act(() => environment.services.network.setOnline(false))
-		await pressAndSettle("Play first video")
+		await setOnline(environment, false)
+		await pressButton("Play first video")
 		await screen.findByText("This video needs a connection")
 		expect(getVideoPlayers()).toEqual([])
 
-		await act(async () => environment.services.network.setOnline(true))
+		await setOnline(environment, true)
 
 		await waitFor(() => expect(getVideoPlayers()).toHaveLength(1))
 	})
@@ -115,9 +115,9 @@ describe("a list of videos", () => {
 test("an attached video plays offline from its file", async () => {
 	await renderInApp(environment, AttachmentForm)
 	await attachMedia(environment, "video")
-	act(() => environment.services.network.setOnline(false))
+	await setOnline(environment, false)
 
-	await pressAndSettle("Play attached video")
+	await pressButton("Play attached video")
 
 	expect(getVideoPlayers()).toMatchObject([
 		{ source: { uri: listFileUris(environment)[0] }, playing: true },
@@ -131,7 +131,7 @@ test("the viewer plays a video at once", async () => {
 		return <Button label="Watch" onPress={() => navigation.navigate("MediaViewer", { media })} />
 	})
 
-	await pressAndSettle("Watch")
+	await pressButton("Watch")
 
 	expect(screen.getByRole("heading", { name: "Video" })).toBeOnTheScreen()
 	expect(getVideoPlayers()).toMatchObject([{ playing: true }])

@@ -8,9 +8,17 @@ import {
 	addValue,
 } from "../../dev/fakeServer/missionRecords"
 import { addClass } from "../../dev/fakeServer/state"
-import { fillField, pressButton, pressTab, renderApp, setOnline } from "../support/renderApp"
+import {
+	fillField,
+	pressButton,
+	pressTab,
+	renderApp,
+	restartApp,
+	runAndFlush,
+	setOnline,
+} from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
-import { approveSubmission, openMission, releaseMission, restartApp } from "./missionScenarios"
+import { approveSubmission, openMission, releaseMission } from "./missionScenarios"
 
 const NODE_LABEL_PATTERN = /, \d+ points|Coming soon| patch, /
 const CELEBRATION_TITLE = "Well done, Maya!"
@@ -198,7 +206,7 @@ describe("the celebration", () => {
 		await approveSubmission(environment, submission)
 		await waitForCachedCelebration()
 		expect(environment.services.haptics.notifySuccess).not.toHaveBeenCalled()
-		fireEvent.press(cancelButton)
+		await runAndFlush(() => fireEvent.press(cancelButton))
 
 		expect(await screen.findByText(CELEBRATION_TITLE)).toBeOnTheScreen()
 	})

@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native"
+import { act } from "@testing-library/react-native"
 import { applyReview } from "../../dev/fakeServer/missionEffects"
 import { addMission, addRelease, addSubmission } from "../../dev/fakeServer/missionRecords"
 import type { Schemas } from "../../types/records"
@@ -23,11 +23,6 @@ export async function approveSubmission(
 ): Promise<void> {
 	const context = { state, user: teacher, emit: sockets.emit }
 	await act(async () => applyReview(context, submission, { outcome: "approve", feedback }))
-}
-
-export async function restartApp(environment: TestEnvironment): Promise<void> {
-	screen.unmount()
-	await renderApp(environment)
 }
 
 /** Opens the default mission from a segment of the Missions tab. */

@@ -1,7 +1,7 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { screen, waitFor } from "@testing-library/react-native"
 import type { ProofType } from "../../helpers/proof"
 import { attachMedia } from "../support/media"
-import { fillField, pressButton } from "../support/renderApp"
+import { fillField, pressButton, pressRole, pressTwice, restartApp } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 import {
 	addAttempts,
@@ -10,7 +10,6 @@ import {
 	TEXT_LABEL,
 	openMission,
 	releaseMission,
-	restartApp,
 } from "./missionScenarios"
 
 let environment: TestEnvironment
@@ -52,7 +51,7 @@ test("a video, its note and the sharing choice reach the server", async () => {
 	await attachMedia(environment, "video")
 	await screen.findByText("Video added")
 	await fillField("Add a note", " For the cook ")
-	fireEvent.press(screen.getByRole("switch", { name: /Share on mural/ }))
+	await pressRole("switch", /Share on mural/)
 
 	await pressButton("Send")
 
@@ -66,10 +65,8 @@ test("a double tap on Send queues one submission", async () => {
 	addAttempts(environment)
 	await startOnMission(environment)
 	await fillField(TEXT_LABEL, "Only once")
-	const sendButton = screen.getByRole("button", { name: "Send" })
 
-	fireEvent.press(sendButton)
-	fireEvent.press(sendButton)
+	await pressTwice("Send")
 
 	await screen.findByText("Mission sent!")
 	expect(environment.requestLines.filter((line) => line === "POST /submissions")).toHaveLength(1)

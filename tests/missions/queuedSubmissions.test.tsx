@@ -1,6 +1,13 @@
 import { act, screen, waitFor } from "@testing-library/react-native"
 import { attachMedia } from "../support/media"
-import { fillField, pressButton, pressTab, renderApp, setOnline } from "../support/renderApp"
+import {
+	fillField,
+	pressButton,
+	pressTab,
+	renderApp,
+	restartApp,
+	setOnline,
+} from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 import {
 	addAttempts,
@@ -9,7 +16,6 @@ import {
 	TEXT_LABEL,
 	openMission,
 	releaseMission,
-	restartApp,
 } from "./missionScenarios"
 
 const REFUSAL = { code: "unknown_media", message: "Add the photo again" }

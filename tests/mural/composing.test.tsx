@@ -1,6 +1,13 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { screen, waitFor } from "@testing-library/react-native"
 import { attachMedia } from "../support/media"
-import { fillField, pressButton, renderApp, setOnline } from "../support/renderApp"
+import {
+	fillField,
+	pressButton,
+	pressTwice,
+	renderApp,
+	restartApp,
+	setOnline,
+} from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 import { chooseAction, getStoredText, POST_FIELD, waitForEmptyQueue, writePost } from "./support"
 
@@ -54,10 +61,8 @@ test("a double tap posts once", async () => {
 	await renderApp(environment, environment.student)
 	await pressButton("Share with your class…")
 	await fillField(POST_FIELD, "Hello")
-	const button = screen.getByRole("button", { name: "Post" })
 
-	fireEvent.press(button)
-	fireEvent.press(button)
+	await pressTwice("Post")
 
 	await screen.findByLabelText("Post by Maya Okafor")
 	await waitForEmptyQueue(environment)
@@ -89,8 +94,7 @@ test("a draft survives a restart", async () => {
 	await pressButton("Share with your class…")
 	await fillField(POST_FIELD, "Half a thought")
 	await waitFor(() => expect(getStoredText(environment)).toContain("Half a thought"))
-	screen.unmount()
-	await renderApp(environment)
+	await restartApp(environment)
 
 	await pressButton("Finish your post…")
 

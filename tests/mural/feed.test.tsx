@@ -1,7 +1,14 @@
 import { act, screen, waitFor } from "@testing-library/react-native"
 import * as postReactions from "../../components/mural/PostReactions"
 import { addPost } from "../../dev/fakeServer/routes/mural"
-import { fillField, pressButton, pressTab, renderApp, setOnline } from "../support/renderApp"
+import {
+	fillField,
+	pressButton,
+	pressTab,
+	renderApp,
+	restartApp,
+	setOnline,
+} from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 import {
 	addPosts,
@@ -146,8 +153,7 @@ describe("live changes", () => {
 		await renderApp(environment, environment.coordinator)
 		await pressTab("Mural")
 		await screen.findByText("Rude")
-		screen.unmount()
-		await renderApp(environment)
+		await restartApp(environment)
 		post.hidden = true
 
 		await emitPostEvent(environment, "post:changed", post)

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { act, screen, waitFor } from "@testing-library/react-native"
 import { addPost } from "../../dev/fakeServer/routes/mural"
 import { addClass, enrollUser } from "../../dev/fakeServer/state"
 import type { PreparedMedia } from "../../services/types"
 import { attachMedia } from "../support/media"
-import { fillField, pressButton, renderApp, setOnline } from "../support/renderApp"
+import { chooseOption, fillField, pressButton, renderApp, setOnline } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 import { chooseAction, getStoredText, POST_FIELD, waitForRemoval } from "./support"
 
@@ -167,7 +167,7 @@ describe("a teacher", () => {
 		await pressButton(/Class 5B/)
 
 		await pressButton(/Change class/)
-		fireEvent.press(await screen.findByRole("radio", { name: /Class 5B/ }))
+		await chooseOption(/Class 5B/)
 
 		expect(await screen.findByText("Shared from Maya Okafor in Class 5A")).toBeOnTheScreen()
 	})

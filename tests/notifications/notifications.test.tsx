@@ -9,7 +9,13 @@ import {
 	getNotificationRoute,
 	type InboxItem,
 } from "../../helpers/notifications"
-import { pressButton, renderApp } from "../support/renderApp"
+import {
+	advanceAppTime,
+	pressButton,
+	renderApp,
+	runAndFlush,
+	setOnline,
+} from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 
 const BANNER_NAME = /^Notification:/
@@ -149,7 +155,7 @@ describe("inbox", () => {
 		Array.from({ length: 65 }, () => addNotification())
 		await renderApp(environment, environment.teacher)
 		await screen.findByRole("button", { name: "Inbox, 65 unread" })
-		act(() => environment.services.network.setOnline(false))
+		await setOnline(environment, false)
 		await pressButton(/^Inbox/)
 
 		await pressButton("Mark all read")
@@ -162,11 +168,11 @@ describe("inbox", () => {
 		addNotification()
 		await renderApp(environment, environment.teacher)
 		await pressButton("Inbox, 1 unread")
-		act(() => environment.services.network.setOnline(false))
+		await setOnline(environment, false)
 		await pressButton("Mark all read")
 
 		const laterNotification = addNotification()
-		act(() => environment.services.network.setOnline(true))
+		await setOnline(environment, true)
 
 		await waitFor(() => expect(listUnreadIds()).toEqual([laterNotification.id]))
 	})
@@ -201,7 +207,9 @@ describe("banner", () => {
 	test("a swipe dismisses it", async () => {
 		await showBanner()
 
-		act(() => fireGestureHandler(getByGestureTestId("banner-swipe"), [{ translationY: -40 }]))
+		await runAndFlush(() =>
+			fireGestureHandler(getByGestureTestId("banner-swipe"), [{ translationY: -40 }]),
+		)
 
 		expect(screen.queryByRole("button", { name: BANNER_NAME })).toBeNull()
 	})
@@ -238,16 +246,12 @@ describe("banner", () => {
 })
 
 describe("banner timeout", () => {
-	// The clock is replaced before the app starts, so that every timer runs on the same one.
-	beforeAll(() => jest.useFakeTimers())
-	afterAll(() => jest.useRealTimers())
-
 	test("an untouched banner disappears", async () => {
 		await renderApp(environment, environment.teacher)
 		await deliverNotification()
 		await screen.findByRole("button", { name: BANNER_NAME })
 
-		await act(() => jest.advanceTimersByTimeAsync(BANNER_DURATION_MS))
+		await advanceAppTime(BANNER_DURATION_MS)
 
 		expect(screen.queryByRole("button", { name: BANNER_NAME })).toBeNull()
 	})

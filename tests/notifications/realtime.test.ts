@@ -36,7 +36,6 @@ let changeAppState: (status: AppStateStatus) => void
 const removeAppStateListener = jest.fn()
 
 beforeEach(() => {
-	jest.useFakeTimers()
 	socket = createMockSocket()
 	;(io as jest.Mock).mockReturnValue(socket)
 	jest.spyOn(AppState, "addEventListener").mockImplementation((_type, listener) => {
@@ -51,10 +50,6 @@ beforeEach(() => {
 	}
 	realtime = startRealtime(services as Services, "token", emitter)
 	realtime.followClass("5A")
-})
-
-afterEach(() => {
-	jest.useRealTimers()
 })
 
 async function acknowledgeJoin() {

@@ -8,14 +8,10 @@ import {
 let phone: QueueHarness
 
 beforeEach(async () => {
-	jest.useFakeTimers()
 	phone = await createQueueHarness()
 })
 
-afterEach(() => {
-	phone.getRuntime().stop()
-	jest.useRealTimers()
-})
+afterEach(() => phone.getRuntime().stop())
 
 describe("a killed app", () => {
 	test.each([

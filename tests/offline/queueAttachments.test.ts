@@ -9,14 +9,10 @@ import {
 let phone: QueueHarness
 
 beforeEach(async () => {
-	jest.useFakeTimers()
 	phone = await createQueueHarness()
 })
 
-afterEach(() => {
-	phone.getRuntime().stop()
-	jest.useRealTimers()
-})
+afterEach(() => phone.getRuntime().stop())
 
 test("a queued photo uploads after the picker's cache is purged", async () => {
 	phone.services.network.setOnline(false)

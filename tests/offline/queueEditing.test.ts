@@ -7,14 +7,10 @@ import { advanceTime, createQueueHarness, type QueueHarness } from "./queueHarne
 let phone: QueueHarness
 
 beforeEach(async () => {
-	jest.useFakeTimers()
 	phone = await createQueueHarness()
 })
 
-afterEach(() => {
-	phone.getRuntime().stop()
-	jest.useRealTimers()
-})
+afterEach(() => phone.getRuntime().stop())
 
 describe("editing and undoing", () => {
 	const createPost = (text: string) =>

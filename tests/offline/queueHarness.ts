@@ -13,7 +13,7 @@ export const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(dur
 
 export type QueueHarness = Awaited<ReturnType<typeof createQueueHarness>>
 
-/** A signed-in student's runtime without any screens. It needs Jest's fake timers. */
+/** A signed-in student's runtime without any screens. */
 export async function createQueueHarness() {
 	const environment = createTestEnvironment()
 	await environment.saveCredentials(environment.student)

@@ -49,9 +49,6 @@ async function runSchedule(steps: string[], faults: string[]) {
 	jest.clearAllTimers()
 }
 
-beforeEach(() => jest.useFakeTimers())
-afterEach(() => jest.useRealTimers())
-
 test("1,000 random schedules apply every write exactly once, in order", async () => {
 	const schedules = fc.asyncProperty(
 		fc.array(stepArbitrary, { minLength: 4, maxLength: 14 }),

@@ -6,14 +6,10 @@ const PORTAL_PAGE = "<html>Sign in to the Wi-Fi</html>"
 let phone: QueueHarness
 
 beforeEach(async () => {
-	jest.useFakeTimers()
 	phone = await createQueueHarness()
 })
 
-afterEach(() => {
-	phone.getRuntime().stop()
-	jest.useRealTimers()
-})
+afterEach(() => phone.getRuntime().stop())
 
 test("offline writes go out in order when the connection returns", async () => {
 	phone.services.network.setOnline(false)

@@ -11,14 +11,10 @@ const UNAUTHORIZED = { code: "invalid_token", message: "The session has ended" }
 let phone: QueueHarness
 
 beforeEach(async () => {
-	jest.useFakeTimers()
 	phone = await createQueueHarness()
 })
 
-afterEach(() => {
-	phone.getRuntime().stop()
-	jest.useRealTimers()
-})
+afterEach(() => phone.getRuntime().stop())
 
 async function expireSessionWithQueuedPost() {
 	await phone.getSession().drafts.save("post:class", { text: "Private", attachment: null })

@@ -12,6 +12,7 @@ import {
 } from "../mural/support"
 import { attachMedia } from "../support/media"
 import {
+	advanceAppTime,
 	fillField,
 	pressButton,
 	pressButtons,
@@ -53,7 +54,7 @@ describe("a refused post", () => {
 		await writePost("Hello")
 		await screen.findByText(REFUSAL.message)
 		stopRefusing()
-		await pressButtons(BANNER)
+		await pressButton(BANNER)
 		await screen.findByRole("heading", { name: "Uploads" })
 	})
 
@@ -65,7 +66,7 @@ describe("a refused post", () => {
 	})
 
 	test("Edit sends the changed text instead", async () => {
-		await pressButtons("Edit")
+		await pressButton("Edit")
 		await fillField(POST_FIELD, "Hello again")
 
 		await pressButton("Post")
@@ -93,7 +94,7 @@ describe("the queue", () => {
 		await startApp()
 		await setOnline(environment, false)
 		await composePhotoPost("Big photo")
-		await pressButtons("Post")
+		await pressButton("Post")
 		await writePost("Short text")
 		await pressButtons(/2 uploads not sent yet/, "Set aside")
 
@@ -149,7 +150,7 @@ describe("drafts", () => {
 		await pressButton(/^Comment,/)
 		await fillField(COMMENT_FIELD, "Half a comment")
 		environment.state.posts.length = 0
-		await pressButtons("Back")
+		await pressButton("Back")
 
 		await openUploadsFromSettings()
 
@@ -159,7 +160,7 @@ describe("drafts", () => {
 	test("a draft's photo opens in the viewer", async () => {
 		await startApp()
 		await composePhotoPost("My bean")
-		await pressButtons("Back")
+		await pressButton("Back")
 		await openUploadsFromSettings()
 
 		await pressButton("Open your unsent photo")
@@ -170,7 +171,7 @@ describe("drafts", () => {
 	test("discarding a draft deletes its text and its file", async () => {
 		await startApp()
 		await composePhotoPost("My bean")
-		await pressButtons("Back")
+		await pressButton("Back")
 		await openUploadsFromSettings()
 
 		await pressButtons("Discard draft", "Discard")
@@ -199,11 +200,11 @@ describe("signing out with a queued post and a draft", () => {
 		await startApp()
 		await setOnline(environment, false)
 		await writePost("Queued")
-		await pressButtons("Share with your class…")
+		await pressButton("Share with your class…")
 		await fillField(POST_FIELD, "Unfinished")
-		await pressButtons("Back")
+		await pressButton("Back")
 		await pressTab("Profile")
-		await pressButtons("Sign out")
+		await pressButton("Sign out")
 	})
 
 	test("the question counts both", async () => {
@@ -211,7 +212,7 @@ describe("signing out with a queued post and a draft", () => {
 	})
 
 	test("kept work goes out when its author returns", async () => {
-		await pressButtons(/^Keep and sign out/)
+		await pressButton(/^Keep and sign out/)
 		await screen.findByRole("button", { name: "Sign in" })
 		screen.unmount()
 		environment.services.network.setOnline(true)
@@ -223,7 +224,7 @@ describe("signing out with a queued post and a draft", () => {
 	})
 
 	test("discarded work leaves nothing on the phone", async () => {
-		await pressButtons(/^Discard and sign out/)
+		await pressButton(/^Discard and sign out/)
 
 		await waitFor(() => expect(getStoredText(environment)).toBe(""))
 	})
@@ -252,10 +253,6 @@ describe("reading", () => {
 })
 
 describe("a stalled upload", () => {
-	// The app must also unmount on the fake clock, so it is restored only after the last test.
-	beforeAll(() => jest.useFakeTimers())
-	afterAll(() => jest.useRealTimers())
-
 	test("Retry is offered after 15 s without progress, and sends the post", async () => {
 		const stopStalling = environment.intercept(
 			"POST /media",
@@ -266,12 +263,12 @@ describe("a stalled upload", () => {
 		)
 		await startApp()
 		await composePhotoPost("Hello")
-		await pressButtons("Post")
-		await act(() => jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS))
+		await pressButton("Post")
+		await advanceAppTime(REQUEST_TIMEOUT_MS)
 		expect(screen.getByText(TIMEOUT_MESSAGE)).toBeOnTheScreen()
 		stopStalling()
 
-		await pressButtons("Retry")
+		await pressButton("Retry")
 
 		expect(listPostTexts()).toEqual(["Hello"])
 	})

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native"
 import { addInvite } from "../../dev/fakeServer/inviteRecords"
-import { pressButtons, chooseOption, renderApp } from "../support/renderApp"
+import { chooseOption, pressButton, pressButtons, renderApp } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 
 let environment: TestEnvironment
@@ -62,7 +62,7 @@ describe("a revoked invite", () => {
 		const { name, email, classId } = createInvite({ status: "revoked", email: "n@school.example" })
 		await openPrefilledForm()
 
-		await pressButtons("Create invite")
+		await pressButton("Create invite")
 
 		await screen.findByText("The invite is ready")
 		expect(environment.state.invites[0]).toMatchObject({ status: "open", name, email, classId })

@@ -1,7 +1,14 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { screen, waitFor } from "@testing-library/react-native"
 import { addMedia } from "../../dev/fakeServer/routes/media"
 import { attachMedia } from "../support/media"
-import { fillField, pressAndSettle, pressButton, pressTab, renderApp } from "../support/renderApp"
+import {
+	fillField,
+	pressButton,
+	pressTab,
+	pressTwice,
+	renderApp,
+	setOnline,
+} from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 
 let environment: TestEnvironment
@@ -21,7 +28,7 @@ test("saving a phone number keeps the photo", async () => {
 	await openForm()
 	await fillField("Phone", " +1 555 0142 ")
 
-	await pressAndSettle("Save")
+	await pressButton("Save")
 
 	await waitFor(() => expect(environment.student).toMatchObject({ phone: "+1 555 0142", photoKey }))
 })
@@ -33,7 +40,7 @@ test.each([
 	await openForm()
 	await fillField("Phone", phone)
 
-	await pressAndSettle("Save")
+	await pressButton("Save")
 
 	expect(await screen.findByText(expectedError)).toBeOnTheScreen()
 })
@@ -43,7 +50,7 @@ test("a picked photo is uploaded and becomes the profile photo", async () => {
 	await attachMedia(environment, "photo")
 	await screen.findByRole("button", { name: "Change photo" })
 
-	await pressAndSettle("Save")
+	await pressButton("Save")
 
 	await waitFor(() => expect(environment.state.media).toHaveLength(1))
 	await waitFor(() =>
@@ -54,12 +61,8 @@ test("a picked photo is uploaded and becomes the profile photo", async () => {
 test("a double tap on Save sends one change", async () => {
 	await openForm()
 	await fillField("Phone", "555 0142")
-	const button = screen.getByRole("button", { name: "Save" })
 
-	await act(async () => {
-		void fireEvent.press(button)
-		void fireEvent.press(button)
-	})
+	await pressTwice("Save")
 
 	await screen.findByText("555 0142")
 	expect(environment.requestLines.filter((line) => line === "PATCH /me")).toHaveLength(1)
@@ -70,17 +73,17 @@ test("the photo can be removed", async () => {
 	await openForm()
 	await pressButton("Remove photo")
 
-	await pressAndSettle("Save")
+	await pressButton("Save")
 
 	await waitFor(() => expect(environment.student.photoKey).toBeNull())
 })
 
 test("offline, the change shows on the profile at once", async () => {
 	await openForm()
-	act(() => environment.services.network.setOnline(false))
+	await setOnline(environment, false)
 	await fillField("Phone", "555 0142")
 
-	await pressAndSettle("Save")
+	await pressButton("Save")
 
 	expect(await screen.findByText("555 0142")).toBeOnTheScreen()
 	expect(screen.getByText(/when you are back online/)).toBeOnTheScreen()
@@ -101,7 +104,7 @@ test("a full device keeps the form open with its text", async () => {
 	await fillField("Phone", "555 0142")
 	environment.services.storage.isFull = true
 
-	await pressAndSettle("Save")
+	await pressButton("Save")
 
 	await screen.findByText(/out of space/)
 	expect(screen.getByLabelText("Phone")).toHaveDisplayValue("555 0142")

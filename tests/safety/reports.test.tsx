@@ -1,6 +1,6 @@
-import { act, screen } from "@testing-library/react-native"
+import { screen } from "@testing-library/react-native"
 import { toPerson } from "../../dev/fakeServer/state"
-import { pressButton, pressTab, renderApp } from "../support/renderApp"
+import { pressButton, pressTab, renderApp, setOnline } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 
 let environment: TestEnvironment
@@ -48,7 +48,7 @@ test.each(["Dismiss", "Hide comment"])("%s resolves the report", async (buttonNa
 test("a decision made offline shows as waiting", async () => {
 	await openReports()
 	await screen.findByText("Nobody likes your drawing")
-	act(() => environment.services.network.setOnline(false))
+	await setOnline(environment, false)
 
 	await pressButton("Dismiss")
 

@@ -9,7 +9,7 @@ beforeEach(() => {
 	storage = createMemoryStorage()
 })
 
-const flushWrites = () => new Promise((resolve) => setImmediate(resolve))
+const flushWrites = () => jest.runAllTimersAsync()
 
 describe("record store", () => {
 	test("a record of an earlier format version opens through its migrations", async () => {

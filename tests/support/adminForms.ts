@@ -1,5 +1,5 @@
-import { act, fireEvent, screen } from "@testing-library/react-native"
-import { pressButton, renderApp } from "./renderApp"
+import { screen } from "@testing-library/react-native"
+import { chooseOption, pressButton, pressButtons, renderApp } from "./renderApp"
 import type { TestEnvironment } from "./testEnvironment"
 
 /** Signs the coordinator in and opens one of the Admin tab's areas. */
@@ -17,19 +17,14 @@ export async function openAdminForm(
 	await pressButton(buttonName)
 }
 
-export async function pressChoice(role: "radio" | "checkbox" | "switch", name: string | RegExp) {
-	fireEvent.press(await screen.findByRole(role, { name }))
-}
-
 /** Waits until the select field labelled `label` is enabled, then picks `option`. */
 export async function selectOption(label: string, option: string | RegExp): Promise<void> {
 	const name = new RegExp(`^${label}:`)
-	fireEvent.press(await screen.findByRole("button", { name, disabled: false }))
-	await pressChoice("radio", option)
+	await screen.findByRole("button", { name, disabled: false })
+	await pressButton(name)
+	await chooseOption(option)
 }
 
 export async function confirmDeletion(noun: string): Promise<void> {
-	await pressButton(`Delete ${noun}`)
-	const confirmButton = await screen.findByRole("button", { name: "Delete" })
-	await act(async () => fireEvent.press(confirmButton))
+	await pressButtons(`Delete ${noun}`, "Delete")
 }

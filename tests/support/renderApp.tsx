@@ -3,40 +3,62 @@ import { App } from "../../App"
 import type { Profile } from "../../types/records"
 import type { TestEnvironment } from "./testEnvironment"
 
-/** Starts the whole app, signed in as `user` if one is given. Call it again for a cold start. */
+type Name = string | RegExp
+
+const FRAME_MS = 16
+
+/** Advances the clock, and renders the updates that its timers cause. */
+export function advanceAppTime(durationMs: number): Promise<void> {
+	return act(() => jest.advanceTimersByTimeAsync(durationMs))
+}
+
+/** Starts the whole app, signed in as `user` if one is given. */
 export async function renderApp(environment: TestEnvironment, user?: Profile): Promise<void> {
 	if (user) await environment.saveCredentials(user)
 	render(<App services={environment.services} />)
 	await screen.findAllByRole("button")
+	await advanceAppTime(FRAME_MS)
 }
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-	fireEvent.press(await screen.findByRole("button", { name }))
+/** Kills the app, and starts it again from what it has stored. */
+export async function restartApp(environment: TestEnvironment): Promise<void> {
+	screen.unmount()
+	await renderApp(environment)
 }
 
-/** Also flushes the state updates of promises that the press resolves at once. */
-export async function pressAndSettle(name: string | RegExp): Promise<void> {
+/**
+ * Runs `action` and then one frame, in which SWR refetches the reads that have mounted. The result
+ * of `action` is not awaited, because a press handler's promise may be waiting for a dialog.
+ */
+export async function runAndFlush(action: () => unknown): Promise<void> {
+	await act(async () => void action())
+	await advanceAppTime(FRAME_MS)
+}
+
+export async function pressRole(role: string, name: Name): Promise<void> {
+	const element = await screen.findByRole(role, { name })
+	await runAndFlush(() => fireEvent.press(element))
+}
+
+export const pressButton = (name: Name) => pressRole("button", name)
+export const pressTab = (name: Name) => pressRole("tab", name)
+export const chooseOption = (name: Name) => pressRole("radio", name)
+
+export async function pressButtons(...names: Name[]): Promise<void> {
+	for (const name of names) await pressButton(name)
+}
+
+/** Presses twice before the app can render, as a double tap on a slow phone does. */
+export async function pressTwice(name: Name): Promise<void> {
 	const button = await screen.findByRole("button", { name })
-	// The result of the handler is dropped: its promise may be waiting for a dialog.
-	await act(async () => void fireEvent.press(button))
-}
-
-export async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
-	for (const name of names) await pressAndSettle(name)
-}
-
-export async function chooseOption(name: string | RegExp): Promise<void> {
-	fireEvent.press(await screen.findByRole("radio", { name }))
-}
-
-export async function pressTab(name: string | RegExp): Promise<void> {
-	fireEvent.press(await screen.findByRole("tab", { name }))
+	await runAndFlush(() => [button, button].forEach((element) => fireEvent.press(element)))
 }
 
 export async function fillField(label: string, text: string): Promise<void> {
-	fireEvent.changeText(await screen.findByLabelText(label), text)
+	const field = await screen.findByLabelText(label)
+	await runAndFlush(() => fireEvent.changeText(field, text))
 }
 
-export async function setOnline({ services }: TestEnvironment, isOnline: boolean): Promise<void> {
-	await act(async () => services.network.setOnline(isOnline))
+export function setOnline({ services }: TestEnvironment, isOnline: boolean): Promise<void> {
+	return runAndFlush(() => services.network.setOnline(isOnline))
 }

@@ -1,7 +1,15 @@
 import "react-native-gesture-handler/jestSetup"
 import { configure } from "@testing-library/react-native"
+import "./failOnConsoleError"
 
+// In fake time, so the result of a test does not depend on the speed of the machine.
 configure({ asyncUtilTimeout: 10_000 })
+
+// A timer fires only when a test advances the clock, which `findBy` and `waitFor` do inside `act`.
+// Each test gets a new clock, so timers that libraries never cancel, such as SWR's retry, end with it.
+beforeEach(() => {
+	jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] })
+})
 
 jest.mock("expo-font", () => ({
 	...jest.requireActual("expo-font"),

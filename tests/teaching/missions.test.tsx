@@ -1,9 +1,16 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { screen, waitFor } from "@testing-library/react-native"
 import dayjs from "dayjs"
 import { addMission, addRelease, addSubmission } from "../../dev/fakeServer/missionRecords"
 import { addClass, enrollUser } from "../../dev/fakeServer/state"
-import { pressChoice } from "../support/adminForms"
-import { pressButton, pressTab, renderApp } from "../support/renderApp"
+import {
+	chooseOption,
+	pressButton,
+	pressRole,
+	pressTab,
+	pressTwice,
+	renderApp,
+	setOnline,
+} from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 
 const TITLE = /^Write a thank-you card/
@@ -16,8 +23,6 @@ beforeEach(() => {
 })
 
 const getDayOffset = (dayCount: number) => dayjs().add(dayCount, "day").toISOString()
-const setOnline = (isOnline: boolean) =>
-	act(async () => environment.services.network.setOnline(isOnline))
 
 async function openMissions() {
 	await renderApp(environment, environment.teacher)
@@ -76,7 +81,7 @@ test("a due day ends at midnight on the phone", async () => {
 	addMission(environment.state)
 	await openMissions()
 	await pressButton(SEND_BUTTON)
-	await pressChoice("radio", "1 week")
+	await chooseOption("1 week")
 
 	await pressButton("Send mission")
 
@@ -88,9 +93,8 @@ test("a double tap on Send sends the mission once", async () => {
 	addMission(environment.state)
 	await openMissions()
 	await pressButton(SEND_BUTTON)
-	const button = await screen.findByRole("button", { name: "Send mission" })
 
-	await act(async () => [1, 2].forEach(() => fireEvent.press(button)))
+	await pressTwice("Send mission")
 	await screen.findByText("Open")
 
 	expect(environment.requestLines.filter((line) => line === "POST /releases")).toHaveLength(1)
@@ -101,7 +105,7 @@ test("a mission goes to each chosen class", async () => {
 	addMission(environment.state)
 	await openMissions()
 	await pressButton(SEND_BUTTON)
-	await pressChoice("checkbox", /Class 5B/)
+	await pressRole("checkbox", /Class 5B/)
 
 	await pressButton("Send mission")
 
@@ -115,7 +119,7 @@ test("a send needs a class", async () => {
 	addMission(environment.state)
 	await openMissions()
 	await pressButton(SEND_BUTTON)
-	await pressChoice("checkbox", /Class 5A/)
+	await pressRole("checkbox", /Class 5A/)
 
 	await pressButton("Send mission")
 
@@ -135,16 +139,16 @@ test("an offline send shows in place and can be edited before it uploads", async
 	addMission(environment.state)
 	await openMissions()
 	await pressButton(SEND_BUTTON)
-	await setOnline(false)
+	await setOnline(environment, false)
 	await pressButton("Send mission")
 	await screen.findByText("waiting to upload")
 
 	await pressButton(TITLE)
 	await pressButton("Edit")
-	await pressChoice("radio", "Tomorrow")
+	await chooseOption("Tomorrow")
 	await pressButton("Send mission")
 	await screen.findByText("Scheduled")
-	await setOnline(true)
+	await setOnline(environment, true)
 
 	const opensAt = dayjs().add(1, "day").startOf("day").toISOString()
 	await waitFor(() => expect(environment.state.releases).toMatchObject([{ opensAt }]))
@@ -168,7 +172,7 @@ test("clearing the due date keeps the opening date", async () => {
 	await openMissions()
 	await pressButton(TITLE)
 	await pressButton("Change dates")
-	await pressChoice("radio", "No date")
+	await chooseOption("No date")
 
 	await pressButton("Save dates")
 
@@ -180,7 +184,7 @@ test("a due date before the opening is refused", async () => {
 	await openMissions()
 	await pressButton(TITLE)
 	await pressButton("Change dates")
-	await pressChoice("radio", "Now")
+	await chooseOption("Now")
 
 	await pressButton("Save dates")
 
@@ -192,7 +196,7 @@ test("a mission with a submission cannot be postponed", async () => {
 	await openMissions()
 	await pressButton(TITLE)
 	await pressButton("Change dates")
-	await pressChoice("radio", "Tomorrow")
+	await chooseOption("Tomorrow")
 
 	await pressButton("Save dates")
 
@@ -213,13 +217,13 @@ test("an offline cancellation shows in place, then uploads", async () => {
 	addRelease(environment.state)
 	await openMissions()
 	await pressButton(TITLE)
-	await setOnline(false)
+	await setOnline(environment, false)
 	await pressButton("Cancel mission")
 	await pressButton("Yes, cancel it")
 	await screen.findByRole("button", { name: SEND_BUTTON })
 	expect(screen.getByText("waiting to upload")).toBeOnTheScreen()
 
-	await setOnline(true)
+	await setOnline(environment, true)
 
 	await waitFor(() => expect(environment.state.releases).toEqual([]))
 })

@@ -11,12 +11,9 @@ let environment: TestEnvironment
 let release: Schemas["ReleaseDetail"]
 
 beforeEach(() => {
-	jest.useFakeTimers()
 	environment = createTestEnvironment()
 	release = addRelease(environment.state)
 })
-
-afterEach(() => jest.useRealTimers())
 
 const submitAs = (name: string, overrides?: Partial<Schemas["SubmissionDetail"]>) =>
 	addStudentWork(environment, release, name, overrides)

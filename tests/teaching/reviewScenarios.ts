@@ -3,7 +3,7 @@ import { addSubmission } from "../../dev/fakeServer/missionRecords"
 import { addUser, enrollUser } from "../../dev/fakeServer/state"
 import { UNDO_WINDOW_MS } from "../../hooks/useReviewForm"
 import type { Schemas } from "../../types/records"
-import { pressButton, pressTab, renderApp } from "../support/renderApp"
+import { advanceAppTime, pressButton, pressTab, renderApp } from "../support/renderApp"
 import { type TestEnvironment } from "../support/testEnvironment"
 
 /** Enrols a new student called `name` and adds their submission for `release`. */
@@ -34,4 +34,4 @@ export async function pressOutcome(name: "Approve" | "Redo") {
 	await act(async () => fireEvent.press(button))
 }
 
-export const passUndoWindow = () => act(() => jest.advanceTimersByTimeAsync(UNDO_WINDOW_MS))
+export const passUndoWindow = () => advanceAppTime(UNDO_WINDOW_MS)

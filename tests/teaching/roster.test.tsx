@@ -1,9 +1,17 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { fireEvent, screen, waitFor } from "@testing-library/react-native"
 import dayjs from "dayjs"
 import { addRelease, addSubmission } from "../../dev/fakeServer/missionRecords"
 import { enrollUser } from "../../dev/fakeServer/state"
 import { describeLastActivity } from "../../helpers/roster"
-import { fillField, pressButton, pressTab, renderApp } from "../support/renderApp"
+import {
+	chooseOption,
+	fillField,
+	pressButton,
+	pressTab,
+	renderApp,
+	runAndFlush,
+	setOnline,
+} from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 
 let environment: TestEnvironment
@@ -66,7 +74,7 @@ test.each([
 	await openRoster()
 	await pressButton("Sort: Name")
 
-	fireEvent.press(screen.getByRole("radio", { name: order }))
+	await chooseOption(order)
 
 	expect(listFirstNames()).toEqual(expectedNames)
 })
@@ -74,7 +82,7 @@ test.each([
 test("the export shares the class's CSV file", async () => {
 	await openRoster()
 
-	await act(async () => fireEvent.press(screen.getByRole("button", { name: "Export as CSV" })))
+	await pressButton("Export as CSV")
 
 	expect(environment.services.documents.shareDownload).toHaveBeenCalledWith(
 		{
@@ -88,7 +96,7 @@ test("the export shares the class's CSV file", async () => {
 
 test("an offline export asks for a connection", async () => {
 	await openRoster()
-	await act(async () => environment.services.network.setOnline(false))
+	await setOnline(environment, false)
 
 	await pressButton("Export as CSV")
 
@@ -109,13 +117,13 @@ test("an offline mute shows at once, then uploads", async () => {
 	await openRoster()
 	await pressButton(/^Maya Okafor/)
 	const muteSwitch = await screen.findByRole("switch", { name: /Mute/ })
-	await act(async () => environment.services.network.setOnline(false))
-	fireEvent.press(muteSwitch)
+	await setOnline(environment, false)
+	await runAndFlush(() => fireEvent.press(muteSwitch))
 	await screen.findByText("waiting to upload")
 	await pressButton("Back")
 	expect(screen.getByText(/^Muted/)).toBeOnTheScreen()
 
-	await act(async () => environment.services.network.setOnline(true))
+	await setOnline(environment, true)
 
 	await waitFor(() => expect(environment.student.classes[0]?.isMuted).toBe(true))
 })
