@@ -2,8 +2,8 @@
 import { randomUUID } from "node:crypto"
 import { readFile } from "node:fs/promises"
 import { getAdapter } from "axios"
-import { v5 as createNameBasedUuid } from "uuid"
 import { createFakeServer, type FakeServer } from "../dev/fakeServer/createFakeServer"
+import { deriveRecordId } from "../helpers/recordIds"
 import { createApiClient } from "../services/api/client"
 import { connectSocket } from "../services/socket"
 import type { Schemas } from "../types/records"
@@ -134,7 +134,7 @@ for (const serverKind of ["fake", "real"]) {
 			await student.request("post", "/posts", input)
 			await student.request("post", "/posts", input)
 
-			const expectedId = createNameBasedUuid(input.idempotencyKey, student.id)
+			const expectedId = deriveRecordId(student.id, input.idempotencyKey)
 			expect(await listPosts()).toMatchObject([{ id: expectedId, text: "Hello" }])
 		})
 

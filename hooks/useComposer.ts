@@ -65,7 +65,7 @@ export function useComposer(options: ComposerOptions): Composer {
 		async submitWrite(write) {
 			if (isSubmitting.current) return false
 			isSubmitting.current = true
-			const queueItem = await enqueue(write, { replacedItemId })
+			const queueItem = await enqueue(write, { replacedItemId, draftKey })
 			isSubmitting.current = false
 			if (queueItem) clearDraft()
 			return !!queueItem

@@ -9,7 +9,6 @@ interface DraftHandle {
 	initialDraft: Draft | undefined
 	/** Call on every change. */
 	saveDraft(draft: Draft): void
-	/** Call after the write is queued. */
 	removeDraft(): void
 }
 

@@ -103,7 +103,7 @@ export function useMediaPicker({
 		captureType: MediaType = mediaTypes.includes("photo") ? "photo" : "video",
 	): Promise<void> {
 		if (activePick.current) return
-		const controller = new AbortController()
+		const controller = session.createImportController()
 		activePick.current = controller
 		setStatus(IDLE)
 		const finalStatus = await runPick(source, captureType, controller.signal).catch(

@@ -49,7 +49,7 @@ export function useProofForm(
 	const { classId, releaseId, title, proofTypes, queuedSubmission } = mission
 	const enqueue = useEnqueue()
 	const draftKey = `submission:${releaseId}` as const
-	const { initialDraft, saveDraft, removeDraft } = useDraft(draftKey)
+	const { initialDraft, saveDraft } = useDraft(draftKey)
 	const isQueuing = useRef(false)
 	const { control, formState, handleSubmit, setValue, subscribe, trigger } = useForm<ProofValues>({
 		defaultValues: getInitialValues(mission, initialDraft),
@@ -77,12 +77,10 @@ export function useProofForm(
 		isQueuing.current = true
 		const item = await enqueue(
 			{ type: "createSubmission", classId, releaseId, missionTitle: title, ...values },
-			{ replacedItemId: queuedSubmission?.id },
+			{ replacedItemId: queuedSubmission?.id, draftKey },
 		)
 		isQueuing.current = item !== undefined
-		if (!item) return
-		removeDraft()
-		onQueued()
+		if (item) onQueued()
 	}
 
 	return {

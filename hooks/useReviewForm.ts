@@ -45,7 +45,8 @@ export function useReviewForm({ submission, editedItem, onQueued }: ReviewFormOp
 	const enqueue = useEnqueue()
 	const confirm = useConfirm()
 	const runOnce = useSingleFlight()
-	const { initialDraft, saveDraft, removeDraft } = useDraft(`review:${submissionId}`)
+	const draftKey = `review:${submissionId}` as const
+	const { initialDraft, saveDraft } = useDraft(draftKey)
 	const { control, handleSubmit, setError, formState } = useForm({
 		resolver: createResolver(schema),
 		defaultValues: { feedback: initialDraft?.text ?? editedItem?.write.feedback ?? "" },
@@ -83,10 +84,13 @@ export function useReviewForm({ submission, editedItem, onQueued }: ReviewFormOp
 			outcome,
 			feedback,
 		}
-		const item = await enqueue(review, { holdMs: UNDO_WINDOW_MS, replacedItemId: editedItem?.id })
+		const item = await enqueue(review, {
+			holdMs: UNDO_WINDOW_MS,
+			replacedItemId: editedItem?.id,
+			draftKey,
+		})
 		if (!item) return
 		setIsLocked(true)
-		removeDraft()
 		onQueued(review, item.id)
 	}
 

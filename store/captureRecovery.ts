@@ -1,4 +1,5 @@
 import uuid from "react-native-uuid"
+import { ignoreStorageError } from "../services/api/errors"
 import { createRecordStore } from "../services/storage/recordStore"
 import type { KeyValueStorage, Services, TemporaryMedia } from "../services/types"
 import type { Draft, DraftKey } from "../types/drafts"
@@ -27,9 +28,6 @@ interface PendingImport extends CaptureTarget {
 	source: TemporaryMedia
 }
 
-// A stale record is harmless, whereas a rejection would lose the capture.
-const ignoreStorageError = () => undefined
-
 function openTargetStore(storage: KeyValueStorage) {
 	return createRecordStore<CaptureTarget>(storage, "captureTarget")
 }
@@ -46,6 +44,7 @@ export async function trackCapture<Result>(
 ): Promise<Result> {
 	const targets = openTargetStore(storage)
 	await targets.save(TARGET_ID, target)
+	// A stale record is harmless, whereas a rejection would lose the capture.
 	return runPick().finally(() => targets.remove(TARGET_ID).catch(ignoreStorageError))
 }
 
@@ -62,6 +61,10 @@ export async function trackImport(
 	signal.addEventListener("abort", removeRecord)
 	await imports.save(importId, pendingImport).catch(ignoreStorageError)
 	await runImport().finally(removeRecord)
+}
+
+export function clearPendingImports(storage: KeyValueStorage, userId: string): Promise<void> {
+	return openImportStore(storage, userId).clear()
 }
 
 /** Replaces the draft's attachment and keeps the rest of it. */
@@ -86,7 +89,7 @@ async function importToDraft(
 	}
 	const media = await importMedia(mediaPicker, session.files, source, {
 		maxDurationSec: target.maxDurationSec,
-		signal: new AbortController().signal,
+		signal: session.createImportController().signal,
 		onProgress: () => undefined,
 	})
 	if (media) await saveCaptureToDraft(session, target.recoveryDraft, media)

@@ -1,10 +1,12 @@
 import { createEmitter } from "../helpers/emitter"
 import { createApiClient, type ApiClient } from "../services/api/client"
+import { ignoreStorageError } from "../services/api/errors"
 import { openReadCache, type ReadCache } from "../services/storage/readCache"
 import { createRecordStore } from "../services/storage/recordStore"
 import type { Services, Unsubscribe } from "../services/types"
 import type { Profile, Schemas } from "../types/records"
 import { activeClassSlice } from "./activeClassSlice"
+import { clearPendingImports } from "./captureRecovery"
 import { openDrafts, type Drafts } from "./drafts"
 import { networkSlice } from "./networkSlice"
 import { startRealtime, type Realtime } from "./realtime"
@@ -32,6 +34,8 @@ export interface UserSession {
 	invalidate(...urlPrefixes: string[]): Promise<void>
 	selectClass(classId: string): void
 	followClass(classId: string): void
+	/** For a media import, which outlives its form and the session. `discardWork` aborts it. */
+	createImportController(): AbortController
 	start(): void
 	stop(): void
 	clearCaches(): Promise<void>
@@ -49,18 +53,27 @@ export async function openUserSession(
 	const events = createEmitter<SessionEvent>()
 	const files = createUserFiles(services.files, api, user.id, store)
 	const preferences = createRecordStore<string>(storage, `users/${user.id}/preferences`)
-	const [cache, drafts, queue, savedPreferences] = await Promise.all([
+	const [cache, drafts, savedPreferences] = await Promise.all([
 		openReadCache(storage, user.id),
 		openDrafts(storage, user.id, store, files),
-		openUploadQueue({ storage, userId: user.id, store, api, files, events }),
 		preferences.loadAll(),
 	])
+	const queue = await openUploadQueue({
+		storage,
+		userId: user.id,
+		store,
+		api,
+		files,
+		drafts,
+		events,
+	})
 	const savedClassId = savedPreferences.get(ACTIVE_CLASS_ID)
 	if (savedClassId) store.dispatch(activeClassSlice.actions.classSelected(savedClassId))
 	// Raw rows are searched, so that a record that this release cannot read keeps its file.
 	const rawRows = await Promise.all([drafts.loadRawRows(), queue.loadRawRows()])
 	await files.releaseUnreferenced(rawRows.flat())
 
+	const discardController = new AbortController()
 	let realtime: Realtime | undefined
 	let unsubscribeFromNetwork: Unsubscribe | undefined
 	const invalidate = (...urlPrefixes: string[]) => events.emit({ type: "invalidated", urlPrefixes })
@@ -86,9 +99,15 @@ export async function openUserSession(
 		selectClass(classId) {
 			store.dispatch(activeClassSlice.actions.classSelected(classId))
 			// If this is not saved, the next start opens the first class.
-			preferences.save(ACTIVE_CLASS_ID, classId).catch(() => undefined)
+			preferences.save(ACTIVE_CLASS_ID, classId).catch(ignoreStorageError)
 		},
 		followClass: (classId) => realtime?.followClass(classId),
+		createImportController() {
+			const controller = new AbortController()
+			if (discardController.signal.aborted) controller.abort()
+			discardController.signal.addEventListener("abort", () => controller.abort())
+			return controller
+		},
 		start() {
 			unsubscribeFromNetwork = services.network.subscribe(handleNetworkStatus)
 			realtime = startRealtime(services, accessToken, events)
@@ -104,7 +123,8 @@ export async function openUserSession(
 			await Promise.all([cache.clear(), preferences.clear(), services.files.clearCaches()])
 		},
 		async discardWork() {
-			await Promise.all([queue.clear(), drafts.clear()])
+			discardController.abort()
+			await Promise.all([queue.clear(), drafts.clear(), clearPendingImports(storage, user.id)])
 			await files.deleteAll()
 		},
 	}

@@ -1,6 +1,6 @@
 import type { AxiosAdapter, InternalAxiosRequestConfig } from "axios"
 import uuid from "react-native-uuid"
-import { v5 as createNameBasedUuid } from "uuid"
+import { deriveRecordId } from "../../helpers/recordIds"
 import type { Services } from "../../services/types"
 import { createFakeSockets, type FakeSockets } from "./fakeSockets"
 import { FakeRefusal, type FakeRequest } from "./route"
@@ -37,7 +37,7 @@ export function createFakeServer(): FakeServer {
 		if (headers.has("Authorization") && !user) throw INVALID_TOKEN
 		const idempotencyKey = headers.get("Idempotency-Key")
 		const recordId =
-			user && idempotencyKey ? createNameBasedUuid(String(idempotencyKey), user.id) : uuid.v4()
+			user && idempotencyKey ? deriveRecordId(user.id, String(idempotencyKey)) : uuid.v4()
 		if (resultsByRecordId.has(recordId)) return resultsByRecordId.get(recordId)
 
 		const request: FakeRequest = {

@@ -24,6 +24,11 @@ export class StorageError extends Error {
 	}
 }
 
+/** A rejection handler for a storage write whose loss is acceptable. Any other error is rethrown. */
+export function ignoreStorageError(error: unknown): void {
+	if (!(error instanceof StorageError)) throw error
+}
+
 /** The server decided against the request, so sending it again unchanged would not help. */
 export function isRefusal(error: unknown): error is ApiError {
 	return error instanceof ApiError && error.status < 500 && ![401, 408, 429].includes(error.status)

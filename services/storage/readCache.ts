@@ -1,5 +1,5 @@
 import type { Cache, State } from "swr"
-import { isRefusal } from "../api/errors"
+import { ignoreStorageError, isRefusal } from "../api/errors"
 import type { KeyValueStorage } from "../types"
 import { createRecordStore } from "./recordStore"
 
@@ -46,11 +46,8 @@ export async function openReadCache(storage: KeyValueStorage, userId: string): P
 	const states = new Map<string, State>([...savedEntries].map(([key, { data }]) => [key, { data }]))
 	let isClosed = false
 
-	// A failed cache write loses nothing: the next response is saved again.
-	const ignoreError = () => undefined
-
 	function removeEntry(key: string): void {
-		if (savedEntries.delete(key)) records.remove(key).catch(ignoreError)
+		if (savedEntries.delete(key)) records.remove(key).catch(ignoreStorageError)
 	}
 
 	function saveEntry(key: string, data: unknown): void {
@@ -65,7 +62,8 @@ export async function openReadCache(storage: KeyValueStorage, userId: string): P
 		}
 		const entry = { data, savedAt: Date.now(), byteCount }
 		savedEntries.set(key, entry)
-		records.save(key, entry).catch(ignoreError)
+		// A failed write loses nothing: the next response is saved again.
+		records.save(key, entry).catch(ignoreStorageError)
 	}
 
 	function setState(key: string, state: State): void {

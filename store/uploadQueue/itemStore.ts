@@ -1,4 +1,5 @@
 import { WRITE_RULES } from "../../helpers/writes"
+import { ignoreStorageError } from "../../services/api/errors"
 import { createRecordStore } from "../../services/storage/recordStore"
 import type { KeyValueStorage } from "../../services/types"
 import type { UserStore } from "../userStore"
@@ -17,6 +18,18 @@ export interface ItemStore {
 	remove(itemId: string): Promise<void>
 	clear(): Promise<void>
 	loadRawRows(): Promise<string[]>
+}
+
+/**
+ * A view of `items` whose changes stay in memory when storage is full, because sending is what
+ * frees space. If the app is killed then, the next start replays each item under its key.
+ */
+export function tolerateFullStorage(items: ItemStore): ItemStore {
+	return {
+		...items,
+		update: (itemId, changes) => items.update(itemId, changes).catch(ignoreStorageError),
+		remove: (itemId) => items.remove(itemId).catch(ignoreStorageError),
+	}
 }
 
 export async function openItemStore(

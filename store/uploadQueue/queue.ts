@@ -1,14 +1,16 @@
 import uuid from "react-native-uuid"
-import { v5 as createNameBasedUuid } from "uuid"
+import { deriveRecordId } from "../../helpers/recordIds"
 import { getAttachment, getConflictKey } from "../../helpers/writes"
 import type { ApiClient } from "../../services/api/client"
-import { ApiError } from "../../services/api/errors"
+import { ApiError, ignoreStorageError } from "../../services/api/errors"
 import type { KeyValueStorage } from "../../services/types"
+import type { DraftKey } from "../../types/drafts"
 import type { Write } from "../../types/writes"
+import type { Drafts } from "../drafts"
 import type { SessionEvents } from "../sessionEvents"
 import type { UserFiles } from "../userFiles"
 import type { UserStore } from "../userStore"
-import { openItemStore } from "./itemStore"
+import { openItemStore, tolerateFullStorage } from "./itemStore"
 import type { QueueItem } from "./slice"
 import { createUploadWorker } from "./worker"
 
@@ -23,6 +25,7 @@ interface QueueContext {
 	store: UserStore
 	api: ApiClient
 	files: UserFiles
+	drafts: Drafts
 	events: SessionEvents
 }
 
@@ -31,6 +34,8 @@ export interface EnqueueOptions {
 	holdMs?: number
 	/** The item that this write is an edit of. Without a conflict key, it keeps its position. */
 	replacedItemId?: string
+	/** The draft that the write was made from. It is deleted once the write is queued. */
+	draftKey?: DraftKey
 }
 
 export interface UploadQueue {
@@ -52,10 +57,14 @@ export interface UploadQueue {
 }
 
 export async function openUploadQueue(context: QueueContext): Promise<UploadQueue> {
-	const { storage, userId, store, files } = context
+	const { storage, userId, store, files, drafts } = context
 	const items = await openItemStore(storage, userId, store)
-	const worker = createUploadWorker({ ...context, items })
+	const worker = createUploadWorker({ ...context, items: tolerateFullStorage(items) })
 	let lastSequence = items.list().at(-1)?.sequence ?? 0
+
+	async function removeSourceDraft({ sourceDraft }: QueueItem): Promise<void> {
+		if (sourceDraft) await drafts.removeReferenced(sourceDraft).catch(ignoreStorageError)
+	}
 
 	async function releaseAttachment(item: QueueItem | undefined): Promise<void> {
 		const attachment = item && getAttachment(item.write)
@@ -76,8 +85,11 @@ export async function openUploadQueue(context: QueueContext): Promise<UploadQueu
 		await items.update(itemId, { status: "setAside" }).finally(worker.wake)
 	}
 
+	// The app can be killed after it stores an item and before it deletes the item's draft.
+	await Promise.all(items.list().map(removeSourceDraft))
+
 	return {
-		async enqueue(write, { holdMs = 0, replacedItemId } = {}) {
+		async enqueue(write, { holdMs = 0, replacedItemId, draftKey } = {}) {
 			const replacedItem = replacedItemId ? items.find(replacedItemId) : undefined
 			if (replacedItem?.mayBeApplied) throw new ApiError(409, ALREADY_SENT)
 			// The old write must not go out while its replacement is being stored.
@@ -88,16 +100,17 @@ export async function openUploadQueue(context: QueueContext): Promise<UploadQueu
 				sequence: replacedItem && !getConflictKey(write) ? replacedItem.sequence : ++lastSequence,
 				write,
 				idempotencyKey,
-				// The server derives the same id. The `v5` of react-native-uuid is not RFC 4122's.
-				recordId: createNameBasedUuid(idempotencyKey, userId),
+				recordId: deriveRecordId(userId, idempotencyKey),
 				queuedAt: new Date().toISOString(),
 				notBefore: Date.now() + holdMs,
 				status: "waiting",
 				mediaKey: null,
 				mayBeApplied: false,
 				failureMessage: null,
+				sourceDraft: draftKey && drafts.getReference(draftKey),
 			}
 			await items.save(item)
+			await removeSourceDraft(item)
 			worker.wake()
 			await releaseAttachment(replacedItem)
 			return item

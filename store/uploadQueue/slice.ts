@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit"
 import type { Write } from "../../types/writes"
+import type { DraftReference } from "../drafts"
 
 export interface QueueItem {
 	id: string
@@ -26,6 +27,8 @@ export interface QueueItem {
 	failureMessage: string | null
 	/** A later write to the same fields went out. The item can be edited, but not retried. */
 	isSuperseded?: boolean
+	/** The draft that the write was made from. It is deleted after the item is stored. */
+	sourceDraft?: DraftReference
 }
 
 interface UploadQueueState {

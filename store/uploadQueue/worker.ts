@@ -34,20 +34,20 @@ export function createUploadWorker(context: WorkerContext): UploadWorker {
 	let isStopped = false
 	let lastRemoval: Promise<unknown> = Promise.resolve()
 
-	// The worker stores only progress. If that fails, a restart replays the item under its key.
-	const ignoreStorageError = () => undefined
-
 	async function finishItem({ id, write }: QueueItem, result: unknown): Promise<void> {
-		await items.update(id, { status: "applied", failureMessage: null }).catch(ignoreStorageError)
+		await items.update(id, { status: "applied", failureMessage: null })
 		const refetches = [
 			events.emit({ type: "writeApplied", write, result }),
 			events.emit({ type: "invalidated", urlPrefixes: WRITE_RULES[write.type].affectedUrls }),
 		]
 		// Items leave the screen in order, so an older write never shows over a newer one.
 		lastRemoval = Promise.all([lastRemoval, ...refetches]).then(async () => {
-			await items.remove(id).catch(ignoreStorageError)
+			await items.remove(id)
 			const attachment = getAttachment(write)
-			if (attachment && !isStopped) await files.release(attachment.fileName)
+			if (!attachment || isStopped) return
+			await files.release(attachment.fileName)
+			// A full phone can refuse even a deletion, until the file has made room.
+			await items.remove(id)
 		})
 	}
 
@@ -55,15 +55,15 @@ export function createUploadWorker(context: WorkerContext): UploadWorker {
 	async function recordFailure({ id, write }: QueueItem, error: unknown): Promise<number> {
 		const failureMessage = getErrorMessage(error)
 		if (isRefusal(error) && WRITE_RULES[write.type].isBookkeeping) {
-			await items.remove(id).catch(ignoreStorageError)
+			await items.remove(id)
 			return 0
 		}
 		if (isRefusal(error)) {
 			const changes = { status: "refused", mayBeApplied: false, failureMessage } as const
-			await items.update(id, changes).catch(ignoreStorageError)
+			await items.update(id, changes)
 			return 0
 		}
-		await items.update(id, { failureMessage }).catch(ignoreStorageError)
+		await items.update(id, { failureMessage })
 		return Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount++, MAX_RETRY_DELAY_MS)
 	}
 

@@ -3,7 +3,7 @@ import { useState } from "react"
 import { Button } from "../../components/ui/Button"
 import { createRecordStore } from "../../services/storage/recordStore"
 import type { Draft, DraftKey } from "../../types/drafts"
-import { pressButton } from "../support/renderApp"
+import { pressButton, pressButtons, pressTab, restartApp } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 import {
 	AttachmentForm,
@@ -112,4 +112,47 @@ test("closing a form without a draft aborts its compression", async () => {
 	await pressButton("Close form")
 
 	expect(controls.signal.aborted).toBe(true)
+})
+
+describe("signing out during a compression", () => {
+	async function signOut(buttonName: RegExp) {
+		await pressTab("Profile")
+		await pressButtons("Sign out", buttonName)
+		await screen.findByRole("button", { name: "Sign in" })
+	}
+
+	// A sign-out offers to discard only if there is unsent work.
+	beforeEach(() => openDraftStore().save(DRAFT_KEY, { text: "My bean", attachment: null }))
+
+	test("discarding leaves no draft and no file", async () => {
+		await renderInApp(environment, AttachmentForm)
+		const { finish } = await startCompression(environment)
+
+		await signOut(/^Discard and sign out/)
+		await finish()
+
+		expect([...environment.services.storage.rows.keys(), ...listFileUris(environment)]).toEqual([])
+	})
+
+	test("discarding aborts a compression that was resumed at start-up", async () => {
+		await renderInApp(environment, AttachmentForm)
+		await startCompression(environment)
+		mediaPicker.prepareMedia.mockReturnValueOnce(new Promise(() => undefined))
+		await restartApp(environment)
+
+		await signOut(/^Discard and sign out/)
+
+		expect(mediaPicker.prepareMedia.mock.calls[1]![1].signal.aborted).toBe(true)
+	})
+
+	test("keeping puts the video in its author's draft", async () => {
+		await renderInApp(environment, AttachmentForm)
+		const { finish } = await startCompression(environment)
+
+		await signOut(/^Keep and sign out/)
+		await finish()
+
+		const draft = (await openDraftStore().loadAll()).get(DRAFT_KEY)
+		expect(draft).toMatchObject({ text: "My bean", attachment: { mediaType: "video" } })
+	})
 })

@@ -111,7 +111,7 @@ test("a submission for a cancelled release offers its photo, and no Edit", async
 
 	await pressButton("Send")
 
-	await screen.findByText("This mission is no longer available")
+	await screen.findByRole("heading", { name: "This mission is no longer available" })
 	await screen.findByText("Your mission didn’t upload")
 	expect(screen.getByRole("button", { name: "Open your unsent photo" })).toBeOnTheScreen()
 	expect(screen.queryByRole("button", { name: "Edit" })).toBeNull()

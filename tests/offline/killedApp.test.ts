@@ -1,4 +1,7 @@
+import { createRecordStore } from "../../services/storage/recordStore"
+import type { LocalMedia } from "../../types/records"
 import {
+	advanceTime,
 	createQueueHarness,
 	neverRespond,
 	PICKED_PHOTO_URI,
@@ -12,6 +15,70 @@ beforeEach(async () => {
 })
 
 afterEach(() => phone.getRuntime().stop())
+
+describe("a draft whose post is queued", () => {
+	const DRAFT_KEY = "post:class"
+	const getDrafts = () => phone.getSession().store.getState().drafts
+
+	function queueDraft(attachment: LocalMedia | null = null) {
+		const write = {
+			type: "createPost",
+			classId: phone.schoolClass.id,
+			text: "Hello",
+			attachment,
+		} as const
+		return phone.getSession().queue.enqueue(write, { draftKey: DRAFT_KEY })
+	}
+
+	async function killBeforeDraftDeletion(attachment: LocalMedia | null = null) {
+		jest.spyOn(phone.services.storage, "multiRemove").mockImplementationOnce(neverRespond)
+		void queueDraft(attachment)
+		await advanceTime()
+		await phone.restartApp()
+	}
+
+	beforeEach(async () => {
+		phone.services.network.setOnline(false)
+		await phone.getSession().drafts.save(DRAFT_KEY, { text: "Hello", attachment: null })
+	})
+
+	test("is deleted at the next start if the app was killed first", async () => {
+		await killBeforeDraftDeletion()
+
+		expect(getDrafts()).toEqual({})
+		expect(phone.listItems()).toMatchObject([{ write: { text: "Hello" } }])
+	})
+
+	test("is deleted also if it was stored without an id", async () => {
+		const records = createRecordStore(phone.services.storage, `users/${phone.student.id}/drafts`)
+		await records.save(DRAFT_KEY, { text: "Hello", attachment: null })
+		await phone.restartApp()
+
+		await killBeforeDraftDeletion()
+
+		expect(getDrafts()).toEqual({})
+	})
+
+	test("leaves its photo to the post", async () => {
+		const attachment = await phone.pickPhoto()
+		await phone.getSession().drafts.save(DRAFT_KEY, { text: "Hello", attachment })
+		await killBeforeDraftDeletion(attachment)
+
+		phone.services.network.setOnline(true)
+		await advanceTime()
+
+		expect(phone.state.posts).toMatchObject([{ mediaType: "photo" }])
+	})
+
+	test("is not confused with a later draft of the same text", async () => {
+		await queueDraft()
+		await phone.getSession().drafts.save(DRAFT_KEY, { text: "Hello", attachment: null })
+
+		await phone.restartApp()
+
+		expect(getDrafts()).toMatchObject({ [DRAFT_KEY]: { text: "Hello" } })
+	})
+})
 
 describe("a killed app", () => {
 	test.each([
