@@ -2,7 +2,6 @@ import gc
 
 pytest_plugins = [
     "tests.support.application",
-    "tests.support.invites",
     "tests.support.media",
     "tests.support.mural",
     "tests.support.school",

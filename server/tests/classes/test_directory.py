@@ -1,5 +1,6 @@
 import pytest
 
+from kindpatch.core.models import get_current_time
 from tests.support.responses import get_error, list_items
 
 
@@ -18,7 +19,11 @@ async def test_pages_hold_each_class_once_with_archived_classes_last(coordinator
         listed_ids += [item["id"] for item in page["items"]]
         parameters["cursor"] = page["nextCursor"]
 
-    expected_ids = [*sorted(each.id for each in namesakes), last_class.id, archived_class.id]
+    expected_ids = [
+        *sorted(namesake.id for namesake in namesakes),
+        last_class.id,
+        archived_class.id,
+    ]
     assert listed_ids == [str(class_id) for class_id in expected_ids]
     assert parameters["cursor"] is None
 
@@ -63,3 +68,23 @@ async def test_search_finds_a_renamed_class(coordinator_client, school_class):
 
 async def test_member_finds_only_their_classes(student_client, school_class, other_class):
     assert await search_names(student_client, "class") == [school_class.name]
+
+
+async def test_member_lists_only_their_classes(student_client, school_class, other_class):
+    response = await student_client.get("/classes")
+
+    assert [item["id"] for item in response.json()["items"]] == [str(school_class.id)]
+
+
+async def test_list_counts_active_members(
+    coordinator_client, factory, school_class, student, teacher
+):
+    await factory.create_user("student", school_class, deactivated_at=get_current_time())
+
+    [listed] = (await coordinator_client.get("/classes")).json()["items"]
+
+    assert (listed["studentCount"], listed["teacherCount"]) == (1, 1)
+
+
+async def test_list_takes_two_statements(coordinator_client, student, outsider, count_statements):
+    assert await count_statements(coordinator_client.get("/classes")) == 2

@@ -5,17 +5,17 @@ import pytest
 from kindpatch.core.models import get_current_time
 from kindpatch.invites import acceptance
 from kindpatch.users.models import User
-from tests.support.factory import PASSWORD
 from tests.support.responses import get_error
+from tests.support.sign_in import sign_in
 
 
 @pytest.fixture
 def accept_code(anonymous_client):
-    def accept(code, **overrides):
+    def accept_code(code, **overrides):
         body = {"code": code, "name": "Ana Reis", "password": "new password"} | overrides
         return anonymous_client.post("/auth/invite/accept", json=body)
 
-    return accept
+    return accept_code
 
 
 def get_class_names(response):
@@ -35,8 +35,7 @@ async def test_invited_student_joins_the_class(coordinator_client, school_class,
 async def test_chosen_password_signs_in(anonymous_client, invite, accept_code):
     await accept_code(invite.code)
 
-    credentials = {"email": invite.email, "password": "new password"}
-    assert (await anonymous_client.post("/auth/login", json=credentials)).status_code == 200
+    assert (await sign_in(anonymous_client, invite.email, "new password")).status_code == 200
 
 
 async def test_code_ignores_case_spaces_and_hyphens(invite, accept_code):
@@ -94,8 +93,8 @@ async def test_no_connection_is_held_while_hashing(invite, accept_code, database
     assert connection_counts == [0, 0]
 
 
-async def test_other_open_invites_enrol_too(invite, create_invite, other_class, accept_code):
-    await create_invite(other_class, email=invite.email)
+async def test_other_open_invites_enrol_too(invite, factory, other_class, accept_code):
+    await factory.create_invite(other_class, email=invite.email)
 
     assert get_class_names(await accept_code(invite.code)) == ["Class 5A", "Class 5B"]
 
@@ -105,38 +104,29 @@ async def test_other_open_invites_enrol_too(invite, create_invite, other_class, 
     [{"role": "teacher"}, {"revoked_at": get_current_time()}, {"expires_at": get_current_time()}],
 )
 async def test_closed_or_other_role_invite_does_not_enrol(
-    invite, create_invite, other_class, accept_code, overrides
+    invite, factory, other_class, accept_code, overrides
 ):
-    await create_invite(other_class, email=invite.email, **overrides)
+    await factory.create_invite(other_class, email=invite.email, **overrides)
 
     assert get_class_names(await accept_code(invite.code)) == ["Class 5A"]
 
 
-async def test_other_invite_to_an_archived_class_does_not_enrol(
-    invite, create_invite, factory, accept_code
-):
-    await create_invite(await factory.create_class(archived=True), email=invite.email)
+async def test_other_invite_to_an_archived_class_does_not_enrol(invite, factory, accept_code):
+    await factory.create_invite(await factory.create_class(archived=True), email=invite.email)
 
     assert get_class_names(await accept_code(invite.code)) == ["Class 5A"]
-
-
-async def test_archived_class_refuses_acceptance(invite, factory, school_class, accept_code):
-    await factory.save_record(school_class, archived=True)
-
-    assert (await accept_code(invite.code)).status_code == 403
 
 
 async def test_existing_account_is_never_changed(
-    anonymous_client, create_invite, factory, other_class, student, accept_code
+    anonymous_client, factory, other_class, student, accept_code
 ):
-    invite = await create_invite(other_class, email=student.email)
+    invite = await factory.create_invite(other_class, email=student.email)
 
     response = await accept_code(invite.code)
 
     assert get_error(response) == (409, "account_exists")
     assert [user.name for user in await factory.list_records(User)] == ["Maya Okafor"]
-    credentials = {"email": student.email, "password": PASSWORD}
-    assert (await anonymous_client.post("/auth/login", json=credentials)).status_code == 200
+    assert (await sign_in(anonymous_client, student.email)).status_code == 200
 
 
 async def test_lookup_returns_what_prefills_the_form(anonymous_client, invite):

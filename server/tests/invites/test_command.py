@@ -1,24 +1,11 @@
-import asyncio
+from functools import partial
 
 import pytest
-from typer.testing import CliRunner
-
-from kindpatch.cli import cli
 
 
 @pytest.fixture
-def invite_coordinator(app, settings):
-    environment = {
-        "DATABASE_URL": settings.database_url,
-        "JWT_SECRET": settings.jwt_secret.get_secret_value(),
-        "MEDIA_DIRECTORY": str(settings.media_directory),
-    }
-
-    def invoke(email):
-        arguments = ["invite-coordinator", email]
-        return asyncio.to_thread(CliRunner().invoke, cli, arguments, env=environment)
-
-    return invoke
+def invite_coordinator(app, run_command):
+    return partial(run_command, "invite-coordinator")
 
 
 async def test_last_line_is_a_coordinators_code(invite_coordinator, anonymous_client):

@@ -1,7 +1,5 @@
 import pytest
 
-from kindpatch.core.models import get_current_time
-from kindpatch.invites.models import Invite
 from tests.support.responses import list_items
 
 ANA, DIANA, OTHER_ANA = "ana@school.example", "diana@school.example", "ana@home.example"
@@ -19,12 +17,10 @@ ANA, DIANA, OTHER_ANA = "ana@school.example", "diana@school.example", "ana@home.
     ],
 )
 async def test_word_with_an_at_sign_matches_any_part_of_the_address(
-    coordinator_client, factory, search, expected_emails
+    coordinator_client, factory, school_class, search, expected_emails
 ):
     for email in (ANA, DIANA, OTHER_ANA):
-        await factory.save_record(
-            Invite(email=email, role="teacher", code=email, expires_at=get_current_time())
-        )
+        await factory.create_invite(school_class, name=None, email=email)
 
     invites = await list_items(coordinator_client, "/invites", search=search)
 

@@ -8,24 +8,15 @@ from kindpatch.invites.models import Invite
 
 
 @pytest.fixture
-async def inbox(app, settings, start_smtp_server):
-    """The inbox of the SMTP server that the application mails through."""
-    inbox = await start_smtp_server()
-    app.state.settings = inbox.settings
-    yield inbox
-    app.state.settings = settings
-
-
-@pytest.fixture
 def post_invite(coordinator_client, school_class):
     """Return a function that creates an invite and returns it after the mail attempt."""
 
-    async def post(**fields):
+    async def post_invite(**fields):
         body = {"role": "student", "classId": str(school_class.id)} | fields
         invite = (await coordinator_client.post("/invites", json=body)).json()
         return (await coordinator_client.get(f"/invites/{invite['id']}")).json()
 
-    return post
+    return post_invite
 
 
 async def test_invite_is_mailed_with_its_link(inbox, post_invite):

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support.responses import get_error
+
 
 @pytest.fixture
 def patch_body(value):
@@ -34,7 +36,7 @@ async def test_video_is_not_a_patch_image(coordinator_client, factory, coordinat
 
     response = await coordinator_client.post("/patches", json=patch_body | {"imageKey": image_key})
 
-    assert response.json()["code"] == "wrong_media_type"
+    assert get_error(response) == (422, "wrong_media_type")
 
 
 async def test_student_photo_is_not_a_patch_image(
@@ -44,10 +46,10 @@ async def test_student_photo_is_not_a_patch_image(
 
     response = await coordinator_client.patch(f"/patches/{illustrated_patch.id}", json=body)
 
-    assert response.json()["code"] == "unknown_media"
+    assert get_error(response) == (422, "unknown_media")
 
 
-async def test_edit_keeps_another_coordinator_image(coordinator_client, illustrated_patch):
+async def test_edit_keeps_another_coordinators_image(coordinator_client, illustrated_patch):
     body = {"name": "Helper", "imageKey": str(illustrated_patch.image_key)}
 
     response = await coordinator_client.patch(f"/patches/{illustrated_patch.id}", json=body)

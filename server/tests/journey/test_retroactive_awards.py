@@ -1,17 +1,8 @@
 import pytest
 
 from kindpatch.journey.models import PatchAward
-from tests.support.missions import post_review
 
-
-@pytest.fixture(autouse=True)
-async def approved_submission(teacher_client, submission):
-    (await post_review(teacher_client, submission.id)).raise_for_status()
-
-
-@pytest.fixture
-async def other_value(factory):
-    return await factory.create_value(name="Courage")
+pytestmark = pytest.mark.usefixtures("approved_submission")
 
 
 @pytest.fixture

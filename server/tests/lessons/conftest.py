@@ -1,3 +1,5 @@
+from datetime import UTC, datetime
+
 import pytest
 
 from kindpatch.lessons.models import LessonVideo
@@ -22,3 +24,10 @@ async def lesson(factory, school_class, value, video_keys):
 @pytest.fixture
 async def archived_class(factory):
     return await factory.create_class(archived=True)
+
+
+@pytest.fixture
+async def three_lessons(factory, school_class):
+    for day, title in [(3, "Third"), (1, "First"), (2, "100% effort")]:
+        starts_at = datetime(2027, 1, day, tzinfo=UTC)
+        await factory.create_lesson(school_class, title=title, starts_at=starts_at)

@@ -106,7 +106,7 @@ def test_export_identifies_a_teacher(text):
         ("role", "administrator"),
     ],
 )
-def test_inactive_person_or_foreign_role_is_skipped(header, value):
+def test_row_marked_as_not_importable_is_skipped(header, value):
     [entry] = parse_roster(f"email,{header}\nana@school.example,{value}".encode())
 
     assert entry.rejection.outcome == "skip"
@@ -131,7 +131,7 @@ def test_line_numbers_count_blank_and_continued_lines():
     ],
 )
 def test_unusable_file_is_refused(content, expected_code):
-    with pytest.raises(InvalidInputError) as raised:
+    with pytest.raises(InvalidInputError) as error:
         parse_roster(content)
 
-    assert raised.value.code == expected_code
+    assert error.value.code == expected_code

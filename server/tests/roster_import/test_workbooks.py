@@ -39,7 +39,7 @@ def test_workbook_gives_row_numbers_and_integer_class_names():
     assert (entry.line_number, entry.name, entry.class_name) == (4, "João Conceição", "101")
 
 
-def test_notes_sheet_is_passed_over():
+def test_notes_sheet_is_skipped():
     [entry] = parse_roster(save_workbook(create_workbook([["Fill in the next sheet"]], ROWS)))
 
     assert entry.email == "joao@school.example"
@@ -50,7 +50,7 @@ def test_lists_on_several_sheets_are_refused():
         parse_roster(save_workbook(create_workbook(ROWS, ROWS)))
 
 
-def test_workbook_that_inflates_hugely_is_refused():
+def test_workbook_past_the_inflated_size_limit_is_refused():
     content = save_workbook(create_workbook(ROWS))
 
     with pytest.raises(TooLargeError, match="too much data"):

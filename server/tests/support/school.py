@@ -1,4 +1,4 @@
-"""Fixtures for one class, its people and one open mission."""
+"""Fixtures for one class, its people, one open mission and one invite."""
 
 import pytest
 
@@ -108,3 +108,8 @@ def release_new_mission(factory, value, school_class, teacher):
         return await factory.create_release(mission, school_class, teacher, due_at=due_at)
 
     return release_new_mission
+
+
+@pytest.fixture
+async def invite(factory, school_class):
+    return await factory.create_invite(school_class)

@@ -1,0 +1,2 @@
+def get_outcomes(rows):
+    return [row["outcome"] for row in rows]
