@@ -5,7 +5,8 @@ import asyncio
 from sqlalchemy import exists, select
 
 from dev.demo_school.journey import create_journey
-from dev.demo_school.lessons import create_lessons, create_library
+from dev.demo_school.lessons import create_lessons
+from dev.demo_school.library import create_library
 from dev.demo_school.mural import create_mural
 from dev.demo_school.people import create_invites, create_people
 from dev.demo_school.school import School

@@ -28,10 +28,9 @@ class AttemptSample:
 
 # The students whose written proof was approved, by class and mission.
 APPROVED_FIRST_NAMES = {
-    (
-        CLASS_5A,
-        "Greet someone new",
-    ): "Alice Ben Chloe Davi Felix Imani Lena Maya Noor Ravi Theo Zoe",
+    (CLASS_5A, "Greet someone new"): (
+        "Alice Ben Chloe Davi Felix Imani Lena Maya Noor Ravi Theo Zoe"
+    ),
     (CLASS_5A, "Pack your own bag"): "Alice Ben Chloe Elif Imani José Maya Ravi Theo",
     (CLASS_5A, "Sort the recycling"): "Alice Ben Chloe Davi Elif Imani Maya Noor Theo",
     (CLASS_5A, "Ask a big question"): "Alice Chloe Felix Imani Lena Maya Noor Ravi Theo Zoe",
@@ -186,7 +185,8 @@ RECENT_ATTEMPTS = [
 def list_earlier_attempts(school: School) -> list[AttemptSample]:
     attempts = []
     for (class_name, title), first_names in APPROVED_FIRST_NAMES.items():
-        open_hours = (school.now - school.releases[class_name, title].opens_at) / timedelta(hours=1)
+        opens_at = school.releases[class_name, title].opens_at
+        open_hours = (school.current_time - opens_at) / timedelta(hours=1)
         attempts += [
             AttemptSample(
                 first_name,

@@ -5,9 +5,11 @@ from math import cos, pi, sin
 from dev.demo_school.canvas import (
     CANVAS_HEIGHT,
     CORAL,
+    GRASS,
     GREEN,
     MAX_X,
     NAVY,
+    PALE_BLUE,
     WHITE,
     YELLOW,
     Canvas,
@@ -27,7 +29,7 @@ def draw_cloud(canvas: Canvas, x: float, y: float) -> None:
     canvas.draw_circle((x + 14, y), 13, WHITE)
 
 
-def draw_sky(canvas: Canvas, color: str = "#D3E9FF") -> None:
+def draw_sky(canvas: Canvas, color: str = PALE_BLUE) -> None:
     canvas.fill_below(0, color)
     for index in range(12):
         degrees = index * 30 + canvas.get_oscillation(8)
@@ -45,7 +47,7 @@ def draw_hill(canvas: Canvas, y: float, amplitude: float, offset: float, color: 
 def draw_meadow(canvas: Canvas) -> None:
     draw_sky(canvas)
     draw_hill(canvas, 195, 14, 1, "#A9EBCB")
-    draw_hill(canvas, 228, 7, 3.5, "#72DDB0")
+    draw_hill(canvas, 228, 7, 3.5, GRASS)
     for index, x in enumerate([-235, -176, -140, 148, 180, 240]):
         y = 256 + index % 2 * 18
         for petal_index in range(5):

@@ -183,7 +183,7 @@ async def create_releases(school: School, missions: dict[str, Mission]) -> None:
         if due_day is not None:
             release.due_at = school.get_local_midnight(due_day + 1) - timedelta(seconds=1)
         school.releases[class_name, title] = await school.insert_record(release)
-        if release.opens_at > school.now:
+        if release.opens_at > school.current_time:
             continue
         release.notified_at = release.opens_at
         for student in school.students[class_name]:

@@ -1,4 +1,4 @@
-"""Three weeks of lessons, and the media library."""
+"""Three weeks of lessons."""
 
 from dataclasses import dataclass
 from datetime import timedelta
@@ -9,7 +9,6 @@ from dev.demo_school.people import CLASS_5A, CLASS_5B
 from dev.demo_school.rendering import render_video
 from dev.demo_school.school import School
 from kindpatch.lessons.models import Lesson, LessonVideo
-from kindpatch.media_items.models import MediaItem, MediaSection
 
 
 @dataclass(frozen=True)
@@ -21,16 +20,6 @@ class LessonSample:
     objectives: list[str]
     steps: list[str]
     video_scenes: tuple[Scene, ...] = ()
-
-
-@dataclass(frozen=True)
-class LibrarySample:
-    section: MediaSection
-    value_name: str | None
-    title: str
-    description: str
-    scene: Scene
-    is_published: bool = True
 
 
 LESSONS = [
@@ -124,62 +113,9 @@ LESSONS = [
 # The time of day at which each class has its lessons.
 START_TIMES = {CLASS_5A: timedelta(hours=9), CLASS_5B: timedelta(hours=10, minutes=15)}
 
-LIBRARY_ITEMS = [
-    LibrarySample(
-        "value",
-        "Courage",
-        "The first step",
-        "A story about trying something new",
-        scenes.draw_balloon,
-    ),
-    LibrarySample(
-        "value",
-        "Kindness",
-        "Why we say thank you",
-        "Two small words that go a long way",
-        scenes.draw_card,
-    ),
-    LibrarySample(
-        "value",
-        "Responsibility",
-        "What a seed needs",
-        "Water, light and someone who cares",
-        scenes.draw_plants,
-    ),
-    LibrarySample(
-        "value",
-        "Teamwork",
-        "The bridge we built",
-        "Two friends and one wide river",
-        scenes.draw_bridge,
-    ),
-    LibrarySample(
-        "technical",
-        "Responsibility",
-        "How to sort recycling",
-        "Paper, plastic or glass?",
-        scenes.draw_recycling_bins,
-    ),
-    LibrarySample(
-        "technical",
-        None,
-        "Finding a library book",
-        "How the shelves are sorted",
-        scenes.draw_bookshelf,
-    ),
-    LibrarySample(
-        "value",
-        "Kindness",
-        "After the rain",
-        "How to cheer up a friend",
-        scenes.draw_rainbow,
-        is_published=False,
-    ),
-]
-
 
 async def create_lessons(school: School) -> None:
-    weekday = school.now.astimezone().weekday()
+    weekday = school.current_time.astimezone().weekday()
     for sample in LESSONS:
         video_keys = [
             await school.upload_media(school.users["Grace"], scene, render_video, variant=2)
@@ -200,20 +136,3 @@ async def create_lessons(school: School) -> None:
                 LessonVideo(lesson_id=lesson.id, position=position, media_key=key)
                 for position, key in enumerate(video_keys)
             )
-
-
-async def create_library(school: School) -> None:
-    for index, sample in enumerate(LIBRARY_ITEMS):
-        created_at = school.get_past_time(days=2 + 3 * index)
-        item = MediaItem(
-            section=sample.section,
-            value_id=school.values[sample.value_name].id if sample.value_name else None,
-            title=sample.title,
-            description=sample.description,
-            video_key=await school.upload_media(
-                school.users["Grace"], sample.scene, render_video, index
-            ),
-            published_at=created_at if sample.is_published else None,
-            created_at=created_at,
-        )
-        await school.insert_record(item)

@@ -1,7 +1,6 @@
 """Classes, accounts and invites."""
 
 import json
-from datetime import timedelta
 from pathlib import Path
 
 from dev.demo_school.scenes import draw_portrait
@@ -9,6 +8,7 @@ from dev.demo_school.school import School
 from kindpatch.auth.passwords import hash_password
 from kindpatch.classes.models import ClassMember, SchoolClass
 from kindpatch.core.codes import generate_code
+from kindpatch.invites.enrollment import INVITE_LIFETIME
 from kindpatch.invites.models import Invite
 from kindpatch.users.models import Role, User
 
@@ -76,10 +76,12 @@ async def create_test_logins(school: School) -> None:
 
 async def create_people(school: School) -> None:
     await create_test_logins(school)
-    season = "Spring" if school.now.month <= 7 else "Autumn"
+    season = "Spring" if school.current_time.month <= 7 else "Autumn"
     for class_name, (teacher_names, student_names) in MEMBER_NAMES.items():
         is_archived = class_name == ARCHIVED_CLASS
-        term = f"{season} {school.now.year - 1 if is_archived else school.now.year}"
+        term = (
+            f"{season} {school.current_time.year - 1 if is_archived else school.current_time.year}"
+        )
         school_class = SchoolClass(name=class_name, term=term, archived=is_archived)
         school.classes[class_name] = await school.insert_record(school_class)
         teachers = [await get_or_create_user(school, name, "teacher") for name in teacher_names]
@@ -103,6 +105,6 @@ async def create_invites(school: School) -> None:
             class_id=school.classes[class_name].id,
             code=generate_code(),
             created_at=created_at,
-            expires_at=created_at + timedelta(days=14),
+            expires_at=created_at + INVITE_LIFETIME,
         )
         await school.insert_record(invite)

@@ -5,9 +5,12 @@ from math import cos, pi, sin
 from dev.demo_school.canvas import (
     AMBER,
     CORAL,
+    CREAM,
+    GRASS,
     GREEN,
     MINT,
     NAVY,
+    PALE_BLUE,
     ROSE,
     SKY,
     VIOLET,
@@ -127,10 +130,10 @@ def draw_recycling_bins(canvas: Canvas) -> None:
 
 
 def draw_rainbow(canvas: Canvas) -> None:
-    canvas.fill_below(0, "#FFF0D6")
-    for index, color in enumerate([ROSE, AMBER, YELLOW, MINT, SKY, VIOLET, "#FFF0D6"]):
+    canvas.fill_below(0, CREAM)
+    for index, color in enumerate([ROSE, AMBER, YELLOW, MINT, SKY, VIOLET, CREAM]):
         canvas.draw_circle((0, 226), 166 - index * 13, color)
-    draw_hill(canvas, 224, 6, 4.7, "#72DDB0")
+    draw_hill(canvas, 224, 6, 4.7, GRASS)
     for x in (-128, 128):
         draw_cloud(canvas, x, 214)
         draw_smile(canvas, (x + canvas.get_oscillation(8, 214), 217), 0.9)
@@ -142,9 +145,9 @@ def draw_bridge(canvas: Canvas) -> None:
     canvas.fill_below(232, SKY)
     for index in range(-2, 3):
         x, y = index * 46 + canvas.get_oscillation(7, index), 258 + index % 2 * 20
-        canvas.draw_line([(x - 12, y), (x + 12, y)], 4, "#D3E9FF")
+        canvas.draw_line([(x - 12, y), (x + 12, y)], 4, PALE_BLUE)
     for side in (-1, 1):
-        canvas.draw_ellipse((side * 236, 282), (124, 84), "#72DDB0")
+        canvas.draw_ellipse((side * 236, 282), (124, 84), GRASS)
     draw_child(canvas, (-44, 184), 0, 56 + canvas.get_oscillation(12))
     draw_child(canvas, (44, 184), 3, 56 + canvas.get_oscillation(12))
     for index in range(11):
@@ -157,6 +160,6 @@ def draw_bridge(canvas: Canvas) -> None:
 
 
 def draw_portrait(canvas: Canvas) -> None:
-    canvas.fill_below(0, "#FFF0D6")
+    canvas.fill_below(0, CREAM)
     canvas.draw_ellipse((0, 310), (100, 90), canvas.get_accent(0))
     draw_head(canvas, (0, 150), canvas.variant, 3.8)

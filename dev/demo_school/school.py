@@ -30,19 +30,22 @@ UNREAD_PERIOD = timedelta(hours=6)
 class School:
     session: AsyncSession
     media_directory: Path
-    now: datetime = field(default_factory=get_current_time)
-    # Keyed by first name, class name, value name and (class name, mission title).
+    current_time: datetime = field(default_factory=get_current_time)
+    # Keyed by first name.
     users: dict[str, User] = field(default_factory=dict)
+    # Both are keyed by class name.
     classes: dict[str, SchoolClass] = field(default_factory=dict)
     students: dict[str, list[User]] = field(default_factory=dict)
+    # Keyed by value name.
     values: dict[str, Value] = field(default_factory=dict)
+    # Keyed by class name and mission title.
     releases: dict[tuple[str, str], Release] = field(default_factory=dict)
 
     def get_past_time(self, *, days: float = 0, hours: float = 0) -> datetime:
-        return self.now - timedelta(days=days, hours=hours)
+        return self.current_time - timedelta(days=days, hours=hours)
 
     def get_local_midnight(self, day_offset: int) -> datetime:
-        today = self.now.astimezone().replace(hour=0, minute=0, second=0, microsecond=0)
+        today = self.current_time.astimezone().replace(hour=0, minute=0, second=0, microsecond=0)
         return today + timedelta(days=day_offset)
 
     async def insert_record(self, record: RecordT) -> RecordT:
@@ -62,7 +65,7 @@ class School:
     def add_notification(
         self, user_id: UUID, kind: NotificationKind, created_at: datetime, **ids: UUID | None
     ) -> None:
-        read_at = created_at if self.now - created_at > UNREAD_PERIOD else None
+        read_at = created_at if self.current_time - created_at > UNREAD_PERIOD else None
         self.session.add(
             Notification(user_id=user_id, kind=kind, created_at=created_at, read_at=read_at, **ids)
         )

@@ -30,7 +30,7 @@ from tests.support.processes import RedisProcess, ServerProcess, create_environm
 KILL_COUNT = 20
 WRITES_PER_PHASE = 10
 TOTAL_TIMEOUT_SECONDS = 900
-# The app's timeout.
+# Equal to the app's request timeout.
 REQUEST_TIMEOUT_SECONDS = 15
 
 
@@ -70,7 +70,30 @@ async def fill_media_directory(load: WriteLoad, media_directory: Path) -> None:
             await load.wait_for_writes(WRITES_PER_PHASE, ["post", "comment", "approval"])
 
 
-async def run_faults(directory: Path, stack: AsyncExitStack) -> dict[str, int]:
+async def inject_faults(
+    load: WriteLoad,
+    servers: list[ServerProcess],
+    postgres: PostgresProcess,
+    redis: RedisProcess,
+    media_directory: Path,
+) -> None:
+    """Run the writers through each fault in turn, and print each recovery time."""
+
+    async def inject_fault(name: str, fault: Awaitable[None]) -> None:
+        await fault
+        print(f"{name}: resumed in {await wait_for_recovery(load, servers):.1f} s", flush=True)
+
+    async with asyncio.TaskGroup() as task_group:
+        load.start_writers(task_group)
+        await inject_fault(f"{KILL_COUNT} server kills", kill_servers(load, servers))
+        await inject_fault("PostgreSQL restart", restart_postgres(postgres, signal.SIGINT))
+        await inject_fault("PostgreSQL crash", restart_postgres(postgres, signal.SIGQUIT))
+        await inject_fault("Redis outage", stop_redis(load, redis))
+        await inject_fault("Full disk", fill_media_directory(load, media_directory))
+        load.is_running = False
+
+
+async def run_scenario(directory: Path, stack: AsyncExitStack) -> dict[str, int]:
     postgres, redis = PostgresProcess(directory), RedisProcess(directory)
     stack.push_async_callback(postgres.stop, signal.SIGINT)
     stack.push_async_callback(redis.stop)
@@ -95,30 +118,19 @@ async def run_faults(directory: Path, stack: AsyncExitStack) -> dict[str, int]:
     client = await stack.enter_async_context(httpx.AsyncClient(timeout=REQUEST_TIMEOUT_SECONDS))
     load = WriteLoad(client, [server.url for server in servers], school)
 
-    async def inject_fault(name: str, fault: Awaitable[None]) -> None:
-        await fault
-        print(f"{name}: resumed in {await wait_for_recovery(load, servers):.1f} s", flush=True)
-
-    async with asyncio.TaskGroup() as task_group:
-        load.start_writers(task_group)
-        await inject_fault(f"{KILL_COUNT} server kills", kill_servers(load, servers))
-        await inject_fault("PostgreSQL restart", restart_postgres(postgres, signal.SIGINT))
-        await inject_fault("PostgreSQL crash", restart_postgres(postgres, signal.SIGQUIT))
-        await inject_fault("Redis outage", stop_redis(load, redis))
-        await inject_fault("Full disk", fill_media_directory(load, settings.media_directory))
-        load.is_running = False
+    await inject_faults(load, servers, postgres, redis, settings.media_directory)
 
     print("Acknowledged:", {kind: len(texts) for kind, texts in load.acknowledged_texts.items()})
     print("Retries:", dict(load.retry_counts))
     return count_defects(settings, load.acknowledged_texts)
 
 
-async def run_script() -> bool:
+async def run_fault_test() -> bool:
     async with AsyncExitStack() as stack, asyncio.timeout(TOTAL_TIMEOUT_SECONDS):
         directory = Path(stack.enter_context(tempfile.TemporaryDirectory(prefix="kindpatch-")))
-        # PostgreSQL's user passes through it to reach the cluster.
+        # PostgreSQL's user needs search permission on the parent of its data directory.
         await asyncio.to_thread(directory.chmod, 0o711)
-        defect_counts = await run_faults(directory, stack)
+        defect_counts = await run_scenario(directory, stack)
     print("Defects:", defect_counts)
     return not any(defect_counts.values())
 
@@ -127,4 +139,4 @@ if __name__ == "__main__":
     if sys.platform != "linux" or os.geteuid() != 0:
         sys.exit("The fault script mounts a small file system, so it needs root on Linux.")
     PASSWORD_CONTEXT.update(bcrypt_sha256__rounds=4)
-    sys.exit(0 if asyncio.run(run_script()) else 1)
+    sys.exit(0 if asyncio.run(run_fault_test()) else 1)

@@ -17,12 +17,13 @@ from kindpatch.settings import Settings
 from kindpatch.users.models import User
 from tests.media.samples import PHOTO
 from tests.support.factory import Factory
+from tests.support.processes import POLL_INTERVAL_SECONDS
 
 STUDENT_COUNT = 100
 MISSION_COUNT = 100
 WRITERS_PER_KIND = 2
 WRITE_KINDS = ("post", "comment", "photo", "approval")
-RETRY_SECONDS = 0.1
+RETRY_DELAY_SECONDS = 0.1
 RETRIED_STATUS_CODES = (429, 503, 507)
 
 
@@ -66,13 +67,13 @@ class WriteLoad:
         self.server_urls = server_urls
         self.school = school
         self.student_tokens = itertools.cycle(school.student_tokens)
-        self.open_missions = itertools.product(school.release_ids, school.student_tokens)
+        self.unsubmitted_missions = itertools.product(school.release_ids, school.student_tokens)
         self.acknowledged_texts: defaultdict[str, list[str]] = defaultdict(list)
         self.retry_counts: Counter[str] = Counter()
         self.is_running = True
 
     async def send_write(self, token: str, path: str, **request_options: Any) -> Any:
-        """Any status that the app would not expect during an outage, 500 included, raises."""
+        """Raise on an error status outside `RETRIED_STATUS_CODES`, 500 included."""
         headers = {"Authorization": f"Bearer {token}", "Idempotency-Key": str(uuid4())}
         while True:
             url = secrets.choice(self.server_urls) + path
@@ -84,7 +85,7 @@ class WriteLoad:
                 if response.status_code not in RETRIED_STATUS_CODES:
                     return response.raise_for_status().json()
                 self.retry_counts[str(response.status_code)] += 1
-            await asyncio.sleep(RETRY_SECONDS)
+            await asyncio.sleep(RETRY_DELAY_SECONDS)
 
     async def write_post(self, text: str) -> None:
         body = {"classId": self.school.class_id, "text": text}
@@ -101,7 +102,7 @@ class WriteLoad:
         await self.send_write(token, "/posts", json=body)
 
     async def write_approval(self, text: str) -> None:
-        release_id, token = next(self.open_missions)
+        release_id, token = next(self.unsubmitted_missions)
         body = {"releaseId": release_id, "text": text, "shareOnMural": True}
         submission = await self.send_write(token, "/submissions", json=body)
         path = f"/submissions/{submission['id']}/review"
@@ -119,9 +120,9 @@ class WriteLoad:
             for _ in range(WRITERS_PER_KIND):
                 task_group.create_task(self.run_writer(kind, write))
 
-    async def wait_for_writes(self, count: int, kinds: Iterable[str] = WRITE_KINDS) -> None:
-        """Return once each of `kinds` has `count` more acknowledged writes."""
-        expected_counts = {kind: len(self.acknowledged_texts[kind]) + count for kind in kinds}
+    async def wait_for_writes(self, write_count: int, kinds: Iterable[str] = WRITE_KINDS) -> None:
+        """Return once each of `kinds` has `write_count` more acknowledged writes."""
+        expected_counts = {kind: len(self.acknowledged_texts[kind]) + write_count for kind in kinds}
         for kind, expected_count in expected_counts.items():
             while len(self.acknowledged_texts[kind]) < expected_count:  # noqa: ASYNC110
-                await asyncio.sleep(RETRY_SECONDS)
+                await asyncio.sleep(POLL_INTERVAL_SECONDS)
