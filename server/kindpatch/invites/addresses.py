@@ -6,7 +6,7 @@ from collections.abc import Iterable
 from itertools import count
 
 from email_validator import validate_email
-from sqlalchemy import ARRAY, Text, any_, bindparam, func, select, union
+from sqlalchemy import ARRAY, Text, any_, bindparam, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.core.email_indexes import extract_stem
@@ -21,10 +21,11 @@ ASCII_REPLACEMENTS = str.maketrans(
     {"æ": "ae", "œ": "oe", "ø": "o", "ł": "l", "đ": "d", "ð": "d", "þ": "th", "\u0131": "i"}
 )
 
+# Both conditions are indexed, so the planner can use the one that fewer addresses meet.
 SELECT_RESERVED_EMAILS = union(
     *(
         select(email_column).where(
-            func.split_part(email_column, "@", 2) == GENERATED_EMAIL_DOMAIN,
+            email_column.endswith(f"@{GENERATED_EMAIL_DOMAIN}"),
             extract_stem(email_column) == any_(bindparam("local_parts", type_=ARRAY(Text))),
         )
         for email_column in (User.email, Invite.email)
