@@ -59,7 +59,7 @@ async def test_deactivated_user_gets_no_mail(anonymous_client, factory, student,
 async def test_request_keeps_a_staff_code_valid(anonymous_client, teacher_client, student, inbox):
     code = await issue_reset_code(teacher_client, student)
 
-    await request_reset(anonymous_client, student.email)
+    (await request_reset(anonymous_client, student.email)).raise_for_status()
 
     assert (await accept_reset_code(anonymous_client, code)).status_code == 200
 

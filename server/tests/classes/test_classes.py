@@ -47,7 +47,9 @@ async def test_archiving_keeps_earned_points(
 ):
     await factory.create_submission(release, student, status="approved")
 
-    await coordinator_client.patch(f"/classes/{release.class_id}", json={"archived": True})
+    (
+        await coordinator_client.patch(f"/classes/{release.class_id}", json={"archived": True})
+    ).raise_for_status()
 
     assert (await student_client.get("/me")).json()["totalPoints"] == 20
 

@@ -58,7 +58,7 @@ async def test_moved_student_keeps_their_points(
 ):
     await factory.create_submission(release, student, status="approved")
 
-    await move_member(coordinator_client, student, school_class, other_class)
+    (await move_member(coordinator_client, student, school_class, other_class)).raise_for_status()
 
     assert (await student_client.get("/me")).json()["totalPoints"] == 20
 

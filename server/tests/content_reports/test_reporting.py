@@ -22,7 +22,7 @@ async def test_notification_survives_deletion(
 ):
     await report_comment(student_client)
 
-    await classmate_client.delete(f"/comments/{comment.id}")
+    (await classmate_client.delete(f"/comments/{comment.id}")).raise_for_status()
 
     assert len(await list_items(teacher_client, "/notifications")) == 1
 
@@ -53,7 +53,7 @@ async def test_replay_returns_the_receipt_after_deletion(
 ):
     headers = {"Idempotency-Key": "report-1"}
     report_id = (await report_post(classmate_client, headers=headers)).json()["id"]
-    await student_client.delete(f"/posts/{post.id}")
+    (await student_client.delete(f"/posts/{post.id}")).raise_for_status()
 
     assert (await report_post(classmate_client, headers=headers)).json()["id"] == report_id
 

@@ -40,7 +40,7 @@ async def test_upholding_a_comment_report_hides_only_the_comment(
 async def test_report_of_a_deleted_post_can_be_upheld(
     teacher_client, student_client, report_id, post
 ):
-    await student_client.delete(f"/posts/{post.id}")
+    (await student_client.delete(f"/posts/{post.id}")).raise_for_status()
 
     assert (await resolve_report(teacher_client, report_id, "hidden")).status_code == 204
 
@@ -49,7 +49,7 @@ async def test_upholding_a_deleted_comment_keeps_its_post(
     report_comment, teacher_client, student_client, classmate_client, comment, school_class
 ):
     report_id = (await report_comment(student_client)).json()["id"]
-    await classmate_client.delete(f"/comments/{comment.id}")
+    (await classmate_client.delete(f"/comments/{comment.id}")).raise_for_status()
 
     (await resolve_report(teacher_client, report_id, "hidden")).raise_for_status()
 
@@ -59,7 +59,7 @@ async def test_upholding_a_deleted_comment_keeps_its_post(
 async def test_resolution_closes_reports_of_the_same_snapshot(
     report_post, teacher_client, report_id
 ):
-    await report_post(teacher_client)
+    (await report_post(teacher_client)).raise_for_status()
 
     await resolve_report(teacher_client, report_id, "dismissed")
 
@@ -93,7 +93,7 @@ async def test_report_of_a_post_outlives_that_of_a_deleted_comment_with_the_same
 async def test_post_can_be_reported_again_after_a_dismissal(
     report_post, classmate_client, teacher_client, report_id
 ):
-    await resolve_report(teacher_client, report_id, "dismissed")
+    (await resolve_report(teacher_client, report_id, "dismissed")).raise_for_status()
 
     await report_post(classmate_client)
 

@@ -7,7 +7,7 @@ async def test_snapshot_survives_an_edit(
 ):
     await report_post(classmate_client)
 
-    await student_client.patch(f"/posts/{post.id}", json={"text": "Changed"})
+    (await student_client.patch(f"/posts/{post.id}", json={"text": "Changed"})).raise_for_status()
 
     [report] = await list_reports(teacher_client)
     assert (report["text"], report["isContentDeleted"]) == ("Hello", False)

@@ -34,7 +34,7 @@ async def test_staff_author_learns_nothing(
 async def test_other_teacher_sees_no_report(
     report_post, classmate_client, other_teacher_client, teacher
 ):
-    await report_post(classmate_client)
+    (await report_post(classmate_client)).raise_for_status()
 
     assert await list_reports(other_teacher_client) == []
 
@@ -46,8 +46,8 @@ async def test_student_cannot_list_reports(student_client):
 async def test_report_list_is_one_statement_after_authentication(
     report_post, report_comment, teacher_client, count_statements
 ):
-    await report_post(teacher_client)
-    await report_comment(teacher_client)
+    (await report_post(teacher_client)).raise_for_status()
+    (await report_comment(teacher_client)).raise_for_status()
 
     assert await count_statements(teacher_client.get("/content-reports")) == 2
 

@@ -7,7 +7,7 @@ TERMINATE_OTHER_CONNECTIONS = """
 
 
 async def test_first_request_after_a_database_restart_succeeds(student_client, settings):
-    await student_client.get("/me")
+    (await student_client.get("/me")).raise_for_status()
     async with await psycopg.AsyncConnection.connect(settings.database_url) as connection:
         await connection.execute(TERMINATE_OTHER_CONNECTIONS)
 

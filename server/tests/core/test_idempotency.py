@@ -79,7 +79,7 @@ async def test_replay_after_deletion_is_gone(send_post, student_client, factory)
 
 
 async def test_key_is_scoped_to_the_user(send_post, student_client, classmate_client):
-    await send_post(student_client, "From Maya")
+    (await send_post(student_client, "From Maya")).raise_for_status()
 
     assert (await send_post(classmate_client, "From Theo")).json()["text"] == "From Theo"
 
@@ -106,7 +106,7 @@ async def test_key_cannot_be_reused_on_another_route(send_post, student_client, 
 
 
 async def test_replayed_delete_succeeds(student_client, post):
-    await student_client.delete(f"/posts/{post.id}", headers=HEADERS)
+    (await student_client.delete(f"/posts/{post.id}", headers=HEADERS)).raise_for_status()
 
     assert (await student_client.delete(f"/posts/{post.id}", headers=HEADERS)).status_code == 204
 

@@ -49,7 +49,7 @@ async def test_cursor_survives_deletion_of_its_row(student_client, school_class,
     pages = iterate_pages(student_client, "/posts", classId=school_class.id)
     first_page_ids = await anext(pages)
 
-    await student_client.delete(f"/posts/{first_page_ids[-1]}")
+    (await student_client.delete(f"/posts/{first_page_ids[-1]}")).raise_for_status()
 
     assert [ids async for ids in pages] == [get_ids(posts[:1])]
 

@@ -60,7 +60,7 @@ async def test_invite_of_an_archived_class_is_not_mailed(
     await factory.save_record(invite, mail_status="failed")
     await factory.save_record(school_class, archived=True)
 
-    await coordinator_client.post("/invites/retry-mail")
+    (await coordinator_client.post("/invites/retry-mail")).raise_for_status()
 
     assert inbox.messages == []
 

@@ -29,7 +29,7 @@ async def test_copy_keeps_its_videos_when_the_source_is_deleted(
 ):
     await copy_lesson(coordinator_client, lesson, create_target(other_class))
 
-    await coordinator_client.delete(f"/lessons/{lesson.id}")
+    (await coordinator_client.delete(f"/lessons/{lesson.id}")).raise_for_status()
 
     [copy] = await list_lessons(coordinator_client, other_class)
     assert copy["videoKeys"] == video_keys

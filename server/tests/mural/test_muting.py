@@ -19,7 +19,7 @@ async def test_muted_student_cannot_write(
 
 
 async def test_muted_student_can_delete_their_post(teacher_client, student_client, mute_path, post):
-    await teacher_client.post(mute_path)
+    (await teacher_client.post(mute_path)).raise_for_status()
 
     assert (await student_client.delete(f"/posts/{post.id}")).status_code == 204
 
@@ -35,7 +35,7 @@ async def test_mute_applies_to_one_class_only(
 
 
 async def test_unmuted_student_can_comment(teacher_client, student_client, mute_path, post):
-    await teacher_client.post(mute_path)
+    (await teacher_client.post(mute_path)).raise_for_status()
     await teacher_client.delete(mute_path)
 
     response = await student_client.post(f"/posts/{post.id}/comments", json={"text": "Sorry"})
@@ -55,7 +55,7 @@ async def test_only_students_of_the_class_can_be_muted(
 async def test_muted_student_can_submit_a_mission(
     teacher_client, student_client, mute_path, release
 ):
-    await teacher_client.post(mute_path)
+    (await teacher_client.post(mute_path)).raise_for_status()
 
     body = {"releaseId": str(release.id), "text": "Done"}
 

@@ -16,7 +16,7 @@ async def test_pinned_list_holds_only_pinned_posts(
 
 
 async def test_pinning_keeps_the_feed_newest_first(teacher_client, post, card_id, school_class):
-    await teacher_client.post(f"/posts/{post.id}/pin")
+    (await teacher_client.post(f"/posts/{post.id}/pin")).raise_for_status()
 
     feed = await list_posts(teacher_client, school_class)
 
@@ -48,8 +48,8 @@ async def test_repeated_pin_at_the_limit_succeeds(teacher_client, school_class, 
 
 
 async def test_hiding_unpins_the_post_and_its_shares(teacher_client, post, share):
-    await teacher_client.post(f"/posts/{post.id}/pin")
-    await teacher_client.post(f"/posts/{share.id}/pin")
+    (await teacher_client.post(f"/posts/{post.id}/pin")).raise_for_status()
+    (await teacher_client.post(f"/posts/{share.id}/pin")).raise_for_status()
 
     hidden_post = (await teacher_client.post(f"/posts/{post.id}/hide")).json()
     await teacher_client.delete(f"/posts/{post.id}/hide")

@@ -33,7 +33,7 @@ async def test_share_grants_no_access_to_the_original(outsider_client, share, po
 async def test_share_has_its_own_likes_and_comments(
     student_client, outsider_client, post, comment, share
 ):
-    await student_client.post(f"/posts/{post.id}/like")
+    (await student_client.post(f"/posts/{post.id}/like")).raise_for_status()
 
     response = await outsider_client.get(f"/posts/{share.id}")
 

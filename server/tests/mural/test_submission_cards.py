@@ -41,7 +41,7 @@ async def test_deleting_a_card_keeps_the_points(student_client, card_id):
 async def test_hiding_a_card_keeps_the_students_own_proof(
     teacher_client, student_client, card_id, submission
 ):
-    await teacher_client.post(f"/posts/{card_id}/hide")
+    (await teacher_client.post(f"/posts/{card_id}/hide")).raise_for_status()
 
     response = await student_client.get(f"/submissions/{submission.id}")
 

@@ -37,6 +37,8 @@ async def test_another_users_notification_stays_unread(
 ):
     notification = await create_notification()
 
-    await classmate_client.post("/notifications/read", json={"ids": [str(notification.id)]})
+    (
+        await classmate_client.post("/notifications/read", json={"ids": [str(notification.id)]})
+    ).raise_for_status()
 
     assert (await get_inbox(student_client))["unreadCount"] == 1

@@ -12,7 +12,7 @@ def test_every_kind_has_a_visibility_condition():
 
 
 async def test_unhiding_withdraws_the_notification(student_client, teacher_client, post):
-    await teacher_client.post(f"/posts/{post.id}/hide")
+    (await teacher_client.post(f"/posts/{post.id}/hide")).raise_for_status()
     await teacher_client.delete(f"/posts/{post.id}/hide")
 
     assert await get_inbox(student_client) == EMPTY_INBOX

@@ -21,7 +21,7 @@ async def test_repeated_request_notifies_coordinators_once(student_client, coord
 async def test_withdrawal_clears_the_request_and_its_notification(
     student_client, coordinator, factory
 ):
-    await student_client.post("/me/erasure-request")
+    (await student_client.post("/me/erasure-request")).raise_for_status()
 
     await student_client.delete("/me/erasure-request")
 

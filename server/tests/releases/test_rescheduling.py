@@ -48,7 +48,7 @@ async def test_opening_early_notifies(patch_release, scheduled_release, student,
 
 
 async def test_editing_an_open_release_does_not_notify_again(patch_release, student, factory):
-    await patch_release(opensAt=get_relative_time(hours=-1))
+    (await patch_release(opensAt=get_relative_time(hours=-1))).raise_for_status()
 
     assert await factory.list_records(Notification) == []
 
@@ -56,7 +56,7 @@ async def test_editing_an_open_release_does_not_notify_again(patch_release, stud
 async def test_postponing_revokes_the_notification(
     patch_release, scheduled_release, student, factory
 ):
-    await patch_release(opensAt=get_relative_time(seconds=-1))
+    (await patch_release(opensAt=get_relative_time(seconds=-1))).raise_for_status()
 
     await patch_release(opensAt=get_relative_time(days=1))
 

@@ -58,7 +58,7 @@ async def test_last_activity_is_the_latest_of_any_kind(
 
 async def test_submission_card_is_not_activity(list_roster, teacher_client, factory, submission):
     await factory.save_record(submission, share_on_mural=True)
-    await post_review(teacher_client, submission.id)
+    (await post_review(teacher_client, submission.id)).raise_for_status()
 
     [item] = await list_roster()
 

@@ -17,6 +17,6 @@ async def test_feedback_phrases_are_distinct_and_newest_first(
 
 
 async def test_feedback_phrases_are_private(teacher_client, other_teacher_client, submission):
-    await post_review(teacher_client, submission.id, feedback="Great")
+    (await post_review(teacher_client, submission.id, feedback="Great")).raise_for_status()
 
     assert await list_items(other_teacher_client, "/me/feedback-phrases") == []

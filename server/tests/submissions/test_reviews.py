@@ -83,7 +83,7 @@ async def test_second_review_conflicts(teacher_client, submission):
 
 async def test_replayed_review_has_no_second_effect(teacher_client, submission, factory):
     headers = {"Idempotency-Key": "review-1"}
-    await post_review(teacher_client, submission.id, headers=headers)
+    (await post_review(teacher_client, submission.id, headers=headers)).raise_for_status()
 
     response = await post_review(teacher_client, submission.id, headers=headers)
 
