@@ -1,16 +1,29 @@
 from datetime import datetime
 from typing import Annotated
 
-from pydantic import StringConstraints
+from pydantic import AfterValidator, StringConstraints
 
 from kindpatch.core.schemas import STORABLE_TEXT_PATTERN, Schema, constrain_text
+from kindpatch.invites.addresses import normalize_email
 from kindpatch.users.schemas import Profile
 
 NewPassword = Annotated[
     str, StringConstraints(min_length=8, max_length=128, pattern=STORABLE_TEXT_PATTERN)
 ]
 ExistingPassword = Annotated[str, StringConstraints(max_length=128, pattern=STORABLE_TEXT_PATTERN)]
-SignInAddress = Annotated[str, constrain_text(max_length=254), StringConstraints(to_lower=True)]
+
+
+def normalize_sign_in_address(text: str) -> str:
+    """An invalid address is not refused, so that it fails like any other unknown one."""
+    try:
+        return normalize_email(text)
+    except ValueError:
+        return text.lower()
+
+
+SignInAddress = Annotated[
+    str, constrain_text(max_length=254), AfterValidator(normalize_sign_in_address)
+]
 
 
 class Credentials(Schema):

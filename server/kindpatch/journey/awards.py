@@ -8,8 +8,9 @@ from uuid import UUID
 
 from sqlalchemy import ARRAY, ColumnElement, FromClause, Uuid, any_, bindparam, exists, func, select
 from sqlalchemy.dialects.postgresql import Insert, insert
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncSession
 
+from kindpatch.core.rows import execute_statement
 from kindpatch.journey.models import ApprovalCount, Mission, Patch, PatchAward, Value
 from kindpatch.submissions.models import Submission
 from kindpatch.users.models import User
@@ -84,44 +85,53 @@ INSERT_PATCH_AWARDS = build_award_insert(
 LOCK_ALL_VALUES = select(Value.id).order_by(Value.id).with_for_update(key_share=True)
 LOCK_VALUES = LOCK_ALL_VALUES.where(Value.id == any_(bindparam("value_ids", type_=ARRAY(Uuid))))
 
+# The share lock keeps the mission in its value until the commit, so a concurrent move to another
+# value counts the approval.
+MISSION_VALUE_ID = (
+    select(Mission.value_id)
+    .where(Mission.id == bindparam("reviewed_mission_id"))
+    .with_for_update(read=True)
+    .scalar_subquery()
+)
+# Locks the mission, then its value. As a column of the review's UPDATE, it saves two statements.
+LOCKED_VALUE_ID = LOCK_ALL_VALUES.where(Value.id == MISSION_VALUE_ID).scalar_subquery()
 
-async def lock_values(session: AsyncSession, *value_ids: UUID) -> AsyncConnection:
-    """Flush `session`, take the locks, and return the connection that holds them."""
-    await session.flush()
-    connection = await session.connection()
-    await connection.execute(LOCK_VALUES, {"value_ids": list(value_ids)})
-    return connection
+
+async def lock_values(session: AsyncSession, *value_ids: UUID) -> None:
+    await execute_statement(session, LOCK_VALUES, {"value_ids": list(value_ids)})
 
 
 async def award_patches(
-    session: AsyncSession, value_id: UUID, approved_submission: Submission
+    session: AsyncSession, locked_value_id: UUID, approved_submission: Submission
 ) -> None:
-    """Count the approval, and award its author the patches of the value that they have earned."""
-    connection = await lock_values(session, value_id)
-    await connection.execute(
-        INSERT_STUDENT_AWARDS,
-        {
-            "counted_value_id": value_id,
-            "approved_submission_id": approved_submission.id,
-            "awarded_student_id": approved_submission.student_id,
-        },
-    )
+    """Count the approval, and award its author the patches of the value that they have earned.
+
+    An earlier statement must have locked the value, as `LOCKED_VALUE_ID` does.
+    """
+    parameters = {
+        "counted_value_id": locked_value_id,
+        "approved_submission_id": approved_submission.id,
+        "awarded_student_id": approved_submission.student_id,
+    }
+    await execute_statement(session, INSERT_STUDENT_AWARDS, parameters)
 
 
 async def award_changed_patch(session: AsyncSession, patch: Patch) -> None:
     """Award a new, moved or easier patch to every student who qualifies."""
-    connection = await lock_values(session, patch.value_id)
-    await connection.execute(INSERT_PATCH_AWARDS, {"awarded_patch_id": patch.id})
+    await lock_values(session, patch.value_id)
+    await execute_statement(session, INSERT_PATCH_AWARDS, {"awarded_patch_id": patch.id})
 
 
 async def move_approvals(session: AsyncSession, mission: Mission, previous_value_id: UUID) -> None:
     """Recount both values for the students who finished `mission`, and award in its new value."""
-    connection = await lock_values(session, previous_value_id, mission.value_id)
-    await connection.execute(
+    await lock_values(session, previous_value_id, mission.value_id)
+    await execute_statement(
+        session,
         UPSERT_MISSION_COUNTS,
         {"moved_mission_id": mission.id, "counted_value_id": previous_value_id},
     )
-    await connection.execute(
+    await execute_statement(
+        session,
         INSERT_MISSION_AWARDS,
         {"moved_mission_id": mission.id, "counted_value_id": mission.value_id},
     )

@@ -13,12 +13,11 @@ from kindpatch.core.errors import ConflictError, InvalidInputError, NotFoundErro
 from kindpatch.core.events import get_user_room, queue_event
 from kindpatch.core.models import get_current_time
 from kindpatch.core.rows import execute_statement
-from kindpatch.journey.awards import award_patches
-from kindpatch.journey.models import Mission
+from kindpatch.journey.awards import LOCKED_VALUE_ID, award_patches
 from kindpatch.mural.service import create_submission_card
 from kindpatch.notifications.delivery import notify_users
 from kindpatch.notifications.models import NotificationKind
-from kindpatch.submissions.models import Submission
+from kindpatch.submissions.models import Submission, SubmissionStatus
 from kindpatch.submissions.permissions import require_reviewer
 from kindpatch.submissions.schemas import FeedbackPhrase, ReviewCreate
 from kindpatch.submissions.service import get_event_ids, invalidate_review_queues
@@ -36,15 +35,6 @@ LOCK_SUBMISSION = (
     select(Submission, select_teacher_ids(Submission.class_id), CAN_STUDENT_POST)
     .where(Submission.id == bindparam("submission_id"))
     .with_for_update(key_share=True, of=Submission)
-)
-
-# The share lock keeps the mission in its value until the review commits, so a concurrent move to
-# another value counts an approval.
-LOCKED_VALUE_ID = (
-    select(Mission.value_id)
-    .where(Mission.id == bindparam("reviewed_mission_id"))
-    .with_for_update(read=True)
-    .scalar_subquery()
 )
 
 # The other parameters name the columns to set.
@@ -88,22 +78,34 @@ async def review_submission(
         message = "Tell the student what to change"
         raise InvalidInputError("feedback_required", message, {"feedback": message})
 
-    parameters = {
-        "submission_id": submission.id,
-        "reviewed_mission_id": submission.mission_id,
-        "status": "approved" if is_approval else "redo",
-        "feedback": body.feedback or None,
-        "reviewed_by": actor.id,
-        "reviewed_at": get_current_time(),
-    }
-    value_id = (await execute_statement(session, STORE_REVIEW, parameters)).scalar_one()
-    if is_approval:
-        await award_patches(session, value_id, submission)
-        if submission.share_on_mural and can_student_post:
-            await create_submission_card(session, submission)
+    status: SubmissionStatus = "approved" if is_approval else "redo"
+    await store_review(session, submission, status, actor.id, body.feedback or None)
+    if is_approval and submission.share_on_mural and can_student_post:
+        await create_submission_card(session, submission)
     kind: NotificationKind = "submission_approved" if is_approval else "submission_redo"
     await notify_student(session, actor, kind, submission)
     invalidate_review_queues(session, submission.class_id, teacher_ids)
+
+
+async def store_review(
+    session: AsyncSession,
+    submission: Submission,
+    status: SubmissionStatus,
+    reviewer_id: UUID,
+    feedback: str | None,
+) -> None:
+    """Update the row, not the `submission` object. An approval also awards its patches."""
+    parameters = {
+        "submission_id": submission.id,
+        "reviewed_mission_id": submission.mission_id,
+        "status": status,
+        "feedback": feedback,
+        "reviewed_by": reviewer_id,
+        "reviewed_at": get_current_time(),
+    }
+    locked_value_id = (await execute_statement(session, STORE_REVIEW, parameters)).scalar_one()
+    if status == "approved":
+        await award_patches(session, locked_value_id, submission)
 
 
 async def notify_student(

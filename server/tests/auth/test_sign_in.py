@@ -35,3 +35,11 @@ async def test_last_character_of_a_long_password_counts(anonymous_client, factor
     response = await sign_in(anonymous_client, user.email, "a" * 127 + "b")
 
     assert response.status_code == 401
+
+
+async def test_international_domain_signs_in_with_its_ascii_form(anonymous_client, factory):
+    user = await factory.create_user("teacher", email="ana@bücher.example")
+
+    response = await sign_in(anonymous_client, "ana@xn--bcher-kva.example")
+
+    assert response.json()["user"]["id"] == str(user.id)

@@ -1,12 +1,10 @@
 """A new patch is awarded from the stored counts, so each test ends by creating one."""
 
 import pytest
-from sqlalchemy import update
 
-from kindpatch.journey.awards import award_patches
 from kindpatch.journey.models import ApprovalCount
 from kindpatch.privacy.erasure import anonymize_user
-from kindpatch.submissions.models import Submission
+from kindpatch.submissions.reviews import store_review
 from kindpatch.users.models import User
 from tests.support.locks import start_blocked_request
 from tests.support.missions import post_review
@@ -28,13 +26,6 @@ async def count_new_awards(client, value, rule):
 
 def move_mission(client, mission, value):
     return client.patch(f"/missions/{mission.id}", json={"valueId": str(value.id)})
-
-
-async def approve_in_transaction(session, value, submission):
-    await session.execute(
-        update(Submission).where(Submission.id == submission.id).values(status="approved")
-    )
-    await award_patches(session, value.id, submission)
 
 
 async def test_each_approval_counts(
@@ -77,10 +68,10 @@ async def test_erased_student_does_not_qualify(
 
 
 async def test_new_patch_counts_a_concurrent_approval(
-    coordinator_client, database, value, submission
+    coordinator_client, database, value, submission, teacher
 ):
     async with database.begin_transaction() as session:
-        await approve_in_transaction(session, value, submission)
+        await store_review(session, submission, "approved", teacher.id, None)
         creation = await start_blocked_request(database, post_patch(coordinator_client, value, 1))
 
     assert (await creation).json()["awardCount"] == 1
@@ -94,9 +85,10 @@ async def test_move_keeps_a_concurrent_approval_in_the_previous_value(
     other_value,
     approved_submission,
     second_submission,
+    teacher,
 ):
     async with database.begin_transaction() as session:
-        await approve_in_transaction(session, value, second_submission)
+        await store_review(session, second_submission, "approved", teacher.id, None)
         request = move_mission(coordinator_client, mission, other_value)
         move = await start_blocked_request(database, request)
     (await move).raise_for_status()

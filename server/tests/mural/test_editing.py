@@ -63,3 +63,14 @@ async def test_deleting_a_post_deletes_comments_and_likes(student_client, post, 
 
     assert response.status_code == 204
     assert await factory.list_records(Comment) == await factory.list_records(Like) == []
+
+
+async def test_text_is_editable_beside_a_file_that_another_user_uploaded(
+    teacher_client, factory, school_class, teacher, coordinator
+):
+    video = await factory.create_video(coordinator)
+    post = await factory.create_post(school_class, teacher, media_key=video.key)
+
+    response = await teacher_client.patch(f"/posts/{post.id}", json={"text": "Edited"})
+
+    assert (response.json()["text"], response.json()["mediaKey"]) == ("Edited", str(video.key))

@@ -1,3 +1,5 @@
+import pytest
+
 from tests.support.mural import list_posts
 from tests.support.responses import get_error
 
@@ -109,3 +111,8 @@ async def test_archived_class_accepts_no_share(teacher_client, post, second_clas
     response = await send_share(teacher_client, post, second_class)
 
     assert get_error(response) == (403, "class_archived")
+
+
+@pytest.mark.usefixtures("share")
+async def test_post_is_shared_to_a_class_once(teacher_client, post, second_class):
+    assert get_error(await send_share(teacher_client, post, second_class)) == (422, "same_class")
