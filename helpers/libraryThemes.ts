@@ -3,8 +3,8 @@ import { DefaultTheme, type Theme as NavigationTheme } from "@react-navigation/n
 import { configureFonts, DefaultTheme as PaperTheme, type MD3Theme } from "react-native-paper"
 import { fonts, type Theme } from "./theme"
 
+/** Sets the colours that Paper's outlined text input reads. */
 export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
-	const { surface } = colors
 	return {
 		...PaperTheme,
 		dark: isDark,
@@ -14,33 +14,11 @@ export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
 		colors: {
 			...PaperTheme.colors,
 			primary: colors.primary,
-			onPrimary: colors.onPrimary,
-			primaryContainer: colors.primaryContainer,
-			onPrimaryContainer: colors.onPrimaryContainer,
-			secondaryContainer: colors.primaryContainer,
-			onSecondaryContainer: colors.onPrimaryContainer,
-			tertiaryContainer: colors.primaryContainer,
-			onTertiaryContainer: colors.onPrimaryContainer,
-			background: surface,
-			surface,
-			surfaceVariant: colors.background,
+			background: colors.surface,
 			onSurface: colors.text,
 			onSurfaceVariant: colors.textMuted,
-			surfaceDisabled: colors.border,
-			onSurfaceDisabled: colors.inputOutline,
-			onBackground: colors.text,
 			outline: colors.inputOutline,
-			outlineVariant: colors.border,
 			error: colors.error,
-			backdrop: colors.backdrop,
-			elevation: {
-				level0: "transparent",
-				level1: surface,
-				level2: surface,
-				level3: surface,
-				level4: surface,
-				level5: surface,
-			},
 		},
 	}
 }

@@ -1,18 +1,4 @@
 import { useMuralSync } from "../hooks/useMuralCache"
-import { MissionFormScreen } from "../screens/admin/journey/MissionFormScreen"
-import { MissionListScreen } from "../screens/admin/journey/MissionListScreen"
-import { MissionOrderScreen } from "../screens/admin/journey/MissionOrderScreen"
-import { PatchFormScreen } from "../screens/admin/journey/PatchFormScreen"
-import { PatchListScreen } from "../screens/admin/journey/PatchListScreen"
-import { ValueFormScreen } from "../screens/admin/journey/ValueFormScreen"
-import { ValueListScreen } from "../screens/admin/journey/ValueListScreen"
-import { ValueOrderScreen } from "../screens/admin/journey/ValueOrderScreen"
-import { LessonCopyScreen } from "../screens/admin/lessons/LessonCopyScreen"
-import { LessonFormScreen } from "../screens/admin/lessons/LessonFormScreen"
-import { LessonListScreen } from "../screens/admin/lessons/LessonListScreen"
-import { ScheduleCopyScreen } from "../screens/admin/lessons/ScheduleCopyScreen"
-import { MediaItemFormScreen } from "../screens/admin/library/MediaItemFormScreen"
-import { MediaItemListScreen } from "../screens/admin/library/MediaItemListScreen"
 import { ClassPickerScreen } from "../screens/classes/ClassPickerScreen"
 import { ClassSearchScreen } from "../screens/classes/ClassSearchScreen"
 import { CelebrationScreen } from "../screens/journey/CelebrationScreen"
@@ -35,7 +21,7 @@ import { SendMissionScreen } from "../screens/teaching/SendMissionScreen"
 import { UploadsScreen } from "../screens/uploads/UploadsScreen"
 import { RoleTabs } from "./RoleTabs"
 import { SignedInLayout } from "./SignedInLayout"
-import { PEOPLE_ADMIN_SCREENS } from "./peopleAdminScreens"
+import { ADMIN_SCREENS } from "./adminScreens"
 import { Stack, STACK_OPTIONS } from "./stack"
 
 export function SignedInStack() {
@@ -50,7 +36,6 @@ export function SignedInStack() {
 			<Stack.Screen name="ClassSearch" component={ClassSearchScreen} />
 			<Stack.Screen name="Compose" component={ComposeScreen} />
 			<Stack.Screen name="PostDetail" component={PostDetailScreen} />
-			{PEOPLE_ADMIN_SCREENS}
 			<Stack.Screen name="MissionDetail" component={MissionDetailScreen} />
 			<Stack.Screen
 				name="Celebration"
@@ -76,20 +61,7 @@ export function SignedInStack() {
 			/>
 			<Stack.Screen name="LessonPlan" component={LessonPlanScreen} />
 			<Stack.Screen name="MediaItem" component={MediaItemScreen} />
-			<Stack.Screen name="ValueList" component={ValueListScreen} />
-			<Stack.Screen name="ValueForm" component={ValueFormScreen} />
-			<Stack.Screen name="ValueOrder" component={ValueOrderScreen} />
-			<Stack.Screen name="MissionList" component={MissionListScreen} />
-			<Stack.Screen name="MissionForm" component={MissionFormScreen} />
-			<Stack.Screen name="MissionOrder" component={MissionOrderScreen} />
-			<Stack.Screen name="PatchList" component={PatchListScreen} />
-			<Stack.Screen name="PatchForm" component={PatchFormScreen} />
-			<Stack.Screen name="LessonList" component={LessonListScreen} />
-			<Stack.Screen name="LessonForm" component={LessonFormScreen} />
-			<Stack.Screen name="LessonCopy" component={LessonCopyScreen} />
-			<Stack.Screen name="ScheduleCopy" component={ScheduleCopyScreen} />
-			<Stack.Screen name="MediaItemList" component={MediaItemListScreen} />
-			<Stack.Screen name="MediaItemForm" component={MediaItemFormScreen} />
+			{ADMIN_SCREENS}
 		</Stack.Navigator>
 	)
 }

@@ -46,6 +46,9 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 						role="tab"
 						aria-selected={isFocused}
 						aria-label={badgeCount ? `${label}, ${badgeCount} waiting` : label}
+						// The label cannot grow with the text size, so iOS enlarges it on a long press.
+						accessibilityShowsLargeContentViewer
+						accessibilityLargeContentTitle={label}
 						onPress={handlePress}
 						style={styles.tab}
 					>

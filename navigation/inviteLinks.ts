@@ -9,7 +9,8 @@ import { isRefusal } from "../services/api/errors"
 interface InviteLink {
 	/** The code of a link that has not been handled yet. */
 	code: string | undefined
-	clearCode(): void
+	/** Does nothing if a newer link has replaced `handledCode`. */
+	clearCode(handledCode: string): void
 }
 
 /** Call this above the session, so that the code survives a sign-out. */
@@ -17,7 +18,11 @@ export function useInviteLink(): InviteLink {
 	const { links } = useServices()
 	const [code, setCode] = useState<string>()
 	useEffect(() => links.subscribe((url) => setCode(parseInviteLink(url))), [links])
-	return { code, clearCode: useCallback(() => setCode(undefined), []) }
+	const clearCode = useCallback(
+		(handledCode: string) => setCode((current) => (current === handledCode ? undefined : current)),
+		[],
+	)
+	return { code, clearCode }
 }
 
 /** Must follow the navigator in the tree, whose effects then run first. */
@@ -26,7 +31,7 @@ export function SignedOutInviteLink({ code, clearCode }: InviteLink): null {
 	useEffect(() => {
 		if (!code) return
 		navigation.navigate("AcceptInvite", { code }, { pop: true })
-		clearCode()
+		clearCode(code)
 	}, [navigation, code, clearCode])
 	return null
 }
@@ -47,7 +52,7 @@ export function SignedInInviteLink({ code, clearCode }: InviteLink): null {
 		if (refusal) {
 			// A used link only opens the app: Android replays it on a start from the recent apps.
 			if (refusal.code !== "invite_used") showToast({ message: refusal.message })
-			return clearCode()
+			return clearCode(linkCode)
 		}
 		const isConfirmed = await confirm({
 			title: `You are signed in as ${name}`,
@@ -55,7 +60,7 @@ export function SignedInInviteLink({ code, clearCode }: InviteLink): null {
 			confirmLabel: "Sign out and use invite",
 			cancelLabel: "Stay signed in",
 		})
-		return isConfirmed ? signOut({ shouldDiscardWork: false }) : clearCode()
+		return isConfirmed ? signOut({ shouldDiscardWork: false }) : clearCode(linkCode)
 	})
 
 	useEffect(() => {

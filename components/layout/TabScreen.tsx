@@ -1,16 +1,13 @@
-import { useNavigation } from "@react-navigation/native"
 import { Fragment, type ReactNode } from "react"
 import { View } from "react-native"
 import { spacing } from "../../helpers/theme"
 import { useActiveClass, type ActiveClass } from "../../hooks/useActiveClass"
 import { useProfile } from "../../hooks/useProfile"
-import { useSession } from "../../hooks/useSession"
 import { createThemedStyles } from "../../hooks/useTheme"
 import { ArchivedNotice } from "../ui/ArchivedNotice"
-import { EmptyState } from "../ui/EmptyState"
 import { PointsBadge } from "../ui/PointsBadge"
-import { ScrollContent } from "../ui/ScrollContent"
 import { UploadsBanner } from "../uploads/UploadsBanner"
+import { NoClass } from "./NoClass"
 import { OfflineBanner } from "./OfflineBanner"
 import { TabHeader, type TabHeaderProps } from "./TabHeader"
 
@@ -67,31 +64,6 @@ export function ClassContent({ children }: ClassContentProps) {
 /** Controls that stay above a list: a segmented control, a search field, chips. */
 export function Toolbar({ children }: { children: ReactNode }) {
 	return <View style={useStyles().toolbar}>{children}</View>
-}
-
-function NoClass() {
-	const navigation = useNavigation()
-	const { invalidate } = useSession()
-	const isCoordinator = useProfile().role === "coordinator"
-	return (
-		<ScrollContent>
-			{isCoordinator ? (
-				<EmptyState
-					icon="school"
-					title="No classes yet"
-					message="Each class gets its own mural, lessons and missions."
-					action={{ label: "Create a class", onPress: () => navigation.navigate("ClassForm", {}) }}
-				/>
-			) : (
-				<EmptyState
-					icon="school"
-					title="You are not in a class yet"
-					message="Ask your school to add you to one."
-					action={{ label: "Check again", icon: "refresh", onPress: () => invalidate("/me") }}
-				/>
-			)}
-		</ScrollContent>
-	)
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

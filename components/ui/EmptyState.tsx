@@ -2,6 +2,7 @@ import Ionicons from "@expo/vector-icons/Ionicons"
 import { useWindowDimensions, View } from "react-native"
 import { radius, spacing, type AccentName } from "../../helpers/theme"
 import { useAnnouncement } from "../../hooks/useAnnouncement"
+import { useIsShortLayout } from "../../hooks/useIsShortLayout"
 import { createThemedStyles, useTheme } from "../../hooks/useTheme"
 import { Button } from "./Button"
 import type { IconName } from "./Icon"
@@ -32,20 +33,26 @@ export function EmptyState({
 	const styles = useStyles()
 	const { accents } = useTheme()
 	const { fontScale } = useWindowDimensions()
+	const isShort = useIsShortLayout()
 	useAnnouncement(isFailure ? title : undefined)
 	return (
-		<View style={styles.container}>
-			<View aria-hidden style={styles.halo}>
-				<Patch icon={icon} accent={accent} size={112} />
+		<View style={[styles.container, isShort && styles.shortContainer]}>
+			<View aria-hidden style={[styles.halo, isShort && styles.shortHalo]}>
+				<Patch icon={icon} accent={accent} size={isShort ? 72 : 112} />
 				{!isFailure && (
 					<>
 						<Ionicons
 							name="sparkles"
-							size={34}
+							size={isShort ? 24 : 34}
 							color={accents.amber.fill}
 							style={styles.sparkles}
 						/>
-						<Ionicons name="heart" size={22} color={accents.rose.fill} style={styles.heart} />
+						<Ionicons
+							name="heart"
+							size={isShort ? 16 : 22}
+							color={accents.rose.fill}
+							style={styles.heart}
+						/>
 					</>
 				)}
 			</View>
@@ -76,7 +83,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
 		borderRadius: radius.pill,
 		backgroundColor: colors.surface,
 	},
+	shortContainer: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+	shortHalo: { marginBottom: 0, padding: spacing.sm },
 	sparkles: { position: "absolute", top: 4, right: -4 },
-	heart: { position: "absolute", bottom: 18, left: 0, transform: [{ rotate: "-18deg" }] },
+	heart: { position: "absolute", bottom: "11%", left: 0, transform: [{ rotate: "-18deg" }] },
 	action: { marginTop: spacing.xs, paddingHorizontal: spacing.lg },
 }))

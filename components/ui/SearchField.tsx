@@ -1,3 +1,4 @@
+import { useState } from "react"
 import { TextInput, View } from "react-native"
 import { radius, sizes, spacing, typography } from "../../helpers/theme"
 import { createThemedStyles, useTheme } from "../../hooks/useTheme"
@@ -13,8 +14,9 @@ interface SearchFieldProps {
 export function SearchField({ label, value, onChange }: SearchFieldProps) {
 	const styles = useStyles()
 	const { colors } = useTheme()
+	const [isFocused, setIsFocused] = useState(false)
 	return (
-		<View style={styles.field}>
+		<View style={[styles.field, isFocused && styles.focusedField]}>
 			<Icon name="search" size={20} color="textMuted" />
 			<TextInput
 				role="searchbox"
@@ -23,6 +25,8 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
 				placeholderTextColor={colors.textMuted}
 				value={value}
 				onChangeText={onChange}
+				onFocus={() => setIsFocused(true)}
+				onBlur={() => setIsFocused(false)}
 				maxLength={100}
 				autoCapitalize="none"
 				autoCorrect={false}
@@ -42,7 +46,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
 	)
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, accents }) => ({
 	field: {
 		flexDirection: "row",
 		alignItems: "center",
@@ -54,6 +58,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
 		borderColor: colors.border,
 		backgroundColor: colors.surface,
 	},
+	focusedField: { borderColor: accents.sky.text, boxShadow: `0 0 0 1px ${accents.sky.text}` },
 	input: {
 		flex: 1,
 		minWidth: 0,
@@ -61,6 +66,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
 		fontFamily: typography.body.fontFamily,
 		fontSize: typography.body.fontSize,
 		color: colors.text,
+		outlineStyle: "solid",
 		outlineWidth: 0,
 	},
 }))

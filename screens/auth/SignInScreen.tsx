@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from "react-native"
+import { StyleSheet } from "react-native"
 import { SafeAreaView } from "react-native-safe-area-context"
 import { object, string } from "yup"
 import { BrandMark } from "../../components/layout/BrandMark"
@@ -10,11 +10,9 @@ import { ScrollContent } from "../../components/ui/ScrollContent"
 import { Column } from "../../components/ui/Stack"
 import { spacing } from "../../helpers/theme"
 import { useAppRuntime, useAuthSnapshot } from "../../hooks/useAppRuntime"
+import { useIsShortLayout } from "../../hooks/useIsShortLayout"
 import { useServerForm } from "../../hooks/useServerForm"
 import type { ScreenProps } from "../../types/navigation"
-
-/** On a shorter screen the full layout would push the invite button out of view. */
-const MIN_REGULAR_HEIGHT = 740
 
 const credentialsSchema = object({
 	email: string().trim().required("Enter your e-mail"),
@@ -29,14 +27,13 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
 		defaultValues: { email: "", password: "" },
 		onSubmit: async (body) => signIn(await anonymousApi.request("post", "/auth/login", { body })),
 	})
-	const { height, fontScale } = useWindowDimensions()
-	const isCompact = height / fontScale < MIN_REGULAR_HEIGHT
+	const isShort = useIsShortLayout()
 	return (
 		<SafeAreaView style={styles.screen}>
 			<ScrollContent>
-				<Column justify="center" gap={isCompact ? "sm" : "lg"} style={styles.content}>
-					<BrandMark isCompact={isCompact} />
-					<Card style={[styles.form, !isCompact && styles.spaciousForm]}>
+				<Column justify="center" gap={isShort ? "sm" : "lg"} style={styles.content}>
+					<BrandMark isCompact={isShort} />
+					<Card style={[styles.form, !isShort && styles.spaciousForm]}>
 						{hasSessionExpired && (
 							<Notice
 								isAnnounced

@@ -8,11 +8,12 @@ async function enterInviteCode(page: Page, code: string): Promise<void> {
 	await pressButtons(page, "Continue")
 }
 
-async function openInviteAccountForm(page: Page, { server }: Backend): Promise<void> {
-	await enterInviteCode(
-		page,
-		await server.executeSql("SELECT code FROM invites WHERE name LIKE 'Olivia%'"),
-	)
+function getInviteCode({ server }: Backend): Promise<string> {
+	return server.executeSql("SELECT code FROM invites WHERE name LIKE 'Olivia%'")
+}
+
+async function openInviteAccountForm(page: Page, backend: Backend): Promise<void> {
+	await enterInviteCode(page, await getInviteCode(backend))
 	await page.getByLabel("Choose a password").waitFor()
 }
 
@@ -49,6 +50,16 @@ export const signedOutScenarios: Scenario[] = [
 	{ name: "invite-code", open: (page) => pressButtons(page, "I have an invite code") },
 	{ name: "invite-code-refused", open: (page) => enterInviteCode(page, "ABCD-EFGH-JKMN") },
 	{ name: "invite-account", states: ["long"], open: openInviteAccountForm },
+	{
+		name: "invite-link-dialog",
+		user: "maya",
+		states: ["long"],
+		async open(page, backend) {
+			const link = `kindpatch://invite/${await getInviteCode(backend)}`
+			await page.goto(`${page.url()}&${new URLSearchParams({ link })}`)
+			await page.getByRole("dialog").waitFor()
+		},
+	},
 	{ name: "reset-password", open: (page) => pressButtons(page, "Forgot your password?") },
 	{
 		name: "reset-password-refused",
