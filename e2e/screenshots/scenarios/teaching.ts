@@ -1,12 +1,26 @@
 import type { Page } from "@playwright/test"
 import { openFromTab, pressButtons, pressTab } from "../actions"
+import { disableLongTimers } from "../pageScripts"
 import type { Scenario } from "../scenario"
+import { refuseRequests } from "./refusals"
+
+const MAKE_LAST_ATTEMPT_LATE = `
+	UPDATE submissions SET attempt = 3, queued_at = submitted_at - interval '3 hours'
+	WHERE attempt = 2 AND status = 'submitted';
+	UPDATE releases SET due_at = now() - interval '5 days' WHERE due_at > now() AND opens_at < now() - interval '5 days'`
+const ARCHIVED_REFUSAL = { status: 403, code: "forbidden", message: "This class is archived." }
 
 function openReviewQueue(...buttonNames: (string | RegExp)[]) {
 	return async (page: Page): Promise<void> => {
 		await pressTab(page, "Missions")
 		await openFromTab("Review queue", ...buttonNames)(page)
 	}
+}
+
+async function approveOffline(page: Page): Promise<void> {
+	await openReviewQueue(/Ben Novak/)(page)
+	await page.context().setOffline(true)
+	await pressButtons(page, "Approve")
 }
 
 const SEND_MISSION = ["Missions", "Send Listen first"] as const
@@ -21,6 +35,32 @@ const scenarios: Scenario[] = [
 		open: openFromTab("Missions"),
 	},
 	{ name: "send-mission", states: ["long"], open: openFromTab(...SEND_MISSION) },
+	{
+		name: "send-mission-errors",
+		async open(page) {
+			await openFromTab(...SEND_MISSION)(page)
+			await page.getByRole("checkbox", { name: /^Class 5A/ }).click()
+			await pressButtons(page, "Send mission")
+		},
+	},
+	{
+		name: "send-mission-waiting",
+		async open(page) {
+			await openFromTab(...SEND_MISSION)(page)
+			await page.context().setOffline(true)
+			await page.evaluate(disableLongTimers, 4000)
+			await pressButtons(page, "Send mission")
+			await page.getByText("waiting to upload", { exact: true }).scrollIntoViewIfNeeded()
+		},
+	},
+	{
+		name: "send-mission-failed",
+		async open(page) {
+			await refuseRequests(page, "**/releases", ARCHIVED_REFUSAL)
+			await openFromTab(...SEND_MISSION, "Send mission")(page)
+			await page.getByRole("button", { name: "Retry" }).scrollIntoViewIfNeeded()
+		},
+	},
 	{ name: "send-mission-date-picker", open: openFromTab(...SEND_MISSION, "Opening date") },
 	{
 		name: "send-mission-time-picker",
@@ -48,6 +88,50 @@ const scenarios: Scenario[] = [
 		states: ["offline", "archived", "long"],
 		open: openFromTab(...OPEN_RELEASE, /Attempt \d of/),
 	},
+	{ name: "review-video", states: ["offline"], open: openReviewQueue(/Ravi Menon/) },
+	{ name: "review-redo-error", open: openReviewQueue(/Ben Novak/, "Redo") },
+	{ name: "review-outcome", open: openFromTab(...OPEN_RELEASE, /Maya Okafor/) },
+	{
+		name: "review-last-attempt-dialog",
+		changeData: ({ server }) => server.executeSql(MAKE_LAST_ATTEMPT_LATE),
+		open: openReviewQueue(/Chloe Sato/, "Tell me more.", "Redo"),
+	},
+	{
+		name: "review-withdrawn",
+		async open(page) {
+			await refuseRequests(page, "**/submissions/*", {
+				status: 404,
+				code: "not_found",
+				message: "This was not found.",
+			})
+			await openFromTab(...OPEN_RELEASE, /Maya Okafor/)(page)
+		},
+	},
+	{
+		name: "review-undo",
+		async open(page) {
+			await page.evaluate(disableLongTimers, 4000)
+			await approveOffline(page)
+		},
+	},
+	{
+		name: "review-queue-waiting",
+		async open(page) {
+			await approveOffline(page)
+			await pressButtons(page, "Back")
+			await page.getByText("waiting to upload", { exact: true }).scrollIntoViewIfNeeded()
+		},
+	},
+	{
+		name: "review-queue-failed",
+		async open(page) {
+			await refuseRequests(page, "**/review", ARCHIVED_REFUSAL)
+			await openReviewQueue(/Ben Novak/, "Well done!", "Approve")(page)
+			await page.getByRole("button", { name: "Undo" }).waitFor()
+			await pressButtons(page, "Back")
+			await page.getByText("Your approval didn’t upload").first().waitFor()
+		},
+	},
 	{
 		name: "review-finished",
 		async open(page) {
@@ -68,11 +152,30 @@ const scenarios: Scenario[] = [
 	},
 	{ name: "roster-sort-sheet", open: openFromTab("Roster", "Sort") },
 	{
+		name: "roster-no-match",
+		async open(page) {
+			await pressTab(page, "Roster")
+			await page.getByRole("searchbox").fill("Quentin")
+		},
+	},
+	{
 		name: "student-profile",
 		states: ["loading", "error", "archived", "long"],
 		requestPattern: /^\/users\//,
 		open: openFromTab(...OPEN_STUDENT),
 	},
+	{
+		name: "student-profile-waiting",
+		async open(page) {
+			await openFromTab(...OPEN_STUDENT)(page)
+			const muteSwitch = page.getByRole("switch", { name: /^Mute/ })
+			await muteSwitch.waitFor()
+			await page.context().setOffline(true)
+			await muteSwitch.click()
+			await page.getByText("waiting to upload", { exact: true }).scrollIntoViewIfNeeded()
+		},
+	},
+	{ name: "student-photo-dialog", open: openFromTab(...OPEN_STUDENT, "Remove photo") },
 	{ name: "reset-code-sheet", states: ["long"], open: openFromTab(...OPEN_STUDENT, "Reset code") },
 	{
 		name: "reset-code-issued",
@@ -89,6 +192,27 @@ const scenarios: Scenario[] = [
 		name: "lesson-plan",
 		states: ["archived", "long"],
 		open: openFromTab("Lessons", "What makes a good"),
+	},
+	{
+		name: "reports-waiting",
+		async open(page) {
+			await openFromTab("Profile", "Reports")(page)
+			await page.getByRole("button", { name: "Dismiss" }).waitFor()
+			await page.context().setOffline(true)
+			await pressButtons(page, "Hide post")
+		},
+	},
+	{
+		name: "reports-failed",
+		async open(page) {
+			await refuseRequests(page, "**/resolve", {
+				status: 409,
+				code: "conflict",
+				message: "This report was already handled.",
+			})
+			await openFromTab("Profile", "Reports", "Dismiss")(page)
+			await page.getByRole("button", { name: "Retry" }).waitFor()
+		},
 	},
 ]
 
