@@ -102,7 +102,7 @@ export const lessonCopySchema = object({
 export const scheduleCopySchema = object({ classIds: classIdsSchema })
 
 export const mediaItemSchema = object({
-	video: mixed<Media>().nullable().defined().notOneOf([null], "Add a video"),
+	video: mixed<Media>().nullable().defined().notOneOf([null], "A video is required"),
 	title: titleSchema,
 	description: createTextSchema(CONTENT_LIMITS.mediaDescriptionLength),
 	section: string<LibrarySection>().required(),

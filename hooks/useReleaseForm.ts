@@ -24,6 +24,8 @@ interface ReleaseForm {
 	isRescheduling: boolean
 	canChooseClasses: boolean
 	sentClassIds: string[]
+	/** The first field error, from the top of the form. */
+	errorMessage: string | undefined
 	/** Stays true after the writes are queued, while the screen closes. */
 	isBusy: boolean
 	submit(): void
@@ -38,6 +40,11 @@ function getInitialState({ mission: { release, queueItem }, queueItemId }: Relea
 	if (!write || write.type === "cancelRelease") return { dates: release, releaseId: release?.id }
 	const releaseId = write.type === "editRelease" ? write.releaseId : undefined
 	return { dates: write, releaseId, replacedItemId: queueItemId }
+}
+
+function describeQueuedWrites(writes: Write[]): string {
+	if (writes.length > 1) return `Sending to ${formatCount(writes.length, "class", "classes")}`
+	return writes[0]?.type === "editRelease" ? "Saving the new dates" : "Sending the mission"
 }
 
 /** The classes that have the mission on the server or in the upload queue. */
@@ -73,6 +80,7 @@ export function useReleaseForm(options: ReleaseFormOptions): ReleaseForm {
 			dueAt: parseInstant(dates?.dueAt),
 		},
 	})
+	const { errors } = formState
 	const allowLeaving = useDiscardGuard(formState.isDirty)
 
 	function createWrites(values: ReleaseValues): Write[] {
@@ -92,9 +100,7 @@ export function useReleaseForm(options: ReleaseFormOptions): ReleaseForm {
 		for (const write of writes) {
 			if (!(await enqueue(write, { replacedItemId }))) return
 		}
-		if (writes.length > 1) {
-			showToast({ message: `Sending to ${formatCount(writes.length, "class", "classes")}` })
-		}
+		showToast({ message: describeQueuedWrites(writes) })
 		setIsQueued(true)
 		allowLeaving()
 		if (navigation.isFocused()) navigation.goBack()
@@ -105,6 +111,7 @@ export function useReleaseForm(options: ReleaseFormOptions): ReleaseForm {
 		isRescheduling: releaseId !== undefined,
 		canChooseClasses: !releaseId && !replacedItemId,
 		sentClassIds,
+		errorMessage: (errors.opensAt ?? errors.dueAt ?? errors.classIds)?.message,
 		isBusy: formState.isSubmitting || isQueued,
 		submit: () => void runOnce(handleSubmit(queueWrites)),
 	}

@@ -4,3 +4,7 @@ import { useWritableClasses, type ActiveClass } from "./useActiveClass"
 export function useTeachingClasses(): ActiveClass[] {
 	return useWritableClasses().filter(({ isTeaching }) => isTeaching)
 }
+
+export function useIsTeaching(classId: string): boolean {
+	return useTeachingClasses().some(({ id }) => id === classId)
+}

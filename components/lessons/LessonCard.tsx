@@ -30,9 +30,7 @@ export function LessonCard({ lesson, isToday }: LessonCardProps) {
 			<Row gap="sm">
 				<DateTile instant={startsAt} accent={value?.accentColor} isToday={isToday} />
 				<Column fill gap="xxs">
-					<Text weight="extraBold" numberOfLines={2}>
-						{title}
-					</Text>
+					<Text weight="extraBold">{title}</Text>
 					<Row wrap style={styles.details}>
 						<Text variant="small" color="textMuted">
 							{timeText}

@@ -1,5 +1,6 @@
 import { formatWeekdayDate } from "../../helpers/dates"
 import { formatLessonTime } from "../../helpers/schedule"
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout"
 import type { Schemas } from "../../types/records"
 import { Badge } from "../ui/Badge"
 import { Card } from "../ui/Card"
@@ -8,11 +9,12 @@ import { Text } from "../ui/Text"
 import { DateTile } from "./DateTile"
 
 export function LessonSummary({ lesson }: { lesson: Schemas["LessonRecord"] }) {
-	const { title, startsAt, durationMin, value, className, isClassArchived } = lesson
+	const { title, startsAt, value, className, isClassArchived } = lesson
+	const isCompact = useIsCompactLayout()
 	return (
 		<Card>
 			<Row gap="sm" align="flex-start">
-				<DateTile instant={startsAt} accent={value?.accentColor} unit="month" />
+				{!isCompact && <DateTile instant={startsAt} accent={value?.accentColor} unit="month" />}
 				<Column fill gap="xxs">
 					<Text role="heading" variant="title">
 						{title}
@@ -25,7 +27,6 @@ export function LessonSummary({ lesson }: { lesson: Schemas["LessonRecord"] }) {
 			<Row wrap>
 				{value && <Badge label={value.name} icon={value.icon} accent={value.accentColor} />}
 				<Badge label={className} icon="school" />
-				<Badge label={`${durationMin} min`} icon="time" />
 				{isClassArchived && <Badge label="Archived" icon="archive" accent="amber" />}
 			</Row>
 		</Card>

@@ -22,7 +22,7 @@ export function PlanSection({ title, items, accent, isNumbered }: PlanSectionPro
 		<Card>
 			<SectionHeader title={title} />
 			{items.map((item, index) => (
-				<Row key={index} gap="sm" align="flex-start">
+				<Row key={index} accessible gap="sm" align="flex-start">
 					<View style={[styles.marker, { backgroundColor }]}>
 						{isNumbered ? (
 							<Text variant="small" weight="extraBold" accent={accent} maxFontSizeMultiplier={1}>

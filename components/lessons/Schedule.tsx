@@ -7,12 +7,14 @@ import type { ActiveClass } from "../../hooks/useActiveClass"
 import { useApiQuery } from "../../hooks/useApiQuery"
 import { useProfile } from "../../hooks/useProfile"
 import { useToday } from "../../hooks/useToday"
+import type { EmptyStateProps } from "../ui/EmptyState"
 import { List } from "../ui/List"
 import { QueryContent } from "../ui/QueryContent"
 import { WeekSection } from "./WeekSection"
 
 /** A class's lessons by week, opened on the current week. */
-export function Schedule({ activeClass: { id: classId, archived } }: { activeClass: ActiveClass }) {
+export function Schedule({ schoolClass }: { schoolClass: ActiveClass }) {
+	const { id: classId, archived } = schoolClass
 	const navigation = useNavigation()
 	const canEdit = useProfile().role === "coordinator" && !archived
 	const today = useToday()
@@ -24,10 +26,9 @@ export function Schedule({ activeClass: { id: classId, archived } }: { activeCla
 	)
 	const currentWeekIndex = weeks.findIndex(({ offset }) => offset === 0)
 
-	const createAction = {
-		label: "Plan a lesson",
-		onPress: () => navigation.navigate("LessonForm", { classId }),
-	}
+	const emptyAction: EmptyStateProps["action"] = canEdit
+		? { label: "Plan a lesson", onPress: () => navigation.navigate("LessonForm", { classId }) }
+		: { label: "Check again", icon: "refresh", onPress: query.refresh }
 	return (
 		<QueryContent query={query} skeleton="rows">
 			{() => (
@@ -46,7 +47,7 @@ export function Schedule({ activeClass: { id: classId, archived } }: { activeCla
 						accent: "green",
 						title: "No lessons yet",
 						message: "Lessons planned for this class show here, week by week.",
-						action: canEdit ? createAction : undefined,
+						action: emptyAction,
 					}}
 				/>
 			)}

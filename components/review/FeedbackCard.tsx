@@ -37,6 +37,7 @@ export function FeedbackCard({ form }: { form: ReviewForm }) {
 			<TextField
 				ref={registerInput}
 				label="Feedback"
+				placeholder="Optional when you approve. For a redo, say what to change."
 				value={feedback}
 				onChangeText={changeFeedback}
 				error={feedbackError}

@@ -1,17 +1,17 @@
 import { StyleSheet } from "react-native"
 import { formatTimeAgo } from "../../helpers/dates"
 import { spacing } from "../../helpers/theme"
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout"
 import type { QueueItemOf } from "../../hooks/useUploadQueue"
 import type { Schemas } from "../../types/records"
-import { MediaThumbnail } from "../media/MediaThumbnail"
 import { Avatar } from "../ui/Avatar"
 import { Badge } from "../ui/Badge"
 import { Card } from "../ui/Card"
-import { Icon } from "../ui/Icon"
 import { Column, Row } from "../ui/Stack"
 import { Text } from "../ui/Text"
 import { UploadStatusBadge } from "../uploads/UploadStatusBadge"
 import { OutcomeBadge } from "./OutcomeBadge"
+import { ProofPreview } from "./ProofPreview"
 
 interface ReviewQueueRowProps {
 	submission: Schemas["SubmissionDetail"]
@@ -21,10 +21,11 @@ interface ReviewQueueRowProps {
 
 export function ReviewQueueRow({ submission, showsClass, onPress }: ReviewQueueRowProps) {
 	const { student, mission, media, attempt, isLate, className, submittedAt } = submission
+	const isCompact = useIsCompactLayout()
 	return (
 		<Card onPress={onPress} style={styles.card}>
 			<Row gap="sm">
-				<Avatar person={student} />
+				{!isCompact && <Avatar person={student} />}
 				<Column fill>
 					<Text weight="extraBold" numberOfLines={2}>
 						{student.name}
@@ -41,12 +42,7 @@ export function ReviewQueueRow({ submission, showsClass, onPress }: ReviewQueueR
 						{isLate && <Badge label="Late" accent="red" />}
 					</Row>
 				</Column>
-				{media ? (
-					// The duration badge is wider than this thumbnail.
-					<MediaThumbnail media={{ ...media, durationSec: null }} style={styles.thumbnail} />
-				) : (
-					<Icon name="chevron-forward" size={18} color="textMuted" />
-				)}
+				<ProofPreview media={media} />
 			</Row>
 		</Card>
 	)
@@ -54,10 +50,11 @@ export function ReviewQueueRow({ submission, showsClass, onPress }: ReviewQueueR
 
 export function QueuedReviewRow({ item }: { item: QueueItemOf<"reviewSubmission"> }) {
 	const { studentName, outcome } = item.write
+	const isCompact = useIsCompactLayout()
 	return (
 		<Card isPending style={styles.card}>
 			<Row gap="sm">
-				<Avatar person={{ name: studentName }} />
+				{!isCompact && <Avatar person={{ name: studentName }} />}
 				<Column fill gap="xxs">
 					<Text weight="extraBold" numberOfLines={2}>
 						{studentName}
@@ -76,5 +73,4 @@ const styles = StyleSheet.create({
 	card: { paddingVertical: spacing.sm },
 	facts: { marginTop: 2 },
 	time: { marginRight: spacing.xxs },
-	thumbnail: { width: 60, height: 60 },
 })

@@ -32,23 +32,26 @@ export function ReviewQueueSection({ classId }: { classId: string }) {
 	const hasOtherClasses = useTeachingClasses().some(({ id }) => id !== classId)
 	const classQueue = useReviewQueue(classId)
 	const fullQueue = useReviewQueue()
+	const hasWorkElsewhere =
+		hasOtherClasses &&
+		(fullQueue.hasMore || !!fullQueue.data?.some((submission) => submission.classId !== classId))
 	const reviews = useQueueItems("reviewSubmission").filter(({ status }) => status !== "applied")
 	const queue = showsAllClasses ? fullQueue : classQueue
-	const empty: EmptyStateProps =
-		hasOtherClasses && fullQueue.pendingCount > 0
-			? {
-					icon: "checkmark-done",
-					accent: "green",
-					title: "This class is all done",
-					message: `Your other classes have ${formatCount(fullQueue.pendingCount, "submission")} to review.`,
-					action: { label: "Show all classes", onPress: () => setShowsAllClasses(true) },
-				}
-			: {
-					icon: "checkmark-done",
-					accent: "green",
-					title: "Nothing to review",
-					message: "New work from your students shows here.",
-				}
+	const empty: EmptyStateProps = hasWorkElsewhere
+		? {
+				icon: "checkmark-done",
+				accent: "green",
+				title: "This class is all done",
+				message: `Your other classes have ${formatCount(fullQueue.pendingCount, "submission")} to review.`,
+				action: { label: "Show all classes", onPress: () => setShowsAllClasses(true) },
+			}
+		: {
+				icon: "checkmark-done",
+				accent: "green",
+				title: "Nothing to review",
+				message: "New work from your students shows here.",
+				action: { label: "Check again", icon: "refresh", onPress: queue.refresh },
+			}
 
 	function renderRow({ item }: { item: QueueRow }) {
 		if ("write" in item) {
@@ -66,7 +69,7 @@ export function ReviewQueueSection({ classId }: { classId: string }) {
 
 	return (
 		<>
-			{hasOtherClasses && (
+			{(hasWorkElsewhere || showsAllClasses) && (
 				<Toolbar>
 					<ChipRow>
 						<Chip

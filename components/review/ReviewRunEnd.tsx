@@ -7,11 +7,15 @@ import { Skeleton } from "../ui/Skeleton"
 interface ReviewRunEndProps {
 	queue: ReviewQueue
 	reviewedCount: number
+	/** The submissions of other missions. */
+	remainingCount: number
 }
 
 /** Follows the last loaded submission. The queue can still have a page that failed to load. */
-export function ReviewRunEnd({ queue, reviewedCount }: ReviewRunEndProps) {
+export function ReviewRunEnd({ queue, reviewedCount, remainingCount }: ReviewRunEndProps) {
 	if (queue.isLoadingMore) return <Skeleton shape="media" />
+	const summary = `You reviewed ${formatCount(reviewedCount, "submission")}.`
+	const hasOtherWork = remainingCount > 0
 	return (
 		<ScrollContent>
 			{queue.hasMore ? (
@@ -26,8 +30,10 @@ export function ReviewRunEnd({ queue, reviewedCount }: ReviewRunEndProps) {
 				<EmptyState
 					icon="checkmark-done"
 					accent="green"
-					title="All done!"
-					message={`You reviewed ${formatCount(reviewedCount, "submission")}.`}
+					title={hasOtherWork ? "This mission is all done!" : "All done!"}
+					message={
+						hasOtherWork ? `${summary} Other missions have ${remainingCount} more.` : summary
+					}
 				/>
 			)}
 		</ScrollContent>

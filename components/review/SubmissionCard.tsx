@@ -26,13 +26,13 @@ export function SubmissionCard({ submission, onPhotoLoadEnd }: SubmissionCardPro
 	const wasDelayed = Date.parse(submittedAt) - Date.parse(queuedAt) >= MIN_NOTABLE_DELAY_MS
 	return (
 		<Card>
-			<Row gap="sm">
+			<Row gap="sm" align="flex-start">
 				<Avatar person={student} />
 				<WrappingRow fill trailing={<PointsBadge points={mission.points} isReward />}>
 					<Text role="heading" weight="extraBold">
 						{student.name}
 					</Text>
-					<Text variant="caption" color="textMuted">
+					<Text variant="caption" color="textMuted" numberOfLines={2}>
 						{mission.title}
 					</Text>
 					<Text variant="caption" color="textMuted">

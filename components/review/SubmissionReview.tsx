@@ -1,18 +1,19 @@
 import type { ReactNode } from "react"
 import { StyleSheet } from "react-native"
-import { formatDateTime } from "../../helpers/dates"
-import { useClass } from "../../hooks/useActiveClass"
-import { useProfile } from "../../hooks/useProfile"
+import { useAnnouncement } from "../../hooks/useAnnouncement"
 import { useProofStatus } from "../../hooks/useProofStatus"
 import { useReviewForm, type ReviewFormOptions } from "../../hooks/useReviewForm"
+import { useIsTeaching } from "../../hooks/useTeachingClasses"
 import { useQueueItems } from "../../hooks/useUploadQueue"
-import type { Schemas } from "../../types/records"
+import type { MediaType } from "../../types/records"
 import { DetailScreen } from "../layout/DetailScreen"
+import { ReadOnlyNotice } from "../teaching/ReadOnlyNotice"
 import { Button } from "../ui/Button"
 import { Notice } from "../ui/Notice"
 import { ScrollContent } from "../ui/ScrollContent"
 import { Row } from "../ui/Stack"
 import { FeedbackCard } from "./FeedbackCard"
+import { OutcomeCard } from "./OutcomeCard"
 import { SubmissionCard } from "./SubmissionCard"
 import { SubmissionContext } from "./SubmissionContext"
 import { UnsentFeedback } from "./UnsentFeedback"
@@ -24,19 +25,10 @@ interface SubmissionReviewProps extends Omit<ReviewFormOptions, "editedItem"> {
 	nextButton: ReactNode
 }
 
-function OutcomeNotice({ submission }: { submission: Schemas["SubmissionDetail"] }) {
-	const { status, reviewer, reviewedAt, feedback } = submission
-	const reviewerName = reviewer?.id === useProfile().id ? "You" : reviewer?.name
-	const isApproved = status === "approved"
-	const action = isApproved ? "approved this" : "asked for a redo"
-	const summary = `${reviewerName} ${action} on ${formatDateTime(reviewedAt)}.`
-	return (
-		<Notice
-			icon={isApproved ? "checkmark-circle" : "refresh-circle"}
-			accent={isApproved ? "green" : "amber"}
-			message={feedback ? `${summary} “${feedback}”` : summary}
-		/>
-	)
+function MissingProofNotice({ mediaType }: { mediaType: MediaType }) {
+	const message = `This ${mediaType} needs a connection before you can review it.`
+	useAnnouncement(message)
+	return <Notice icon="cloud-offline" accent="amber" message={message} />
 }
 
 /** Key this by the submission's id. */
@@ -47,7 +39,7 @@ export function SubmissionReview({
 	nextButton,
 	onQueued,
 }: SubmissionReviewProps) {
-	const schoolClass = useClass(submission.classId)
+	const isTeaching = useIsTeaching(submission.classId)
 	const [queuedReview] = useQueueItems(
 		"reviewSubmission",
 		(write) => write.submissionId === submission.id,
@@ -55,8 +47,7 @@ export function SubmissionReview({
 	const editedItem = queuedReview?.id === queueItemId ? queuedReview : undefined
 	const form = useReviewForm({ submission, editedItem, onQueued })
 	const isPending = submission.status === "submitted"
-	const isWritable = !!schoolClass?.isTeaching && !schoolClass.archived
-	const canReview = isPending && isWritable && (queuedReview === editedItem || form.isSubmitting)
+	const canReview = isPending && isTeaching && (queuedReview === editedItem || form.isSubmitting)
 	const { proofStatus, onPhotoLoadEnd } = useProofStatus(submission.media)
 	// Either outcome is final, so neither is offered for proof that the teacher cannot see.
 	const isDisabled = form.isLocked || proofStatus !== "available"
@@ -89,16 +80,10 @@ export function SubmissionReview({
 			footer={canReview && !isProofMissing ? reviewButtons : nextButton}
 		>
 			<ScrollContent>
-				{!isPending && <OutcomeNotice submission={submission} />}
-				{isPending && !isWritable && (
-					<Notice icon="lock-closed" accent="amber" message="This class is read-only." />
-				)}
-				{isProofMissing && (
-					<Notice
-						icon="cloud-offline"
-						accent="amber"
-						message={`This ${submission.media?.mediaType} is not on your phone. Open it again with a connection to review it.`}
-					/>
+				<OutcomeCard submission={submission} />
+				{isPending && !isTeaching && <ReadOnlyNotice />}
+				{isProofMissing && submission.media && (
+					<MissingProofNotice mediaType={submission.media.mediaType} />
 				)}
 				{!canReview && <UnsentFeedback submissionId={submission.id} />}
 				<SubmissionCard submission={submission} onPhotoLoadEnd={onPhotoLoadEnd} />

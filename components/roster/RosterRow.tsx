@@ -1,15 +1,18 @@
-import { StyleSheet } from "react-native"
+import { StyleSheet, useWindowDimensions } from "react-native"
 import { describeLastActivity } from "../../helpers/roster"
 import { formatCount } from "../../helpers/text"
 import { spacing } from "../../helpers/theme"
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout"
 import type { Schemas } from "../../types/records"
 import { Avatar } from "../ui/Avatar"
 import { Badge } from "../ui/Badge"
 import { PointsBadge } from "../ui/PointsBadge"
-import { Row } from "../ui/Stack"
+import { Column, Row } from "../ui/Stack"
 import { Text } from "../ui/Text"
 import { Touchable } from "../ui/Touchable"
-import { WrappingRow } from "../ui/WrappingRow"
+
+/** Above this text size, the totals sit below the name. */
+const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3
 
 interface RosterRowProps {
 	student: Schemas["RosterStudent"]
@@ -18,10 +21,12 @@ interface RosterRowProps {
 
 export function RosterRow({ student, onPress }: RosterRowProps) {
 	const { name, totalPoints, patchCount, lastActivityAt, muted } = student
+	const isCompact = useIsCompactLayout()
+	const hasLargeText = useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE
 	const status = `${muted ? "Muted · " : ""}${describeLastActivity(lastActivityAt)}`
 	const patches = formatCount(patchCount, "patch", "patches")
 	const totals = (
-		<Row>
+		<Row style={isCompact && !hasLargeText && styles.stackedTotals}>
 			<PointsBadge points={totalPoints} />
 			<Badge label={String(patchCount)} icon="ribbon" accent="rose" />
 		</Row>
@@ -33,20 +38,21 @@ export function RosterRow({ student, onPress }: RosterRowProps) {
 			style={styles.row}
 		>
 			<Avatar person={student} />
-			<WrappingRow fill trailing={totals}>
-				<Text weight="extraBold" numberOfLines={2} style={styles.name}>
+			<Column fill>
+				<Text weight="extraBold" numberOfLines={2}>
 					{name}
 				</Text>
 				<Text variant="caption" color="textMuted">
 					{status}
 				</Text>
-			</WrappingRow>
+				{hasLargeText && totals}
+			</Column>
+			{!hasLargeText && totals}
 		</Touchable>
 	)
 }
 
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center", gap: spacing.sm, minHeight: 48 },
-	// On a narrow screen the totals then sit below short names too.
-	name: { minWidth: 110 },
+	stackedTotals: { flexDirection: "column", alignItems: "flex-end", gap: spacing.xxs },
 })

@@ -1,38 +1,33 @@
 import { useNavigation } from "@react-navigation/native"
-import { useState } from "react"
+import type { FlashListRef } from "@shopify/flash-list"
+import { useEffect, useRef, useState } from "react"
 import { sortStudents, type RosterOrder } from "../../helpers/roster"
 import { formatCount, matchesSearch } from "../../helpers/text"
+import { useAnnouncement } from "../../hooks/useAnnouncement"
 import { useApiQuery } from "../../hooks/useApiQuery"
+import { useDebouncedValue } from "../../hooks/useDebouncedValue"
 import { isPendingOrApplied, useQueueItems } from "../../hooks/useUploadQueue"
 import type { Schemas } from "../../types/records"
 import { Toolbar } from "../layout/TabScreen"
-import { ChoiceRow } from "../ui/ChoiceRow"
 import type { EmptyStateProps } from "../ui/EmptyState"
 import { GroupedRow } from "../ui/GroupedRow"
-import { IconButton } from "../ui/IconButton"
 import { List } from "../ui/List"
 import { QueryContent } from "../ui/QueryContent"
 import { SearchField } from "../ui/SearchField"
-import { Sheet } from "../ui/Sheet"
 import { Column, Row } from "../ui/Stack"
+import { Text } from "../ui/Text"
+import { DEFAULT_ORDER, ORDER_LABELS, RosterOrderButton } from "./RosterOrderButton"
 import { RosterRow } from "./RosterRow"
 
 type Student = Schemas["RosterStudent"]
-
-const ORDER_LABELS: Record<RosterOrder, string> = {
-	name: "Name",
-	points: "Most points",
-	patches: "Most patches",
-	activity: "Least recently active",
-}
 
 export function RosterSection({ classId }: { classId: string }) {
 	const navigation = useNavigation()
 	const query = useApiQuery("/roster", { query: { classId } })
 	const mutes = useQueueItems("muteStudent", (write) => write.classId === classId)
 	const [search, setSearch] = useState("")
-	const [order, setOrder] = useState<RosterOrder>("name")
-	const [isOrderOpen, setIsOrderOpen] = useState(false)
+	const [order, setOrder] = useState<RosterOrder>(DEFAULT_ORDER)
+	const listRef = useRef<FlashListRef<Student>>(null)
 	const studentCount = query.data?.items.length ?? 0
 	const students = sortStudents(query.data?.items ?? [], order).filter(({ name }) =>
 		matchesSearch(name, search),
@@ -50,6 +45,15 @@ export function RosterSection({ classId }: { classId: string }) {
 					message: "Students show here once they accept their invite.",
 					action: { label: "Check again", icon: "refresh", onPress: query.refresh },
 				}
+
+	const orderText = order === DEFAULT_ORDER ? undefined : `${ORDER_LABELS[order]} first`
+	const resultText = search.trim() ? `${formatCount(students.length, "student")} found` : undefined
+	useAnnouncement(orderText)
+	useAnnouncement(useDebouncedValue(resultText))
+
+	useEffect(() => {
+		listRef.current?.scrollToOffset({ offset: 0, animated: false })
+	}, [search])
 
 	function applyQueuedMute(student: Student): Student {
 		const mute = mutes.findLast(
@@ -70,19 +74,23 @@ export function RosterSection({ classId }: { classId: string }) {
 								onChange={setSearch}
 							/>
 						</Column>
-						<IconButton
-							icon="swap-vertical"
-							label={`Sort: ${ORDER_LABELS[order]}`}
-							variant={order === "name" ? "plain" : "primary"}
-							onPress={() => setIsOrderOpen(true)}
-						/>
+						<RosterOrderButton order={order} onChange={setOrder} />
 					</Row>
 				</Toolbar>
 			)}
 			<QueryContent query={query} skeleton="rows">
 				{() => (
 					<List
+						// Recycled rows would keep their old order for a screen reader.
 						key={order}
+						ref={listRef}
+						header={
+							orderText ? (
+								<Text variant="small" weight="bold" color="textMuted">
+									{orderText}
+								</Text>
+							) : undefined
+						}
 						query={query}
 						data={students.map(applyQueuedMute)}
 						keyExtractor={({ id }) => id}
@@ -101,19 +109,6 @@ export function RosterSection({ classId }: { classId: string }) {
 					/>
 				)}
 			</QueryContent>
-			<Sheet title="Sort by" isOpen={isOrderOpen} onClose={() => setIsOrderOpen(false)}>
-				{Object.entries(ORDER_LABELS).map(([value, label]) => (
-					<ChoiceRow
-						key={value}
-						title={label}
-						isChecked={value === order}
-						onPress={() => {
-							setIsOrderOpen(false)
-							setOrder(value as RosterOrder)
-						}}
-					/>
-				))}
-			</Sheet>
 		</>
 	)
 }

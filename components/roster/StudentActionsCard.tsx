@@ -1,7 +1,7 @@
 import { useState } from "react"
 import { getFirstName } from "../../helpers/text"
 import type { ActiveClass } from "../../hooks/useActiveClass"
-import { useConfirm } from "../../hooks/useOverlays"
+import { useConfirm, useToast } from "../../hooks/useOverlays"
 import { useEnqueue, usePendingWrite } from "../../hooks/useUploadQueue"
 import type { Profile } from "../../types/records"
 import { ResetCodeSheet } from "../safety/ResetCodeSheet"
@@ -23,6 +23,7 @@ export function StudentActionsCard({ student, membership }: StudentActionsCardPr
 	const firstName = getFirstName(name)
 	const enqueue = useEnqueue()
 	const confirm = useConfirm()
+	const showToast = useToast()
 	const [isResetOpen, setIsResetOpen] = useState(false)
 	const queuedMute = usePendingWrite(
 		"muteStudent",
@@ -36,7 +37,9 @@ export function StudentActionsCard({ student, membership }: StudentActionsCardPr
 			confirmLabel: "Remove",
 			isDestructive: true,
 		})
-		if (isConfirmed) await enqueue({ type: "removeProfilePhoto", userId })
+		if (isConfirmed && (await enqueue({ type: "removeProfilePhoto", userId }))) {
+			showToast({ message: `Removed ${firstName}’s photo` })
+		}
 	}
 
 	return (
@@ -45,6 +48,7 @@ export function StudentActionsCard({ student, membership }: StudentActionsCardPr
 			<SwitchRow
 				title={`Mute in ${membership.name}`}
 				subtitle="No posts or comments. Missions still work."
+				leading={<IconTile icon="volume-mute" accent="amber" />}
 				value={queuedMute?.isMuted ?? membership.isMuted}
 				onChange={(isMuted) => enqueue({ type: "muteStudent", classId, userId, isMuted })}
 			/>

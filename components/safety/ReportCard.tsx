@@ -1,6 +1,8 @@
 import { View } from "react-native"
 import { formatTimeAgo } from "../../helpers/dates"
 import { radius, spacing } from "../../helpers/theme"
+import { useToast } from "../../hooks/useOverlays"
+import { useSingleFlight } from "../../hooks/useSingleFlight"
 import { createThemedStyles } from "../../hooks/useTheme"
 import { needsAttention, useEnqueue, useQueueItems } from "../../hooks/useUploadQueue"
 import type { Schemas } from "../../types/records"
@@ -10,74 +12,95 @@ import { Badge } from "../ui/Badge"
 import { Button } from "../ui/Button"
 import { Card } from "../ui/Card"
 import { ListRow } from "../ui/ListRow"
-import { Row } from "../ui/Stack"
+import { Column, Row } from "../ui/Stack"
 import { Text } from "../ui/Text"
 import { UploadCard } from "../uploads/UploadCard"
 import { UploadStatusBadge } from "../uploads/UploadStatusBadge"
 
-const REASON_LABELS: Record<Schemas["OpenReport"]["reason"], string> = {
+type Report = Schemas["OpenReport"]
+type Resolution = Schemas["ReportDecision"]["resolution"]
+
+const CONTENT_LABELS: Record<Report["contentType"], string> = { post: "Post", comment: "Comment" }
+const REASON_LABELS: Record<Report["reason"], string> = {
 	unkind: "Unkind",
 	private_information: "Private information",
 	unsafe: "Not safe",
 	other: "Something else",
 }
+const RESOLUTION_LABELS: Record<Resolution, string> = { dismissed: "Dismissed", hidden: "Upheld" }
 
-export function ReportCard({ report }: { report: Schemas["OpenReport"] }) {
+function DecisionButtons({ report }: { report: Report }) {
 	const styles = useStyles()
 	const enqueue = useEnqueue()
+	const showToast = useToast()
+	const runOnce = useSingleFlight()
+
+	async function resolveReport(resolution: Resolution): Promise<void> {
+		if (await enqueue({ type: "resolveReport", reportId: report.id, resolution })) {
+			showToast({ message: `${RESOLUTION_LABELS[resolution]} the report` })
+		}
+	}
+
+	return (
+		<Row wrap>
+			<Button
+				label="Dismiss"
+				variant="tonal"
+				isCompact
+				onPress={() => runOnce(() => resolveReport("dismissed"))}
+				style={styles.button}
+			/>
+			<Button
+				label={report.isContentDeleted ? "Uphold" : `Hide ${report.contentType}`}
+				isCompact
+				onPress={() => runOnce(() => resolveReport("hidden"))}
+				style={styles.button}
+			/>
+		</Row>
+	)
+}
+
+export function ReportCard({ report }: { report: Report }) {
+	const styles = useStyles()
 	const [decision] = useQueueItems("resolveReport", ({ reportId }) => reportId === report.id)
 	const { author, contentType } = report
-	const resolveReport = (resolution: Schemas["ReportDecision"]["resolution"]) =>
-		enqueue({ type: "resolveReport", reportId: report.id, resolution })
-
-	if (decision && needsAttention(decision)) return <UploadCard item={decision} />
 	return (
-		<Card isPending={!!decision}>
-			<Row wrap>
-				<Badge label={REASON_LABELS[report.reason]} icon="flag" accent="red" />
-				<Badge label={report.className} accent="sky" />
-				{report.isContentDeleted && <Badge label="Deleted by its author" icon="trash" />}
-			</Row>
-			<ListRow
-				title={author.name}
-				subtitle={`Reported by ${report.reporter.name} · ${formatTimeAgo(report.createdAt)}`}
-				leading={<Avatar person={author} />}
-			/>
-			{!!report.text && (
-				<View style={styles.quotation}>
-					<Text selectable>{report.text}</Text>
-				</View>
-			)}
-			{report.media && (
-				<MediaView media={report.media} label={`Reported ${report.media.mediaType}`} />
-			)}
-			{decision ? (
+		<Column gap="xs">
+			<Card isPending={!!decision}>
 				<Row wrap>
-					<Badge label={decision.write.resolution === "hidden" ? "Hidden" : "Dismissed"} />
-					<UploadStatusBadge item={decision} />
+					<Badge label={REASON_LABELS[report.reason]} icon="flag" accent="red" />
+					<Badge label={report.className} accent="sky" />
+					{report.isContentDeleted && <Badge label="Deleted by its author" icon="trash" />}
 				</Row>
-			) : (
-				<Row align="stretch">
-					<Button
-						label="Dismiss"
-						variant="tonal"
-						isCompact
-						fill
-						onPress={() => resolveReport("dismissed")}
-					/>
-					<Button
-						label={`Hide ${contentType}`}
-						isCompact
-						fill
-						onPress={() => resolveReport("hidden")}
-					/>
-				</Row>
-			)}
-		</Card>
+				<ListRow
+					title={author.name}
+					subtitle={`${CONTENT_LABELS[contentType]} reported by ${report.reporter.name} · ${formatTimeAgo(report.createdAt)}`}
+					leading={<Avatar person={author} />}
+				/>
+				{!!report.text && (
+					<View style={styles.quotation}>
+						<Text selectable>{report.text}</Text>
+					</View>
+				)}
+				{report.media && (
+					<MediaView media={report.media} label={`Reported ${report.media.mediaType}`} />
+				)}
+				{decision ? (
+					<Row wrap>
+						<Badge label={RESOLUTION_LABELS[decision.write.resolution]} />
+						<UploadStatusBadge item={decision} />
+					</Row>
+				) : (
+					<DecisionButtons report={report} />
+				)}
+			</Card>
+			{decision && needsAttention(decision) && <UploadCard item={decision} />}
+		</Column>
 	)
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+	button: { flexGrow: 1 },
 	quotation: {
 		padding: spacing.sm,
 		borderRadius: radius.input,

@@ -1,6 +1,7 @@
 import { useState } from "react"
 import { formatDateTime } from "../../helpers/dates"
 import { getFirstName } from "../../helpers/text"
+import { useAnnouncement } from "../../hooks/useAnnouncement"
 import { useSession } from "../../hooks/useSession"
 import { getErrorMessage } from "../../services/api/errors"
 import type { Schemas } from "../../types/records"
@@ -28,6 +29,8 @@ function ResetCodeContent({ userId, userName, onClose }: Omit<ResetCodeSheetProp
 	const { api } = useSession()
 	const [{ isLoading, issuedCode, errorMessage }, setState] = useState<IssueState>({})
 	const firstName = getFirstName(userName)
+	// The spaces make a screen reader spell the code.
+	useAnnouncement(issuedCode && `The code is ${[...issuedCode.code].join(" ")}`)
 
 	function issueCode(): void {
 		setState({ isLoading: true })
@@ -61,7 +64,11 @@ function ResetCodeContent({ userId, userName, onClose }: Omit<ResetCodeSheetProp
 /** Issues a password reset code. Closing the sheet unmounts its content, and so drops the code. */
 export function ResetCodeSheet({ isOpen, ...props }: ResetCodeSheetProps) {
 	return (
-		<Sheet title={`Reset code for ${props.userName}`} isOpen={isOpen} onClose={props.onClose}>
+		<Sheet
+			title={`Reset code for ${getFirstName(props.userName)}`}
+			isOpen={isOpen}
+			onClose={props.onClose}
+		>
 			<ResetCodeContent {...props} />
 		</Sheet>
 	)

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native"
 import { StyleSheet } from "react-native"
-import { describeRelease, getReleaseStatus } from "../../helpers/releases"
+import { describeRelease } from "../../helpers/releases"
 import { formatCount } from "../../helpers/text"
 import { spacing } from "../../helpers/theme"
-import type { ActiveClass } from "../../hooks/useActiveClass"
 import type { ClassMission } from "../../hooks/useClassMissions"
+import { useIsTeaching } from "../../hooks/useTeachingClasses"
 import { needsAttention } from "../../hooks/useUploadQueue"
 import { Button } from "../ui/Button"
 import { Card } from "../ui/Card"
@@ -16,25 +16,59 @@ import { WrappingRow } from "../ui/WrappingRow"
 import { UploadCard } from "../uploads/UploadCard"
 import { UploadStatusBadge } from "../uploads/UploadStatusBadge"
 import { ReleaseStatusBadge, SubmissionBar } from "./ReleaseStatus"
+import { isVisibleToStudents } from "./releaseState"
 
 interface ClassMissionCardProps {
+	classId: string
 	mission: ClassMission
-	schoolClass: ActiveClass
-	reviewCount: number
+	/** The submissions that wait for the user's review. */
+	pendingCount: number
 	onReview: () => void
 }
 
-export function ClassMissionCard({
+function SubmissionCounts({
 	mission,
-	schoolClass,
-	reviewCount,
+	pendingCount,
 	onReview,
-}: ClassMissionCardProps) {
+}: Omit<ClassMissionCardProps, "classId">) {
+	const { title, studentCount, submittedCount, approvedCount } = mission
+	return (
+		<Row justify="space-between" wrap>
+			<Text variant="small">
+				<Text variant="small" weight="extraBold">
+					{submittedCount} of {studentCount}
+				</Text>{" "}
+				submitted
+			</Text>
+			{pendingCount > 0 ? (
+				<Touchable
+					aria-label={`${pendingCount} to review for ${title}`}
+					onPress={onReview}
+					style={styles.reviewLink}
+				>
+					<Text variant="small" weight="extraBold" color="primary">
+						{pendingCount} to review
+					</Text>
+					<Icon name="chevron-forward" size={16} color="primary" />
+				</Touchable>
+			) : (
+				approvedCount > 0 && (
+					<Text variant="small" color="textMuted">
+						{approvedCount} approved
+					</Text>
+				)
+			)}
+		</Row>
+	)
+}
+
+export function ClassMissionCard({ classId, mission, ...countProps }: ClassMissionCardProps) {
 	const navigation = useNavigation()
-	const { missionId, title, points, release, queueItem, submittedCount, studentCount } = mission
-	const params = { classId: schoolClass.id, missionId }
+	const isTeaching = useIsTeaching(classId)
+	const { missionId, title, points, release, queueItem } = mission
+	const params = { classId, missionId }
 	const failedItem = queueItem && needsAttention(queueItem) ? queueItem : undefined
-	const hasCounts = release !== null && getReleaseStatus(release) !== "scheduled"
+	const hasCounts = isVisibleToStudents(mission)
 	const heading = (
 		<>
 			<Text variant="subtitle">{title}</Text>
@@ -43,7 +77,7 @@ export function ClassMissionCard({
 			</Text>
 		</>
 	)
-	const sendButton = !schoolClass.archived && !failedItem && (
+	const sendButton = isTeaching && !failedItem && (
 		<Button
 			label="Send"
 			aria-label={`Send ${title}`}
@@ -57,7 +91,11 @@ export function ClassMissionCard({
 		<Column gap="xs">
 			<Card isPending={!!queueItem}>
 				{release ? (
-					<Touchable onPress={() => navigation.navigate("ReleaseDetail", params)}>
+					<Touchable
+						// The card's padding opens the mission too.
+						hitSlop={spacing.md}
+						onPress={() => navigation.navigate("ReleaseDetail", params)}
+					>
 						<Column gap="sm">
 							<WrappingRow trailing={<ReleaseStatusBadge release={release} />}>
 								{heading}
@@ -68,28 +106,7 @@ export function ClassMissionCard({
 				) : (
 					<WrappingRow trailing={sendButton}>{heading}</WrappingRow>
 				)}
-				{hasCounts && (
-					<Row justify="space-between" wrap>
-						<Text variant="small">
-							<Text variant="small" weight="extraBold">
-								{submittedCount} of {studentCount}
-							</Text>{" "}
-							submitted
-						</Text>
-						{reviewCount > 0 && (
-							<Touchable
-								aria-label={`${reviewCount} to review for ${title}`}
-								onPress={onReview}
-								style={styles.reviewLink}
-							>
-								<Text variant="small" weight="extraBold" color="primary">
-									{reviewCount} to review
-								</Text>
-								<Icon name="chevron-forward" size={16} color="primary" />
-							</Touchable>
-						)}
-					</Row>
-				)}
+				{hasCounts && <SubmissionCounts mission={mission} {...countProps} />}
 				{queueItem && !failedItem && (
 					<Row>
 						<UploadStatusBadge item={queueItem} />

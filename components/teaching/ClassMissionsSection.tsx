@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native"
-import type { ActiveClass } from "../../hooks/useActiveClass"
+import { StyleSheet, View } from "react-native"
+import { spacing } from "../../helpers/theme"
 import { useClassMissions, type ClassMission } from "../../hooks/useClassMissions"
+import { useMissionReviews } from "../../hooks/useMissionReviews"
 import { useProfile } from "../../hooks/useProfile"
-import type { ReviewQueue } from "../../hooks/useReviewQueue"
 import type { Schemas } from "../../types/records"
 import type { EmptyStateProps } from "../ui/EmptyState"
 import { List } from "../ui/List"
@@ -12,12 +13,6 @@ import { ClassMissionCard } from "./ClassMissionCard"
 
 type MissionRow = ClassMission | Schemas["ValueSummary"]
 
-interface ClassMissionsSectionProps {
-	schoolClass: ActiveClass
-	reviewQueue: ReviewQueue
-	onShowReviewQueue: () => void
-}
-
 /** Puts each value before its first mission. `missions` is in journey order. */
 function insertValueRows(missions: ClassMission[]): MissionRow[] {
 	return missions.flatMap<MissionRow>((mission, index) =>
@@ -25,13 +20,10 @@ function insertValueRows(missions: ClassMission[]): MissionRow[] {
 	)
 }
 
-export function ClassMissionsSection({
-	schoolClass,
-	reviewQueue,
-	onShowReviewQueue,
-}: ClassMissionsSectionProps) {
+export function ClassMissionsSection({ classId }: { classId: string }) {
 	const navigation = useNavigation()
-	const query = useClassMissions(schoolClass.id)
+	const query = useClassMissions(classId)
+	const reviews = useMissionReviews(classId)
 	const isCoordinator = useProfile().role === "coordinator"
 	const empty: EmptyStateProps = {
 		icon: "flag",
@@ -39,30 +31,26 @@ export function ClassMissionsSection({
 		title: "No missions yet",
 		message: isCoordinator
 			? "Build the values journey, then send its missions from here."
-			: "Your coordinator builds the values journey. Its missions show here.",
+			: "Your coordinator builds the missions that you send.",
 		action: isCoordinator
 			? { label: "Add missions", onPress: () => navigation.navigate("MissionList") }
 			: { label: "Check again", icon: "refresh", onPress: query.refresh },
 	}
 
-	function startReview(releaseId: string | undefined): void {
-		const oldest = reviewQueue.data?.find((submission) => submission.releaseId === releaseId)
-		if (!oldest) return onShowReviewQueue()
-		navigation.navigate("Review", { classId: schoolClass.id, releaseId, submissionId: oldest.id })
-	}
-
-	function renderRow({ item }: { item: MissionRow }) {
+	function renderRow({ item, index }: { item: MissionRow; index: number }) {
 		if (!("missionId" in item)) {
-			return <SectionHeader title={item.name} icon={item.icon} accent={item.accentColor} />
+			return (
+				<View style={index > 0 && styles.laterValue}>
+					<SectionHeader title={item.name} icon={item.icon} accent={item.accentColor} />
+				</View>
+			)
 		}
-		const releaseId = item.release?.id
-		const reviewed = reviewQueue.reviewedSubmissions.filter((each) => each.releaseId === releaseId)
 		return (
 			<ClassMissionCard
+				classId={classId}
 				mission={item}
-				schoolClass={schoolClass}
-				reviewCount={schoolClass.archived ? 0 : item.pendingCount - reviewed.length}
-				onReview={() => startReview(releaseId)}
+				pendingCount={reviews.countPending(item)}
+				onReview={() => reviews.startReview(item)}
 			/>
 		)
 	}
@@ -82,3 +70,5 @@ export function ClassMissionsSection({
 		</QueryContent>
 	)
 }
+
+const styles = StyleSheet.create({ laterValue: { paddingTop: spacing.sm } })

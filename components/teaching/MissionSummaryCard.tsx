@@ -12,21 +12,27 @@ interface MissionSummaryCardProps {
 	mission: Omit<Schemas["SubmissionMission"], "id">
 }
 
+export function MissionHeading({ mission: { title, value } }: MissionSummaryCardProps) {
+	return (
+		<Row gap="sm" align="flex-start">
+			<IconTile icon={value.icon} accent={value.accentColor} />
+			<Column fill>
+				<Text variant="caption" weight="extraBold" accent={value.accentColor}>
+					{value.name}
+				</Text>
+				<Text role="heading" variant="subtitle">
+					{title}
+				</Text>
+			</Column>
+		</Row>
+	)
+}
+
 export function MissionSummaryCard({ mission }: MissionSummaryCardProps) {
-	const { title, instructions, points, proofTypes, value } = mission
+	const { instructions, points, proofTypes } = mission
 	return (
 		<Card>
-			<Row gap="sm">
-				<IconTile icon={value.icon} accent={value.accentColor} />
-				<Column fill>
-					<Text variant="caption" weight="extraBold" accent={value.accentColor}>
-						{value.name}
-					</Text>
-					<Text role="heading" variant="subtitle">
-						{title}
-					</Text>
-				</Column>
-			</Row>
+			<MissionHeading mission={mission} />
 			<FoldedText text={instructions} color="textMuted" />
 			<Row wrap>
 				<PointsBadge points={points} isReward />

@@ -3,8 +3,8 @@ import { StyleSheet } from "react-native"
 import { formatTime, formatWeekdayDate } from "../../helpers/dates"
 import type { ReleaseDates } from "../../helpers/releases"
 import type { ClassMission } from "../../hooks/useClassMissions"
-import { useConfirm } from "../../hooks/useOverlays"
-import { useTeachingClasses } from "../../hooks/useTeachingClasses"
+import { useConfirm, useToast } from "../../hooks/useOverlays"
+import { useIsTeaching } from "../../hooks/useTeachingClasses"
 import { useEnqueue } from "../../hooks/useUploadQueue"
 import { Badge } from "../ui/Badge"
 import { Button } from "../ui/Button"
@@ -12,6 +12,7 @@ import { Card } from "../ui/Card"
 import { Row } from "../ui/Stack"
 import { Text } from "../ui/Text"
 import { ReleaseStatusBadge, SubmissionBar } from "./ReleaseStatus"
+import { isVisibleToStudents } from "./releaseState"
 
 interface ReleaseCardProps {
 	classId: string
@@ -21,7 +22,7 @@ interface ReleaseCardProps {
 
 function DateRow({ label, instant }: { label: string; instant: string | null }) {
 	return (
-		<Row justify="space-between" wrap>
+		<Row accessible justify="space-between" wrap style={styles.dateRow}>
 			<Text color="textMuted">{label}</Text>
 			<Text weight="bold">
 				{instant ? `${formatWeekdayDate(instant)} at ${formatTime(instant)}` : "No due date"}
@@ -35,19 +36,23 @@ export function ReleaseCard({ classId, mission, release }: ReleaseCardProps) {
 	const navigation = useNavigation()
 	const enqueue = useEnqueue()
 	const confirm = useConfirm()
-	const { missionId, queueItem, isCancellable, submittedCount, studentCount } = mission
+	const showToast = useToast()
+	const { missionId, queueItem, isCancellable, studentCount, submittedCount, approvedCount } =
+		mission
+	const isVisible = isVisibleToStudents(mission)
 	// A queued write is edited or discarded from its own card.
-	const canEdit = useTeachingClasses().some(({ id }) => id === classId) && !queueItem
+	const canEdit = useIsTeaching(classId) && !queueItem
 
 	async function cancelRelease(): Promise<void> {
 		const isConfirmed = await confirm({
 			title: "Cancel this mission?",
-			message: "Students will no longer see it. You can send it again later.",
+			message: "Students will not see it. You can send it again later.",
 			confirmLabel: "Yes, cancel it",
 			cancelLabel: "Keep it",
 			isDestructive: true,
 		})
 		if (isConfirmed && (await enqueue({ type: "cancelRelease", releaseId: release.id }))) {
+			showToast({ message: "Cancelling the mission" })
 			navigation.goBack()
 		}
 	}
@@ -55,23 +60,25 @@ export function ReleaseCard({ classId, mission, release }: ReleaseCardProps) {
 	return (
 		<Card isPending={!!queueItem}>
 			<Row justify="space-between" wrap>
-				<Text variant="subtitle">
-					{submittedCount} of {studentCount} submitted
+				<Text role="heading" variant="subtitle">
+					{isVisible ? `${submittedCount} of ${studentCount} submitted` : "Not open yet"}
 				</Text>
 				<ReleaseStatusBadge release={release} />
 			</Row>
-			<SubmissionBar mission={mission} />
+			{isVisible && <SubmissionBar mission={mission} />}
 			{submittedCount > 0 && (
 				<Row wrap>
-					<Badge label={`${mission.approvedCount} approved`} icon="checkmark" accent="green" />
-					<Badge
-						label={`${submittedCount - mission.approvedCount} not approved yet`}
-						icon="time-outline"
-						accent="amber"
-					/>
+					<Badge label={`${approvedCount} approved`} icon="checkmark" accent="green" />
+					{submittedCount > approvedCount && (
+						<Badge
+							label={`${submittedCount - approvedCount} not approved yet`}
+							icon="time-outline"
+							accent="amber"
+						/>
+					)}
 				</Row>
 			)}
-			<DateRow label="Opens" instant={release.opensAt} />
+			<DateRow label={isVisible ? "Opened" : "Opens"} instant={release.opensAt} />
 			<DateRow label="Due" instant={release.dueAt} />
 			{canEdit && (
 				<Row wrap>
@@ -97,4 +104,4 @@ export function ReleaseCard({ classId, mission, release }: ReleaseCardProps) {
 	)
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1 } })
+const styles = StyleSheet.create({ dateRow: { rowGap: 0 }, action: { flexGrow: 1 } })

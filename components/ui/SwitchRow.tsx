@@ -1,3 +1,4 @@
+import type { ReactNode } from "react"
 import { View } from "react-native"
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated"
 import { radius } from "../../helpers/theme"
@@ -10,6 +11,7 @@ const THUMB_TRAVEL = 20
 interface SwitchRowProps {
 	title: string
 	subtitle?: string
+	leading?: ReactNode
 	value: boolean
 	onChange: (value: boolean) => void
 	disabled?: boolean

@@ -4,7 +4,7 @@ import { PlanSection } from "../../components/lessons/PlanSection"
 import { MediaView } from "../../components/media/MediaView"
 import { Button } from "../../components/ui/Button"
 import { Card } from "../../components/ui/Card"
-import { Notice } from "../../components/ui/Notice"
+import { EmptyState } from "../../components/ui/EmptyState"
 import { QueryContent } from "../../components/ui/QueryContent"
 import { ScrollContent } from "../../components/ui/ScrollContent"
 import { SectionHeader } from "../../components/ui/SectionHeader"
@@ -44,13 +44,16 @@ export function LessonPlanScreen({ navigation, route: { params } }: ScreenProps<
 		<DetailScreen title="Lesson plan" footer={footer}>
 			<QueryContent query={query} skeleton="cards">
 				{(lesson) => {
-					const { objectives, steps, videos, value } = lesson
+					const { videos, value } = lesson
+					const objectives = splitPlanItems(lesson.objectives)
+					const steps = splitPlanItems(lesson.steps)
+					const isBlank = objectives.length + steps.length + videos.length === 0
 					const accent = value?.accentColor ?? "sky"
 					return (
 						<ScrollContent refreshControl={refreshControl}>
 							<LessonSummary lesson={lesson} />
-							<PlanSection title="Objectives" items={splitPlanItems(objectives)} accent={accent} />
-							<PlanSection title="Steps" items={splitPlanItems(steps)} accent={accent} isNumbered />
+							<PlanSection title="Objectives" items={objectives} accent={accent} />
+							<PlanSection title="Steps" items={steps} accent={accent} isNumbered />
 							{videos.length > 0 && (
 								<Card>
 									<SectionHeader title="Activity videos" />
@@ -63,8 +66,13 @@ export function LessonPlanScreen({ navigation, route: { params } }: ScreenProps<
 									))}
 								</Card>
 							)}
-							{!objectives && !steps && videos.length === 0 && (
-								<Notice message="This lesson has no plan yet." />
+							{isBlank && (
+								<EmptyState
+									icon="document-text"
+									accent={accent}
+									title="No plan yet"
+									message="Objectives, steps and videos show here once a coordinator adds them."
+								/>
 							)}
 						</ScrollContent>
 					)

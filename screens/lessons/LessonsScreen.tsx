@@ -25,7 +25,7 @@ export function LessonsScreen() {
 				<SegmentedControl segments={SEGMENTS} value={segment} onChange={setSegment} />
 			</Toolbar>
 			{segment === "schedule" ? (
-				<ClassContent>{(schoolClass) => <Schedule activeClass={schoolClass} />}</ClassContent>
+				<ClassContent>{(schoolClass) => <Schedule schoolClass={schoolClass} />}</ClassContent>
 			) : (
 				<MediaLibrary />
 			)}

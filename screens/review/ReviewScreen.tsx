@@ -7,6 +7,7 @@ import { Button } from "../../components/ui/Button"
 import { EmptyState } from "../../components/ui/EmptyState"
 import { QueryContent } from "../../components/ui/QueryContent"
 import { ScrollContent } from "../../components/ui/ScrollContent"
+import { Row } from "../../components/ui/Stack"
 import { Text } from "../../components/ui/Text"
 import { getFirstName } from "../../helpers/text"
 import { useToast } from "../../hooks/useOverlays"
@@ -64,16 +65,24 @@ function ReviewRun({ navigation, route: { params } }: ScreenProps<"Review">) {
 	const nextButton = sequence.hasNext && (
 		<Button label="Next submission" icon="arrow-forward" onPress={sequence.openNext} />
 	)
+	const finishButton = <Button label="Finish" onPress={navigation.goBack} />
 
 	if (submission.data) {
+		const progressText = `${reviewedCount + 1} of ${reviewedCount + Math.max(pendingCount, 1)}`
 		return (
 			<SubmissionReview
 				key={submission.data.id}
 				submission={submission.data}
 				queueItemId={params.queueItemId}
 				progress={
-					<Text variant="small" weight="bold" color="textMuted" maxFontSizeMultiplier={1.5}>
-						{reviewedCount + 1} of {reviewedCount + Math.max(pendingCount, 1)}
+					<Text
+						aria-label={`Submission ${progressText}`}
+						variant="small"
+						weight="bold"
+						color="textMuted"
+						maxFontSizeMultiplier={1.5}
+					>
+						{progressText}
 					</Text>
 				}
 				nextButton={nextButton}
@@ -84,7 +93,7 @@ function ReviewRun({ navigation, route: { params } }: ScreenProps<"Review">) {
 
 	if (submissionId && isRefusal(submission.error)) {
 		return (
-			<DetailScreen title="Review" footer={nextButton}>
+			<DetailScreen title="Review" footer={nextButton || finishButton}>
 				<ScrollContent>
 					<EmptyState
 						icon="arrow-undo"
@@ -98,13 +107,32 @@ function ReviewRun({ navigation, route: { params } }: ScreenProps<"Review">) {
 		)
 	}
 
+	// A run through one mission leaves the other missions' submissions in the queue.
+	const remainingCount = queue.data?.length ? queue.pendingCount : 0
+	const endButtons =
+		remainingCount > 0 ? (
+			<Row gap="sm" align="stretch">
+				<Button label="Finish" variant="tonal" fill onPress={navigation.goBack} />
+				<Button
+					label="Continue"
+					fill
+					onPress={() => navigation.setParams({ releaseId: undefined })}
+				/>
+			</Row>
+		) : (
+			finishButton
+		)
+
 	return (
-		<DetailScreen
-			title="Review"
-			footer={!submissionId && <Button label="Finish" onPress={navigation.goBack} />}
-		>
+		<DetailScreen title="Review" footer={!submissionId && endButtons}>
 			<QueryContent<unknown> query={submissionId ? submission : queue} skeleton="media">
-				{() => <ReviewRunEnd queue={queue} reviewedCount={reviewedCount} />}
+				{() => (
+					<ReviewRunEnd
+						queue={queue}
+						reviewedCount={reviewedCount}
+						remainingCount={remainingCount}
+					/>
+				)}
 			</QueryContent>
 		</DetailScreen>
 	)

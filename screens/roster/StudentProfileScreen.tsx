@@ -9,7 +9,7 @@ import { ScrollContent } from "../../components/ui/ScrollContent"
 import { InlineUploadStatus } from "../../components/uploads/InlineUploadStatus"
 import { useApiQuery } from "../../hooks/useApiQuery"
 import { useRefreshControl } from "../../hooks/useRefreshControl"
-import { useTeachingClasses } from "../../hooks/useTeachingClasses"
+import { useIsTeaching } from "../../hooks/useTeachingClasses"
 import { isPendingOrApplied, useQueueItems } from "../../hooks/useUploadQueue"
 import type { ScreenProps } from "../../types/navigation"
 import type { Profile } from "../../types/records"
@@ -18,7 +18,7 @@ export function StudentProfileScreen({ route }: ScreenProps<"StudentProfile">) {
 	const { classId, userId } = route.params
 	const query = useApiQuery("/users/{user_id}", { path: { user_id: userId } })
 	const refreshControl = useRefreshControl(query.refresh)
-	const canModerate = useTeachingClasses().some(({ id }) => id === classId)
+	const canModerate = useIsTeaching(classId)
 	const mutes = useQueueItems("muteStudent", (write) => write.userId === userId)
 	const photoRemovals = useQueueItems("removeProfilePhoto", (write) => write.userId === userId)
 

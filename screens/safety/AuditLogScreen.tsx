@@ -19,8 +19,8 @@ const ACTIONS: Record<AuditEntry["action"], [phrase: string, IconName, AccentNam
 	post_unhidden: ["unhid a post by", "eye", "green"],
 	comment_hidden: ["hid a comment by", "eye-off", "amber"],
 	comment_unhidden: ["unhid a comment by", "eye", "green"],
-	report_dismissed: ["dismissed a report about", "flag", "neutral"],
-	report_upheld: ["upheld a report about", "flag", "amber"],
+	report_dismissed: ["dismissed a report", "flag", "neutral"],
+	report_upheld: ["upheld a report", "flag", "amber"],
 	student_muted: ["muted", "volume-mute", "amber"],
 	student_unmuted: ["unmuted", "volume-high", "green"],
 	photo_removed: ["removed the profile photo of", "image", "amber"],
@@ -32,6 +32,12 @@ const ACTIONS: Record<AuditEntry["action"], [phrase: string, IconName, AccentNam
 	user_exported: ["exported the data of", "download", "sky"],
 	user_erased: ["erased the account of", "trash", "red"],
 }
+/** The server records no affected person for these. */
+const ACTIONS_WITHOUT_SUBJECT: AuditEntry["action"][] = [
+	"report_dismissed",
+	"report_upheld",
+	"roster_exported",
+]
 
 export function AuditLogScreen() {
 	const query = usePagedQuery("/audit-entries", {})
@@ -61,15 +67,16 @@ export function AuditLogScreen() {
 
 function AuditEntryCard({ entry }: { entry: AuditEntry }) {
 	const [phrase, icon, accent] = ACTIONS[entry.action]
+	const hasSubject = !ACTIONS_WITHOUT_SUBJECT.includes(entry.action)
 	const subjectName = entry.subject?.name ?? "a deleted account"
 	return (
-		<Card>
+		<Card accessible>
 			<Row gap="sm">
 				<IconTile icon={icon} accent={accent} />
 				<Column fill>
 					<Text>
 						<Text weight="extraBold">{entry.staff.name}</Text> {phrase}
-						{entry.action !== "roster_exported" && <Text weight="extraBold"> {subjectName}</Text>}
+						{hasSubject && <Text weight="extraBold"> {subjectName}</Text>}
 					</Text>
 					<Text variant="small" color="textMuted">
 						{[formatDateTime(entry.createdAt), entry.className].filter(Boolean).join(" · ")}

@@ -1,42 +1,60 @@
+import { View } from "react-native"
 import { DetailScreen } from "../../components/layout/DetailScreen"
 import { MissionLoader } from "../../components/teaching/MissionLoader"
-import { MissionSummaryCard } from "../../components/teaching/MissionSummaryCard"
+import { MissionHeading, MissionSummaryCard } from "../../components/teaching/MissionSummaryCard"
+import { ReadOnlyNotice } from "../../components/teaching/ReadOnlyNotice"
 import { ReleaseClassesCard } from "../../components/teaching/ReleaseClassesCard"
-import { ReleaseDatesCard } from "../../components/teaching/ReleaseDatesCard"
+import { ReleaseDateCards } from "../../components/teaching/ReleaseDateCards"
 import { Button } from "../../components/ui/Button"
+import { Card } from "../../components/ui/Card"
 import { Notice } from "../../components/ui/Notice"
 import { ScrollContent } from "../../components/ui/ScrollContent"
 import { useReleaseForm, type ReleaseFormOptions } from "../../hooks/useReleaseForm"
-import { useTeachingClasses } from "../../hooks/useTeachingClasses"
+import { useIsTeaching, useTeachingClasses } from "../../hooks/useTeachingClasses"
 import type { ScreenProps } from "../../types/navigation"
 
 function SendMissionForm(options: ReleaseFormOptions) {
-	const { control, isRescheduling, canChooseClasses, sentClassIds, isBusy, submit } =
-		useReleaseForm(options)
+	const { mission, classId } = options
+	const form = useReleaseForm(options)
+	const { control, isRescheduling, errorMessage } = form
 	const classes = useTeachingClasses()
-	const isWritable = classes.some(({ id }) => id === options.classId)
+	const isTeaching = useIsTeaching(classId)
+
+	const footer = isTeaching && (
+		<>
+			{!!errorMessage && (
+				// The field can be out of view. It also announces the error, so this copy is hidden.
+				<View aria-hidden>
+					<Notice message={errorMessage} accent="red" icon="alert-circle" />
+				</View>
+			)}
+			<Button
+				label={isRescheduling ? "Save dates" : "Send mission"}
+				icon={isRescheduling ? "checkmark" : "paper-plane"}
+				isLoading={form.isBusy}
+				onPress={form.submit}
+			/>
+		</>
+	)
+
 	return (
-		<DetailScreen
-			title={isRescheduling ? "Change dates" : "Send mission"}
-			footer={
-				isWritable && (
-					<Button
-						label={isRescheduling ? "Save dates" : "Send mission"}
-						icon={isRescheduling ? "checkmark" : "paper-plane"}
-						isLoading={isBusy}
-						onPress={submit}
-					/>
-				)
-			}
-		>
+		<DetailScreen title={isRescheduling ? "Change dates" : "Send mission"} footer={footer}>
 			<ScrollContent>
-				{!isWritable && (
-					<Notice icon="lock-closed" accent="amber" message="This class is read-only." />
+				{!isTeaching && <ReadOnlyNotice />}
+				{isRescheduling ? (
+					<Card>
+						<MissionHeading mission={mission} />
+					</Card>
+				) : (
+					<MissionSummaryCard mission={mission} />
 				)}
-				<MissionSummaryCard mission={options.mission} />
-				<ReleaseDatesCard control={control} />
-				{canChooseClasses && classes.length > 1 && (
-					<ReleaseClassesCard control={control} classes={classes} sentClassIds={sentClassIds} />
+				<ReleaseDateCards control={control} />
+				{form.canChooseClasses && classes.length > 1 && (
+					<ReleaseClassesCard
+						control={control}
+						classes={classes}
+						sentClassIds={form.sentClassIds}
+					/>
 				)}
 			</ScrollContent>
 		</DetailScreen>

@@ -6,7 +6,6 @@ import { RosterExportButton } from "../../components/roster/RosterExportButton"
 import { RosterSection } from "../../components/roster/RosterSection"
 import { ClassMissionsSection } from "../../components/teaching/ClassMissionsSection"
 import { SegmentedControl } from "../../components/ui/SegmentedControl"
-import type { ActiveClass } from "../../hooks/useActiveClass"
 import { useProfile } from "../../hooks/useProfile"
 import { useReviewQueue } from "../../hooks/useReviewQueue"
 import type { TabParams, TeachingSection } from "../../types/navigation"
@@ -14,36 +13,30 @@ import type { TabParams, TeachingSection } from "../../types/navigation"
 type TabProps = BottomTabScreenProps<TabParams, "Teaching">
 
 interface TeachingSectionsProps {
-	schoolClass: ActiveClass
+	classId: string
 	section: TeachingSection
 	hasRoster: boolean
 }
 
-function TeachingSections({ schoolClass, section, hasRoster }: TeachingSectionsProps) {
+function TeachingSections({ classId, section, hasRoster }: TeachingSectionsProps) {
 	const navigation = useNavigation<TabProps["navigation"]>()
-	const reviewQueue = useReviewQueue(schoolClass.id)
+	const { pendingCount } = useReviewQueue(classId)
 	return (
 		<>
 			<Toolbar>
 				<SegmentedControl<TeachingSection>
 					segments={[
 						{ value: "missions", label: "Missions" },
-						{ value: "review", label: "Review queue", count: reviewQueue.pendingCount },
+						{ value: "review", label: "Review queue", count: pendingCount },
 						...(hasRoster ? [{ value: "roster", label: "Roster" } as const] : []),
 					]}
 					value={section}
 					onChange={(value) => navigation.setParams({ section: value })}
 				/>
 			</Toolbar>
-			{section === "missions" && (
-				<ClassMissionsSection
-					schoolClass={schoolClass}
-					reviewQueue={reviewQueue}
-					onShowReviewQueue={() => navigation.setParams({ section: "review" })}
-				/>
-			)}
-			{section === "review" && <ReviewQueueSection classId={schoolClass.id} />}
-			{section === "roster" && <RosterSection classId={schoolClass.id} />}
+			{section === "missions" && <ClassMissionsSection classId={classId} />}
+			{section === "review" && <ReviewQueueSection classId={classId} />}
+			{section === "roster" && <RosterSection classId={classId} />}
 		</>
 	)
 }
@@ -57,9 +50,7 @@ export function TeachingScreen() {
 			title={isCoordinator ? "Teaching" : "Missions"}
 			actions={section === "roster" && <RosterExportButton />}
 		>
-			{(schoolClass) => (
-				<TeachingSections schoolClass={schoolClass} section={section} hasRoster={isCoordinator} />
-			)}
+			{({ id }) => <TeachingSections classId={id} section={section} hasRoster={isCoordinator} />}
 		</ClassTabScreen>
 	)
 }

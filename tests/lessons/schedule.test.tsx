@@ -74,7 +74,7 @@ test("a teacher's plan has no edit button", async () => {
 
 	await openPlan(environment.teacher)
 
-	expect(screen.getByText("This lesson has no plan yet.")).toBeOnTheScreen()
+	expect(screen.getByText("No plan yet")).toBeOnTheScreen()
 	expect(screen.queryByRole("button", { name: /^(Edit|Copy)$/ })).toBeNull()
 })
 

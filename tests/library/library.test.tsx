@@ -100,9 +100,9 @@ describe("the media admin", () => {
 		await pressButton(/The first step/)
 		await pressButton("Remove Video")
 
-		await pressButton("Save and publish")
+		await pressButton("Save")
 
-		expect(await screen.findByRole("alert", { name: "Add a video" })).toBeOnTheScreen()
+		expect(await screen.findByRole("alert", { name: "A video is required" })).toBeOnTheScreen()
 	})
 
 	test("publishes a draft", async () => {
@@ -124,9 +124,9 @@ describe("the media admin", () => {
 		await pressButton(/The first step/)
 		await fillField("Title", "A new title")
 
-		await pressButton(/^Save/)
+		await pressButton("Save")
 
-		await screen.findByText("Video published")
+		await screen.findByText("Video saved")
 		expect(item).toMatchObject({ title: "A new title", publishedAt })
 	})
 

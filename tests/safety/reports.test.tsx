@@ -37,7 +37,7 @@ test("a report shows content that its author deleted", async () => {
 	expect(screen.getByText("Deleted by its author")).toBeOnTheScreen()
 })
 
-test.each(["Dismiss", "Hide comment"])("%s resolves the report", async (buttonName) => {
+test.each(["Dismiss", "Uphold"])("%s resolves the report", async (buttonName) => {
 	await openReports()
 
 	await pressButton(buttonName)

@@ -42,17 +42,22 @@ const scenarios: Scenario[] = [
 	},
 	{
 		name: "admin-schedule-copy",
-		states: ["empty", "archived", "long"],
+		states: ["empty", "long"],
 		requestPattern: /^\/lessons/,
 		open: openFromTab("Lessons", "Schedule options", "Copy schedule"),
 	},
-	{ name: "admin-lesson-plan", states: ["archived"], open: openFromTab(...OPEN_LESSON) },
+	{ name: "admin-lesson-plan", open: openFromTab(...OPEN_LESSON) },
 	{
 		name: "admin-lesson-plan-blank",
 		changeData: ({ server }) => server.executeSql("UPDATE lessons SET objectives = '', steps = ''"),
 		open: openFromTab("Lessons", "Our class garden"),
 	},
-	{ name: "admin-lesson-form", states: ["long"], open: openFromTab(...OPEN_LESSON, "Edit") },
+	{
+		name: "admin-lesson-form",
+		// An archived class's lesson opens as a plan that can only be copied.
+		states: ["archived", "long"],
+		open: openFromTab("Admin", ...OPEN_LESSON),
+	},
 	{ name: "admin-lesson-errors", open: openFromTab("Admin", "Lessons", "New lesson", "Save") },
 	{
 		name: "admin-lesson-upload-failed",

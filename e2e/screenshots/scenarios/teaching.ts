@@ -8,7 +8,10 @@ const MAKE_LAST_ATTEMPT_LATE = `
 	UPDATE submissions SET attempt = 3, queued_at = submitted_at - interval '3 hours'
 	WHERE attempt = 2 AND status = 'submitted';
 	UPDATE releases SET due_at = now() - interval '5 days' WHERE due_at > now() AND opens_at < now() - interval '5 days'`
-const ARCHIVED_REFUSAL = { status: 403, code: "forbidden", message: "This class is archived." }
+const REOPEN_OTHER_CLASS_WORK = `
+	UPDATE submissions SET status = 'submitted', reviewed_by = NULL, reviewed_at = NULL, celebrated_at = NULL
+	FROM classes WHERE classes.id = class_id AND name = 'Class 5B' AND feedback IS NULL`
+const ARCHIVED_REFUSAL = { status: 403, code: "class_archived", message: "This class is archived." }
 
 function openReviewQueue(...buttonNames: (string | RegExp)[]) {
 	return async (page: Page): Promise<void> => {
@@ -73,6 +76,7 @@ const scenarios: Scenario[] = [
 		open: openFromTab(...OPEN_RELEASE),
 	},
 	{ name: "release-dates", open: openFromTab(...OPEN_RELEASE, "Change dates") },
+	{ name: "release-scheduled", open: openFromTab("Missions", "Share your snack") },
 	{
 		name: "release-cancel-dialog",
 		open: openFromTab("Missions", "Share your snack", "Cancel mission"),
@@ -82,6 +86,14 @@ const scenarios: Scenario[] = [
 		states: ["loading", "empty", "error", "archived", "long"],
 		requestPattern: /^\/submissions/,
 		open: openReviewQueue(),
+	},
+	{
+		name: "review-queue-classes",
+		changeData: ({ server }) => server.executeSql(REOPEN_OTHER_CLASS_WORK),
+		async open(page) {
+			await openReviewQueue()(page)
+			await page.getByRole("radio", { name: /^All classes/ }).click()
+		},
 	},
 	{
 		name: "review",
@@ -136,7 +148,7 @@ const scenarios: Scenario[] = [
 		name: "review-finished",
 		async open(page) {
 			await openReviewQueue()(page)
-			await page.getByRole("radio", { name: /^All classes/ }).waitFor()
+			await page.getByRole("button", { name: /Ben Novak/ }).waitFor()
 			await pressTab(page, /^Missions$/)
 			// The review stays in the queue, which the next scenario clears.
 			await page.route("**/review", (route) => route.abort())
@@ -151,6 +163,13 @@ const scenarios: Scenario[] = [
 		open: openFromTab("Roster"),
 	},
 	{ name: "roster-sort-sheet", open: openFromTab("Roster", "Sort") },
+	{
+		name: "roster-sorted",
+		async open(page) {
+			await openFromTab("Roster", "Sort")(page)
+			await page.getByRole("radio", { name: "Most points" }).click()
+		},
+	},
 	{
 		name: "roster-no-match",
 		async open(page) {
@@ -207,8 +226,8 @@ const scenarios: Scenario[] = [
 		async open(page) {
 			await refuseRequests(page, "**/resolve", {
 				status: 409,
-				code: "conflict",
-				message: "This report was already handled.",
+				code: "already_resolved",
+				message: "This report has already been handled",
 			})
 			await openFromTab("Profile", "Reports", "Dismiss")(page)
 			await page.getByRole("button", { name: "Retry" }).waitFor()

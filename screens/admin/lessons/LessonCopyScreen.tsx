@@ -63,6 +63,7 @@ function LessonCopyForm({ lesson }: { lesson: Schemas["LessonRecord"] }) {
 					label="Number of weeks"
 					hint="More than 1 repeats it weekly at the same time"
 					inputMode="numeric"
+					returnKeyType="done"
 				/>
 			</FormCard>
 			<ClassChecklist

@@ -7,6 +7,7 @@ import { Card } from "../../../components/ui/Card"
 import { EmptyState } from "../../../components/ui/EmptyState"
 import { IconTile } from "../../../components/ui/IconTile"
 import { ListRow } from "../../../components/ui/ListRow"
+import { ScrollContent } from "../../../components/ui/ScrollContent"
 import { Text } from "../../../components/ui/Text"
 import { describeCopyResult } from "../../../helpers/content"
 import { scheduleCopySchema } from "../../../helpers/contentSchemas"
@@ -29,13 +30,15 @@ export function ScheduleCopyScreen({ navigation, route }: ScreenProps<"ScheduleC
 					<ScheduleCopyForm classId={classId} lessonCount={items.length} />
 				) : (
 					<DetailScreen title={TITLE}>
-						<EmptyState
-							icon="calendar"
-							accent="green"
-							title="No lessons to copy"
-							message="Choose a class that already has lessons."
-							action={{ label: "Go back", onPress: navigation.goBack }}
-						/>
+						<ScrollContent>
+							<EmptyState
+								icon="calendar"
+								accent="green"
+								title="No lessons to copy"
+								message="Choose a class that already has lessons."
+								action={{ label: "Go back", onPress: navigation.goBack }}
+							/>
+						</ScrollContent>
 					</DetailScreen>
 				)
 			}

@@ -28,9 +28,15 @@ export function MediaItemFormScreen({ route }: ScreenProps<"MediaItemForm">) {
 	)
 }
 
+function getSaveLabel(wasPublished: boolean, isPublished: boolean): string {
+	if (!isPublished) return "Save as draft"
+	return wasPublished ? "Save" : "Save and publish"
+}
+
 function MediaItemForm({ item }: { item?: Schemas["MediaItemRecord"] }) {
 	const { api } = useSession()
 	const path = item && { item_id: item.id }
+	const wasPublished = !!item?.publishedAt
 	const form = useAdminForm({
 		schema: mediaItemSchema,
 		defaultValues: {
@@ -39,7 +45,7 @@ function MediaItemForm({ item }: { item?: Schemas["MediaItemRecord"] }) {
 			description: item?.description ?? "",
 			section: item?.section ?? "value",
 			valueId: item?.valueId ?? null,
-			isPublished: !!item?.publishedAt,
+			isPublished: wasPublished,
 			hasPendingUpload: false,
 		},
 		affectedUrls: ["/media-items"],
@@ -51,7 +57,10 @@ function MediaItemForm({ item }: { item?: Schemas["MediaItemRecord"] }) {
 				? api.request("patch", "/media-items/{item_id}", { path, body })
 				: api.request("post", "/media-items", { idempotencyKey, body })
 		},
-		getSavedMessage: ({ publishedAt }) => (publishedAt ? "Video published" : "Draft saved"),
+		getSavedMessage({ publishedAt }) {
+			if (!publishedAt) return "Draft saved"
+			return wasPublished ? "Video saved" : "Video published"
+		},
 	})
 	const { control } = form
 	const video = useController({ control, name: "video" })
@@ -62,7 +71,7 @@ function MediaItemForm({ item }: { item?: Schemas["MediaItemRecord"] }) {
 		<AdminFormScreen
 			title={item ? "Edit video" : "New video"}
 			form={form}
-			saveLabel={isPublished.value ? "Save and publish" : "Save as draft"}
+			saveLabel={getSaveLabel(wasPublished, isPublished.value)}
 			deletion={
 				path && {
 					noun: "video",
@@ -93,6 +102,9 @@ function MediaItemForm({ item }: { item?: Schemas["MediaItemRecord"] }) {
 					name="title"
 					label="Title"
 					characterLimit={MAX_LENGTHS.name}
+					returnKeyType="next"
+					submitBehavior="submit"
+					onSubmitEditing={() => form.setFocus("description")}
 				/>
 				<FormTextField
 					control={control}

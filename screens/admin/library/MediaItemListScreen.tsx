@@ -5,14 +5,18 @@ import { AdminRow } from "../../../components/admin/AdminRow"
 import { MediaThumbnail } from "../../../components/media/MediaThumbnail"
 import { Badge } from "../../../components/ui/Badge"
 import { FilterChips } from "../../../components/ui/FilterChips"
+import { LIBRARY_SECTIONS } from "../../../helpers/content"
 import { usePagedQuery } from "../../../hooks/useApiQuery"
 import { useDebouncedValue } from "../../../hooks/useDebouncedValue"
 import type { ScreenProps } from "../../../types/navigation"
 
 const FILTERS = [
 	{ id: "drafts", name: "Drafts", query: { published: false } },
-	{ id: "value", name: "Value videos", query: { section: "value" as const } },
-	{ id: "technical", name: "Technical content", query: { section: "technical" as const } },
+	...LIBRARY_SECTIONS.map(({ value, label }) => ({
+		id: value,
+		name: label,
+		query: { section: value },
+	})),
 ]
 
 export function MediaItemListScreen({ navigation }: ScreenProps<"MediaItemList">) {

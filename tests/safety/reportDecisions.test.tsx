@@ -1,0 +1,84 @@
+import { act, fireEvent, screen } from "@testing-library/react-native"
+import { toPerson } from "../../dev/fakeServer/state"
+import { pressButton, pressTab, renderApp } from "../support/renderApp"
+import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
+
+const RESOLVE_REQUEST = "POST /content-reports/report/resolve"
+
+let environment: TestEnvironment
+
+beforeEach(() => {
+	environment = createTestEnvironment()
+	environment.state.openReports.push({
+		id: "report",
+		classId: environment.schoolClass.id,
+		className: "Class 5A",
+		contentType: "post",
+		postId: null,
+		commentId: null,
+		reason: "private_information",
+		author: toPerson(environment.student),
+		reporter: toPerson(environment.classmate),
+		text: "I live at 12 Maple Lane",
+		media: null,
+		isContentDeleted: false,
+		createdAt: new Date().toISOString(),
+	})
+})
+
+async function openReports() {
+	await renderApp(environment, environment.teacher)
+	await pressTab("Profile")
+	await pressButton("1 to look at")
+}
+
+test.each([
+	["Dismiss", "Dismissed the report"],
+	["Hide post", "Upheld the report"],
+])("%s is confirmed", async (buttonName, expectedMessage) => {
+	await openReports()
+
+	await pressButton(buttonName)
+
+	expect(await screen.findByText(expectedMessage)).toBeOnTheScreen()
+})
+
+test("a double tap sends one decision", async () => {
+	await openReports()
+	const button = await screen.findByRole("button", { name: "Dismiss" })
+
+	await act(async () => [1, 2].forEach(() => fireEvent.press(button)))
+	await screen.findByRole("heading", { name: "All clear" })
+
+	expect(environment.requestLines.filter((line) => line === RESOLVE_REQUEST)).toHaveLength(1)
+})
+
+test("a refused decision keeps the reported content in view", async () => {
+	environment.respondWith(RESOLVE_REQUEST, 403, { code: "forbidden", message: "Not allowed" })
+	await openReports()
+
+	await pressButton("Dismiss")
+	await screen.findByText("Not allowed")
+
+	expect(screen.getByText("I live at 12 Maple Lane")).toBeOnTheScreen()
+})
+
+test.each([
+	["report_dismissed", "Helena Rocha dismissed a report"],
+	["report_upheld", "Helena Rocha upheld a report"],
+] as const)("the audit log names no affected person for %s", async (action, expectedText) => {
+	environment.state.auditEntries.push({
+		id: "entry",
+		action,
+		staff: toPerson(environment.teacher),
+		subject: null,
+		classId: null,
+		className: null,
+		createdAt: new Date().toISOString(),
+	})
+	await renderApp(environment, environment.coordinator)
+
+	await pressButton(/Audit log/)
+
+	expect(await screen.findByText(expectedText)).toBeOnTheScreen()
+})
