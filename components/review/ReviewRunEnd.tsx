@@ -22,6 +22,7 @@ export function ReviewRunEnd({ queue, reviewedCount, remainingCount }: ReviewRun
 				<EmptyState
 					icon="cloud-offline"
 					accent="neutral"
+					isFailure
 					title="The rest is not on this phone yet"
 					message="Connect to the internet to keep reviewing."
 					action={{ label: "Retry", icon: "refresh", onPress: queue.loadMore }}

@@ -1,11 +1,9 @@
 import type { ReactNode } from "react"
 import { StyleSheet } from "react-native"
-import { useAnnouncement } from "../../hooks/useAnnouncement"
 import { useProofStatus } from "../../hooks/useProofStatus"
 import { useReviewForm, type ReviewFormOptions } from "../../hooks/useReviewForm"
 import { useIsTeaching } from "../../hooks/useTeachingClasses"
 import { useQueueItems } from "../../hooks/useUploadQueue"
-import type { MediaType } from "../../types/records"
 import { DetailScreen } from "../layout/DetailScreen"
 import { ReadOnlyNotice } from "../teaching/ReadOnlyNotice"
 import { Button } from "../ui/Button"
@@ -23,12 +21,6 @@ interface SubmissionReviewProps extends Omit<ReviewFormOptions, "editedItem"> {
 	progress: ReactNode
 	/** The footer of a submission that takes no review. */
 	nextButton: ReactNode
-}
-
-function MissingProofNotice({ mediaType }: { mediaType: MediaType }) {
-	const message = `This ${mediaType} needs a connection before you can review it.`
-	useAnnouncement(message)
-	return <Notice icon="cloud-offline" accent="amber" message={message} />
 }
 
 /** Key this by the submission's id. */
@@ -82,8 +74,13 @@ export function SubmissionReview({
 			<ScrollContent>
 				<OutcomeCard submission={submission} />
 				{isPending && !isTeaching && <ReadOnlyNotice />}
-				{isProofMissing && submission.media && (
-					<MissingProofNotice mediaType={submission.media.mediaType} />
+				{isProofMissing && (
+					<Notice
+						icon="cloud-offline"
+						accent="amber"
+						message={`This ${submission.media?.mediaType} needs a connection before you can review it.`}
+						isAnnounced
+					/>
 				)}
 				{!canReview && <UnsentFeedback submissionId={submission.id} />}
 				<SubmissionCard submission={submission} onPhotoLoadEnd={onPhotoLoadEnd} />

@@ -49,7 +49,7 @@ function SubmissionCounts({
 					<Text variant="small" weight="extraBold" color="primary">
 						{pendingCount} to review
 					</Text>
-					<Icon name="chevron-forward" size={16} color="primary" />
+					<Icon name="chevron-forward" size={16} color="primary" isInline />
 				</Touchable>
 			) : (
 				approvedCount > 0 && (

@@ -28,6 +28,7 @@ export function MissionLoader({ title, classId, missionId, children }: MissionLo
 						<EmptyState
 							icon="flag"
 							accent="neutral"
+							isFailure
 							title="This mission is no longer available"
 							action={{ label: "Go back", onPress: navigation.goBack }}
 						/>

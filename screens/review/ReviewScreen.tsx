@@ -98,6 +98,7 @@ function ReviewRun({ navigation, route: { params } }: ScreenProps<"Review">) {
 					<EmptyState
 						icon="arrow-undo"
 						accent="amber"
+						isFailure
 						title="This work is no longer here"
 						message="The student may have taken it back to change it."
 					/>

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from "@testing-library/react-native"
+import { screen } from "@testing-library/react-native"
 import { toPerson } from "../../dev/fakeServer/state"
-import { pressButton, pressTab, renderApp } from "../support/renderApp"
+import { pressButton, pressTab, pressTwice, renderApp } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 
 const RESOLVE_REQUEST = "POST /content-reports/report/resolve"
@@ -45,9 +45,8 @@ test.each([
 
 test("a double tap sends one decision", async () => {
 	await openReports()
-	const button = await screen.findByRole("button", { name: "Dismiss" })
 
-	await act(async () => [1, 2].forEach(() => fireEvent.press(button)))
+	await pressTwice("Dismiss")
 	await screen.findByRole("heading", { name: "All clear" })
 
 	expect(environment.requestLines.filter((line) => line === RESOLVE_REQUEST)).toHaveLength(1)

@@ -1,8 +1,14 @@
 import { screen } from "@testing-library/react-native"
 import { addMission, addRelease, addSubmission } from "../../dev/fakeServer/missionRecords"
 import { addClass, enrollUser } from "../../dev/fakeServer/state"
-import { pressChoice } from "../support/adminForms"
-import { pressButton, pressButtons, pressTab, renderApp, setOnline } from "../support/renderApp"
+import {
+	pressButton,
+	pressButtons,
+	pressRole,
+	pressTab,
+	renderApp,
+	setOnline,
+} from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 
 const SEND_BUTTON = "Send Write a thank-you card"
@@ -62,7 +68,7 @@ test("a field's error is repeated beside the Send button", async () => {
 	addMission(environment.state)
 	await openMissions()
 	await pressButton(SEND_BUTTON)
-	await pressChoice("checkbox", /Class 5A/)
+	await pressRole("checkbox", /Class 5A/)
 
 	await pressButton("Send mission")
 

@@ -1,8 +1,8 @@
-import { act, screen } from "@testing-library/react-native"
+import { screen } from "@testing-library/react-native"
 import dayjs from "dayjs"
 import { addMission, addRelease, addSubmission } from "../../dev/fakeServer/missionRecords"
 import { REVIEW_PAGE_SIZE } from "../../hooks/useReviewQueue"
-import { pressButton, pressButtons, pressTab, renderApp } from "../support/renderApp"
+import { pressButton, pressButtons, pressTab, renderApp, runAndFlush } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 import { addStudentWork } from "./reviewScenarios"
 
@@ -77,7 +77,9 @@ test("a mission that a colleague cancelled can be sent again", async () => {
 	await screen.findByText("Not submitted yet")
 
 	state.releases.length = 0
-	await act(async () => sockets.emit("mission:changed", { classId: schoolClass.id }, [teacher.id]))
+	await runAndFlush(() =>
+		sockets.emit("mission:changed", { classId: schoolClass.id }, [teacher.id]),
+	)
 
 	expect(await screen.findByRole("button", { name: "Send mission" })).toBeOnTheScreen()
 })

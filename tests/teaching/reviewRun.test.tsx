@@ -10,13 +10,10 @@ let environment: TestEnvironment
 let release: Schemas["ReleaseDetail"]
 
 beforeEach(() => {
-	jest.useFakeTimers()
 	environment = createTestEnvironment()
 	release = addRelease(environment.state)
 	addStudentWork(environment, release, "Ana Reis")
 })
-
-afterEach(() => jest.useRealTimers())
 
 async function approveFromMission() {
 	await renderApp(environment, environment.teacher)

@@ -1,8 +1,7 @@
 import { attachFile, VIDEO_PATH } from "../../support/media"
-import { openFromTab, pressButtons, pressTab } from "../actions"
+import { fillField, openFromTab, pressButtons, pressTab, respondWith } from "../actions"
 import { disableLongTimers } from "../pageScripts"
 import type { Scenario } from "../scenario"
-import { refuseRequests } from "./refusals"
 
 const TEACH_CLASS_5A = `
 	INSERT INTO class_members (class_id, user_id) SELECT classes.id, users.id FROM classes, users
@@ -36,6 +35,13 @@ const scenarios: Scenario[] = [
 		open: openFromTab("Admin", "Lessons"),
 	},
 	{
+		name: "admin-lessons-of-class",
+		async open(page) {
+			await openFromTab("Admin", "Lessons")(page)
+			await page.getByRole("radio", { name: "Class 5B" }).click()
+		},
+	},
+	{
 		name: "admin-schedule-sheet",
 		states: ["archived"],
 		open: openFromTab("Lessons", "Schedule options"),
@@ -58,12 +64,17 @@ const scenarios: Scenario[] = [
 		states: ["archived", "long"],
 		open: openFromTab("Admin", ...OPEN_LESSON),
 	},
+	{
+		name: "admin-lesson-new",
+		// Without an active class, the form leads to creating one.
+		states: ["archived"],
+		open: openFromTab("Admin", "Lessons", "New lesson"),
+	},
 	{ name: "admin-lesson-errors", open: openFromTab("Admin", "Lessons", "New lesson", "Save") },
 	{
 		name: "admin-lesson-upload-failed",
 		async open(page) {
-			await refuseRequests(page, "**/media", {
-				status: 413,
+			await respondWith(page, "**/media", 413, {
 				code: "file_too_large",
 				message: "This video is too big.",
 			})
@@ -96,7 +107,7 @@ const scenarios: Scenario[] = [
 		name: "admin-discard-dialog",
 		async open(page) {
 			await openFromTab("Admin", "Media", "New video")(page)
-			await page.getByRole("textbox", { name: "Title" }).fill("Taking turns")
+			await fillField(page, "Title", "Taking turns")
 			await pressButtons(page, "Back")
 		},
 	},

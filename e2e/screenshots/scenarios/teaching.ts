@@ -1,8 +1,7 @@
 import type { Page } from "@playwright/test"
-import { openFromTab, pressButtons, pressTab } from "../actions"
+import { openFromTab, pressButtons, pressTab, respondWith } from "../actions"
 import { disableLongTimers } from "../pageScripts"
 import type { Scenario } from "../scenario"
-import { refuseRequests } from "./refusals"
 
 const MAKE_LAST_ATTEMPT_LATE = `
 	UPDATE submissions SET attempt = 3, queued_at = submitted_at - interval '3 hours'
@@ -11,7 +10,7 @@ const MAKE_LAST_ATTEMPT_LATE = `
 const REOPEN_OTHER_CLASS_WORK = `
 	UPDATE submissions SET status = 'submitted', reviewed_by = NULL, reviewed_at = NULL, celebrated_at = NULL
 	FROM classes WHERE classes.id = class_id AND name = 'Class 5B' AND feedback IS NULL`
-const ARCHIVED_REFUSAL = { status: 403, code: "class_archived", message: "This class is archived." }
+const ARCHIVED_REFUSAL = { code: "class_archived", message: "This class is archived." }
 
 function openReviewQueue(...buttonNames: (string | RegExp)[]) {
 	return async (page: Page): Promise<void> => {
@@ -59,7 +58,7 @@ const scenarios: Scenario[] = [
 	{
 		name: "send-mission-failed",
 		async open(page) {
-			await refuseRequests(page, "**/releases", ARCHIVED_REFUSAL)
+			await respondWith(page, "**/releases", 403, ARCHIVED_REFUSAL)
 			await openFromTab(...SEND_MISSION, "Send mission")(page)
 			await page.getByRole("button", { name: "Retry" }).scrollIntoViewIfNeeded()
 		},
@@ -111,8 +110,7 @@ const scenarios: Scenario[] = [
 	{
 		name: "review-withdrawn",
 		async open(page) {
-			await refuseRequests(page, "**/submissions/*", {
-				status: 404,
+			await respondWith(page, "**/submissions/*", 404, {
 				code: "not_found",
 				message: "This was not found.",
 			})
@@ -137,7 +135,7 @@ const scenarios: Scenario[] = [
 	{
 		name: "review-queue-failed",
 		async open(page) {
-			await refuseRequests(page, "**/review", ARCHIVED_REFUSAL)
+			await respondWith(page, "**/review", 403, ARCHIVED_REFUSAL)
 			await openReviewQueue(/Ben Novak/, "Well done!", "Approve")(page)
 			await page.getByRole("button", { name: "Undo" }).waitFor()
 			await pressButtons(page, "Back")
@@ -224,8 +222,7 @@ const scenarios: Scenario[] = [
 	{
 		name: "reports-failed",
 		async open(page) {
-			await refuseRequests(page, "**/resolve", {
-				status: 409,
+			await respondWith(page, "**/resolve", 409, {
 				code: "already_resolved",
 				message: "This report has already been handled",
 			})

@@ -4,6 +4,7 @@ import { FormLoader } from "../../../components/admin/FormLoader"
 import { LessonFields } from "../../../components/admin/LessonFields"
 import { DetailScreen } from "../../../components/layout/DetailScreen"
 import { EmptyState } from "../../../components/ui/EmptyState"
+import { ScrollContent } from "../../../components/ui/ScrollContent"
 import { lessonSchema } from "../../../helpers/contentSchemas"
 import { useActiveClass, useClass, useWritableClasses } from "../../../hooks/useActiveClass"
 import { useAdminForm } from "../../../hooks/useAdminForm"
@@ -22,12 +23,14 @@ export function LessonFormScreen({ navigation, route: { params } }: ScreenProps<
 	if (hasWritableClass) return <LessonForm classId={params.classId} />
 	return (
 		<DetailScreen title="New lesson">
-			<EmptyState
-				icon="school"
-				title="Lessons belong to a class"
-				message="Create a class first, then plan its lessons."
-				action={{ label: "Create a class", onPress: () => navigation.navigate("ClassForm", {}) }}
-			/>
+			<ScrollContent>
+				<EmptyState
+					icon="school"
+					title="Lessons belong to a class"
+					message="Create a class first, then plan its lessons."
+					action={{ label: "Create a class", onPress: () => navigation.navigate("ClassForm", {}) }}
+				/>
+			</ScrollContent>
 		</DetailScreen>
 	)
 }

@@ -43,24 +43,26 @@ export function LessonListScreen({ navigation }: ScreenProps<"LessonList">) {
 		)
 	}
 
+	const copyButton =
+		classId && query.data?.length ? (
+			<Button
+				label="Copy schedule"
+				icon="copy-outline"
+				variant="surface"
+				isCompact
+				onPress={() => navigation.navigate("ScheduleCopy", { classId })}
+			/>
+		) : undefined
+
 	return (
 		<AdminListScreen
 			title="Lessons"
-			headerRight={
-				classId && (
-					<Button
-						label="Copy schedule"
-						variant="tonal"
-						isCompact
-						onPress={() => navigation.navigate("ScheduleCopy", { classId })}
-					/>
-				)
-			}
 			search={{ label: "Search lessons", value: search, onChange: setSearch }}
 			filters={<ClassFilterChips classId={classId} onSelect={setClassId} />}
 			filterId={classId}
 			query={query}
 			items={query.data}
+			listHeader={copyButton}
 			renderItem={renderLesson}
 			empty={{
 				icon: "calendar",
