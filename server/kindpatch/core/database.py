@@ -55,7 +55,13 @@ def create_engine(
         pool_use_lifo=True,
         skip_autocommit_rollback=True,
         hide_parameters=True,
-        connect_args={"connect_timeout": 5, "options": SESSION_OPTIONS},
+        connect_args={
+            "connect_timeout": 5,
+            "options": SESSION_OPTIONS,
+            # Every refused write rolls back, and psycopg then drops the connection's prepared
+            # statements. By default it would plan each of them five more times.
+            "prepare_threshold": 1,
+        },
     )
     event.listen(engine.sync_engine, "checkout", reject_closed_connection)
     return engine
