@@ -1,5 +1,7 @@
 import type { Page } from "@playwright/test"
+import { attachFile, PHOTO_PATH } from "../../support/media"
 import { openFromTab, pressButtons, pressTab } from "../actions"
+import { ROUTE_HANDLERS } from "../requestStates"
 import type { Backend, Scenario } from "../scenario"
 
 const REPEAT_REDO_ATTEMPTS = `
@@ -14,6 +16,12 @@ function openSegment(segmentName: string, ...buttonNames: RegExp[]) {
 		await pressTab(page, "Missions")
 		await openFromTab(segmentName, ...buttonNames)(page)
 	}
+}
+
+async function attachProofPhoto(page: Page): Promise<void> {
+	await openFromTab("Missions", /Write a thank-you card/)(page)
+	await attachFile(page, PHOTO_PATH)
+	await page.getByText("Photo added").waitFor()
 }
 
 /** Makes the student's approval of the mission whose title starts with `title` unseen. */
@@ -57,6 +65,29 @@ export const missionScenarios: Scenario[] = [
 		states: ["long"],
 		open: openFromTab("Missions", /Write a thank-you card/),
 	},
+	{ name: "mission-photo", user: "maya", open: attachProofPhoto },
+	{
+		name: "mission-queued",
+		user: "maya",
+		async open(page) {
+			await attachProofPhoto(page)
+			await page.context().setOffline(true)
+			await pressButtons(page, "Send again")
+		},
+	},
+	{
+		name: "mission-cancelled",
+		user: "maya",
+		async open(page) {
+			await attachProofPhoto(page)
+			await page.route("**/me/missions?*", (route) => ROUTE_HANDLERS.empty?.(route))
+			// A reconnection refetches the missions.
+			await page.context().setOffline(true)
+			await page.getByText(/^Offline/).filter({ visible: true }).waitFor()
+			await page.context().setOffline(false)
+			await page.getByText("This mission is no longer available").waitFor()
+		},
+	},
 	{ name: "mission-sent", user: "maya", open: openSegment("In review", /Sent /) },
 	{
 		name: "mission-withdraw-dialog",
@@ -79,6 +110,14 @@ export const missionScenarios: Scenario[] = [
 		states: ["loading", "empty", "error", "long"],
 		requestPattern: /^\/me\/journey/,
 		open: openFromTab("Journey"),
+	},
+	{
+		name: "media-technical",
+		user: "maya",
+		async open(page) {
+			await pressTab(page, "Media")
+			await pressTab(page, "Technical content")
+		},
 	},
 	{
 		name: "celebration-points",
