@@ -1,7 +1,8 @@
 import { View } from "react-native"
-import { formatMediaTypes, getFrameAspectRatio } from "../../helpers/media"
+import { formatMediaTypes, getFrameAspectRatio, isLocalMedia } from "../../helpers/media"
 import { radius, spacing } from "../../helpers/theme"
 import type { MediaPickerHandle } from "../../hooks/useMediaPicker"
+import { useRemovalConfirmation } from "../../hooks/useRemovalConfirmation"
 import { createThemedStyles } from "../../hooks/useTheme"
 import type { LocalMedia, Media } from "../../types/records"
 import { Button } from "../ui/Button"
@@ -33,8 +34,15 @@ export function AttachmentField({
 	allowsText,
 }: AttachmentFieldProps) {
 	const styles = useStyles()
+	const confirmRemoval = useRemovalConfirmation()
 	const { mediaTypes } = picker
 	const addLabel = `Add a ${formatMediaTypes(mediaTypes)}`
+
+	// Media on the server stays there until the form is saved.
+	async function removeMedia(media: LocalMedia | Media): Promise<void> {
+		if (!isLocalMedia(media) || (await confirmRemoval(media.mediaType))) onRemove()
+	}
+
 	return (
 		<Column gap="xs">
 			<MediaPickerPanel picker={picker} allowsText={allowsText} />
@@ -50,7 +58,7 @@ export function AttachmentField({
 						icon="trash-outline"
 						variant="text"
 						isCompact
-						onPress={onRemove}
+						onPress={() => removeMedia(value)}
 						style={styles.removeButton}
 					/>
 				</View>

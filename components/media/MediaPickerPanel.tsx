@@ -4,6 +4,7 @@ import { radius, spacing } from "../../helpers/theme"
 import { useAnnouncement } from "../../hooks/useAnnouncement"
 import { useServices } from "../../hooks/useAppRuntime"
 import type { MediaPickerHandle } from "../../hooks/useMediaPicker"
+import { useRemovalConfirmation } from "../../hooks/useRemovalConfirmation"
 import { useServerAction } from "../../hooks/useServerAction"
 import { useTheme } from "../../hooks/useTheme"
 import type { PickSource } from "../../services/types"
@@ -48,10 +49,16 @@ const PERMISSION_TEXTS = {
 
 function PreparationCard({ mediaType, percent, onCancel }: PreparationCardProps) {
 	const { accents } = useTheme()
+	const confirmRemoval = useRemovalConfirmation()
 	const label = `Getting your ${mediaType} ready`
 	useAnnouncement(label)
 	// Only video compression reports progress.
 	const hasProgress = mediaType === "video"
+
+	async function cancelPreparation(): Promise<void> {
+		if (await confirmRemoval(mediaType)) onCancel()
+	}
+
 	return (
 		<Card accent="sky" style={styles.card}>
 			<Row>
@@ -59,7 +66,7 @@ function PreparationCard({ mediaType, percent, onCancel }: PreparationCardProps)
 				<Text variant="small" weight="extraBold" accent="sky" style={styles.text}>
 					{hasProgress ? `${label} · ${percent}%` : label}
 				</Text>
-				<Button label="Cancel" variant="surface" isCompact onPress={onCancel} />
+				<Button label="Cancel" variant="surface" isCompact onPress={cancelPreparation} />
 			</Row>
 			{hasProgress && (
 				<ProgressBar percent={percent} label={label} accent="sky" trackColor="surface" />

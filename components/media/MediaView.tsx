@@ -18,7 +18,7 @@ interface MediaViewProps {
 }
 
 function InlineVideo({ media, label }: MediaViewProps) {
-	const { isActive, startPlayback } = useExclusivePlayback()
+	const { isActive, startPlayback } = useExclusivePlayback(getMediaId(media))
 	if (isActive) return <VideoPlayer media={media} label={label} />
 	return (
 		<Touchable aria-label={`Play ${label}`} onPress={startPlayback} style={styles.button}>

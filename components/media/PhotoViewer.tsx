@@ -12,6 +12,7 @@ import { ZoomableView } from "./ZoomableView"
 interface PhotoViewerProps {
 	media: Media | LocalMedia
 	label: string
+	onDismiss: () => void
 }
 
 // By default the image is decoded at the view's size, which would blur it when zoomed.
@@ -22,7 +23,7 @@ const IMAGE_OPTIONS = {
 } as const
 
 /** Shows the cached thumbnail at once, and the original over it when that has loaded. */
-export function PhotoViewer({ media, label }: PhotoViewerProps) {
+export function PhotoViewer({ media, label, onDismiss }: PhotoViewerProps) {
 	const { colors } = useTheme()
 	const isOnline = useIsOnline()
 	const [status, setStatus] = useState<"loading" | "ready" | "failed">("loading")
@@ -41,7 +42,7 @@ export function PhotoViewer({ media, label }: PhotoViewerProps) {
 			{status === "loading" && (
 				<ActivityIndicator aria-label="Loading photo" size="large" color={colors.onMedia} />
 			)}
-			<ZoomableView imageSize={media} label={label}>
+			<ZoomableView imageSize={media} label={label} onDismiss={onDismiss}>
 				<MediaImage
 					testID="photo-preview"
 					media={media}

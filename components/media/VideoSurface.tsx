@@ -1,8 +1,9 @@
 import { useIsFocused } from "@react-navigation/native"
 import { useEventListener } from "expo"
 import { useVideoPlayer, VideoView } from "expo-video"
-import { useEffect } from "react"
+import { useEffect, useState } from "react"
 import { StyleSheet } from "react-native"
+import { useIsInForeground } from "../../hooks/useIsInForeground"
 import type { PlayerSource } from "../../services/types"
 
 interface VideoSurfaceProps {
@@ -16,6 +17,10 @@ interface VideoSurfaceProps {
 export function VideoSurface({ source, label, onReady, onError }: VideoSurfaceProps) {
 	const player = useVideoPlayer(source)
 	const isFocused = useIsFocused()
+	const isInForeground = useIsInForeground()
+	const [isFullscreen, setIsFullscreen] = useState(false)
+	// Android's full-screen player is another activity, which puts the app's own in the background.
+	const isVisible = isFocused && (isInForeground || isFullscreen)
 
 	useEventListener(player, "statusChange", ({ status }) => {
 		if (status === "error") onError()
@@ -23,9 +28,10 @@ export function VideoSurface({ source, label, onReady, onError }: VideoSurfacePr
 	useEffect(() => {
 		player.play()
 	}, [player])
+	// In the background expo-video pauses a playing video, but on Android not one that is buffering.
 	useEffect(() => {
-		if (!isFocused) player.pause()
-	}, [isFocused, player])
+		if (!isVisible) player.pause()
+	}, [isVisible, player])
 
 	return (
 		<VideoView
@@ -36,6 +42,8 @@ export function VideoSurface({ source, label, onReady, onError }: VideoSurfacePr
 			allowsVideoFrameAnalysis={false}
 			// Android's default surface ignores the frame's rounded corners.
 			surfaceType="textureView"
+			onFullscreenEnter={() => setIsFullscreen(true)}
+			onFullscreenExit={() => setIsFullscreen(false)}
 			onFirstFrameRender={onReady}
 			style={styles.video}
 		/>

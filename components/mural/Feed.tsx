@@ -1,7 +1,10 @@
 import { useNavigation, useScrollToTop } from "@react-navigation/native"
-import type { FlashListRef } from "@shopify/flash-list"
+import type { FlashListRef, ViewToken } from "@shopify/flash-list"
 import { useEffect, useRef } from "react"
+import { getMediaId } from "../../helpers/media"
+import { getAttachment } from "../../helpers/writes"
 import type { ActiveClass } from "../../hooks/useActiveClass"
+import { stopPlayback } from "../../hooks/useExclusivePlayback"
 import { useFeed, type FeedRow } from "../../hooks/useFeed"
 import { Toolbar } from "../layout/TabScreen"
 import type { EmptyStateProps } from "../ui/EmptyState"
@@ -47,6 +50,15 @@ export function Feed({ schoolClass }: { schoolClass: ActiveClass }) {
 		setIsScrolled(false)
 	}
 
+	// A row that leaves the viewport stays mounted until the list reuses it, and would keep playing.
+	function stopHiddenVideos({ changed }: { changed: ViewToken<FeedRow | undefined>[] }): void {
+		if (!navigation.isFocused()) return
+		for (const { item: row, isViewable } of changed) {
+			const media = row && ("post" in row ? row.post.media : getAttachment(row.queueItem.write))
+			if (media && !isViewable) stopPlayback(getMediaId(media))
+		}
+	}
+
 	if (!query.data && rows.length === 0) {
 		return (
 			<>
@@ -90,6 +102,7 @@ export function Feed({ schoolClass }: { schoolClass: ActiveClass }) {
 				}}
 				// A post that is edited or removed above the reader must not move the list either.
 				maintainVisibleContentPosition={{ disabled: !isScrolled }}
+				onViewableItemsChanged={stopHiddenVideos}
 				onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > TOP_OFFSET)}
 			/>
 			{withheldCount > 0 && <NewPostsPill onPress={showNewPosts} />}

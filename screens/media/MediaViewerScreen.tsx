@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native"
 import { StatusBar } from "expo-status-bar"
 import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
@@ -14,11 +15,13 @@ import type { ScreenProps } from "../../types/navigation"
 export function MediaViewerScreen({ navigation, route }: ScreenProps<"MediaViewer">) {
 	const styles = useStyles()
 	const { top, bottom } = useSafeAreaInsets()
+	const isFocused = useIsFocused()
 	const { media } = route.params
 	const title = capitalizeFirstLetter(route.params.title ?? media.mediaType)
 	return (
 		<View onAccessibilityEscape={navigation.goBack} style={styles.screen}>
-			<StatusBar style="light" />
+			{/* A notification can open a light screen over this one. */}
+{isFocused && <StatusBar style="light" />}
 			<Row style={[styles.header, { paddingTop: top + spacing.xs }]}>
 				<IconButton icon="close" label="Close" color="onMedia" onPress={navigation.goBack} />
 				<Text
@@ -33,7 +36,7 @@ export function MediaViewerScreen({ navigation, route }: ScreenProps<"MediaViewe
 				</Text>
 			</Row>
 			{media.mediaType === "photo" ? (
-				<PhotoViewer media={media} label={title} />
+				<PhotoViewer media={media} label={title} onDismiss={navigation.goBack} />
 			) : (
 				// The player stays below the header, which would otherwise cover its controls.
 				<View style={[styles.fill, { marginBottom: bottom }]}>
