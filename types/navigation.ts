@@ -3,11 +3,12 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 import type { ClassOption, LocalMedia, Media, Schemas } from "./records"
 import type { RosterUpload } from "./rosterImport"
 
+export type MissionSegment = "available" | "in_review" | "done"
 export type TeachingSection = "missions" | "review" | "roster"
 
 export type TabParams = {
 	Mural: undefined
-	Missions: undefined
+	Missions: { segment?: MissionSegment } | undefined
 	Journey: { valueId?: string } | undefined
 	Media: undefined
 	Lessons: undefined

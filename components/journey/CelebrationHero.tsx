@@ -21,8 +21,10 @@ interface CelebrationHeroProps {
 /** Artwork that springs in on a halo, inside a burst of confetti. Decorative. */
 export function CelebrationHero({ renderArtwork }: CelebrationHeroProps) {
 	const styles = useStyles()
-	const { width, height } = useWindowDimensions()
-	const size = Math.min(MAX_HERO_SIZE, width - 2 * spacing.md, height * MAX_HEIGHT_FRACTION)
+	const { width, height, fontScale } = useWindowDimensions()
+	// Larger text takes its room from the artwork.
+	const maxHeight = (height * MAX_HEIGHT_FRACTION) / Math.sqrt(Math.max(1, fontScale))
+	const size = Math.min(MAX_HERO_SIZE, width - 2 * spacing.md, maxHeight)
 	const progress = useSharedValue(0)
 	const springStyle = useAnimatedStyle(() => ({
 		transform: [{ scale: progress.get() }, { rotate: `${(progress.get() - 1) * 50}deg` }],

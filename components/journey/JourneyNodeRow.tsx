@@ -8,6 +8,7 @@ import { Patch } from "../ui/Patch"
 import { Text } from "../ui/Text"
 import { Touchable } from "../ui/Touchable"
 import { NodeDisc } from "./NodeDisc"
+import type { JourneyPatch } from "./PatchSheet"
 import { PathSegments } from "./PathSegments"
 import { describeNode } from "./nodeDescriptions"
 
@@ -19,7 +20,7 @@ const MAX_FONT_SCALE = 2
 const STATUS_ICONS = {
 	available: "flag",
 	in_review: "hourglass",
-	done: "checkmark-sharp",
+	done: "checkmark-circle",
 	attempt_limit_reached: "remove",
 } as const
 
@@ -27,9 +28,13 @@ interface JourneyNodeRowProps {
 	row: NodeRow
 	classId: string
 	isNext: boolean
+	onPatchPress: (journeyPatch: JourneyPatch) => void
 }
 
-function NodeArtwork({ row: { node, value }, isNext }: Omit<JourneyNodeRowProps, "classId">) {
+function NodeArtwork({
+	row: { node, value },
+	isNext,
+}: Pick<JourneyNodeRowProps, "row" | "isNext">) {
 	if (node.kind === "comingSoon") return <NodeDisc icon="lock-closed" accent="neutral" isSolid />
 	if (node.kind === "patch") {
 		const { icon, accentColor, imageKey, awardedAt } = node.patch
@@ -52,6 +57,7 @@ export const JourneyNodeRow = memo(function JourneyNodeRow({
 	row,
 	classId,
 	isNext,
+	onPatchPress,
 }: JourneyNodeRowProps) {
 	const styles = useStyles()
 	const navigation = useNavigation()
@@ -60,7 +66,6 @@ export const JourneyNodeRow = memo(function JourneyNodeRow({
 	const height = Math.round(ROW_HEIGHT * Math.min(Math.max(1, fontScale), MAX_FONT_SCALE))
 	const { node, position, value } = row
 	const { title, caption, spokenLabel } = describeNode(row, isNext)
-	const releaseId = node.kind === "mission" ? node.mission.releaseId : null
 	const isOnLeft = position < 0.5
 	const edgeDistance = Math.min(position, 1 - position) * width - ARTWORK_WIDTH / 2
 	const align = isOnLeft || isNext ? undefined : "right"
@@ -97,15 +102,19 @@ export const JourneyNodeRow = memo(function JourneyNodeRow({
 		</>
 	)
 
+	/** Undefined for a mission that is not open yet, or that only another class has. */
+	function getPressHandler(): (() => void) | undefined {
+		if (node.kind === "patch") return () => onPatchPress({ patch: node.patch, value })
+		const releaseId = node.kind === "mission" && node.mission.releaseId
+		if (releaseId) return () => navigation.navigate("MissionDetail", { classId, releaseId })
+	}
+
+	const onPress = getPressHandler()
 	return (
 		<View style={[styles.row, { width, height }]}>
 			<PathSegments row={row} width={width} height={height} />
-			{releaseId ? (
-				<Touchable
-					aria-label={spokenLabel}
-					onPress={() => navigation.navigate("MissionDetail", { classId, releaseId })}
-					style={nodeStyle}
-				>
+			{onPress ? (
+				<Touchable aria-label={spokenLabel} onPress={onPress} style={nodeStyle}>
 					{content}
 				</Touchable>
 			) : (

@@ -14,16 +14,18 @@ import { spacing } from "../../helpers/theme"
 import type { TabParams } from "../../types/navigation"
 import { List } from "../ui/List"
 import { JourneyNodeRow } from "./JourneyNodeRow"
+import type { JourneyPatch } from "./PatchSheet"
 import { ValueHeader } from "./ValueHeader"
 
 interface JourneyPathProps {
 	classId: string
 	rows: JourneyRow[]
 	refresh: () => Promise<unknown>
+	onPatchPress: (journeyPatch: JourneyPatch) => void
 }
 
 /** Starts at the next mission or at the route's `valueId`. A tap on the active tab goes back. */
-export function JourneyPath({ classId, rows, refresh }: JourneyPathProps) {
+export function JourneyPath({ classId, rows, refresh, onPatchPress }: JourneyPathProps) {
 	const navigation = useNavigation<BottomTabNavigationProp<TabParams, "Journey">>()
 	const { params } = useRoute<RouteProp<TabParams, "Journey">>()
 	const isMotionReduced = useReducedMotion()
@@ -64,7 +66,12 @@ export function JourneyPath({ classId, rows, refresh }: JourneyPathProps) {
 				item.type === "header" ? (
 					<ValueHeader value={item.value} isPinned={target === "StickyHeader"} />
 				) : (
-					<JourneyNodeRow row={item} classId={classId} isNext={index === nextIndex} />
+					<JourneyNodeRow
+						row={item}
+						classId={classId}
+						isNext={index === nextIndex}
+						onPatchPress={onPatchPress}
+					/>
 				)
 			}
 			stickyHeaderIndices={headerIndices}

@@ -52,7 +52,7 @@ export function NodeDisc({ icon, accent, isSolid, hasRing }: NodeDiscProps) {
 					{ backgroundColor: isSolid ? fill : container, borderColor: fill },
 				]}
 			>
-				<Icon name={icon} size={32} color="onMedia" accent={hasWhiteIcon ? undefined : accent} />
+				<Icon name={icon} size={34} color="onMedia" accent={hasWhiteIcon ? undefined : accent} />
 			</View>
 		</View>
 	)

@@ -18,7 +18,7 @@ const SPOKEN_STATUSES = {
 }
 
 function getMissionCaption({ status, mission }: MissionNode): string {
-	if (status === "done") return `+${formatCount(mission.points, "point")}`
+	if (status === "done") return `Done · +${formatCount(mission.points, "point")}`
 	if (status === "in_review") return "In review"
 	if (status === "attempt_limit_reached") return "Attempt limit reached"
 	return formatDueStatus(status, mission.dueAt)
@@ -31,10 +31,16 @@ export function describeNode({ node, value }: NodeRow, isNext: boolean): NodeDes
 	if (node.kind === "patch") {
 		const { name, awardedAt, ruleMissionsApproved } = node.patch
 		const title = `${name} patch`
-		const caption = awardedAt
-			? `Earned ${formatDate(awardedAt)}`
-			: `${ruleMissionsApproved - value.approvedCount} more to go`
-		return { title, caption, spokenLabel: `${title}, ${awardedAt ? "" : "locked, "}${caption}` }
+		if (awardedAt) {
+			const caption = `Earned ${formatDate(awardedAt)}`
+			return { title, caption, spokenLabel: `${title}, ${caption}` }
+		}
+		const remainder = `${ruleMissionsApproved - value.approvedCount} more to go`
+		return {
+			title,
+			caption: `Locked · ${remainder}`,
+			spokenLabel: `${title}, locked, ${remainder}`,
+		}
 	}
 	const { title, points } = node.mission
 	const caption = getMissionCaption(node)

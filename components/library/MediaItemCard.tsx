@@ -13,7 +13,7 @@ import { Text } from "../ui/Text"
 interface MediaItemCardProps {
 	item: Schemas["MediaItemRecord"]
 	/** A full-width poster instead of a thumbnail. */
-	isFeatured: boolean
+	isFeatured?: boolean
 }
 
 export function MediaItemCard({ item, isFeatured }: MediaItemCardProps) {
@@ -39,7 +39,7 @@ export function MediaItemCard({ item, isFeatured }: MediaItemCardProps) {
 						<MediaThumbnail media={video} style={styles.poster} />
 						<PlayDisc />
 					</View>
-					<Column style={styles.caption}>
+					<Column gap="xxs" style={styles.caption}>
 						<Row wrap justify="space-between" style={styles.heading}>
 							<Text variant="subtitle" numberOfLines={2} style={styles.title}>
 								{title}

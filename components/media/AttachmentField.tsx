@@ -1,6 +1,7 @@
 import { View } from "react-native"
 import { formatMediaTypes, getFrameAspectRatio, isLocalMedia } from "../../helpers/media"
 import { radius, spacing } from "../../helpers/theme"
+import { useAnnouncement } from "../../hooks/useAnnouncement"
 import type { MediaPickerHandle } from "../../hooks/useMediaPicker"
 import { useRemovalConfirmation } from "../../hooks/useRemovalConfirmation"
 import { createThemedStyles } from "../../hooks/useTheme"
@@ -23,6 +24,8 @@ interface AttachmentFieldProps {
 	allowsText?: boolean
 }
 
+export const ATTACHED_LABELS = { photo: "Photo added", video: "Video added" }
+
 // A taller preview would push the rest of the form off a small screen.
 const MIN_PREVIEW_ASPECT_RATIO = 4 / 3
 
@@ -37,6 +40,7 @@ export function AttachmentField({
 	const confirmRemoval = useRemovalConfirmation()
 	const { mediaTypes } = picker
 	const addLabel = `Add a ${formatMediaTypes(mediaTypes)}`
+	useAnnouncement(value && isLocalMedia(value) ? ATTACHED_LABELS[value.mediaType] : undefined)
 
 	// Media on the server stays there until the form is saved.
 	async function removeMedia(media: LocalMedia | Media): Promise<void> {

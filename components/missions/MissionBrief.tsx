@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native"
 import { formatDueStatus } from "../../helpers/studentMissions"
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout"
 import type { DisplayedMission } from "../../hooks/useStudentMissions"
 import { Card } from "../ui/Card"
 import { Icon } from "../ui/Icon"
@@ -10,14 +11,15 @@ import { Text } from "../ui/Text"
 export function MissionBrief({ mission }: { mission: DisplayedMission }) {
 	const { title, instructions, points, value, status, dueAt } = mission
 	const { accentColor } = value
+	const separator = useIsCompactLayout() ? "\n" : " · "
 	return (
 		<Card accent={accentColor}>
 			<Column gap="xs">
 				<Row>
 					<Icon name={value.icon} size={16} accent={accentColor} />
 					<Text variant="small" weight="extraBold" accent={accentColor} style={styles.overline}>
-						{dueAt && status !== "done"
-							? `${value.name} · ${formatDueStatus(status, dueAt)}`
+						{dueAt && status === "available"
+							? `${value.name}${separator}${formatDueStatus(status, dueAt)}`
 							: value.name}
 					</Text>
 					<PointsBadge points={points} isReward />

@@ -6,8 +6,8 @@ import { useRefreshControl } from "../../hooks/useRefreshControl"
 import type { DisplayedMission } from "../../hooks/useStudentMissions"
 import { needsAttention } from "../../hooks/useUploadQueue"
 import { useWithdrawal } from "../../hooks/useWithdrawal"
+import { ArchivedNotice } from "../ui/ArchivedNotice"
 import { Button } from "../ui/Button"
-import { Notice } from "../ui/Notice"
 import { ScrollContent } from "../ui/ScrollContent"
 import { UploadCard } from "../uploads/UploadCard"
 import { AttemptCard } from "./AttemptCard"
@@ -15,6 +15,7 @@ import { AttemptHistory } from "./AttemptHistory"
 import { MissionBrief } from "./MissionBrief"
 import { MissionFrame } from "./MissionFrame"
 import { MissionStatusCard } from "./MissionStatusCard"
+import { OutcomeAction } from "./OutcomeAction"
 
 /** Absent when the attempt's class is archived or the student has left it. */
 function WithdrawButton({ releaseId, attempt }: { releaseId: string; attempt: Attempt }) {
@@ -51,16 +52,10 @@ export function MissionOutcome({ mission, refresh }: MissionOutcomeProps) {
 	return (
 		<MissionFrame
 			mission={mission}
-			footer={isLimitReached && <Button label="Send again" icon="paper-plane" disabled />}
+			footer={(!isArchived || isLimitReached) && <OutcomeAction mission={mission} />}
 		>
 			<ScrollContent ref={scrollRef} refreshControl={refreshControl}>
-				{isArchived && (
-					<Notice
-						icon="archive"
-						accent="amber"
-						message="This class is archived. It is read-only."
-					/>
-				)}
+				{isArchived && <ArchivedNotice />}
 				{queuedSubmission && <UploadCard item={queuedSubmission} />}
 				{queuedWithdrawal && needsAttention(queuedWithdrawal) && (
 					<UploadCard item={queuedWithdrawal} />

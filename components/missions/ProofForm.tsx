@@ -8,23 +8,22 @@ import { spacing } from "../../helpers/theme"
 import { MAX_LENGTHS } from "../../helpers/validation"
 import { useMediaPicker } from "../../hooks/useMediaPicker"
 import { useProofForm } from "../../hooks/useProofForm"
+import { useQueuedAnnouncement } from "../../hooks/useQueuedAnnouncement"
 import type { DisplayedMission } from "../../hooks/useStudentMissions"
-import { AttachmentField } from "../media/AttachmentField"
+import { ATTACHED_LABELS, AttachmentField } from "../media/AttachmentField"
 import { Badge } from "../ui/Badge"
 import { Button } from "../ui/Button"
 import { Card } from "../ui/Card"
 import { FormTextField } from "../ui/FormTextField"
 import { ErrorNotice, Notice } from "../ui/Notice"
 import { ScrollContent } from "../ui/ScrollContent"
+import { SectionHeader } from "../ui/SectionHeader"
 import { Row } from "../ui/Stack"
 import { SwitchRow } from "../ui/SwitchRow"
-import { Text } from "../ui/Text"
 import { AttemptHistory } from "./AttemptHistory"
 import { MissionBrief } from "./MissionBrief"
 import { MissionFrame } from "./MissionFrame"
 import { TeacherFeedback } from "./TeacherFeedback"
-
-const ATTACHED_LABELS = { photo: "Photo added", video: "Video added" }
 
 interface ProofFormProps {
 	mission: DisplayedMission
@@ -36,10 +35,14 @@ export function ProofForm({ mission, onQueued }: ProofFormProps) {
 	const { classId, status, dueAt, proofTypes, attempts, queuedSubmission } = mission
 	const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
 	const formOffset = useRef(0)
+	const announceQueued = useQueuedAnnouncement()
 	const { control, recoveryDraft, isSubmitting, setAttachment, submitProof } = useProofForm(
 		mission,
 		{
-			onQueued,
+			onQueued() {
+				announceQueued("mission")
+				onQueued()
+			},
 			onInvalid: () => scrollRef.current?.scrollTo({ y: formOffset.current - spacing.sm }),
 		},
 	)
@@ -83,9 +86,7 @@ export function ProofForm({ mission, onQueued }: ProofFormProps) {
 				)}
 				<Card onLayout={({ nativeEvent }) => (formOffset.current = nativeEvent.layout.y)}>
 					<Row justify="space-between" wrap>
-						<Text role="heading" variant="subtitle">
-							Your proof
-						</Text>
+						<SectionHeader title="Your proof" />
 						{attachment ? (
 							<Badge
 								label={ATTACHED_LABELS[attachment.mediaType]}

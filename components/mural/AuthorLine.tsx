@@ -10,21 +10,23 @@ import { Text } from "../ui/Text"
 
 const CLOCK_INTERVAL_MS = 60_000
 
-interface AuthorLineProps {
+export interface AuthorLineProps {
 	author: Person
 	createdAt: string
 	isEdited?: boolean
+	/** Leaves out the badge of a student, which most authors in a thread are. */
+	isBrief?: boolean
 }
 
 /** The author's name and role, above how long ago they wrote. */
-export function AuthorLine({ author, createdAt, isEdited }: AuthorLineProps) {
+export function AuthorLine({ author, createdAt, isEdited, isBrief }: AuthorLineProps) {
 	const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0)
 	useEffect(() => {
 		const timer = setInterval(forceRender, CLOCK_INTERVAL_MS)
 		return () => clearInterval(timer)
 	}, [])
 	const isCompact = useIsCompactLayout()
-	const badge = <RoleBadge userRole={author.role} />
+	const badge = !(isBrief && author.role === "student") && <RoleBadge userRole={author.role} />
 	return (
 		<Column fill>
 			<Row wrap style={styles.line}>

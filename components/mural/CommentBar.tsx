@@ -1,11 +1,14 @@
 import type { Ref } from "react"
 import { StyleSheet, type TextInput } from "react-native"
-import { sizes } from "../../helpers/theme"
+import { radius, sizes, spacing } from "../../helpers/theme"
 import { MAX_LENGTHS } from "../../helpers/validation"
 import { useComposer } from "../../hooks/useComposer"
+import { useQueuedAnnouncement } from "../../hooks/useQueuedAnnouncement"
 import type { QueueItemOf } from "../../hooks/useUploadQueue"
+import { Icon } from "../ui/Icon"
 import { IconButton } from "../ui/IconButton"
 import { Column, Row } from "../ui/Stack"
+import { Text } from "../ui/Text"
 import { TextField } from "../ui/TextField"
 
 const MAX_INPUT_HEIGHT = 120
@@ -15,11 +18,13 @@ interface CommentBarProps {
 	/** The unsent comment being edited. Key the bar by its id. */
 	editedItem: QueueItemOf<"createComment"> | undefined
 	inputRef: Ref<TextInput>
-	onSent(): void
+	/** The edit of `editedItem` was sent or cancelled. */
+	onEditEnd(): void
 }
 
-export function CommentBar({ postId, editedItem, inputRef, onSent }: CommentBarProps) {
-	const { draft, trimmedText, textError, updateDraft, submitWrite } = useComposer({
+export function CommentBar({ postId, editedItem, inputRef, onEditEnd }: CommentBarProps) {
+	const announceQueued = useQueuedAnnouncement()
+	const { draft, trimmedText, textError, updateDraft, clearDraft, submitWrite } = useComposer({
 		draftKey: `comment:${editedItem?.id ?? postId}`,
 		maxLength: MAX_LENGTHS.comment,
 		defaultDraft: editedItem && { text: editedItem.write.text, attachment: null },
@@ -27,37 +32,62 @@ export function CommentBar({ postId, editedItem, inputRef, onSent }: CommentBarP
 	})
 
 	async function sendComment(): Promise<void> {
-		if (await submitWrite({ type: "createComment", postId, text: trimmedText })) onSent()
+		if (!(await submitWrite({ type: "createComment", postId, text: trimmedText }))) return
+		announceQueued("comment")
+		if (editedItem) onEditEnd()
+	}
+
+	function cancelEdit(): void {
+		clearDraft()
+		onEditEnd()
 	}
 
 	return (
-		<Row align="flex-start">
-			<Column fill>
-				<TextField
-					ref={inputRef}
-					label="Write a kind comment"
-					value={draft.text}
-					onChangeText={(text) => updateDraft({ text })}
-					error={textError}
-					characterLimit={MAX_LENGTHS.comment}
-					multiline
-					autoFocus={!!editedItem}
-					contentStyle={styles.input}
+		<Column>
+			{editedItem && (
+				<Row style={styles.editHeading}>
+					<Icon name="create" size={16} color="textMuted" />
+					<Text variant="small" weight="extraBold" color="textMuted" style={styles.editLabel}>
+						Editing your comment
+					</Text>
+					<IconButton icon="close" label="Cancel editing" color="textMuted" onPress={cancelEdit} />
+				</Row>
+			)}
+			<Row align="flex-start">
+				<Column fill>
+					<TextField
+						ref={inputRef}
+						label="Write a kind comment"
+						isLabelHidden
+						value={draft.text}
+						onChangeText={(text) => updateDraft({ text })}
+						error={textError}
+						characterLimit={MAX_LENGTHS.comment}
+						multiline
+						// The placeholder takes one line, and the field grows with typed text.
+						numberOfLines={draft.text ? undefined : 1}
+						autoFocus={!!editedItem}
+						outlineStyle={styles.outline}
+						contentStyle={styles.input}
+					/>
+				</Column>
+				<IconButton
+					icon="arrow-up"
+					label="Send comment"
+					variant="primary"
+					disabled={!trimmedText || !!textError}
+					onPress={sendComment}
+					style={styles.sendButton}
 				/>
-			</Column>
-			<IconButton
-				icon="arrow-up"
-				label="Send comment"
-				variant="primary"
-				disabled={!trimmedText || !!textError}
-				onPress={sendComment}
-				style={styles.sendButton}
-			/>
-		</Row>
+			</Row>
+		</Column>
 	)
 }
 
 const styles = StyleSheet.create({
-	input: { minHeight: sizes.touchTarget, maxHeight: MAX_INPUT_HEIGHT },
-	sendButton: { marginTop: 10 },
+	editHeading: { marginTop: -spacing.sm },
+	editLabel: { flex: 1 },
+	outline: { borderRadius: radius.card },
+	input: { minHeight: sizes.input, maxHeight: MAX_INPUT_HEIGHT },
+	sendButton: { width: sizes.input, height: sizes.input },
 })

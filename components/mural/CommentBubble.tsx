@@ -28,7 +28,7 @@ export function CommentBubble(props: CommentBubbleProps) {
 			</View>
 			<Card isPending={isPending} style={styles.bubble}>
 				<Row gap="sm">
-					<AuthorLine author={author} createdAt={createdAt} />
+					<AuthorLine author={author} createdAt={createdAt} isBrief />
 					{menu}
 				</Row>
 				<Text selectable>{text}</Text>

@@ -8,12 +8,12 @@ import {
 	useQueueItems,
 	type QueueItemOf,
 } from "../../hooks/useUploadQueue"
-import { Badge } from "../ui/Badge"
 import { Column } from "../ui/Stack"
 import { UploadCard } from "../uploads/UploadCard"
 import { UploadStatusBadge } from "../uploads/UploadStatusBadge"
 import { CommentBubble } from "./CommentBubble"
 import { ContentMenu } from "./ContentMenu"
+import { HiddenBadge } from "./HiddenBadge"
 import { UnsentMenu } from "./UnsentMenu"
 import { createDeleteAction, createDeleteConfirmation, createHideAction } from "./contentActions"
 
@@ -54,7 +54,7 @@ export function CommentItem({ comment, schoolClass }: CommentItemProps) {
 				createdAt={createdAt}
 				text={text}
 				menu={menu}
-				badge={hidden && <Badge label="Hidden from students" icon="eye-off" accent="amber" />}
+				badge={hidden && <HiddenBadge />}
 			/>
 			{reports.filter(needsAttention).map((item) => (
 				<UploadCard key={item.id} item={item} />

@@ -5,7 +5,6 @@ import { useClass } from "../../hooks/useActiveClass"
 import { applyQueueItems, usePostQueueItems } from "../../hooks/usePost"
 import { needsAttention } from "../../hooks/useUploadQueue"
 import { MediaView } from "../media/MediaView"
-import { Avatar } from "../ui/Avatar"
 import { Badge } from "../ui/Badge"
 import { Card } from "../ui/Card"
 import { FoldedText } from "../ui/FoldedText"
@@ -14,8 +13,9 @@ import { Column, Row } from "../ui/Stack"
 import { Text } from "../ui/Text"
 import { UploadCard } from "../uploads/UploadCard"
 import { UploadStatusBadge } from "../uploads/UploadStatusBadge"
-import { AuthorLine } from "./AuthorLine"
+import { HiddenBadge } from "./HiddenBadge"
 import { MissionBanner } from "./MissionBanner"
+import { PostHeader } from "./PostHeader"
 import { PostMenu } from "./PostMenu"
 import { PostReactions } from "./PostReactions"
 
@@ -51,17 +51,20 @@ export const PostCard = memo(function PostCard({ post: serverPost, detail }: Pos
 		<Column gap="sm">
 			<Card role="article" aria-label={`Post by ${author.name}`}>
 				{mission && <MissionBanner mission={mission} />}
-				<Row gap="sm">
-					<Avatar person={author} />
-					<AuthorLine author={author} createdAt={post.createdAt} isEdited={!!post.editedAt} />
-					{schoolClass && (
-						<PostMenu post={post} schoolClass={schoolClass} onDeleted={detail?.onDeleted} />
-					)}
-				</Row>
+				<PostHeader
+					author={author}
+					createdAt={post.createdAt}
+					isEdited={!!post.editedAt}
+					menu={
+						schoolClass && (
+							<PostMenu post={post} schoolClass={schoolClass} onDeleted={detail?.onDeleted} />
+						)
+					}
+				/>
 				{(post.hidden || post.pinned || waitingItem) && (
 					<Row wrap>
-						{post.hidden && <Badge label="Hidden from students" icon="eye-off" accent="amber" />}
-						{post.pinned && <Badge label="Pinned" icon="pin" accent="rose" />}
+						{post.hidden && <HiddenBadge />}
+						{post.pinned && <Badge label="Pinned" icon="pin" accent="amber" />}
 						{waitingItem && <UploadStatusBadge item={waitingItem} />}
 					</Row>
 				)}

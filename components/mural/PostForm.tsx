@@ -9,6 +9,7 @@ import { useMediaPicker } from "../../hooks/useMediaPicker"
 import { useConfirm } from "../../hooks/useOverlays"
 import type { DisplayedPost } from "../../hooks/usePost"
 import { useProfile } from "../../hooks/useProfile"
+import { useQueuedAnnouncement } from "../../hooks/useQueuedAnnouncement"
 import { useUserSelector } from "../../hooks/useSession"
 import type { Draft, DraftKey } from "../../types/drafts"
 import type { RootParams } from "../../types/navigation"
@@ -26,7 +27,7 @@ import { MutedNotice } from "./MutedNotice"
 
 type PostFormProps = RootParams["Compose"] & {
 	draftKey: DraftKey
-	defaultDraft: Draft | undefined
+	defaultDraft: Draft
 	/** The media that the edited post has now. */
 	currentMedia: DisplayedPost["media"]
 	initiallyRemovesMedia: boolean
@@ -38,6 +39,7 @@ export function PostForm(props: PostFormProps) {
 	const navigation = useNavigation()
 	const profile = useProfile()
 	const confirm = useConfirm()
+	const announceQueued = useQueuedAnnouncement()
 	const schoolClass = useClass(classId)
 	const hasDraft = useUserSelector(({ drafts }) => draftKey in drafts)
 	const [removesMedia, setRemovesMedia] = useState(props.initiallyRemovesMedia)
@@ -66,7 +68,7 @@ export function PostForm(props: PostFormProps) {
 
 	async function discardDraft(): Promise<void> {
 		const isConfirmed = await confirm({
-			title: postId ? "Discard your changes?" : "Discard this draft?",
+			title: postId || queueItemId ? "Discard your changes?" : "Discard this draft?",
 			confirmLabel: "Discard",
 			cancelLabel: "Keep writing",
 			isDestructive: true,
@@ -84,7 +86,9 @@ export function PostForm(props: PostFormProps) {
 				? { type: "editPost", postId, removesMedia, ...content }
 				: { type: "createPost", ...content },
 		)
-		if (isQueued) navigation.goBack()
+		if (!isQueued) return
+		announceQueued(postId ? "edit" : "post")
+		navigation.goBack()
 	}
 
 	return (
@@ -122,6 +126,7 @@ export function PostForm(props: PostFormProps) {
 					/>
 					<TextField
 						label="What would you like to share?"
+						isLabelHidden
 						value={draft.text}
 						onChangeText={(text) => updateDraft({ text })}
 						error={textError}
@@ -137,4 +142,4 @@ export function PostForm(props: PostFormProps) {
 	)
 }
 
-const styles = StyleSheet.create({ input: { minHeight: 140 } })
+const styles = StyleSheet.create({ input: { minHeight: 112 } })

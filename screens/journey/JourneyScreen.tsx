@@ -1,5 +1,7 @@
-import { useMemo } from "react"
+import { useMemo, useState } from "react"
+import { useWindowDimensions } from "react-native"
 import { JourneyPath } from "../../components/journey/JourneyPath"
+import { PatchSheet, type JourneyPatch } from "../../components/journey/PatchSheet"
 import { ClassTabScreen } from "../../components/layout/TabScreen"
 import { QueryContent } from "../../components/ui/QueryContent"
 import { createJourneyRows } from "../../helpers/journeyRows"
@@ -9,6 +11,8 @@ import { useStudentMissions } from "../../hooks/useStudentMissions"
 
 function ClassJourney({ classId }: { classId: string }) {
 	const { invalidate } = useSession()
+	const { fontScale } = useWindowDimensions()
+	const [selectedPatch, setSelectedPatch] = useState<JourneyPatch>()
 	const query = useApiQuery("/me/journey", { query: { classId } })
 	// The mission list's statuses include the submissions that are still queued.
 	const missions = useStudentMissions(classId).data
@@ -21,7 +25,19 @@ function ClassJourney({ classId }: { classId: string }) {
 	return (
 		<QueryContent query={{ ...query, data: rows }} skeleton="path">
 			{(loadedRows) => (
-				<JourneyPath classId={classId} rows={loadedRows} refresh={() => invalidate("/me")} />
+				<>
+					{/* The text size sets the rows' height, and FlashList picks its pinned header only on scroll. */}
+					<JourneyPath
+						key={fontScale}
+						classId={classId}
+						rows={loadedRows}
+						refresh={() => invalidate("/me")}
+						onPatchPress={setSelectedPatch}
+					/>
+					{selectedPatch && (
+						<PatchSheet {...selectedPatch} onClose={() => setSelectedPatch(undefined)} />
+					)}
+				</>
 			)}
 		</QueryContent>
 	)

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native"
 import { DetailScreen } from "../../components/layout/DetailScreen"
+import { MoreVideos } from "../../components/library/MoreVideos"
 import { VideoPlayer } from "../../components/media/VideoPlayer"
 import { Badge } from "../../components/ui/Badge"
 import { Card } from "../../components/ui/Card"
@@ -11,9 +12,11 @@ import { getFrameAspectRatio } from "../../helpers/media"
 import type { ScreenProps } from "../../types/navigation"
 
 export function MediaItemScreen({ route }: ScreenProps<"MediaItem">) {
-	const { section, title, description, video, durationSec, value } = route.params.item
+	const { item } = route.params
+	const { id, section, title, description, video, durationSec, value } = item
 	return (
-		<DetailScreen title={section === "value" ? "Value video" : "Technical content"}>
+		// "More to watch" replaces the parameters of the open screen.
+		<DetailScreen key={id} title={section === "value" ? "Value video" : "Technical content"}>
 			<View style={[styles.player, { aspectRatio: Math.max(getFrameAspectRatio(video), 1) }]}>
 				<VideoPlayer media={video} label={title} />
 			</View>
@@ -28,6 +31,7 @@ export function MediaItemScreen({ route }: ScreenProps<"MediaItem">) {
 					</Row>
 					{!!description && <Text selectable>{description}</Text>}
 				</Card>
+				<MoreVideos item={item} />
 			</ScrollContent>
 		</DetailScreen>
 	)

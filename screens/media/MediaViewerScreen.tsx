@@ -21,7 +21,7 @@ export function MediaViewerScreen({ navigation, route }: ScreenProps<"MediaViewe
 	return (
 		<View onAccessibilityEscape={navigation.goBack} style={styles.screen}>
 			{/* A notification can open a light screen over this one. */}
-{isFocused && <StatusBar style="light" />}
+			{isFocused && <StatusBar style="light" />}
 			<Row style={[styles.header, { paddingTop: top + spacing.xs }]}>
 				<IconButton icon="close" label="Close" color="onMedia" onPress={navigation.goBack} />
 				<Text

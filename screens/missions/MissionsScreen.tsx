@@ -1,5 +1,5 @@
-import { useNavigation } from "@react-navigation/native"
-import { useState } from "react"
+import type { BottomTabNavigationProp } from "@react-navigation/bottom-tabs"
+import { useNavigation, useRoute, type RouteProp } from "@react-navigation/native"
 import { ClassTabScreen, Toolbar } from "../../components/layout/TabScreen"
 import { MissionCard } from "../../components/missions/MissionCard"
 import type { EmptyStateProps } from "../../components/ui/EmptyState"
@@ -10,6 +10,7 @@ import { Column } from "../../components/ui/Stack"
 import { UploadCard } from "../../components/uploads/UploadCard"
 import { useStudentMissions, type DisplayedMission } from "../../hooks/useStudentMissions"
 import { needsAttention, useQueueItems } from "../../hooks/useUploadQueue"
+import type { MissionSegment, TabParams } from "../../types/navigation"
 
 const SEGMENTS = [
 	{ value: "available", label: "Available" },
@@ -17,9 +18,7 @@ const SEGMENTS = [
 	{ value: "done", label: "Done" },
 ] as const
 
-type Segment = (typeof SEGMENTS)[number]["value"]
-
-const EMPTY_STATES: Record<Segment, EmptyStateProps> = {
+const EMPTY_STATES: Record<MissionSegment, EmptyStateProps> = {
 	available: {
 		icon: "flag",
 		accent: "rose",
@@ -45,17 +44,22 @@ function getReviewTime({ attempts }: DisplayedMission): number {
 }
 
 /** Done lists the latest approval first. Available ends with the missions without attempts left. */
-function listSegmentMissions(missions: DisplayedMission[], segment: Segment): DisplayedMission[] {
+function listSegmentMissions(
+	missions: DisplayedMission[],
+	segment: MissionSegment,
+): DisplayedMission[] {
 	const matches = missions.filter(({ status }) => status === segment)
-	if (segment === "done") return matches.sort((a, b) => getReviewTime(b) - getReviewTime(a))
+	if (segment === "done")
+		return matches.sort((first, second) => getReviewTime(second) - getReviewTime(first))
 	if (segment === "in_review") return matches
 	return [...matches, ...missions.filter(({ status }) => status === "attempt_limit_reached")]
 }
 
 function MissionList({ classId }: { classId: string }) {
-	const navigation = useNavigation()
+	const navigation = useNavigation<BottomTabNavigationProp<TabParams, "Missions">>()
 	const query = useStudentMissions(classId)
-	const [segment, setSegment] = useState<Segment>("available")
+	const segment = useRoute<RouteProp<TabParams, "Missions">>().params?.segment ?? "available"
+	const setSegment = (nextSegment: MissionSegment) => navigation.setParams({ segment: nextSegment })
 	const failedItems = useQueueItems(
 		"createSubmission",
 		(write) => write.classId === classId,
@@ -68,7 +72,7 @@ function MissionList({ classId }: { classId: string }) {
 		segment === "available"
 			? {
 					label: "See my journey",
-					onPress: () => navigation.navigate("Tabs", { screen: "Journey" }),
+					onPress: () => navigation.navigate("Journey"),
 				}
 			: { label: "Find a mission", onPress: () => setSegment("available") }
 	const header = (

@@ -6,12 +6,14 @@ import { CommentBar } from "../../components/mural/CommentBar"
 import { CommentThread } from "../../components/mural/CommentThread"
 import { MutedNotice } from "../../components/mural/MutedNotice"
 import { PostCard } from "../../components/mural/PostCard"
-import { Notice } from "../../components/ui/Notice"
+import { RemovedPost } from "../../components/mural/RemovedPost"
+import { ArchivedNotice } from "../../components/ui/ArchivedNotice"
 import { QueryContent } from "../../components/ui/QueryContent"
 import { UploadCard } from "../../components/uploads/UploadCard"
 import { useClass } from "../../hooks/useActiveClass"
 import { usePost } from "../../hooks/usePost"
 import { useQueueItems } from "../../hooks/useUploadQueue"
+import { isRefusal } from "../../services/api/errors"
 import type { ScreenProps } from "../../types/navigation"
 
 export function PostDetailScreen(props: ScreenProps<"PostDetail">) {
@@ -26,14 +28,11 @@ function PostDetail({ navigation, route }: ScreenProps<"PostDetail">) {
 	const inputRef = useRef<TextInput>(null)
 	const unsentComments = useQueueItems("createComment", (write) => write.postId === postId)
 	const editedItem = unsentComments.find(({ id }) => id === queueItemId)
+	if (isRefusal(query.error)) return <RemovedPost postId={postId} />
 
 	function renderFooter() {
 		if (!schoolClass) return null
-		if (schoolClass.archived) {
-			return (
-				<Notice icon="archive" accent="amber" message="This class is archived. It is read-only." />
-			)
-		}
+		if (schoolClass.archived) return <ArchivedNotice />
 		if (schoolClass.isMuted) return <MutedNotice />
 		return (
 			<CommentBar
@@ -41,7 +40,7 @@ function PostDetail({ navigation, route }: ScreenProps<"PostDetail">) {
 				postId={postId}
 				editedItem={editedItem}
 				inputRef={inputRef}
-				onSent={() => navigation.setParams({ queueItemId: undefined })}
+				onEditEnd={() => navigation.setParams({ queueItemId: undefined })}
 			/>
 		)
 	}

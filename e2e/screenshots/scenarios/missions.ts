@@ -24,18 +24,18 @@ async function attachProofPhoto(page: Page): Promise<void> {
 	await page.getByText("Photo added").waitFor()
 }
 
-/** Makes the student's approval of the mission whose title starts with `title` unseen. */
-function reopenCelebration(title: string) {
+/** Makes the student's approvals unseen, for the missions whose titles start with `titles`. */
+function reopenCelebrations(...titles: string[]) {
 	return ({ server }: Backend) =>
 		server.executeSql(
 			`UPDATE submissions SET celebrated_at = NULL FROM missions
-			WHERE missions.id = mission_id AND starts_with(title, :'title')`,
-			{ title },
+			WHERE missions.id = mission_id AND title ~ :'pattern'`,
+			{ pattern: `^(${titles.join("|")})` },
 		)
 }
 
 async function waitForCelebration(page: Page): Promise<void> {
-	await page.getByRole("button", { name: "See my journey" }).waitFor()
+	await page.getByRole("button", { name: "Close" }).waitFor()
 }
 
 export const missionScenarios: Scenario[] = [
@@ -83,7 +83,10 @@ export const missionScenarios: Scenario[] = [
 			await page.route("**/me/missions?*", (route) => ROUTE_HANDLERS.empty?.(route))
 			// A reconnection refetches the missions.
 			await page.context().setOffline(true)
-			await page.getByText(/^Offline/).filter({ visible: true }).waitFor()
+			await page
+				.getByText(/^Offline/)
+				.filter({ visible: true })
+				.waitFor()
 			await page.context().setOffline(false)
 			await page.getByText("This mission is no longer available").waitFor()
 		},
@@ -112,6 +115,20 @@ export const missionScenarios: Scenario[] = [
 		open: openFromTab("Journey"),
 	},
 	{
+		name: "journey-locked-patch",
+		user: "maya",
+		states: ["long"],
+		open: openFromTab("Journey", "Brave Voice"),
+	},
+	{
+		name: "journey-earned-patch",
+		user: "maya",
+		async open(page) {
+			await openSegment("Done", /Help out/, /See my journey/)(page)
+			await pressButtons(page, "Kind Heart")
+		},
+	},
+	{
 		name: "media-technical",
 		user: "maya",
 		async open(page) {
@@ -122,14 +139,14 @@ export const missionScenarios: Scenario[] = [
 	{
 		name: "celebration-points",
 		user: "maya",
-		changeData: reopenCelebration("Greet someone new"),
+		changeData: reopenCelebrations("Care for a plant", "Ask a big question"),
 		open: waitForCelebration,
 	},
 	{
 		name: "celebration-patch",
 		user: "maya",
 		states: ["long"],
-		changeData: reopenCelebration("Help out"),
+		changeData: reopenCelebrations("Help out"),
 		open: waitForCelebration,
 	},
 ]

@@ -95,6 +95,15 @@ export const muralScenarios: Scenario[] = [
 		},
 	},
 	{
+		name: "composer-remove-dialog",
+		user: "maya",
+		async open(page) {
+			await writePost(page)
+			await attachFile(page, VIDEO_PATH)
+			await pressButtons(page, "Remove video")
+		},
+	},
+	{
 		name: "composer-camera-denied",
 		user: "maya",
 		async open(page) {
@@ -134,7 +143,7 @@ export const muralScenarios: Scenario[] = [
 				route.fulfill({
 					status: 404,
 					headers: { "Access-Control-Allow-Origin": "*" },
-					json: { code: "not_found", message: "This post is no longer available." },
+					json: { code: "post_not_found", message: "This post is no longer available" },
 				}),
 			)
 			await pressButtons(page, "Comment, 3")
