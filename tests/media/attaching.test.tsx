@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native"
 import { attachMedia } from "../support/media"
-import { pressButton, runAndFlush } from "../support/renderApp"
+import { pressButton, pressButtons, runAndFlush } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 import { AttachmentForm, listFileUris, renderInApp, startCompression } from "./support"
 
@@ -27,7 +27,7 @@ test("removing the attachment restores the add button", async () => {
 	await renderInApp(environment, AttachmentForm)
 	await attachMedia(environment, "video")
 
-	await pressButton("Remove video")
+	await pressButtons("Remove video", "Remove")
 
 	expect(screen.getByRole("button", { name: "Add a photo or video" })).toBeOnTheScreen()
 })
@@ -59,7 +59,7 @@ test("a cancelled compression attaches nothing and leaves no file", async () => 
 	await renderInApp(environment, AttachmentForm)
 	const { controls, finish } = await startCompression(environment)
 
-	await pressButton("Cancel")
+	await pressButtons("Cancel", "Remove")
 	await finish()
 
 	expect(controls.signal.aborted).toBe(true)

@@ -89,7 +89,7 @@ test("a cancelled compression is not kept for the next start", async () => {
 	await renderInApp(environment, AttachmentForm)
 	await startCompression(environment)
 
-	await pressButton("Cancel")
+	await pressButtons("Cancel", "Remove")
 
 	expect([...environment.services.storage.rows.keys()].join()).not.toContain("/imports/")
 })

@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native"
 import type { ProofType } from "../../helpers/proof"
 import { attachMedia } from "../support/media"
-import { fillField, pressButton, pressRole, pressTwice, restartApp } from "../support/renderApp"
+import { fillField, pressButton, pressButtons, pressRole, pressTwice, restartApp } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 import {
 	addAttempts,
@@ -91,7 +91,7 @@ test("a removed photo is deleted from the phone", async () => {
 	await startOnMission(environment)
 	await attachMedia(environment, "photo")
 
-	await pressButton("Remove photo")
+	await pressButtons("Remove photo", "Remove")
 
 	await waitFor(() => expect([...environment.services.files.uris]).toEqual([]))
 })
