@@ -2,7 +2,7 @@ import type { BottomTabNavigationProp } from "@react-navigation/bottom-tabs"
 import { useNavigation, useRoute, type RouteProp } from "@react-navigation/native"
 import type { FlashListRef } from "@shopify/flash-list"
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react"
-import { StyleSheet } from "react-native"
+import { StyleSheet, useWindowDimensions } from "react-native"
 import { useReducedMotion } from "react-native-reanimated"
 import {
 	findNextMissionIndex,
@@ -29,6 +29,7 @@ export function JourneyPath({ classId, rows, refresh, onPatchPress }: JourneyPat
 	const navigation = useNavigation<BottomTabNavigationProp<TabParams, "Journey">>()
 	const { params } = useRoute<RouteProp<TabParams, "Journey">>()
 	const isMotionReduced = useReducedMotion()
+	const { fontScale } = useWindowDimensions()
 	const listRef = useRef<FlashListRef<JourneyRow>>(null)
 	const [isLoaded, setIsLoaded] = useState(false)
 	const nextIndex = useMemo(() => findNextMissionIndex(rows), [rows])
@@ -42,10 +43,11 @@ export function JourneyPath({ classId, rows, refresh, onPatchPress }: JourneyPat
 		void listRef.current?.scrollToIndex({ ...getScrollTarget(rows, index), animated })
 	})
 
-	// Each navigation creates new `params`, so the same `valueId` scrolls again.
+	// Each navigation creates new `params`, so the same `valueId` scrolls again. `fontScale` sets
+	// the rows' height, and FlashList updates its pinned header only on a scroll.
 	useEffect(() => {
 		if (isLoaded) scrollToTarget(params?.valueId, false)
-	}, [isLoaded, params])
+	}, [isLoaded, params, fontScale])
 
 	useEffect(
 		() =>

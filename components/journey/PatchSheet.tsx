@@ -1,6 +1,8 @@
 import { useNavigation } from "@react-navigation/native"
+import { StyleSheet, View } from "react-native"
 import { formatDate } from "../../helpers/dates"
 import { formatCount } from "../../helpers/text"
+import { spacing } from "../../helpers/theme"
 import type { Schemas } from "../../types/records"
 import { Badge } from "../ui/Badge"
 import { Button } from "../ui/Button"
@@ -36,7 +38,7 @@ export function PatchSheet({ patch, value, onClose }: JourneyPatch & { onClose: 
 			onClose={onClose}
 			footer={!awardedAt && <Button label="Find a mission" icon="flag" onPress={openMissions} />}
 		>
-			<Column align="center" gap="sm">
+			<Column align="center" gap="sm" style={styles.content}>
 				<Patch
 					icon={icon}
 					accent={accentColor}
@@ -44,22 +46,29 @@ export function PatchSheet({ patch, value, onClose }: JourneyPatch & { onClose: 
 					size={PATCH_SIZE}
 					isLocked={!awardedAt}
 				/>
+				<Text weight="bold" align="center">
+					{awardedAt ? "It is yours to keep. Well done!" : `Finish ${requiredMissions} to earn it.`}
+				</Text>
 				{awardedAt ? (
 					<Badge label={`Earned ${formatDate(awardedAt)}`} icon="checkmark-circle" accent="green" />
 				) : (
-					<Badge label={`Locked · ${progressLabel}`} icon="lock-closed" />
+					<>
+						<View style={styles.progress}>
+							<ProgressBar
+								percent={(100 * value.approvedCount) / ruleMissionsApproved}
+								label={progressLabel}
+								accent={value.accentColor}
+							/>
+						</View>
+						<Badge label={`Locked · ${progressLabel}`} icon="lock-closed" />
+					</>
 				)}
-				<Text align="center">
-					{awardedAt ? "It is yours to keep. Well done!" : `Finish ${requiredMissions} to earn it.`}
-				</Text>
 			</Column>
-			{!awardedAt && (
-				<ProgressBar
-					percent={(100 * value.approvedCount) / ruleMissionsApproved}
-					label={progressLabel}
-					accent={value.accentColor}
-				/>
-			)}
 		</Sheet>
 	)
 }
+
+const styles = StyleSheet.create({
+	content: { paddingVertical: spacing.xs },
+	progress: { width: "70%" },
+})

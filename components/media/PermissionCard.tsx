@@ -35,7 +35,7 @@ export function PermissionCard({ source, allowsText, onDismiss }: PermissionCard
 	return (
 		<Card accent="amber" style={styles.card}>
 			<Row>
-				<Icon name={source === "camera" ? "camera" : "images"} accent="amber" />
+				<Icon name={source === "camera" ? "camera" : "images"} accent="amber" isInline />
 				<Text weight="extraBold" accent="amber" style={styles.text}>
 					{title}
 				</Text>

@@ -7,8 +7,9 @@ import type { MediaType } from "../../types/records"
 import { Button } from "../ui/Button"
 import { Card } from "../ui/Card"
 import { ProgressBar } from "../ui/ProgressBar"
-import { Row } from "../ui/Stack"
+import { Column, Row } from "../ui/Stack"
 import { Text } from "../ui/Text"
+import { WrappingRow } from "../ui/WrappingRow"
 
 interface PreparationCardProps {
 	mediaType: MediaType
@@ -30,21 +31,26 @@ export function PreparationCard({ mediaType, percent, onCancel }: PreparationCar
 
 	return (
 		<Card accent="sky" style={styles.card}>
-			<Row>
-				{!hasProgress && <ActivityIndicator aria-hidden color={accents.sky.text} />}
-				<Text variant="small" weight="extraBold" accent="sky" style={styles.text}>
-					{hasProgress ? `${label} · ${percent}%` : label}
-				</Text>
-				<Button label="Cancel" variant="surface" isCompact onPress={cancelPreparation} />
-			</Row>
-			{hasProgress && (
-				<ProgressBar percent={percent} label={label} accent="sky" trackColor="surface" />
-			)}
+			<WrappingRow
+				trailing={<Button label="Cancel" variant="surface" isCompact onPress={cancelPreparation} />}
+			>
+				<Column gap="xs">
+					<Row>
+						{!hasProgress && <ActivityIndicator aria-hidden color={accents.sky.text} />}
+						<Text variant="small" weight="extraBold" accent="sky" style={styles.text}>
+							{hasProgress ? `${label} · ${percent}%` : label}
+						</Text>
+					</Row>
+					{hasProgress && (
+						<ProgressBar percent={percent} label={label} accent="sky" trackColor="surface" />
+					)}
+				</Column>
+			</WrappingRow>
 		</Card>
 	)
 }
 
 const styles = StyleSheet.create({
-	card: { gap: spacing.xs, padding: spacing.sm, borderRadius: radius.button },
-	text: { flex: 1 },
+	card: { padding: spacing.sm, borderRadius: radius.button },
+	text: { flexShrink: 1 },
 })

@@ -7,6 +7,7 @@ import { Card } from "../ui/Card"
 import { SectionHeader } from "../ui/SectionHeader"
 import { Row } from "../ui/Stack"
 import { Text } from "../ui/Text"
+import { LateBadge } from "./LateBadge"
 
 interface AttemptCardProps {
 	title: string
@@ -25,7 +26,7 @@ export function AttemptCard({ title, attempt, classId, children }: AttemptCardPr
 			{!!text && <Text selectable>{text}</Text>}
 			<Row wrap>
 				<Badge label={`Sent ${formatDateTime(queuedAt)}`} icon="paper-plane-outline" />
-				{isLate && <Badge label="late" icon="time" accent="amber" />}
+				{isLate && <LateBadge />}
 				{attempt.classId !== classId && <Badge label="Sent in another class" icon="school" />}
 				{sharedPostId && <Badge label="On the mural" icon="chatbubbles" accent="violet" />}
 				{shareOnMural && status === "submitted" && (

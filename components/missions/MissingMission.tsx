@@ -29,6 +29,7 @@ export function MissingMission({ releaseId, query }: MissingMissionProps) {
 					<EmptyState
 						icon="flag"
 						accent="neutral"
+						isFailure
 						title="This mission is no longer available"
 						action={{
 							label: "See my missions",

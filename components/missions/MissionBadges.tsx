@@ -6,6 +6,7 @@ import type { DisplayedMission } from "../../hooks/useStudentMissions"
 import { Badge } from "../ui/Badge"
 import type { IconName } from "../ui/Icon"
 import { UploadStatusBadge } from "../uploads/UploadStatusBadge"
+import { LateBadge } from "./LateBadge"
 
 function getProofIcon(proofTypes: ProofType[]): IconName {
 	if (proofTypes.includes("photo")) return "camera-outline"
@@ -51,9 +52,7 @@ export function MissionBadges({ mission }: { mission: DisplayedMission }) {
 			{status === "attempt_limit_reached" && (
 				<Badge label="Attempt limit reached" icon="lock-closed" />
 			)}
-			{status !== "available" && latestAttempt?.isLate && (
-				<Badge label="late" icon="time" accent="amber" />
-			)}
+			{status !== "available" && latestAttempt?.isLate && <LateBadge />}
 			<Badge label={formatProofTypes(proofTypes)} icon={getProofIcon(proofTypes)} />
 		</>
 	)

@@ -16,7 +16,7 @@ export function MissionBrief({ mission }: { mission: DisplayedMission }) {
 		<Card accent={accentColor}>
 			<Column gap="xs">
 				<Row>
-					<Icon name={value.icon} size={16} accent={accentColor} />
+					<Icon name={value.icon} size={16} accent={accentColor} isInline />
 					<Text variant="small" weight="extraBold" accent={accentColor} style={styles.overline}>
 						{dueAt && status === "available"
 							? `${value.name}${separator}${formatDueStatus(status, dueAt)}`

@@ -22,7 +22,7 @@ export function OutcomeAction({ mission: { status, value } }: { mission: Display
 	}
 	return (
 		<Button
-			label="Find another mission"
+			label="Find a mission"
 			icon="flag"
 			onPress={() => openTab({ screen: "Missions", params: { segment: "available" } })}
 		/>

@@ -3,6 +3,7 @@ import { StyleSheet, type TextInput } from "react-native"
 import { radius, sizes, spacing } from "../../helpers/theme"
 import { MAX_LENGTHS } from "../../helpers/validation"
 import { useComposer } from "../../hooks/useComposer"
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout"
 import { useQueuedAnnouncement } from "../../hooks/useQueuedAnnouncement"
 import type { QueueItemOf } from "../../hooks/useUploadQueue"
 import { Icon } from "../ui/Icon"
@@ -11,6 +12,7 @@ import { Column, Row } from "../ui/Stack"
 import { Text } from "../ui/Text"
 import { TextField } from "../ui/TextField"
 
+const LABEL = "Write a kind comment"
 const MAX_INPUT_HEIGHT = 120
 
 interface CommentBarProps {
@@ -23,6 +25,7 @@ interface CommentBarProps {
 }
 
 export function CommentBar({ postId, editedItem, inputRef, onEditEnd }: CommentBarProps) {
+	const isCompact = useIsCompactLayout()
 	const announceQueued = useQueuedAnnouncement()
 	const { draft, trimmedText, textError, updateDraft, clearDraft, submitWrite } = useComposer({
 		draftKey: `comment:${editedItem?.id ?? postId}`,
@@ -46,8 +49,14 @@ export function CommentBar({ postId, editedItem, inputRef, onEditEnd }: CommentB
 		<Column>
 			{editedItem && (
 				<Row style={styles.editHeading}>
-					<Icon name="create" size={16} color="textMuted" />
-					<Text variant="small" weight="extraBold" color="textMuted" style={styles.editLabel}>
+					<Icon name="create" size={16} color="textMuted" isInline />
+					<Text
+						variant="small"
+						weight="extraBold"
+						color="textMuted"
+						maxFontSizeMultiplier={1.4}
+						style={styles.editLabel}
+					>
 						Editing your comment
 					</Text>
 					<IconButton icon="close" label="Cancel editing" color="textMuted" onPress={cancelEdit} />
@@ -57,8 +66,9 @@ export function CommentBar({ postId, editedItem, inputRef, onEditEnd }: CommentB
 				<Column fill>
 					<TextField
 						ref={inputRef}
-						label="Write a kind comment"
+						label={LABEL}
 						isLabelHidden
+						placeholder={isCompact ? "Comment…" : LABEL}
 						value={draft.text}
 						onChangeText={(text) => updateDraft({ text })}
 						error={textError}
@@ -88,6 +98,6 @@ const styles = StyleSheet.create({
 	editHeading: { marginTop: -spacing.sm },
 	editLabel: { flex: 1 },
 	outline: { borderRadius: radius.card },
-	input: { minHeight: sizes.input, maxHeight: MAX_INPUT_HEIGHT },
+	input: { minHeight: sizes.input, maxHeight: MAX_INPUT_HEIGHT, paddingTop: 14 },
 	sendButton: { width: sizes.input, height: sizes.input },
 })

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native"
 import { useKeyboardState } from "react-native-keyboard-controller"
 import { spacing } from "../../helpers/theme"
 import type { ActiveClass } from "../../hooks/useActiveClass"
+import { useAnnouncement } from "../../hooks/useAnnouncement"
 import type { PagedQuery } from "../../hooks/useApiQuery"
 import { useComments, type CommentRow } from "../../hooks/useComments"
 import { useIsOnline } from "../../hooks/useSession"
@@ -66,7 +67,12 @@ export function CommentThread({ postId, schoolClass, postCard, refreshPost }: Co
 
 function ThreadStatus({ query }: { query: PagedQuery<unknown> }) {
 	const isOnline = useIsOnline()
-	if (!query.data && !query.error && isOnline) {
+	const isLoading = !query.data && !query.error && isOnline
+	const failure = isOnline
+		? "The comments didn’t load."
+		: "Connect to the internet to see the comments."
+	useAnnouncement(isLoading || query.data ? undefined : failure)
+	if (isLoading) {
 		return (
 			<Column accessible role="progressbar" aria-label="Loading" gap="sm">
 				<SkeletonCard />
@@ -74,9 +80,6 @@ function ThreadStatus({ query }: { query: PagedQuery<unknown> }) {
 			</Column>
 		)
 	}
-	const failure = isOnline
-		? "The comments didn’t load."
-		: "Connect to the internet to see the comments."
 	return (
 		<Column align="center" gap="xs" style={styles.status}>
 			<IconTile

@@ -42,7 +42,7 @@ export function ContentMenu({ contentType, content, schoolClass, actions }: Cont
 			/>
 			{openSheet === "actions" && (
 				<MenuSheet
-					title={isAuthor ? `Your ${contentType}` : `${author.name}’s ${contentType}`}
+					title={isAuthor ? `Your ${contentType}` : `${getFirstName(author.name)}’s ${contentType}`}
 					author={author}
 					schoolClass={schoolClass}
 					actions={ownActions}

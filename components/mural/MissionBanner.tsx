@@ -12,11 +12,11 @@ export function MissionBanner({ mission }: { mission: Schemas["PostMission"] }) 
 	const backgroundColor = useTheme().accents[accentColor].container
 	return (
 		<Row style={[styles.banner, { backgroundColor }]}>
-			<Icon name="ribbon" size={18} accent={accentColor} />
+			<Icon name="ribbon" size={18} accent={accentColor} isInline />
 			<Text variant="small" weight="extraBold" accent={accentColor} style={styles.title}>
 				Mission done: {mission.title}
 			</Text>
-			<Icon name={icon} size={18} accent={accentColor} />
+			<Icon name={icon} size={18} accent={accentColor} isInline />
 		</Row>
 	)
 }

@@ -10,12 +10,12 @@ import { Text } from "../ui/Text"
 
 const THUMBNAIL_SIZE = 56
 /** How much of the next card shows, as a sign that the strip scrolls. */
-const NEXT_CARD_OVERLAP = 48
+const NEXT_CARD_VISIBLE_WIDTH = 48
 
 export function PinnedStrip({ posts }: { posts: DisplayedPost[] }) {
 	const navigation = useNavigation()
 	const contentWidth = useWindowDimensions().width - 2 * spacing.md
-	const width = posts.length > 1 ? contentWidth - NEXT_CARD_OVERLAP : contentWidth
+	const width = posts.length > 1 ? contentWidth - NEXT_CARD_VISIBLE_WIDTH : contentWidth
 	return (
 		<ScrollView
 			horizontal
@@ -37,7 +37,7 @@ export function PinnedStrip({ posts }: { posts: DisplayedPost[] }) {
 					>
 						<Column fill gap="xxs">
 							<Row gap="xxs">
-								<Icon name="pin" size={14} accent="amber" />
+								<Icon name="pin" size={14} accent="amber" isInline />
 								<Column fill>
 									<Text variant="caption" weight="extraBold" accent="amber" numberOfLines={1}>
 										Pinned · {author.name}

@@ -70,7 +70,7 @@ export const PostCard = memo(function PostCard({ post: serverPost, detail }: Pos
 				)}
 				{sharedFrom && (
 					<Row>
-						<Icon name="arrow-redo" size={16} accent="violet" />
+						<Icon name="arrow-redo" size={16} accent="violet" isInline />
 						<Column fill>
 							<Text variant="small" weight="bold" accent="violet">
 								Shared from {sharedFrom.author.name} in {sharedFrom.className}

@@ -19,9 +19,10 @@ import { Avatar } from "../ui/Avatar"
 import { Button } from "../ui/Button"
 import { Card } from "../ui/Card"
 import { IconButton } from "../ui/IconButton"
-import { ListRow } from "../ui/ListRow"
 import { Notice } from "../ui/Notice"
 import { ScrollContent } from "../ui/ScrollContent"
+import { Row } from "../ui/Stack"
+import { Text } from "../ui/Text"
 import { TextField } from "../ui/TextField"
 import { MutedNotice } from "./MutedNotice"
 
@@ -119,11 +120,14 @@ export function PostForm(props: PostFormProps) {
 					<Notice icon="archive" accent="amber" message="You can’t post in this class any more." />
 				)}
 				<Card>
-					<ListRow
-						leading={<Avatar person={profile} />}
-						title={profile.name}
-						subtitle={schoolClass && `To ${formatClassName(schoolClass)}`}
-					/>
+					{schoolClass && (
+						<Row gap="sm">
+							<Avatar person={profile} size={36} />
+							<Text variant="small" weight="extraBold" numberOfLines={2} style={styles.audience}>
+								To {formatClassName(schoolClass)}
+							</Text>
+						</Row>
+					)}
 					<TextField
 						label="What would you like to share?"
 						isLabelHidden
@@ -142,4 +146,4 @@ export function PostForm(props: PostFormProps) {
 	)
 }
 
-const styles = StyleSheet.create({ input: { minHeight: 112 } })
+const styles = StyleSheet.create({ audience: { flex: 1 }, input: { minHeight: 112 } })

@@ -48,7 +48,7 @@ export function PostReactions({ post, isReadOnly, onCommentPress }: PostReaction
 				style={styles.button}
 			>
 				<Animated.View style={heartStyle}>
-					<Icon name={likedByMe ? "heart" : "heart-outline"} size={24} color={likeColor} />
+					<Icon name={likedByMe ? "heart" : "heart-outline"} size={24} color={likeColor} isInline />
 				</Animated.View>
 				<Text variant="small" weight="extraBold" color={likeColor}>
 					{likeCount > 0 ? formatNumber(likeCount) : "Like"}
@@ -59,7 +59,7 @@ export function PostReactions({ post, isReadOnly, onCommentPress }: PostReaction
 				onPress={onCommentPress}
 				style={styles.button}
 			>
-				<Icon name="chatbubble-outline" color="textMuted" />
+				<Icon name="chatbubble-outline" color="textMuted" isInline />
 				<Text variant="small" weight="extraBold" color="textMuted">
 					{commentCount > 0 ? formatNumber(commentCount) : "Comment"}
 				</Text>

@@ -19,6 +19,7 @@ export function RemovedPost({ postId }: { postId: string }) {
 				<EmptyState
 					icon="chatbubbles"
 					accent="neutral"
+					isFailure
 					title="This post is no longer available"
 					action={{
 						label: "See the mural",

@@ -1,5 +1,4 @@
 import { useMemo, useState } from "react"
-import { useWindowDimensions } from "react-native"
 import { JourneyPath } from "../../components/journey/JourneyPath"
 import { PatchSheet, type JourneyPatch } from "../../components/journey/PatchSheet"
 import { ClassTabScreen } from "../../components/layout/TabScreen"
@@ -11,7 +10,6 @@ import { useStudentMissions } from "../../hooks/useStudentMissions"
 
 function ClassJourney({ classId }: { classId: string }) {
 	const { invalidate } = useSession()
-	const { fontScale } = useWindowDimensions()
 	const [selectedPatch, setSelectedPatch] = useState<JourneyPatch>()
 	const query = useApiQuery("/me/journey", { query: { classId } })
 	// The mission list's statuses include the submissions that are still queued.
@@ -26,9 +24,7 @@ function ClassJourney({ classId }: { classId: string }) {
 		<QueryContent query={{ ...query, data: rows }} skeleton="path">
 			{(loadedRows) => (
 				<>
-					{/* The text size sets the rows' height, and FlashList picks its pinned header only on scroll. */}
 					<JourneyPath
-						key={fontScale}
 						classId={classId}
 						rows={loadedRows}
 						refresh={() => invalidate("/me")}

@@ -5,12 +5,7 @@ import { useClass } from "../../hooks/useActiveClass"
 import { useStudentMission } from "../../hooks/useStudentMission"
 import type { ScreenProps } from "../../types/navigation"
 
-export function MissionDetailScreen(props: ScreenProps<"MissionDetail">) {
-	// A notification can replace the parameters of the open screen.
-	return <MissionDetail key={props.route.params.releaseId} {...props} />
-}
-
-function MissionDetail({ navigation, route }: ScreenProps<"MissionDetail">) {
+export function MissionDetailScreen({ navigation, route }: ScreenProps<"MissionDetail">) {
 	const { classId, releaseId, queueItemId } = route.params
 	const query = useStudentMission(classId, releaseId)
 	const isArchived = useClass(classId)?.archived
@@ -24,6 +19,7 @@ function MissionDetail({ navigation, route }: ScreenProps<"MissionDetail">) {
 	}
 	return (
 		<ProofForm
+			key={releaseId}
 			mission={mission}
 			onQueued={() => navigation.replaceParams({ classId, releaseId })}
 		/>

@@ -4,7 +4,7 @@ import { addMedia } from "../../dev/fakeServer/routes/media"
 import { addPost } from "../../dev/fakeServer/routes/mural"
 import { addPosts, scrollFeed } from "../mural/support"
 import { getVideoPlayers } from "../support/mockExpoVideo"
-import { pressAndSettle, renderApp } from "../support/renderApp"
+import { advanceAppTime, pressButton, renderApp } from "../support/renderApp"
 import { createTestEnvironment } from "../support/testEnvironment"
 
 function moveToBackground(): Promise<void> {
@@ -21,7 +21,7 @@ beforeEach(async () => {
 	addPosts(environment, 19)
 	addPost(state, classmate, { mediaType: "video", media: addMedia(state, "video") })
 	await renderApp(environment, student)
-	await pressAndSettle(/^Play /)
+	await pressButton(/^Play /)
 	await screen.findByTestId("video-view")
 })
 
@@ -41,7 +41,7 @@ test("a full-screen video keeps playing, although Android reports the background
 
 test("a video that is scrolled out of the feed releases its player", async () => {
 	// FlashList reports a row as viewable after 250 ms.
-	await act(() => new Promise((resolve) => setTimeout(resolve, 300)))
+	await advanceAppTime(300)
 
 	await scrollFeed(600)
 

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native"
+import dayjs from "dayjs"
 import { addPatch, addSubmission } from "../../dev/fakeServer/missionRecords"
 import { pressButton, pressTab, renderApp } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
@@ -24,9 +25,24 @@ describe("a mission without a form", () => {
 		await startWithSubmission("submitted")
 		await openMission(/^In review/)
 
-		await pressButton("Find another mission")
+		await pressButton("Find a mission")
 
 		expect(await screen.findByRole("button", { name: /Hold a door/ })).toBeOnTheScreen()
+	})
+
+	test("no longer shows its due date", async () => {
+		const dueAt = dayjs().add(1, "day").toISOString()
+		addSubmission(
+			environment.state,
+			releaseMission(environment, {}, { dueAt }),
+			environment.student,
+		)
+		await renderApp(environment, environment.student)
+
+		await openMission(/^In review/)
+
+		await screen.findByText("Mission sent!")
+		expect(screen.queryByText(/Due tomorrow/)).toBeNull()
 	})
 
 	test("leads to the journey once it is done", async () => {

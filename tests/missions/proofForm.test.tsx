@@ -1,7 +1,14 @@
 import { screen, waitFor } from "@testing-library/react-native"
 import type { ProofType } from "../../helpers/proof"
 import { attachMedia } from "../support/media"
-import { fillField, pressButton, pressButtons, pressRole, pressTwice, restartApp } from "../support/renderApp"
+import {
+	fillField,
+	pressButton,
+	pressButtons,
+	pressRole,
+	pressTwice,
+	restartApp,
+} from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 import {
 	addAttempts,

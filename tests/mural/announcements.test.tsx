@@ -1,4 +1,4 @@
-import { waitFor } from "@testing-library/react-native"
+import { screen, waitFor } from "@testing-library/react-native"
 import { AccessibilityInfo } from "react-native"
 import { openMission, releaseMission } from "../missions/missionScenarios"
 import { attachMedia } from "../support/media"
@@ -16,6 +16,7 @@ beforeEach(async () => {
 	addPosts(environment, 1)
 	releaseMission(environment)
 	await renderApp(environment, environment.student)
+	await screen.findByText("Post 1")
 })
 
 function expectAnnouncement(message: string): Promise<void> {
@@ -46,6 +47,14 @@ test("a mission sent offline is announced as waiting", async () => {
 	await pressButton("Send")
 
 	await expectAnnouncement("Your mission is waiting to upload")
+})
+
+test("comments that cannot load are announced", async () => {
+	await setOnline(environment, false)
+
+	await pressButton(/^Comment/)
+
+	await expectAnnouncement("Connect to the internet to see the comments.")
 })
 
 test("an attached photo is announced", async () => {

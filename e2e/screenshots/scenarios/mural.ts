@@ -1,12 +1,12 @@
 import { expect, type Page } from "@playwright/test"
 import { attachFile, PHOTO_PATH, VIDEO_PATH } from "../../support/media"
 import { getTestLogin } from "../ScenarioRunner"
-import { openFromTab, pressButtons, pressTab } from "../actions"
+import { openFromTab, pressButtons, pressTab, respondWith } from "../actions"
 import type { Scenario } from "../scenario"
 
-export async function writePost(page: Page): Promise<void> {
+export async function writePost(page: Page, text = "Look what we grew this week!"): Promise<void> {
 	await pressButtons(page, "Share with your class")
-	await page.getByLabel("What would you like to share?").fill("Look what we grew this week!")
+	await page.getByLabel("What would you like to share?").fill(text)
 }
 
 /** Scrolls the feed until it has rendered the element labelled `label`, and centres that element. */
@@ -129,6 +129,11 @@ export const muralScenarios: Scenario[] = [
 		open: openFromTab("Mural", "Options for Maya", "Edit"),
 	},
 	{
+		name: "composer-too-long",
+		user: "maya",
+		open: (page) => writePost(page, "We planted beans. ".repeat(56)),
+	},
+	{
 		name: "post-detail",
 		user: "maya",
 		states: ["loading", "empty", "error", "archived", "long"],
@@ -139,15 +144,10 @@ export const muralScenarios: Scenario[] = [
 		name: "post-removed",
 		user: "maya",
 		async open(page) {
-			await page.route(/\/posts\/[\w-]+$/, (route) =>
-				route.fulfill({
-					status: 404,
-					headers: { "Access-Control-Allow-Origin": "*" },
-					json: { code: "post_not_found", message: "This post is no longer available" },
-				}),
-			)
+			const message = "This post is no longer available"
+			await respondWith(page, "**/posts/*", 404, { code: "post_not_found", message })
 			await pressButtons(page, "Comment, 3")
-			await page.getByText("This post is no longer available").waitFor()
+			await page.getByText(message).waitFor()
 		},
 	},
 	{ name: "comment-unsent", user: "maya", open: queueCommentOffline },
@@ -168,7 +168,9 @@ export const muralScenarios: Scenario[] = [
 	{
 		name: "mural-muted",
 		user: "maya",
-		changeData: ({ server }) => server.executeSql("UPDATE class_members SET muted = true"),
+		changeData: ({ server }) =>
+			server.executeSql(`UPDATE class_members SET muted = true;
+				UPDATE posts SET pinned_at = now() WHERE text LIKE 'Look at our new%'`),
 	},
 	{
 		name: "mural-no-class",
