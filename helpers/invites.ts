@@ -1,6 +1,5 @@
 import type { Schemas } from "../types/records"
 import { formatDate } from "./dates"
-import { ROLE_LABELS } from "./text"
 
 export const INVITE_CODE_LENGTH = 12
 
@@ -29,12 +28,6 @@ export function hasFailedMail(invite: Schemas["InviteDetails"]): boolean {
 
 export function getInviteeName({ name, email }: Schemas["InvitePreview"]): string {
 	return name ?? email
-}
-
-/** Leaves out the address when it already stands in for the name. */
-export function describeInvite({ name, email, role, className }: Schemas["InvitePreview"]): string {
-	const membership = className ? `${ROLE_LABELS[role]} · ${className}` : ROLE_LABELS[role]
-	return name ? `${membership}\n${email}` : membership
 }
 
 export function createInviteMessage(invite: Schemas["InviteDetails"]): string {

@@ -43,6 +43,6 @@ export function describeClassSize({ studentCount, teacherCount }: Schemas["Class
 	return `${formatCount(studentCount, "student")} · ${formatCount(teacherCount, "teacher")}`
 }
 
-export function describeUser({ role, classNames, email }: Schemas["UserSummary"]): string {
-	return `${[ROLE_LABELS[role], ...classNames].join(" · ")}\n${email}`
+export function describeMemberships(role: Role, classNames: (string | null)[]): string {
+	return [ROLE_LABELS[role], ...classNames].filter(Boolean).join(" · ")
 }

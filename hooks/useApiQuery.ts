@@ -126,7 +126,9 @@ export function usePagedQuery<P extends PagedPath>(
 	}
 
 	const { data, error, mutate } = useSWR(key, fetchLoadedPages, { keepPreviousData })
-	const pages = isRefusal(error) ? undefined : data
+	// After a failure, `keepPreviousData` would show another key's items as this key's.
+	const isUnavailable = isRefusal(error) || (!!error && getCachedPages().length === 0)
+	const pages = isUnavailable ? undefined : data
 	const items = useMemo(() => pages && flattenPages<ItemOf<P>>(pages), [pages])
 	const nextCursor = pages && getNextCursor(pages)
 	const refresh = useCallback(() => mutate(), [mutate])

@@ -21,7 +21,7 @@ export function useSchoolClasses(search: string): PagedQuery<Schemas["ClassSumma
 		isCoordinator ? { query: { limit: CLASS_PAGE_SIZE, search: serverSearch } } : null,
 		{ keepPreviousData: true },
 	)
-	if (!hasMoreClasses) return { ...query, data: query.data && filterClasses(query.data, search) }
-	// After a failed search, `data` is the result of the previous one.
-	return serverSearch && query.error ? { ...query, data: undefined } : query
+	return hasMoreClasses
+		? query
+		: { ...query, data: query.data && filterClasses(query.data, search) }
 }

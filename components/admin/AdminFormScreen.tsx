@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react"
+import type { ReactNode } from "react"
 import type { AdminFormState } from "../../hooks/useAdminForm"
 import { useIsOnline } from "../../hooks/useSession"
 import { DetailScreen } from "../layout/DetailScreen"
@@ -12,14 +12,13 @@ interface AdminFormScreenProps {
 	/** From `useAdminForm`. */
 	form: AdminFormState
 	saveLabel?: string
-
 	/** Omit it while the record does not exist yet. */
 	deletion?: Deletion
 	/** The form's cards. */
 	children: ReactNode
 }
 
-/** Failures show in the footer, which is visible wherever the form is scrolled to. */
+/** A failed save shows in the footer, which is visible wherever the form is scrolled to. */
 export function AdminFormScreen({
 	title,
 	form,
@@ -28,26 +27,15 @@ export function AdminFormScreen({
 	children,
 }: AdminFormScreenProps) {
 	const isOnline = useIsOnline()
-	const [deletionError, setDeletionError] = useState<string>()
 	const saveError = form.hasFieldErrors ? "Check the fields marked above." : form.formError
-
-	function handleSave(): void {
-		setDeletionError(undefined)
-		form.submit()
-	}
 
 	return (
 		<DetailScreen
 			title={title}
 			footer={
 				<>
-					<ErrorNotice message={deletionError ?? saveError} />
-					<Button
-						label={saveLabel}
-						isLoading={form.isSubmitting}
-
-						onPress={handleSave}
-					/>
+					<ErrorNotice message={saveError} />
+					<Button label={saveLabel} isLoading={form.isSubmitting} onPress={form.submit} />
 				</>
 			}
 		>
@@ -60,13 +48,7 @@ export function AdminFormScreen({
 					/>
 				)}
 				{children}
-				{deletion && (
-					<DeleteButton
-						{...deletion}
-						onDeleted={form.finishDeletion}
-						onErrorChange={setDeletionError}
-					/>
-				)}
+				{deletion && <DeleteButton {...deletion} onDeleted={form.finishDeletion} />}
 			</ScrollContent>
 		</DetailScreen>
 	)

@@ -1,5 +1,9 @@
+import { useNavigation } from "@react-navigation/native"
 import type { FlashListRef } from "@shopify/flash-list"
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react"
+import { View } from "react-native"
+import { useKeyboardState } from "react-native-keyboard-controller"
+import { useAnnouncement } from "../../hooks/useAnnouncement"
 import type { PagedQuery, Query } from "../../hooks/useApiQuery"
 import { DetailScreen } from "../layout/DetailScreen"
 import { Toolbar } from "../layout/TabScreen"
@@ -8,6 +12,7 @@ import type { EmptyStateProps } from "../ui/EmptyState"
 import { List } from "../ui/List"
 import { QueryContent } from "../ui/QueryContent"
 import { SearchField } from "../ui/SearchField"
+import { GroupedList } from "./GroupedList"
 
 const NO_MATCH: EmptyStateProps = {
 	icon: "search",
@@ -29,10 +34,20 @@ interface AdminListScreenProps<Item> {
 	/** The rows to show, already searched and filtered. */
 	items: Item[] | undefined
 	renderItem: (item: Item, index: number) => ReactElement
+	/** Puts all rows in one card, so `renderItem` must not draw its own. */
+	isGrouped?: boolean
 	listHeader?: ReactElement
 	/** Shown when there are no rows and no search. */
 	empty: EmptyStateProps
 	createAction?: { label: string; onPress: () => void }
+}
+
+/** Zero while the keyboard is closed or belongs to a screen above this one. */
+function useKeyboardHeight(): number {
+	const navigation = useNavigation()
+	return useKeyboardState(({ isVisible, height }) =>
+		isVisible && navigation.isFocused() ? height : 0,
+	)
 }
 
 export function AdminListScreen<Item extends { id: string }>({
@@ -44,12 +59,17 @@ export function AdminListScreen<Item extends { id: string }>({
 	query,
 	items,
 	renderItem,
+	isGrouped,
 	listHeader,
 	empty,
 	createAction,
 }: AdminListScreenProps<Item>) {
 	const listRef = useRef<FlashListRef<Item>>(null)
-	const clearAction = { label: "Show everything", onPress: () => search.onChange("") }
+	const isSearching = search.value.trim() !== ""
+	const keyboardHeight = useKeyboardHeight()
+	const ListComponent = isGrouped ? GroupedList : List
+
+	useAnnouncement(isSearching && items?.length === 0 ? NO_MATCH.title : undefined)
 
 	useEffect(() => {
 		listRef.current?.scrollToOffset({ offset: 0, animated: false })
@@ -59,7 +79,7 @@ export function AdminListScreen<Item extends { id: string }>({
 		<DetailScreen
 			title={title}
 			headerRight={headerRight}
-			footer={createAction && <Button icon="add" {...createAction} />}
+			footer={keyboardHeight === 0 && createAction && <Button icon="add" {...createAction} />}
 		>
 			<Toolbar>
 				<SearchField {...search} />
@@ -67,17 +87,19 @@ export function AdminListScreen<Item extends { id: string }>({
 			</Toolbar>
 			<QueryContent query={query} skeleton="rows">
 				{() => (
-					<List
+					<ListComponent
 						ref={listRef}
 						query={query}
 						data={items}
 						keyExtractor={({ id }) => id}
 						header={listHeader}
-						empty={search.value.trim() ? { ...NO_MATCH, action: clearAction } : empty}
+						empty={isSearching ? NO_MATCH : empty}
 						renderItem={({ item, index }) => renderItem(item, index)}
 					/>
 				)}
 			</QueryContent>
+			{/* Neither platform resizes the window for the keyboard, which would cover the results. */}
+			<View style={{ height: keyboardHeight }} />
 		</DetailScreen>
 	)
 }

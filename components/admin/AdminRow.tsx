@@ -15,7 +15,7 @@ export function AdminRow({ controls, ...rowProps }: AdminRowProps) {
 	return (
 		<Card style={styles.card}>
 			<Row gap="xxs">
-				<ListRow {...rowProps} style={styles.row} />
+				<ListRow {...rowProps} style={[styles.row, !rowProps.leading && styles.textOnly]} />
 				{controls}
 			</Row>
 		</Card>
@@ -24,5 +24,6 @@ export function AdminRow({ controls, ...rowProps }: AdminRowProps) {
 
 const styles = StyleSheet.create({
 	card: { paddingVertical: 0, paddingHorizontal: spacing.sm },
-	row: { flex: 1, paddingVertical: spacing.sm },
+	row: { flex: 1, minHeight: 64, paddingVertical: spacing.sm },
+	textOnly: { paddingLeft: spacing.xxs },
 })

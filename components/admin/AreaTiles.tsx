@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import { StyleSheet, useWindowDimensions } from "react-native"
 import { COUNT_LIMITS, formatLimitedCount } from "../../helpers/counts"
 import { spacing } from "../../helpers/theme"
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout"
 import type { Schemas } from "../../types/records"
 import { Card } from "../ui/Card"
 import { IconTile } from "../ui/IconTile"
@@ -46,27 +47,30 @@ function describeAreas(summary: Summary): Record<(typeof AREAS)[number]["route"]
 	}
 }
 
-export function AreaTiles({ summary }: { summary: Summary }) {
+export function AreaTiles({ summary }: { summary: Summary | undefined }) {
 	const navigation = useNavigation()
 	const flexBasis = MIN_TILE_WIDTH * Math.max(1, useWindowDimensions().fontScale)
-	const descriptions = describeAreas(summary)
+	const descriptions = summary && describeAreas(summary)
+	const iconSize = useIsCompactLayout() ? 32 : 40
 	return (
 		<Row wrap gap="sm" align="stretch">
 			{AREAS.map(({ route, title, icon, accent }) => (
 				<Card
 					key={route}
-					aria-label={`${title}, ${descriptions[route]}`}
+					aria-label={descriptions ? `${title}, ${descriptions[route]}` : title}
 					onPress={() => navigation.navigate(route)}
 					style={[styles.tile, { flexBasis }]}
 				>
-					<IconTile icon={icon} accent={accent} size={40} />
+					<IconTile icon={icon} accent={accent} size={iconSize} />
 					<Column fill>
 						<Text weight="extraBold" numberOfLines={1}>
 							{title}
 						</Text>
-						<Text variant="caption" color="textMuted">
-							{descriptions[route]}
-						</Text>
+						{descriptions && (
+							<Text variant="caption" color="textMuted">
+								{descriptions[route]}
+							</Text>
+						)}
 					</Column>
 				</Card>
 			))}
@@ -77,6 +81,7 @@ export function AreaTiles({ summary }: { summary: Summary }) {
 const styles = StyleSheet.create({
 	tile: {
 		flexGrow: 1,
+		minHeight: 74,
 		flexDirection: "row",
 		alignItems: "center",
 		gap: 10,

@@ -1,56 +1,71 @@
 import { useState } from "react"
 import { useConfirm, useToast } from "../../hooks/useOverlays"
-import { ApiError, getErrorMessage } from "../../services/api/errors"
+import { useServerAction } from "../../hooks/useServerAction"
+import { ApiError } from "../../services/api/errors"
 import { Button } from "../ui/Button"
+import { ErrorNotice } from "../ui/Notice"
+import { Sheet } from "../ui/Sheet"
+import { Text } from "../ui/Text"
 
 export interface Deletion {
 	/** Lower case, as in "Delete this value?". */
 	noun: string
+	/** What to do when the server refuses because other records refer to this one. */
+	inUseAdvice?: string
 	onDelete: () => Promise<unknown>
 }
 
 interface DeleteButtonProps extends Deletion {
 	onDeleted: () => void
-	/** Receives the message to show, and undefined when a new attempt starts. */
-	onErrorChange: (message: string | undefined) => void
 }
 
-export function DeleteButton({ noun, onDelete, onDeleted, onErrorChange }: DeleteButtonProps) {
+export function DeleteButton({ noun, inUseAdvice, onDelete, onDeleted }: DeleteButtonProps) {
 	const confirm = useConfirm()
 	const showToast = useToast()
-	const [isDeleting, setIsDeleting] = useState(false)
+	const { isRunning, runAction } = useServerAction()
+	const [inUseMessage, setInUseMessage] = useState<string>()
+	const closeSheet = () => setInUseMessage(undefined)
 
 	async function deleteRecord(): Promise<void> {
+		try {
+			await onDelete()
+		} catch (error) {
+			if (error instanceof ApiError && error.code === "in_use")
+				return setInUseMessage(error.message)
+			throw error
+		}
+		showToast({ message: `The ${noun} was deleted` })
+		onDeleted()
+	}
+
+	async function handlePress(): Promise<void> {
 		const isConfirmed = await confirm({
 			title: `Delete this ${noun}?`,
 			message: "This can’t be undone.",
 			confirmLabel: "Delete",
 			isDestructive: true,
 		})
-		if (!isConfirmed) return
-		onErrorChange(undefined)
-		setIsDeleting(true)
-		try {
-			await onDelete()
-			showToast({ message: `The ${noun} was deleted` })
-			onDeleted()
-		} catch (error) {
-			const isInUse = error instanceof ApiError && error.code === "in_use"
-			onErrorChange(
-				isInUse ? `Can’t delete this ${noun}. ${error.message}` : getErrorMessage(error),
-			)
-		} finally {
-			setIsDeleting(false)
-		}
+		if (isConfirmed) await runAction(deleteRecord)
 	}
 
 	return (
-		<Button
-			label={`Delete ${noun}`}
-			icon="trash-outline"
-			variant="danger"
-			isLoading={isDeleting}
-			onPress={deleteRecord}
-		/>
+		<>
+			<Button
+				label={`Delete ${noun}`}
+				icon="trash-outline"
+				variant="danger"
+				isLoading={isRunning}
+				onPress={handlePress}
+			/>
+			<Sheet
+				title="Still in use"
+				isOpen={!!inUseMessage}
+				onClose={closeSheet}
+				footer={<Button label="OK" onPress={closeSheet} />}
+			>
+				<ErrorNotice message={`Can’t delete this ${noun}. ${inUseMessage}`} />
+				{!!inUseAdvice && <Text color="textMuted">{inUseAdvice}</Text>}
+			</Sheet>
+		</>
 	)
 }

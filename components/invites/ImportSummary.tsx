@@ -8,6 +8,7 @@ import { Notice } from "../ui/Notice"
 import { SectionHeader } from "../ui/SectionHeader"
 import { Column, Row } from "../ui/Stack"
 import { Text } from "../ui/Text"
+import { countChanges } from "./importOutcomes"
 
 const COLLAPSED_CLASS_COUNT = 8
 
@@ -42,6 +43,7 @@ export function ImportSummary({ preview }: { preview: Schemas["ImportResult"] })
 	return (
 		<Card>
 			<SectionHeader title={formatCount(rows.length, "row")} detail="Nothing is saved yet" />
+			{countChanges(preview) === 0 && <Notice message="This list adds nobody new." />}
 			{counts.error > 0 && (
 				<Notice
 					accent="red"

@@ -1,18 +1,14 @@
-import { useAnnouncement } from "../../hooks/useAnnouncement"
 import type { Schemas } from "../../types/records"
 import { Notice } from "../ui/Notice"
 import { MailFailureCard } from "./MailFailureCard"
 
-const SENT_MESSAGE = "Sent by e-mail."
-
 export function MailStatusNotice({ invite }: { invite: Schemas["InviteDetails"] }) {
 	const { mailStatus, isEmailGenerated } = invite
-	useAnnouncement(mailStatus === "sent" ? SENT_MESSAGE : undefined)
 	switch (mailStatus) {
 		case "failed":
 			return <MailFailureCard message="The e-mail could not be sent. The code still works." />
 		case "sent":
-			return <Notice accent="green" icon="mail" message={SENT_MESSAGE} />
+			return <Notice accent="green" icon="mail" message="Sent by e-mail." isAnnounced />
 		case "pending":
 			return <Notice icon="mail" message="Sending the e-mail…" />
 		case "not_sent":

@@ -17,3 +17,8 @@ export const OUTCOME_BADGES: Record<
 	enroll: { label: "Add to class", accent: "sky", icon: "person-add" },
 	unchanged: { label: "No change", accent: "neutral", icon: "checkmark" },
 }
+
+/** The number of people that an import invites or adds to a class. */
+export function countChanges({ counts }: Schemas["ImportResult"]): number {
+	return counts.invite + counts.enroll
+}

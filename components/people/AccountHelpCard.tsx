@@ -5,6 +5,7 @@ import { useConfirm } from "../../hooks/useOverlays"
 import { usePeopleAction } from "../../hooks/usePeopleAction"
 import { useServerAction } from "../../hooks/useServerAction"
 import { useSession } from "../../hooks/useSession"
+import { useTheme } from "../../hooks/useTheme"
 import { buildUrl } from "../../services/api/client"
 import type { Profile } from "../../types/records"
 import { ResetCodeSheet } from "../safety/ResetCodeSheet"
@@ -16,6 +17,7 @@ import { ListRow } from "../ui/ListRow"
 export function AccountHelpCard({ user }: { user: Profile }) {
 	const { api } = useSession()
 	const { documents } = useServices()
+	const { colors } = useTheme()
 	const confirm = useConfirm()
 	const { runPeopleAction } = usePeopleAction()
 	const { isRunning: isExporting, runAction } = useServerAction()
@@ -62,7 +64,11 @@ export function AccountHelpCard({ user }: { user: Profile }) {
 				title="Export their data"
 				subtitle={user.role === "student" ? "A ZIP file for a guardian" : "A ZIP file"}
 				leading={<IconTile icon="download" accent="green" />}
-				trailing={isExporting ? <ActivityIndicator aria-label="Exporting" /> : undefined}
+				trailing={
+					isExporting ? (
+						<ActivityIndicator color={colors.primary} aria-label="Exporting" />
+					) : undefined
+				}
 				disabled={isExporting}
 				onPress={exportData}
 			/>

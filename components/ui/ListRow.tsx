@@ -9,6 +9,8 @@ import { WrappingRow } from "./WrappingRow"
 export interface ListRowProps extends Omit<TouchableProps, "children"> {
 	title: string
 	subtitle?: string
+	/** One line that is truncated rather than broken mid-word, such as an e-mail address. */
+	detail?: string
 	titleColor?: ColorName
 	leading?: ReactNode
 	/** Sits beside the text, or below it where the row is too narrow. */
@@ -20,6 +22,7 @@ export interface ListRowProps extends Omit<TouchableProps, "children"> {
 export function ListRow({
 	title,
 	subtitle,
+	detail,
 	titleColor,
 	leading,
 	badge,
@@ -40,6 +43,11 @@ export function ListRow({
 				{!!subtitle && (
 					<Text variant="small" color="textMuted" numberOfLines={3 * lineFactor}>
 						{subtitle}
+					</Text>
+				)}
+				{!!detail && (
+					<Text variant="small" color="textMuted" numberOfLines={1}>
+						{detail}
 					</Text>
 				)}
 			</WrappingRow>

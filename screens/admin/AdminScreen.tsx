@@ -6,59 +6,66 @@ import { TabScreen } from "../../components/layout/TabScreen"
 import { Card } from "../../components/ui/Card"
 import { IconTile } from "../../components/ui/IconTile"
 import { ListRow } from "../../components/ui/ListRow"
-import { QueryContent } from "../../components/ui/QueryContent"
+import { Patch } from "../../components/ui/Patch"
 import { ScrollContent } from "../../components/ui/ScrollContent"
 import { formatCount } from "../../helpers/text"
 import { useApiQuery } from "../../hooks/useApiQuery"
 import { useRefreshControl } from "../../hooks/useRefreshControl"
 
+/** Every area opens without the summary, which only adds counts and the checklist. */
 export function AdminScreen() {
 	const navigation = useNavigation()
-	const query = useApiQuery("/school/summary", {})
-	const { refresh } = query
+	const { data: summary, error, refresh } = useApiQuery("/school/summary", {})
 	const refreshControl = useRefreshControl(refresh)
 	useFocusEffect(useCallback(() => void refresh(), [refresh]))
 
 	return (
 		<TabScreen title="Admin" subtitle="Whole school">
-			<QueryContent query={query} skeleton="cards">
-				{(summary) => (
-					<ScrollContent refreshControl={refreshControl}>
-						{summary.erasureRequestCount > 0 && (
-							<Card accent="amber">
-								<ListRow
-									title={formatCount(summary.erasureRequestCount, "erasure request")}
-									subtitle="Waiting for you to confirm"
-									leading={<IconTile icon="hourglass" accent="amber" />}
-									onPress={() => navigation.navigate("UserList", { filter: "erasure" })}
-								/>
-							</Card>
-						)}
-						<SetupChecklist summary={summary} />
-						<AreaTiles summary={summary} />
-						<Card>
-							<ListRow
-								title="Import a class list"
-								subtitle="One class or the whole school"
-								leading={<IconTile icon="document-text" accent="green" />}
-								onPress={() => navigation.navigate("RosterImport", {})}
-							/>
-							<ListRow
-								title="Invites"
-								subtitle="Who has not joined yet"
-								leading={<IconTile icon="ticket" accent="amber" />}
-								onPress={() => navigation.navigate("InviteList", {})}
-							/>
-							<ListRow
-								title="Audit log"
-								subtitle="What staff have done"
-								leading={<IconTile icon="receipt" accent="neutral" />}
-								onPress={() => navigation.navigate("AuditLog")}
-							/>
-						</Card>
-					</ScrollContent>
+			<ScrollContent refreshControl={refreshControl}>
+				{!summary && !!error && (
+					<Card accent="amber">
+						<ListRow
+							title="The counts didn’t load"
+							subtitle="Tap to try again"
+							leading={<Patch icon="refresh" accent="amber" size={44} />}
+							trailing={null}
+							onPress={refresh}
+						/>
+					</Card>
 				)}
-			</QueryContent>
+				{!!summary?.erasureRequestCount && (
+					<Card accent="amber">
+						<ListRow
+							title={formatCount(summary.erasureRequestCount, "erasure request")}
+							subtitle="Waiting for you to confirm"
+							leading={<Patch icon="hourglass" accent="amber" size={44} />}
+							onPress={() => navigation.navigate("UserList", { filter: "erasure" })}
+						/>
+					</Card>
+				)}
+				{summary && <SetupChecklist summary={summary} />}
+				<AreaTiles summary={summary} />
+				<Card>
+					<ListRow
+						title="Import a class list"
+						subtitle="One class or the whole school"
+						leading={<IconTile icon="document-text" accent="green" />}
+						onPress={() => navigation.navigate("RosterImport", {})}
+					/>
+					<ListRow
+						title="Invites"
+						subtitle="Who has not joined yet"
+						leading={<IconTile icon="ticket" accent="amber" />}
+						onPress={() => navigation.navigate("InviteList", {})}
+					/>
+					<ListRow
+						title="Audit log"
+						subtitle="What staff have done"
+						leading={<IconTile icon="receipt" accent="neutral" />}
+						onPress={() => navigation.navigate("AuditLog")}
+					/>
+				</Card>
+			</ScrollContent>
 		</TabScreen>
 	)
 }

@@ -85,8 +85,7 @@ test("deleting a sent mission is refused with the reason", async () => {
 test("a value's missions can be reordered", async () => {
 	const { valueId } = addMission(environment.state, { title: "Greet" })
 	addMission(environment.state, { title: "Listen" })
-	await openAdminForm(environment, "Missions", "Reorder")
-	await pressButton(/2 missions$/)
+	await openAdminForm(environment, "Missions", "Reorder Kindness missions")
 
 	await pressButton("Move Listen up")
 	await pressButton("Save order")

@@ -4,11 +4,11 @@ import { JOURNEY_URLS } from "../../../helpers/content"
 import { orderSchema } from "../../../helpers/contentSchemas"
 import type { AccentName } from "../../../helpers/theme"
 import { useAdminForm } from "../../../hooks/useAdminForm"
+import { useIsCompactLayout } from "../../../hooks/useIsCompactLayout"
 import { useSession } from "../../../hooks/useSession"
 import { isRefusal } from "../../../services/api/errors"
-import type { IconName } from "../../ui/Icon"
+import { Badge } from "../../ui/Badge"
 import { IconButton } from "../../ui/IconButton"
-import { IconTile } from "../../ui/IconTile"
 import { Notice } from "../../ui/Notice"
 import { AdminFormScreen } from "../AdminFormScreen"
 import { AdminRow } from "../AdminRow"
@@ -16,7 +16,6 @@ import { AdminRow } from "../AdminRow"
 interface OrderedItem {
 	id: string
 	title: string
-	icon: IconName
 	accent: AccentName
 }
 
@@ -36,6 +35,7 @@ function sortByIds(items: OrderedItem[], ids: string[]): OrderedItem[] {
 
 export function OrderForm({ title, items, onSave }: OrderFormProps) {
 	const { invalidate } = useSession()
+	const isCompact = useIsCompactLayout()
 	const form = useAdminForm({
 		schema: orderSchema,
 		defaultValues: { ids: items.map(({ id }) => id) },
@@ -67,7 +67,7 @@ export function OrderForm({ title, items, onSave }: OrderFormProps) {
 				<AdminRow
 					key={item.id}
 					title={item.title}
-					leading={<IconTile icon={item.icon} accent={item.accent} size={36} />}
+					leading={!isCompact && <Badge label={String(index + 1)} accent={item.accent} isLarge />}
 					controls={
 						<>
 							<IconButton

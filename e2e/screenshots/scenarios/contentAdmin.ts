@@ -1,4 +1,4 @@
-import { openFromTab } from "../actions"
+import { fillField, openFromTab, pressButtons } from "../actions"
 import type { Scenario } from "../scenario"
 
 const LIST_STATES: Scenario["states"] = ["loading", "empty", "error", "long"]
@@ -19,6 +19,20 @@ const scenarios: Scenario[] = [
 		name: "admin-value-delete-dialog",
 		open: openFromTab("Admin", "Values", "Kindness", "Delete value"),
 	},
+	{
+		name: "admin-value-in-use",
+		open: openFromTab("Admin", "Values", "Kindness", "Delete value", /^Delete$/),
+	},
+	{
+		name: "admin-value-saved-offline",
+		async open(page) {
+			await openFromTab("Admin", "Values", "New value")(page)
+			await fillField(page, "Name", "Patience")
+			await page.context().setOffline(true)
+			await pressButtons(page, "Save")
+			await page.getByRole("alert").last().waitFor()
+		},
+	},
 	{ name: "admin-value-order", open: openFromTab("Admin", "Values", "Reorder") },
 	{
 		name: "admin-missions",
@@ -32,17 +46,10 @@ const scenarios: Scenario[] = [
 		name: "admin-mission-value-sheet",
 		open: openFromTab("Admin", "Missions", "Help out", "Value:"),
 	},
-	{ name: "admin-mission-order-sheet", open: openFromTab("Admin", "Missions", "Reorder") },
 	{
 		name: "admin-mission-order",
 		states: ["long"],
-		async open(page) {
-			await openFromTab("Admin", "Missions", "Reorder")(page)
-			await page
-				.getByRole("dialog")
-				.getByRole("button", { name: /^Kindness/ })
-				.click()
-		},
+		open: openFromTab("Admin", "Missions", "Reorder Kindness"),
 	},
 	{
 		name: "admin-patches",
@@ -51,6 +58,13 @@ const scenarios: Scenario[] = [
 		open: openFromTab("Admin", "Patches"),
 	},
 	{ name: "admin-patch-form", open: openFromTab("Admin", "Patches", "Kind Heart") },
+	{
+		name: "admin-patch-unreachable",
+		async open(page) {
+			await openFromTab("Admin", "Patches", "Kind Heart")(page)
+			await fillField(page, "Approved missions needed", "9")
+		},
+	},
 ]
 
 export const contentAdminScenarios = scenarios.map((scenario): Scenario => ({

@@ -1,6 +1,7 @@
 import type { Scenario } from "../scenario"
 import { contentAdminScenarios } from "./contentAdmin"
 import { districtScenarios } from "./district"
+import { inviteAdminScenarios } from "./inviteAdmin"
 import { lessonAdminScenarios } from "./lessonAdmin"
 import { missionScenarios } from "./missions"
 import { muralScenarios } from "./mural"
@@ -24,4 +25,5 @@ export const SCENARIOS: Scenario[] = [
 	...lessonAdminScenarios,
 	...peopleAdminScenarios,
 	...districtScenarios,
+	...inviteAdminScenarios,
 ].sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)))

@@ -1,48 +1,25 @@
 import { useState } from "react"
-import { AdminRow } from "../../../components/admin/AdminRow"
+import { GroupedList } from "../../../components/admin/GroupedList"
 import { DetailScreen } from "../../../components/layout/DetailScreen"
-import { ArchiveCard } from "../../../components/people/ArchiveCard"
+import { ClassOverview } from "../../../components/people/ClassOverview"
 import { MemberSheet } from "../../../components/people/MemberSheet"
-import { NotJoinedCard } from "../../../components/people/NotJoinedCard"
 import { ActionSheet } from "../../../components/ui/ActionSheet"
 import { Avatar } from "../../../components/ui/Avatar"
 import { Button } from "../../../components/ui/Button"
 import { Icon } from "../../../components/ui/Icon"
 import { IconButton } from "../../../components/ui/IconButton"
-import { List } from "../../../components/ui/List"
-import { Notice } from "../../../components/ui/Notice"
+import { ListRow } from "../../../components/ui/ListRow"
 import { QueryContent } from "../../../components/ui/QueryContent"
-import { SectionHeader } from "../../../components/ui/SectionHeader"
-import { Column } from "../../../components/ui/Stack"
-import { describeClassSize } from "../../../helpers/people"
-import { formatClassName, ROLE_LABELS } from "../../../helpers/text"
-import { useClass } from "../../../hooks/useActiveClass"
+import { RoleBadge } from "../../../components/ui/RoleBadge"
 import { useApiQuery } from "../../../hooks/useApiQuery"
 import { useSession } from "../../../hooks/useSession"
 import type { ScreenProps } from "../../../types/navigation"
-import type { Person, Schemas } from "../../../types/records"
-
-function ClassOverview({ schoolClass }: { schoolClass: Schemas["ClassDetail"] }) {
-	const { archived, members, teacherCount } = schoolClass
-	return (
-		<Column gap="sm">
-			{archived && <ArchiveCard schoolClass={schoolClass} />}
-			{!archived && members.length > 0 && teacherCount === 0 && (
-				<Notice accent="amber" message="Add a teacher to send and review missions." />
-			)}
-			<NotJoinedCard schoolClass={schoolClass} />
-			{members.length > 0 && (
-				<SectionHeader title="Members" detail={describeClassSize(schoolClass)} />
-			)}
-		</Column>
-	)
-}
+import type { Person } from "../../../types/records"
 
 export function ClassDetailScreen({ navigation, route }: ScreenProps<"ClassDetail">) {
 	const { classId } = route.params
 	const { invalidate } = useSession()
 	const query = useApiQuery("/classes/{class_id}", { path: { class_id: classId } })
-	const listedClass = useClass(classId)
 	const [selectedMember, setSelectedMember] = useState<Person>()
 	const [isAddSheetOpen, setIsAddSheetOpen] = useState(false)
 	const isWritable = query.data?.archived === false
@@ -54,7 +31,7 @@ export function ClassDetailScreen({ navigation, route }: ScreenProps<"ClassDetai
 
 	return (
 		<DetailScreen
-			title={listedClass ? formatClassName(listedClass) : "Class"}
+			title="Class"
 			headerRight={
 				query.data && (
 					<IconButton
@@ -74,7 +51,7 @@ export function ClassDetailScreen({ navigation, route }: ScreenProps<"ClassDetai
 			<QueryContent query={query} skeleton="rows">
 				{(schoolClass) => (
 					<>
-						<List
+						<GroupedList
 							query={{ refresh: () => invalidate("/classes", "/invites") }}
 							data={schoolClass.members}
 							keyExtractor={({ id }) => id}
@@ -86,12 +63,16 @@ export function ClassDetailScreen({ navigation, route }: ScreenProps<"ClassDetai
 								message: "People show up here when they use their invite code.",
 							}}
 							renderItem={({ item: member }) => (
-								<AdminRow
+								<ListRow
 									title={member.name}
-									subtitle={ROLE_LABELS[member.role]}
+									badge={member.role !== "student" && <RoleBadge userRole={member.role} />}
 									leading={<Avatar person={member} />}
 									trailing={
-										isWritable ? <Icon name="ellipsis-horizontal" color="textMuted" /> : undefined
+										<Icon
+											name={isWritable ? "ellipsis-horizontal" : "chevron-forward"}
+											size={20}
+											color="textMuted"
+										/>
 									}
 									onPress={() => handleMemberPress(member)}
 								/>

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native"
 import { object } from "yup"
 import { AdminFormScreen } from "../../../components/admin/AdminFormScreen"
+import { FormCard } from "../../../components/admin/FormCard"
 import { FormLoader } from "../../../components/admin/FormLoader"
 import { ArchiveCard } from "../../../components/people/ArchiveCard"
-import { Card } from "../../../components/ui/Card"
 import { FormTextField } from "../../../components/ui/FormTextField"
 import { PEOPLE_URLS } from "../../../helpers/people"
 import { createTextSchema, MAX_LENGTHS } from "../../../helpers/validation"
@@ -42,11 +42,12 @@ function ClassForm({ schoolClass }: { schoolClass?: Schemas["ClassDetail"] }) {
 			deletion={
 				path && {
 					noun: "class",
+					inUseAdvice: "You can archive it instead.",
 					onDelete: () => api.request("delete", "/classes/{class_id}", { path }),
 				}
 			}
 		>
-			<Card>
+			<FormCard>
 				<FormTextField
 					control={form.control}
 					name="name"
@@ -69,7 +70,7 @@ function ClassForm({ schoolClass }: { schoolClass?: Schemas["ClassDetail"] }) {
 					returnKeyType="done"
 					onSubmitEditing={form.submit}
 				/>
-			</Card>
+			</FormCard>
 			{schoolClass && <ArchiveCard schoolClass={schoolClass} />}
 		</AdminFormScreen>
 	)

@@ -1,18 +1,11 @@
-import { useState } from "react"
-import { AdminListScreen } from "../../../components/admin/AdminListScreen"
-import { AdminRow } from "../../../components/admin/AdminRow"
-import { Avatar } from "../../../components/ui/Avatar"
+import { UserSearchScreen } from "../../../components/people/UserSearchScreen"
 import { Badge } from "../../../components/ui/Badge"
 import { Button } from "../../../components/ui/Button"
-import { FilterChips } from "../../../components/ui/FilterChips"
-import { describeUser, ROLE_FILTERS } from "../../../helpers/people"
-import { useClass } from "../../../hooks/useActiveClass"
-import { useApiQuery, usePagedQuery } from "../../../hooks/useApiQuery"
-import { useDebouncedValue } from "../../../hooks/useDebouncedValue"
+import { useApiQuery } from "../../../hooks/useApiQuery"
 import { usePeopleAction } from "../../../hooks/usePeopleAction"
 import { useSession } from "../../../hooks/useSession"
 import type { ScreenProps } from "../../../types/navigation"
-import type { Person, Role } from "../../../types/records"
+import type { Person, Schemas } from "../../../types/records"
 
 function AddMemberButton({ classId, user }: { classId: string; user: Person }) {
 	const { api } = useSession()
@@ -37,41 +30,25 @@ function AddMemberButton({ classId, user }: { classId: string; user: Person }) {
 
 export function MemberPickerScreen({ navigation, route }: ScreenProps<"MemberPicker">) {
 	const { classId } = route.params
-	const [search, setSearch] = useState("")
-	const [role, setRole] = useState<Role>()
-	const query = usePagedQuery(
-		"/users",
-		{ query: { search: useDebouncedValue(search.trim()), role } },
-		{ keepPreviousData: true },
-	)
-	const members = useApiQuery("/classes/{class_id}", { path: { class_id: classId } }).data?.members
+	const schoolClass = useApiQuery("/classes/{class_id}", { path: { class_id: classId } }).data
+
+	function getRowProps(user: Schemas["UserSummary"]) {
+		if (user.deactivatedAt) return { badge: <Badge label="Deactivated" /> }
+		if (schoolClass?.members.some(({ id }) => id === user.id)) {
+			return { badge: <Badge label="In class" icon="checkmark" accent="green" /> }
+		}
+		// The key resets the button's state when the list recycles its row.
+		return { trailing: <AddMemberButton key={user.id} classId={classId} user={user} /> }
+	}
+
 	return (
-		<AdminListScreen
-			title={`Add to ${useClass(classId)?.name ?? "class"}`}
-			search={{ label: "Search by name or e-mail", value: search, onChange: setSearch }}
-			filters={<FilterChips options={ROLE_FILTERS} selectedId={role} onSelect={setRole} />}
-			filterId={role}
-			query={query}
-			items={query.data?.filter(({ deactivatedAt }) => !deactivatedAt)}
-			empty={{ icon: "people", accent: "violet", title: "Nobody has joined yet" }}
+		<UserSearchScreen
+			title={`Add to ${schoolClass?.name ?? "class"}`}
 			createAction={{
-				label: "Invite someone new",
+				label: "Invite someone",
 				onPress: () => navigation.replace("InviteForm", { classId }),
 			}}
-			renderItem={(user) => (
-				<AdminRow
-					title={user.name}
-					subtitle={describeUser(user)}
-					leading={<Avatar person={user} />}
-					badge={
-						members?.some(({ id }) => id === user.id) ? (
-							<Badge label="In class" icon="checkmark" accent="green" />
-						) : (
-							<AddMemberButton key={user.id} classId={classId} user={user} />
-						)
-					}
-				/>
-			)}
+			getRowProps={getRowProps}
 		/>
 	)
 }

@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native"
 import { InviteCard } from "../../../components/invites/InviteCard"
 import { MailStatusNotice } from "../../../components/invites/MailStatusNotice"
 import { DetailScreen } from "../../../components/layout/DetailScreen"
@@ -99,13 +100,13 @@ export function InviteDetailScreen({ navigation, route }: ScreenProps<"InviteDet
 						<InviteCard invite={invite} />
 						{state === "open" && <MailStatusNotice invite={invite} />}
 						{(state === "open" || state === "expired") && (
-							<Row gap="sm">
+							<Row wrap gap="sm">
 								{state === "open" && (
 									<Button
 										label="Renew"
 										icon="refresh"
 										variant="surface"
-										fill
+										style={styles.action}
 										disabled={isRunning}
 										onPress={renewInvite}
 									/>
@@ -114,7 +115,7 @@ export function InviteDetailScreen({ navigation, route }: ScreenProps<"InviteDet
 									label="Revoke"
 									icon="close-circle-outline"
 									variant="danger"
-									fill
+									style={styles.action}
 									disabled={isRunning}
 									onPress={revokeInvite}
 								/>
@@ -126,3 +127,5 @@ export function InviteDetailScreen({ navigation, route }: ScreenProps<"InviteDet
 		</DetailScreen>
 	)
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } })

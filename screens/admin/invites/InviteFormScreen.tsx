@@ -2,11 +2,14 @@ import { useController } from "react-hook-form"
 import { object, string } from "yup"
 import { AdminFormScreen } from "../../../components/admin/AdminFormScreen"
 import { ClassSelectField } from "../../../components/admin/ClassSelectField"
+import { FormCard } from "../../../components/admin/FormCard"
+import { EMAIL_INPUT_PROPS, NAME_INPUT_PROPS } from "../../../components/people/inputProps"
 import { Button } from "../../../components/ui/Button"
-import { Card } from "../../../components/ui/Card"
+import { FieldLabel } from "../../../components/ui/FieldLabel"
 import { FieldMessage } from "../../../components/ui/FieldMessage"
 import { FormTextField } from "../../../components/ui/FormTextField"
 import { SegmentedControl } from "../../../components/ui/SegmentedControl"
+import { Column } from "../../../components/ui/Stack"
 import { getInviteeName } from "../../../helpers/invites"
 import { emailSchema, PEOPLE_URLS, ROLE_OPTIONS, roleSchema } from "../../../helpers/people"
 import { createTextSchema, MAX_LENGTHS } from "../../../helpers/validation"
@@ -87,31 +90,20 @@ export function InviteFormScreen({ navigation, route }: ScreenProps<"InviteForm"
 				onChange={handleRoleChange}
 			/>
 			<FieldMessage error={role.fieldState.error?.message} />
-			<Card>
+			<FormCard>
 				<FormTextField
 					control={control}
 					name="name"
-					label="Name"
-					characterLimit={MAX_LENGTHS.name}
-					autoCapitalize="words"
-					autoComplete="off"
-					autoCorrect={false}
-					returnKeyType="next"
-					submitBehavior="submit"
+					{...NAME_INPUT_PROPS}
 					onSubmitEditing={() => form.setFocus("email")}
 				/>
 				<FormTextField
 					control={control}
 					name="email"
-					label="E-mail"
+					{...EMAIL_INPUT_PROPS}
 					hint={isStudent ? "No e-mail? Leave it empty to get a sign-in address." : undefined}
 					// An address makes the name optional.
 					onChange={() => form.clearErrors("name")}
-					inputMode="email"
-					autoCapitalize="none"
-					autoComplete="off"
-					autoCorrect={false}
-					returnKeyType="done"
 				/>
 				{hasActiveClass ? (
 					<ClassSelectField
@@ -122,7 +114,8 @@ export function InviteFormScreen({ navigation, route }: ScreenProps<"InviteForm"
 						error={classId.fieldState.error?.message}
 					/>
 				) : (
-					<>
+					<Column>
+						<FieldLabel label="Class" />
 						<Button
 							label="Create a class"
 							variant="tonal"
@@ -132,9 +125,9 @@ export function InviteFormScreen({ navigation, route }: ScreenProps<"InviteForm"
 							error={classId.fieldState.error?.message}
 							hint="Students need a class to join."
 						/>
-					</>
+					</Column>
 				)}
-			</Card>
+			</FormCard>
 		</AdminFormScreen>
 	)
 }

@@ -1,12 +1,13 @@
 import { useState } from "react"
 import { AdminListScreen } from "../../../components/admin/AdminListScreen"
-import { AdminRow } from "../../../components/admin/AdminRow"
+import { HeaderButton } from "../../../components/admin/HeaderButton"
 import { InviteStatusBadge } from "../../../components/invites/InviteStatusBadge"
 import { MailFailureCard } from "../../../components/invites/MailFailureCard"
 import { Avatar } from "../../../components/ui/Avatar"
-import { Button } from "../../../components/ui/Button"
 import { Chip, ChipRow } from "../../../components/ui/Chip"
-import { describeInvite, getInviteeName, hasFailedMail } from "../../../helpers/invites"
+import { ListRow } from "../../../components/ui/ListRow"
+import { getInviteeName, hasFailedMail } from "../../../helpers/invites"
+import { describeMemberships } from "../../../helpers/people"
 import { useClass } from "../../../hooks/useActiveClass"
 import { usePagedQuery } from "../../../hooks/useApiQuery"
 import { useDebouncedValue } from "../../../hooks/useDebouncedValue"
@@ -35,11 +36,9 @@ export function InviteListScreen({ navigation, route }: ScreenProps<"InviteList"
 			title={schoolClass ? `Invites to ${schoolClass.name}` : "Invites"}
 			headerRight={
 				isWritable && (
-					<Button
+					<HeaderButton
 						label="Import"
 						icon="document-text"
-						variant="tonal"
-						isCompact
 						onPress={() => navigation.navigate("RosterImport", { classId })}
 					/>
 				)
@@ -60,6 +59,7 @@ export function InviteListScreen({ navigation, route }: ScreenProps<"InviteList"
 			filterId={filter.status}
 			query={query}
 			items={query.data}
+			isGrouped
 			listHeader={
 				query.data?.some(hasFailedMail) ? (
 					<MailFailureCard message="Some e-mails could not be sent. The codes still work." />
@@ -69,7 +69,10 @@ export function InviteListScreen({ navigation, route }: ScreenProps<"InviteList"
 				icon: "ticket",
 				accent: "amber",
 				title: filter.emptyTitle,
-				message: isWritable ? "Invite one person, or import a whole list." : undefined,
+				message:
+					isWritable && filter.status === "not_joined"
+						? "Invite one person, or import a whole list."
+						: undefined,
 			}}
 			createAction={
 				isWritable
@@ -80,9 +83,10 @@ export function InviteListScreen({ navigation, route }: ScreenProps<"InviteList"
 					: undefined
 			}
 			renderItem={(invite) => (
-				<AdminRow
+				<ListRow
 					title={getInviteeName(invite)}
-					subtitle={describeInvite(invite)}
+					subtitle={describeMemberships(invite.role, [invite.className])}
+					detail={invite.name ? invite.email : undefined}
 					leading={<Avatar person={{ name: getInviteeName(invite) }} />}
 					badge={<InviteStatusBadge invite={invite} />}
 					onPress={() => navigation.navigate("InviteDetail", { inviteId: invite.id })}

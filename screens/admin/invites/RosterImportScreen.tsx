@@ -3,15 +3,15 @@ import { useController } from "react-hook-form"
 import { StyleSheet } from "react-native"
 import { object, string } from "yup"
 import { ClassSelectField } from "../../../components/admin/ClassSelectField"
-import { PatchHeading } from "../../../components/invites/PatchHeading"
+import { FormCard } from "../../../components/admin/FormCard"
+import { RosterExample } from "../../../components/invites/RosterExample"
 import { DetailScreen } from "../../../components/layout/DetailScreen"
 import { Button } from "../../../components/ui/Button"
-import { Card } from "../../../components/ui/Card"
 import { FormTextField } from "../../../components/ui/FormTextField"
 import { ErrorNotice, Notice } from "../../../components/ui/Notice"
 import { ScrollContent } from "../../../components/ui/ScrollContent"
 import { SegmentedControl } from "../../../components/ui/SegmentedControl"
-import { spacing, typography } from "../../../helpers/theme"
+import { typography } from "../../../helpers/theme"
 import { createTextSchema, MAX_LENGTHS } from "../../../helpers/validation"
 import { useServices } from "../../../hooks/useAppRuntime"
 import { useDiscardGuard } from "../../../hooks/useDiscardGuard"
@@ -102,31 +102,26 @@ export function RosterImportScreen({ navigation, route }: ScreenProps<"RosterImp
 					onChange={sourceType.onChange}
 				/>
 				{isPasting ? (
-					<Card>
+					<FormCard>
 						<FormTextField
 							control={control}
 							name="text"
 							label="Rows from your spreadsheet"
 							hint="One person on each line. Columns: name, e-mail, role, class."
 							multiline
-							numberOfLines={8}
+							placeholder={"Ana Lima\nBen Cole"}
 							autoCapitalize="none"
 							autoCorrect={false}
 							contentStyle={styles.pastedText}
 						/>
-					</Card>
+					</FormCard>
 				) : (
-					<PatchHeading
-						icon="document-text"
-						accent="green"
-						title="A CSV or Excel file"
-						message="Names are enough for one class. A class column loads the whole school. Google, Microsoft, Moodle, Clever and OneRoster exports work too."
-					/>
+					<RosterExample />
 				)}
-				<Card>
+				<FormCard>
 					<ClassSelectField
-						label="Class"
-						emptyLabel="As named in the list"
+						label="Class for rows without one"
+						emptyLabel="No class"
 						value={classId.value}
 						onChange={classId.onChange}
 					/>
@@ -134,10 +129,11 @@ export function RosterImportScreen({ navigation, route }: ScreenProps<"RosterImp
 						control={control}
 						name="term"
 						label="Term for new classes (optional)"
-
+						autoCapitalize="words"
+						returnKeyType="done"
 						characterLimit={MAX_LENGTHS.name}
 					/>
-				</Card>
+				</FormCard>
 				<Notice icon="eye" message="You will see a preview before anything is saved." />
 			</ScrollContent>
 		</DetailScreen>
@@ -145,5 +141,5 @@ export function RosterImportScreen({ navigation, route }: ScreenProps<"RosterImp
 }
 
 const styles = StyleSheet.create({
-	pastedText: { maxHeight: 220, marginVertical: spacing.xs, fontSize: typography.small.fontSize },
+	pastedText: { minHeight: 160, maxHeight: 220, fontSize: typography.small.fontSize },
 })

@@ -1,7 +1,9 @@
 import { useMemo, useState } from "react"
-import { ImportRowCard } from "../../../components/invites/ImportRowCard"
+import { GroupedList } from "../../../components/admin/GroupedList"
+import { ImportRow } from "../../../components/invites/ImportRow"
 import { ImportSummary } from "../../../components/invites/ImportSummary"
 import {
+	countChanges,
 	OUTCOME_BADGES,
 	OUTCOME_ORDER,
 	type ImportOutcome,
@@ -10,7 +12,6 @@ import { DetailScreen } from "../../../components/layout/DetailScreen"
 import { Toolbar } from "../../../components/layout/TabScreen"
 import { Button } from "../../../components/ui/Button"
 import { Chip, ChipRow } from "../../../components/ui/Chip"
-import { List } from "../../../components/ui/List"
 import { formatCount, formatNumber } from "../../../helpers/text"
 import { useServices } from "../../../hooks/useAppRuntime"
 import { useServerAction } from "../../../hooks/useServerAction"
@@ -24,7 +25,7 @@ export function RosterPreviewScreen({ navigation, route }: ScreenProps<"RosterPr
 	const { files } = useServices()
 	const { isRunning, runAction } = useServerAction()
 	const [outcomeFilter, setOutcomeFilter] = useState<ImportOutcome>()
-	const changeCount = preview.counts.invite + preview.counts.enroll
+	const changeCount = countChanges(preview)
 	const rows = useMemo(
 		() =>
 			(outcomeFilter ? [outcomeFilter] : OUTCOME_ORDER).flatMap((outcome) =>
@@ -50,16 +51,15 @@ export function RosterPreviewScreen({ navigation, route }: ScreenProps<"RosterPr
 		<DetailScreen
 			title="Check the list"
 			footer={
-				<Button
-					label={
-						changeCount
-							? `Import ${formatCount(changeCount, "person", "people")}`
-							: "Nothing to import"
-					}
-					disabled={changeCount === 0}
-					isLoading={isRunning}
-					onPress={() => runAction(confirmImport)}
-				/>
+				changeCount > 0 ? (
+					<Button
+						label={`Import ${formatCount(changeCount, "person", "people")}`}
+						isLoading={isRunning}
+						onPress={() => runAction(confirmImport)}
+					/>
+				) : (
+					<Button label="Change the list" onPress={navigation.goBack} />
+				)
 			}
 		>
 			<Toolbar>
@@ -80,7 +80,7 @@ export function RosterPreviewScreen({ navigation, route }: ScreenProps<"RosterPr
 					))}
 				</ChipRow>
 			</Toolbar>
-			<List
+			<GroupedList
 				key={outcomeFilter}
 				query={{ refresh: () => runAction(refreshPreview) }}
 				data={rows}
@@ -88,7 +88,7 @@ export function RosterPreviewScreen({ navigation, route }: ScreenProps<"RosterPr
 				tabIndex={0}
 				header={outcomeFilter ? undefined : <ImportSummary preview={preview} />}
 				empty={{ icon: "document-text", title: "No rows here" }}
-				renderItem={({ item }) => <ImportRowCard row={item} />}
+				renderItem={({ item }) => <ImportRow row={item} />}
 			/>
 		</DetailScreen>
 	)

@@ -1,9 +1,9 @@
+import { GroupedList } from "../../../components/admin/GroupedList"
 import { PatchHeading } from "../../../components/invites/PatchHeading"
 import { PrintCardsButton } from "../../../components/invites/PrintCardsButton"
 import { DetailScreen } from "../../../components/layout/DetailScreen"
 import { Button } from "../../../components/ui/Button"
-import { Card } from "../../../components/ui/Card"
-import { List } from "../../../components/ui/List"
+import { IconTile } from "../../../components/ui/IconTile"
 import { ListRow } from "../../../components/ui/ListRow"
 import { formatCount } from "../../../helpers/text"
 import { useAnnouncement } from "../../../hooks/useAnnouncement"
@@ -11,14 +11,15 @@ import { useSession } from "../../../hooks/useSession"
 import type { ScreenProps } from "../../../types/navigation"
 import type { Schemas } from "../../../types/records"
 
-function describeImport({ invite, enroll, error }: Schemas["OutcomeCounts"]): string {
+function describeImport({ invite, enroll, error, skip }: Schemas["OutcomeCounts"]): string {
 	return [
 		`${formatCount(invite, "invite")} created.`,
 		enroll > 0 && `${formatCount(enroll, "person", "people")} added to a class.`,
+		skip > 0 && `${formatCount(skip, "row")} skipped.`,
 		error > 0 && `${formatCount(error, "row")} left out.`,
 	]
 		.filter(Boolean)
-		.join(" ")
+		.join("\n")
 }
 
 export function RosterResultScreen({ navigation, route }: ScreenProps<"RosterResult">) {
@@ -31,11 +32,11 @@ export function RosterResultScreen({ navigation, route }: ScreenProps<"RosterRes
 			title="Import finished"
 			footer={<Button label="Done" onPress={navigation.goBack} />}
 		>
-			<List
+			<GroupedList
 				query={{ refresh: () => invalidate("/classes") }}
 				data={classes}
 				header={
-					<PatchHeading icon="checkmark" accent="green" title="Your list is in" message={message} />
+					<PatchHeading icon="people" accent="green" title="Your list is in" message={message} />
 				}
 				empty={{
 					icon: "ticket",
@@ -44,15 +45,14 @@ export function RosterResultScreen({ navigation, route }: ScreenProps<"RosterRes
 					action: { label: "See the codes", onPress: () => navigation.replace("InviteList", {}) },
 				}}
 				renderItem={({ item: { id, name, isNew, inviteCount } }) => (
-					<Card>
-						<ListRow
-							title={name}
-							subtitle={`${inviteCount > 0 ? formatCount(inviteCount, "invite") : "No new invites"}${isNew ? " · New" : ""}`}
-							badge={
-								id && inviteCount > 0 && <PrintCardsButton key={id} classId={id} className={name} />
-							}
-						/>
-					</Card>
+					<ListRow
+						title={name}
+						subtitle={`${inviteCount > 0 ? formatCount(inviteCount, "invite") : "No new invites"}${isNew ? " · New" : ""}`}
+						leading={<IconTile icon="school" accent="sky" />}
+						badge={
+							id && inviteCount > 0 && <PrintCardsButton key={id} classId={id} className={name} />
+						}
+					/>
 				)}
 			/>
 		</DetailScreen>

@@ -7,7 +7,6 @@ import { Chip } from "../../../components/ui/Chip"
 import { FieldMessage } from "../../../components/ui/FieldMessage"
 import { FormTextField } from "../../../components/ui/FormTextField"
 import type { IconName } from "../../../components/ui/Icon"
-import { Notice } from "../../../components/ui/Notice"
 import { Column, Row } from "../../../components/ui/Stack"
 import { JOURNEY_URLS, toggleItem } from "../../../helpers/content"
 import { CONTENT_LIMITS, missionSchema } from "../../../helpers/contentSchemas"
@@ -80,9 +79,6 @@ function MissionForm({ mission, initialValueId }: MissionFormProps) {
 				}
 			}
 		>
-			{!!mission?.releaseCount && (
-				<Notice message="This mission was already sent. Changing its points also changes the totals of students who finished it." />
-			)}
 			<FormCard>
 				<ValueField control={control} name="valueId" />
 				<FormTextField
@@ -90,6 +86,9 @@ function MissionForm({ mission, initialValueId }: MissionFormProps) {
 					name="title"
 					label="Title"
 					characterLimit={MAX_LENGTHS.name}
+					returnKeyType="next"
+					submitBehavior="submit"
+					onSubmitEditing={() => form.setFocus("instructions")}
 				/>
 				<FormTextField
 					control={control}
@@ -102,8 +101,13 @@ function MissionForm({ mission, initialValueId }: MissionFormProps) {
 					control={control}
 					name="points"
 					label="Points"
-					hint="From 1 to 100"
+					hint={
+						mission?.releaseCount
+							? "From 1 to 100. A change also applies to students who already finished."
+							: "From 1 to 100"
+					}
 					inputMode="numeric"
+					returnKeyType="done"
 				/>
 			</FormCard>
 			<FormCard title="Proof" hint="Students send any one of these.">

@@ -1,13 +1,11 @@
 import { useState } from "react"
 import { AdminListScreen } from "../../../components/admin/AdminListScreen"
 import { AdminRow } from "../../../components/admin/AdminRow"
-import { ActionSheet } from "../../../components/ui/ActionSheet"
-import { Button } from "../../../components/ui/Button"
+import { MissionGroupHeader } from "../../../components/admin/journey/MissionGroupHeader"
 import { FilterChips } from "../../../components/ui/FilterChips"
-import { IconTile } from "../../../components/ui/IconTile"
 import { PointsBadge } from "../../../components/ui/PointsBadge"
 import { COUNT_LIMITS, formatLimitedCount } from "../../../helpers/counts"
-import { formatCount, matchesSearch } from "../../../helpers/text"
+import { matchesSearch } from "../../../helpers/text"
 import { useApiQuery } from "../../../hooks/useApiQuery"
 import type { ScreenProps } from "../../../types/navigation"
 
@@ -20,66 +18,45 @@ function describeReleases(releaseCount: number): string {
 export function MissionListScreen({ navigation }: ScreenProps<"MissionList">) {
 	const [search, setSearch] = useState("")
 	const [valueId, setValueId] = useState<string>()
-	const [isReorderSheetOpen, setIsReorderSheetOpen] = useState(false)
 	const query = useApiQuery("/missions", {})
 	const values = useApiQuery("/values", {}).data?.items ?? []
-	const reorderableValues = values.filter(({ missionCount }) => missionCount > 1)
 	const missions = query.data?.items.filter(
 		(mission) => (!valueId || mission.valueId === valueId) && matchesSearch(mission.title, search),
 	)
+	const isReorderable = (id: string) =>
+		values.some((value) => value.id === id && value.missionCount > 1)
 
 	return (
-		<>
-			<AdminListScreen
-				title="Missions"
-				headerRight={
-					reorderableValues.length > 0 && (
-						<Button
-							label="Reorder"
-							icon="swap-vertical"
-							variant="tonal"
-							isCompact
-							onPress={() => setIsReorderSheetOpen(true)}
-						/>
-					)
-				}
-				search={{ label: "Search missions", value: search, onChange: setSearch }}
-				filters={<FilterChips options={values} selectedId={valueId} onSelect={setValueId} />}
-				filterId={valueId}
-				query={query}
-				items={missions}
-				renderItem={({ id, title, value, points, releaseCount }) => (
+		<AdminListScreen
+			title="Missions"
+			search={{ label: "Search missions", value: search, onChange: setSearch }}
+			filters={<FilterChips options={values} selectedId={valueId} onSelect={setValueId} />}
+			filterId={valueId}
+			query={query}
+			items={missions}
+			renderItem={({ id, title, value, points, releaseCount }, index) => (
+				<>
+					{value.id !== missions?.[index - 1]?.valueId && (
+						<MissionGroupHeader value={value} isReorderable={isReorderable(value.id)} />
+					)}
 					<AdminRow
 						title={title}
-						subtitle={`${value.name} · ${describeReleases(releaseCount)}`}
-						leading={<IconTile icon={value.icon} accent={value.accentColor} />}
-						badge={<PointsBadge points={points} />}
+						subtitle={describeReleases(releaseCount)}
+						trailing={<PointsBadge points={points} />}
 						onPress={() => navigation.navigate("MissionForm", { missionId: id })}
 					/>
-				)}
-				empty={{
-					icon: "flag",
-					accent: "amber",
-					title: "No missions yet",
-					message: "A mission is a small task that puts a value into practice.",
-				}}
-				createAction={{
-					label: "New mission",
-					onPress: () => navigation.navigate("MissionForm", { valueId }),
-				}}
-			/>
-			<ActionSheet
-				title="Reorder which missions?"
-				isOpen={isReorderSheetOpen}
-				onClose={() => setIsReorderSheetOpen(false)}
-				actions={reorderableValues.map(({ id, name, icon, accentColor, missionCount }) => ({
-					label: name,
-					description: formatCount(missionCount, "mission"),
-					icon,
-					accent: accentColor,
-					onPress: () => navigation.navigate("MissionOrder", { valueId: id }),
-				}))}
-			/>
-		</>
+				</>
+			)}
+			empty={{
+				icon: "flag",
+				accent: "amber",
+				title: "No missions yet",
+				message: "A mission is a small task that puts a value into practice.",
+			}}
+			createAction={{
+				label: "New mission",
+				onPress: () => navigation.navigate("MissionForm", { valueId }),
+			}}
+		/>
 	)
 }

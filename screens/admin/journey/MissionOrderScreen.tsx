@@ -17,12 +17,7 @@ export function MissionOrderScreen({ route }: ScreenProps<"MissionOrder">) {
 					title={TITLE}
 					items={items
 						.filter((mission) => mission.valueId === valueId)
-						.map(({ id, title, value }) => ({
-							id,
-							title,
-							icon: value.icon,
-							accent: value.accentColor,
-						}))}
+						.map(({ id, title, value }) => ({ id, title, accent: value.accentColor }))}
 					onSave={(ids) =>
 						api.request("put", "/values/{value_id}/mission-order", {
 							path: { value_id: valueId },

@@ -84,6 +84,9 @@ function PatchForm({ patch, initialValueId }: PatchFormProps) {
 					name="name"
 					label="Name"
 					characterLimit={MAX_LENGTHS.name}
+					returnKeyType="next"
+					submitBehavior="submit"
+					onSubmitEditing={() => form.setFocus("ruleMissionsApproved")}
 				/>
 				<FormTextField
 					control={control}
@@ -91,10 +94,12 @@ function PatchForm({ patch, initialValueId }: PatchFormProps) {
 					label="Approved missions needed"
 					hint="Past approvals count too"
 					inputMode="numeric"
+					returnKeyType="done"
 				/>
 				{value && requiredCount > value.missionCount && (
 					<Notice
 						accent="amber"
+						isAnnounced
 						message={`${value.name} has ${formatCount(value.missionCount, "mission")}, so nobody can earn this patch yet.`}
 					/>
 				)}

@@ -54,6 +54,7 @@ function ValueForm({ value }: { value?: Schemas["ValueRecord"] }) {
 			deletion={
 				path && {
 					noun: "value",
+					inUseAdvice: "Move those to another value, or delete them first.",
 					onDelete: () => api.request("delete", "/values/{value_id}", { path }),
 				}
 			}
@@ -64,6 +65,9 @@ function ValueForm({ value }: { value?: Schemas["ValueRecord"] }) {
 					name="name"
 					label="Name"
 					characterLimit={MAX_LENGTHS.name}
+					returnKeyType="next"
+					submitBehavior="submit"
+					onSubmitEditing={() => form.setFocus("description")}
 				/>
 				<FormTextField
 					control={control}

@@ -1,7 +1,7 @@
 import { useState } from "react"
 import { AdminListScreen } from "../../../components/admin/AdminListScreen"
 import { AdminRow } from "../../../components/admin/AdminRow"
-import { Button } from "../../../components/ui/Button"
+import { HeaderButton } from "../../../components/admin/HeaderButton"
 import { IconTile } from "../../../components/ui/IconTile"
 import { formatCount, matchesSearch } from "../../../helpers/text"
 import { useApiQuery } from "../../../hooks/useApiQuery"
@@ -16,11 +16,9 @@ export function ValueListScreen({ navigation }: ScreenProps<"ValueList">) {
 			title="Values"
 			headerRight={
 				values.length > 1 && (
-					<Button
+					<HeaderButton
 						label="Reorder"
 						icon="swap-vertical"
-						variant="tonal"
-						isCompact
 						onPress={() => navigation.navigate("ValueOrder")}
 					/>
 				)

@@ -13,10 +13,9 @@ export function ValueOrderScreen() {
 			{({ items }) => (
 				<OrderForm
 					title={TITLE}
-					items={items.map(({ id, name, icon, accentColor }) => ({
+					items={items.map(({ id, name, accentColor }) => ({
 						id,
 						title: name,
-						icon,
 						accent: accentColor,
 					}))}
 					onSave={(ids) => api.request("put", "/values/order", { body: { ids } })}

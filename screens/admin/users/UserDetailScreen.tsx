@@ -1,11 +1,10 @@
-import { useState } from "react"
 import { DeleteButton } from "../../../components/admin/DeleteButton"
 import { DetailScreen } from "../../../components/layout/DetailScreen"
 import { AccountClosureCard } from "../../../components/people/AccountClosureCard"
 import { AccountHelpCard } from "../../../components/people/AccountHelpCard"
 import { ProfileCard } from "../../../components/profile/ProfileCard"
 import { IconButton } from "../../../components/ui/IconButton"
-import { ErrorNotice, Notice } from "../../../components/ui/Notice"
+import { Notice } from "../../../components/ui/Notice"
 import { QueryContent } from "../../../components/ui/QueryContent"
 import { ScrollContent } from "../../../components/ui/ScrollContent"
 import { Text } from "../../../components/ui/Text"
@@ -24,7 +23,6 @@ export function UserDetailScreen({ navigation, route }: ScreenProps<"UserDetail"
 	const query = useApiQuery("/users/{user_id}", { path })
 	const refreshControl = useRefreshControl(query.refresh)
 	const isOwnAccount = useProfile().id === userId
-	const [deletionError, setDeletionError] = useState<string>()
 
 	function closeScreen(): void {
 		if (navigation.isFocused()) navigation.goBack()
@@ -48,7 +46,6 @@ export function UserDetailScreen({ navigation, route }: ScreenProps<"UserDetail"
 					/>
 				)
 			}
-			footer={deletionError && <ErrorNotice message={deletionError} />}
 		>
 			<QueryContent query={query} skeleton="cards">
 				{(user) => (
@@ -73,9 +70,9 @@ export function UserDetailScreen({ navigation, route }: ScreenProps<"UserDetail"
 								<AccountClosureCard user={user} onErased={closeScreen} />
 								<DeleteButton
 									noun="user"
+									inUseAdvice="You can deactivate or erase the account instead."
 									onDelete={() => api.request("delete", "/users/{user_id}", { path })}
 									onDeleted={handleDeleted}
-									onErrorChange={setDeletionError}
 								/>
 								<Text variant="small" color="textMuted" align="center">
 									Deleting is for an account made by mistake, with no class and no work.

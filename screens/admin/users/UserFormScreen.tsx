@@ -2,8 +2,9 @@ import { useNavigation } from "@react-navigation/native"
 import { useController } from "react-hook-form"
 import { object } from "yup"
 import { AdminFormScreen } from "../../../components/admin/AdminFormScreen"
+import { FormCard } from "../../../components/admin/FormCard"
 import { FormLoader } from "../../../components/admin/FormLoader"
-import { Card } from "../../../components/ui/Card"
+import { EMAIL_INPUT_PROPS, NAME_INPUT_PROPS } from "../../../components/people/inputProps"
 import { FormTextField } from "../../../components/ui/FormTextField"
 import { Notice } from "../../../components/ui/Notice"
 import { SelectField } from "../../../components/ui/SelectField"
@@ -41,25 +42,18 @@ function UserForm({ user }: { user: Profile }) {
 		user.classes.length > 0 && (role.value === "student") !== (user.role === "student")
 	return (
 		<AdminFormScreen title="Edit user" form={form}>
-			<Card>
+			<FormCard>
 				<FormTextField
 					control={form.control}
 					name="name"
-					label="Name"
-					characterLimit={MAX_LENGTHS.name}
-					autoCapitalize="words"
-					autoComplete="off"
-					autoCorrect={false}
+					{...NAME_INPUT_PROPS}
+					onSubmitEditing={() => form.setFocus("email")}
 				/>
 				<FormTextField
 					control={form.control}
 					name="email"
-					label="E-mail"
+					{...EMAIL_INPUT_PROPS}
 					hint="They sign in with this address."
-					inputMode="email"
-					autoCapitalize="none"
-					autoComplete="off"
-					autoCorrect={false}
 				/>
 				<SelectField
 					label="Role"
@@ -72,13 +66,19 @@ function UserForm({ user }: { user: Profile }) {
 					<Notice
 						accent="amber"
 						icon="warning"
+						isAnnounced
 						message={`Saving removes ${user.name} from all their classes.`}
 					/>
 				)}
 				{isOwnAccount && role.value !== "coordinator" && (
-					<Notice accent="amber" icon="warning" message="You will lose the Admin tab." />
+					<Notice
+						accent="amber"
+						icon="warning"
+						isAnnounced
+						message="You will lose the Admin tab."
+					/>
 				)}
-			</Card>
+			</FormCard>
 		</AdminFormScreen>
 	)
 }
