@@ -21,7 +21,7 @@ from kindpatch.journey.models import ApprovalCount, PatchAward
 from kindpatch.media.cleanup import delete_unreferenced_rows
 from kindpatch.media.models import MediaFile
 from kindpatch.media.storage import delete_media_files
-from kindpatch.mural.events import queue_content_change
+from kindpatch.mural.events import queue_content_change, queue_post_event
 from kindpatch.mural.models import Comment, Like, Post
 from kindpatch.notifications.delivery import notify_users
 from kindpatch.notifications.models import Notification
@@ -80,6 +80,17 @@ async def queue_post_removals(session: AsyncSession, user_id: UUID) -> None:
         await queue_content_change(session, post)
 
 
+async def queue_comment_removals(session: AsyncSession, user_id: UUID) -> None:
+    """For the user's comments on other people's posts, which stay."""
+    comments = await session.execute(
+        select(Post, Comment.id)
+        .join(Comment, Comment.post_id == Post.id)
+        .where(Comment.author_id == user_id, Post.author_id != user_id)
+    )
+    for post, comment_id in comments:
+        await queue_post_event(session, "post:changed", post, comment_id)
+
+
 def anonymize_user(user: User) -> None:
     """The row stays, because reviews, sent missions and audit entries refer to it."""
     user.name = ERASED_USER_NAME
@@ -100,6 +111,7 @@ async def erase_user(
         # Changing the unique `email` waits for each write that holds `lock_account`.
         await session.flush()
         await queue_post_removals(session, user.id)
+        await queue_comment_removals(session, user.id)
         for owner_column in OWNER_COLUMNS:
             await session.execute(delete(owner_column.class_).where(owner_column == user.id))
         await clear_erasure_request(session, user.id)

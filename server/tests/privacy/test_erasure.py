@@ -7,13 +7,9 @@ from kindpatch.journey.models import PatchAward
 from kindpatch.media.storage import get_media_path
 from kindpatch.mural.models import Like, Post
 from kindpatch.notifications.models import Notification
+from tests.support.erasure import erase_user
 from tests.support.responses import get_error
 from tests.support.sign_in import issue_reset_code, sign_in
-from tests.support.sockets import wait_until
-
-
-async def erase_user(client, user):
-    assert (await client.post(f"/users/{user.id}/erase")).status_code == 204
 
 
 async def list_tables_containing(database, text):
@@ -103,39 +99,6 @@ async def test_erasure_applies_to_the_next_request(coordinator_client, student_c
     await erase_user(coordinator_client, student)
 
     assert (await student_client.get("/me")).status_code == 401
-
-
-async def test_erasure_disconnects_sockets(
-    coordinator_client, student_client, student, connect_socket
-):
-    socket = await connect_socket(student_client)
-
-    await erase_user(coordinator_client, student)
-
-    await wait_until(lambda: not socket.client.connected)
-
-
-async def test_removed_post_emits_post_changed(
-    coordinator_client, classmate_client, factory, school_class, student, connect_socket
-):
-    await factory.create_post(school_class, student)
-    socket = await connect_socket(classmate_client, school_class)
-
-    await erase_user(coordinator_client, student)
-
-    assert await socket.list_event_names() == ["post:changed"]
-
-
-async def test_removed_share_emits_post_changed(
-    coordinator_client, outsider_client, factory, post, student, teacher, other_class,
-    connect_socket,
-):  # fmt: skip
-    await factory.create_post(other_class, teacher, shared_from_post_id=post.id)
-    socket = await connect_socket(outsider_client, other_class)
-
-    await erase_user(coordinator_client, student)
-
-    assert await socket.list_event_names() == ["post:changed"]
 
 
 async def test_erased_user_is_not_listed(coordinator_client, student):
