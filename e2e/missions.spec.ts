@@ -149,7 +149,7 @@ test("acceptance check 6: a second approval unlocks the patch, with its date", a
 	const page = await openApp(classroom.student)
 	await pressButton(page, "Close")
 	await pressTab(page, "Profile")
-	await expect(page.getByRole("img", { name: "Kind Heart, locked, 1 more to go" })).toBeVisible()
+	await expect(page.getByRole("button", { name: "Kind Heart, locked, 1 more to go" })).toBeVisible()
 
 	await approveSubmission(openApp, classroom.teacher)
 	await expect(page.getByRole("heading", { name: "Kind Heart" })).toBeVisible()
@@ -158,7 +158,7 @@ test("acceptance check 6: a second approval unlocks the patch, with its date", a
 	const { patches } = await classroom.student.api.send("get", "/me")
 	const dateFormat = { month: "short", day: "numeric", timeZone: "UTC" } as const
 	const awardDate = new Date(patches[0]!.awardedAt!).toLocaleDateString("en-US", dateFormat)
-	await expect(page.getByRole("img", { name: `Kind Heart, earned ${awardDate}` })).toBeVisible()
+	await expect(page.getByRole("button", { name: `Kind Heart, earned ${awardDate}` })).toBeVisible()
 })
 
 test("acceptance check 7: approved work with sharing on appears on the mural", async ({

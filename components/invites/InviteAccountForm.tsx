@@ -10,11 +10,11 @@ import { Button } from "../ui/Button"
 import { Card } from "../ui/Card"
 import { FormTextField } from "../ui/FormTextField"
 import { ErrorNotice } from "../ui/Notice"
+import { PatchHeading } from "../ui/PatchHeading"
 import { ScrollContent } from "../ui/ScrollContent"
 import { Column } from "../ui/Stack"
 import { Text } from "../ui/Text"
 import type { VerifiedInvite } from "./InviteCodeForm"
-import { PatchHeading } from "./PatchHeading"
 
 const accountSchema = object({
 	name: createTextSchema(MAX_LENGTHS.name).required("Enter your name"),

@@ -11,8 +11,8 @@ import { Button } from "../ui/Button"
 import { Card } from "../ui/Card"
 import { FormTextField } from "../ui/FormTextField"
 import { ErrorNotice } from "../ui/Notice"
+import { PatchHeading } from "../ui/PatchHeading"
 import { ScrollContent } from "../ui/ScrollContent"
-import { PatchHeading } from "./PatchHeading"
 
 export type VerifiedInvite = Schemas["InvitePreview"] & { code: string }
 
@@ -70,6 +70,7 @@ export function InviteCodeForm({ linkCode, onVerified }: InviteCodeFormProps) {
 						autoCorrect={false}
 						returnKeyType="go"
 						onSubmitEditing={submit}
+						maxFontSizeMultiplier={1.3}
 						contentStyle={styles.code}
 					/>
 					<ErrorNotice message={formError} />

@@ -83,7 +83,7 @@ function BannerCard({ item, onDismiss }: BannerCardProps) {
 }
 
 /**
- * Shows the latest live notification over the header, so that no content moves or is covered.
+ * Shows the latest live notification over the header, so that no content moves.
  * Without a banner, as while the user types, the inbox badge still counts the notification.
  */
 export function NotificationBanner({ currentRoute }: NotificationBannerProps) {

@@ -27,15 +27,21 @@ export function ConfirmDialog({ confirmation, onClose }: ConfirmDialogProps) {
 			>
 				<ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
 					<Patch
-						icon={isDestructive ? "alert" : "help"}
+						icon={isDestructive ? "warning" : "help-circle"}
 						accent={isDestructive ? "red" : "sky"}
 						size={72}
 					/>
-					<Text role="heading" variant="title" align="center" maxFontSizeMultiplier={1.5}>
+					<Text
+						role="heading"
+						variant="title"
+						align="center"
+						maxFontSizeMultiplier={1.5}
+						style={styles.text}
+					>
 						{title}
 					</Text>
 					{!!message && (
-						<Text color="textMuted" align="center" style={styles.message}>
+						<Text color="textMuted" align="center" style={styles.text}>
 							{message}
 						</Text>
 					)}
@@ -67,6 +73,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
 		padding: spacing.lg,
 		paddingBottom: spacing.xs,
 	},
-	message: { alignSelf: "stretch" },
+	text: { alignSelf: "stretch" },
 	actions: { gap: spacing.xxs, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 }))

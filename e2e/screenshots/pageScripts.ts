@@ -30,7 +30,7 @@ export function resetStorage(rows: [key: string, value: string][]): void {
 
 interface Hook {
 	memoizedState: { fontScale?: number } | null
-	queue: { dispatch(state: object): void } | null
+	queue: { dispatch(update: (state: object) => object): void } | null
 	next: Hook | null
 }
 
@@ -57,8 +57,9 @@ export async function scaleText(scale: number): Promise<void> {
 		listTextElements().flatMap((element) => [...listAncestors(element)]),
 	)) {
 		for (let hook = fiber.memoizedState; hook; hook = hook.next) {
-			const state = hook.memoizedState
-			if (state?.fontScale) hook.queue?.dispatch({ ...state, fontScale: scale })
+			// The fiber may be React's outdated copy, so the update reads the current state.
+			if (hook.memoizedState?.fontScale)
+				hook.queue?.dispatch((state) => ({ ...state, fontScale: scale }))
 		}
 	}
 	// React renders in a task that is queued before this one.

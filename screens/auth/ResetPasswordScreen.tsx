@@ -1,11 +1,11 @@
 import { useState } from "react"
 import { object, string } from "yup"
-import { PatchHeading } from "../../components/invites/PatchHeading"
 import { DetailScreen } from "../../components/layout/DetailScreen"
 import { Button } from "../../components/ui/Button"
 import { Card } from "../../components/ui/Card"
 import { FormTextField } from "../../components/ui/FormTextField"
 import { ErrorNotice, Notice } from "../../components/ui/Notice"
+import { PatchHeading } from "../../components/ui/PatchHeading"
 import { ScrollContent } from "../../components/ui/ScrollContent"
 import { SectionHeader } from "../../components/ui/SectionHeader"
 import { newPasswordSchema } from "../../helpers/validation"
@@ -27,15 +27,7 @@ export function ResetPasswordScreen() {
 			signIn(await anonymousApi.request("post", "/auth/password-reset/accept", { body })),
 	})
 	return (
-		<DetailScreen
-			title="Reset password"
-			footer={
-				<>
-					<ErrorNotice message={formError} />
-					<Button label="Save and sign in" isLoading={isSubmitting} onPress={submit} />
-				</>
-			}
-		>
+		<DetailScreen title="Reset password">
 			<ScrollContent>
 				<PatchHeading
 					icon="key"
@@ -66,6 +58,8 @@ export function ResetPasswordScreen() {
 						returnKeyType="go"
 						onSubmitEditing={submit}
 					/>
+					<ErrorNotice message={formError} />
+					<Button label="Save and sign in" isLoading={isSubmitting} onPress={submit} />
 				</Card>
 				<CodeRequestCard />
 			</ScrollContent>

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
 import { TabScreen } from "../../components/layout/TabScreen"
 import { ClassesCard } from "../../components/profile/ClassesCard"
-import { PatchGrid } from "../../components/profile/PatchGrid"
+import { OwnPatchGrid } from "../../components/profile/OwnPatchGrid"
 import { ProfileCard } from "../../components/profile/ProfileCard"
 import { ProgressCard } from "../../components/profile/ProgressCard"
 import { SignOutButton } from "../../components/profile/SignOutButton"
@@ -47,7 +47,7 @@ export function ProfileScreen() {
 				{isStudent ? (
 					<>
 						<ProgressCard title="My journey" progress={profile.progress} />
-						<PatchGrid patches={profile.patches} progress={profile.progress} />
+						<OwnPatchGrid patches={profile.patches} progress={profile.progress} />
 					</>
 				) : (
 					<>

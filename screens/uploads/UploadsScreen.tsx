@@ -21,7 +21,7 @@ export function UploadsScreen() {
 					"draft" in row ? <DraftCard {...row} /> : <UploadCard item={row} />
 				}
 				header={
-					items.length > 0 ? (
+					items.some(({ status }) => status === "waiting") ? (
 						<Notice message="These go out in order while Kindpatch is open and online." />
 					) : undefined
 				}

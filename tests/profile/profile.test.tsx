@@ -1,6 +1,8 @@
 import { render, screen } from "@testing-library/react-native"
 import { PatchGrid } from "../../components/profile/PatchGrid"
+import { addPatch } from "../../dev/fakeServer/missionRecords"
 import type { Schemas } from "../../types/records"
+import { releaseMission } from "../missions/missionScenarios"
 import { pressButton, pressTab, renderApp } from "../support/renderApp"
 import { createTestEnvironment } from "../support/testEnvironment"
 
@@ -47,4 +49,16 @@ test("the sign-out question reminds the user of their sign-in address", async ()
 			`Next time, sign in with ${environment.student.email} and your password.`,
 		),
 	).toBeOnTheScreen()
+})
+
+test("a locked patch on a student's profile explains how to earn it", async () => {
+	const environment = createTestEnvironment()
+	releaseMission(environment)
+	addPatch(environment.state, { name: "Kind Heart", ruleMissionsApproved: 2 })
+	await renderApp(environment, environment.student)
+	await pressTab("Profile")
+
+	await pressButton("Kind Heart, locked, 2 more to go")
+
+	expect(await screen.findByText("Finish 2 Kindness missions to earn it.")).toBeOnTheScreen()
 })

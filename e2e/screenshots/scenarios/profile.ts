@@ -1,30 +1,8 @@
 import type { Page } from "@playwright/test"
-import { attachFile, PHOTO_PATH } from "../../support/media"
 import { getTestLogin } from "../ScenarioRunner"
-import { fillField, openFromTab, pressButtons, respondWith } from "../actions"
+import { fillField, openFromTab, pressButtons } from "../actions"
 import { disableLongTimers } from "../pageScripts"
 import type { Scenario } from "../scenario"
-import { writePost } from "./mural"
-
-async function queuePostOffline(page: Page): Promise<void> {
-	await writePost(page)
-	await page.context().setOffline(true)
-	await pressButtons(page, /^Post$/)
-}
-
-async function postPhoto(page: Page): Promise<void> {
-	await writePost(page)
-	await attachFile(page, PHOTO_PATH)
-	await page.getByRole("button", { name: "Remove photo" }).waitFor()
-	await pressButtons(page, /^Post$/)
-}
-
-async function postRefusedPhoto(page: Page): Promise<void> {
-	const refusal = { code: "file_too_large", message: "This photo is too big." }
-	await respondWith(page, "**/media", 413, refusal)
-	await postPhoto(page)
-	await page.getByText("Your photo didn’t upload").first().waitFor()
-}
 
 async function editPhone(page: Page): Promise<void> {
 	await openFromTab("Profile", "Edit profile")(page)
@@ -32,14 +10,6 @@ async function editPhone(page: Page): Promise<void> {
 }
 
 export const profileScenarios: Scenario[] = [
-	{
-		name: "media",
-		user: "maya",
-		states: ["loading", "empty", "error", "long"],
-		requestPattern: /^\/media-items/,
-		open: openFromTab("Media"),
-	},
-	{ name: "media-item", user: "maya", states: ["long"], open: openFromTab("Media", "Play ") },
 	{
 		name: "inbox",
 		user: "maya",
@@ -86,51 +56,6 @@ export const profileScenarios: Scenario[] = [
 		name: "change-password",
 		user: "maya",
 		open: openFromTab("Profile", "Settings", "Change password", "Save password"),
-	},
-	{ name: "uploads-empty", user: "maya", open: openFromTab("Profile", "Settings", "Uploads") },
-	{ name: "uploads-on-mural", user: "maya", open: queuePostOffline },
-	{
-		name: "uploads-waiting",
-		user: "maya",
-		async open(page) {
-			await queuePostOffline(page)
-			await openFromTab("Profile", "Settings", "Uploads")(page)
-		},
-	},
-	{ name: "uploads-failed-on-mural", user: "maya", open: postRefusedPhoto },
-	{
-		name: "uploads-failed-and-draft",
-		user: "maya",
-		async open(page) {
-			await postRefusedPhoto(page)
-			await writePost(page)
-			await pressButtons(page, "Back", "1 upload not sent yet")
-		},
-	},
-	{
-		name: "uploads-progress",
-		user: "maya",
-		heldRequestPattern: /^\/media$/,
-		async open(page) {
-			await postPhoto(page)
-			await openFromTab("Profile", "Settings", "Uploads")(page)
-		},
-	},
-	{
-		name: "uploads-discard-dialog",
-		user: "maya",
-		async open(page) {
-			await queuePostOffline(page)
-			await pressButtons(page, "1 upload not sent yet", "Discard")
-		},
-	},
-	{
-		name: "sign-out-unsent-sheet",
-		user: "maya",
-		async open(page) {
-			await queuePostOffline(page)
-			await openFromTab("Profile", "Sign out")(page)
-		},
 	},
 	{
 		name: "notification-banner",

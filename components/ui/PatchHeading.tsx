@@ -1,9 +1,10 @@
 import { StyleSheet } from "react-native"
 import { spacing, type AccentName } from "../../helpers/theme"
-import type { IconName } from "../ui/Icon"
-import { Patch } from "../ui/Patch"
-import { Column } from "../ui/Stack"
-import { Text } from "../ui/Text"
+import { useIsShortLayout } from "../../hooks/useIsShortLayout"
+import type { IconName } from "./Icon"
+import { Patch } from "./Patch"
+import { Column } from "./Stack"
+import { Text } from "./Text"
 
 interface PatchHeadingProps {
 	icon: IconName
@@ -14,9 +15,10 @@ interface PatchHeadingProps {
 
 /** The illustrated heading of one step in a flow. */
 export function PatchHeading({ icon, accent, title, message }: PatchHeadingProps) {
+	const isShort = useIsShortLayout()
 	return (
-		<Column align="center" gap="xxs" style={styles.heading}>
-			<Patch icon={icon} accent={accent} size={88} />
+		<Column align="center" gap="xxs" style={!isShort && styles.spaciousHeading}>
+			<Patch icon={icon} accent={accent} size={isShort ? 56 : 88} />
 			<Text role="heading" variant="title" align="center" style={styles.title}>
 				{title}
 			</Text>
@@ -28,6 +30,6 @@ export function PatchHeading({ icon, accent, title, message }: PatchHeadingProps
 }
 
 const styles = StyleSheet.create({
-	heading: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
-	title: { marginTop: spacing.xxs },
+	spaciousHeading: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+	title: { alignSelf: "stretch", marginTop: spacing.xxs },
 })
