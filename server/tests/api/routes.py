@@ -48,6 +48,10 @@ class Route:
     def success_status(self):
         return int(min(self.operation["responses"]))
 
+    def list_parameters(self, location):
+        parameters = self.operation.get("parameters", [])
+        return [parameter["name"] for parameter in parameters if parameter["in"] == location]
+
     def get_path_values(self, scenario):
         return scenario.values | substitute_values(self.path_values, scenario)
 

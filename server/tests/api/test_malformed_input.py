@@ -28,11 +28,6 @@ def list_body_fields(route):
     return list(OPENAPI_DOCUMENT["components"]["schemas"][schema_name]["properties"])
 
 
-def list_parameters(route, location):
-    parameters = route.operation.get("parameters", [])
-    return [parameter["name"] for parameter in parameters if parameter["in"] == location]
-
-
 def list_unrefused_cases(responses):
     return [key for key, response in responses.items() if not response.is_client_error]
 
@@ -60,7 +55,7 @@ async def test_malformed_body_field_is_4xx(scenario, route):
 
 
 @pytest.mark.parametrize(
-    "route", [route for route in ROUTES if list_parameters(route, "query")], ids=str
+    "route", [route for route in ROUTES if route.list_parameters("query")], ids=str
 )
 async def test_malformed_query_parameter_is_4xx(scenario, route):
     valid_query = substitute_values(route.query, scenario)
@@ -69,7 +64,7 @@ async def test_malformed_query_parameter_is_4xx(scenario, route):
         (name, description): await route.send_request(
             scenario, route.allowed_actors[0], params=valid_query | {name: value}
         )
-        for name in list_parameters(route, "query")
+        for name in route.list_parameters("query")
         for description, value in MALFORMED_URL_VALUES.items()
     }
 
@@ -78,7 +73,7 @@ async def test_malformed_query_parameter_is_4xx(scenario, route):
 
 @pytest.mark.parametrize("route", [route for route in ROUTES if "{" in route.path], ids=str)
 async def test_nul_and_surrogate_bytes_in_the_path_are_4xx(scenario, route):
-    url = route.path.format_map(dict.fromkeys(list_parameters(route, "path"), "a%00%ED%A0%80"))
+    url = route.path.format_map(dict.fromkeys(route.list_parameters("path"), "a%00%ED%A0%80"))
 
     response = await route.send_request(scenario, route.allowed_actors[0], url=url)
 
