@@ -13,10 +13,10 @@ const TRANSFORMED_PACKAGES = [
 	"uuid",
 ]
 
-const createProject = (platform) => ({
+const createProject = (platform, testMatch) => ({
 	preset: `jest-expo/${platform}`,
 	displayName: platform,
-	testMatch: ["<rootDir>/tests/**/*.test.ts?(x)"],
+	testMatch,
 	modulePathIgnorePatterns: ["<rootDir>/server/", "<rootDir>/dev/package.json"],
 	resolver: "react-native-worklets/jest/resolver.js",
 	transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")}))`],
@@ -24,7 +24,11 @@ const createProject = (platform) => ({
 })
 
 module.exports = {
-	projects: [createProject("ios"), createProject("android")],
+	projects: [
+		createProject("ios", ["<rootDir>/tests/**/*.test.ts?(x)"]),
+		// The other .ts tests render nothing and call no native module, so one platform covers them.
+		createProject("android", ["<rootDir>/tests/**/*.test.tsx", "<rootDir>/tests/device/*.test.ts"]),
+	],
 	testTimeout: 60_000,
 	coverageReporters: ["text-summary", "html"],
 	coverageThreshold: { global: { branches: 80 } },

@@ -2,10 +2,11 @@
 import { randomUUID } from "node:crypto"
 import { readFile } from "node:fs/promises"
 import { getAdapter } from "axios"
-import { createFakeServer, type FakeServer } from "../dev/fakeServer/createFakeServer"
+import { createFakeServer } from "../dev/fakeServer/createFakeServer"
 import { deriveRecordId } from "../helpers/recordIds"
 import { createApiClient } from "../services/api/client"
-import { connectSocket } from "../services/socket"
+import { createServerConnection } from "../services/serverConnection"
+import type { ServerConnection } from "../services/types"
 import type { Schemas } from "../types/records"
 import type { Credentials } from "./support/School"
 import { test as base, expect } from "./support/fixtures"
@@ -13,25 +14,16 @@ import { PHOTO_PATH } from "./support/media"
 
 const PASSWORD = "a long password"
 
-type Connection = FakeServer["connection"]
 type Classroom = Awaited<ReturnType<typeof createClassroom>>
 
-function connectToFakeServer(): [Connection, Credentials] {
+function connectToFakeServer(): [ServerConnection, Credentials] {
 	const { connection, state } = createFakeServer()
 	const { id, email } = state.users.find(({ role }) => role === "coordinator")!
 	return [connection, { email, password: state.passwordsByUserId.get(id)! }]
 }
 
-function connectToRealServer(apiUrl: string): Connection {
-	return {
-		apiUrl,
-		httpAdapter: getAdapter("http"),
-		connectSocket: (accessToken, listeners) => connectSocket(apiUrl, accessToken, listeners),
-	}
-}
-
 /** A class with a teacher, a student and one open 20-point mission that earns a patch. */
-async function createClassroom(connection: Connection, { email, password }: Credentials) {
+async function createClassroom(connection: ServerConnection, { email, password }: Credentials) {
 	const anonymous = createApiClient(connection)
 	const createUser = ({ accessToken, user }: Schemas["SignInResult"]) => ({
 		...createApiClient(connection, { accessToken, onUnauthorized: () => undefined }),
@@ -96,7 +88,10 @@ for (const serverKind of ["fake", "real"]) {
 			provide(
 				serverKind === "fake"
 					? await createClassroom(...connectToFakeServer())
-					: await createClassroom(connectToRealServer(server.url), await school.getCoordinator()),
+					: await createClassroom(
+							createServerConnection(server.url, getAdapter("http")),
+							await school.getCoordinator(),
+						),
 			),
 	})
 

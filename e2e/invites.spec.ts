@@ -1,10 +1,13 @@
 import { readFile } from "node:fs/promises"
 import { expect, test } from "./support/fixtures"
-import { pressButton } from "./support/pageActions"
+import { acceptInvite } from "./support/flows"
+import { chooseOption, pressButton, trackTaps } from "./support/pageActions"
 
 const STUDENT_COUNT = 700
 const CLASS_COUNT = 24
 const MAX_TAP_COUNT = 10
+/** Choosing the file in the system's picker and confirming the print dialog are one tap each. */
+const SYSTEM_TAP_COUNT = 2
 const INVITE_CODE_PATTERN = /\b[2-9A-Z]{4}-[2-9A-Z]{4}-[2-9A-Z]{4}\b/
 
 function createRosterCsv(): Buffer {
@@ -24,18 +27,11 @@ test("acceptance check 1: an invited student lands on the empty class mural", as
 	await pressButton(coordinatorPage, /^Users/)
 	await pressButton(coordinatorPage, "Invite someone")
 	await coordinatorPage.getByLabel("E-mail", { exact: true }).fill("noor@school.example")
-	await pressButton(coordinatorPage, "Class: Choose")
-	await coordinatorPage.getByRole("radio", { name: "Class A" }).click()
+	await chooseOption(coordinatorPage, "Class", "Class A")
 	await pressButton(coordinatorPage, "Create invite")
 	const code = await coordinatorPage.getByText(INVITE_CODE_PATTERN).innerText()
 
-	const studentPage = await openApp()
-	await pressButton(studentPage, "I have an invite code")
-	await studentPage.getByLabel("Invite code", { exact: true }).fill(code.toLowerCase())
-	await pressButton(studentPage, "Continue")
-	await studentPage.getByLabel("Your name").fill("Noor Haddad")
-	await studentPage.getByLabel("Choose a password").fill("a long password")
-	await pressButton(studentPage, "Join")
+	const studentPage = await acceptInvite(await openApp(), code.toLowerCase(), "Noor Haddad")
 
 	await expect(studentPage.getByText("No posts yet — start the conversation.")).toBeVisible()
 	await expect(studentPage.getByText("Class A · Spring")).toBeVisible()
@@ -74,10 +70,7 @@ test("700 students in 24 classes, and one class's cards, take at most 10 taps", 
 }) => {
 	const coordinator = await school.getCoordinator()
 	const page = await openApp(coordinator)
-	// Choosing the file in the system's picker and confirming the print dialog are one tap each.
-	let tapCount = 2
-	await page.exposeFunction("countTap", () => (tapCount += 1))
-	await page.evaluate(`addEventListener("pointerdown", () => countTap(), true)`)
+	const getTapCount = await trackTaps(page)
 
 	await pressButton(page, /^Import a class list/)
 	const fileChooser = page.waitForEvent("filechooser")
@@ -97,5 +90,5 @@ test("700 students in 24 classes, and one class's cards, take at most 10 taps", 
 	})
 	const printedCodes = new Set(cardsHtml.match(new RegExp(INVITE_CODE_PATTERN, "g")))
 	expect(printedCodes.size).toBe(Math.ceil(STUDENT_COUNT / CLASS_COUNT))
-	expect(tapCount).toBeLessThanOrEqual(MAX_TAP_COUNT)
+	expect(getTapCount() + SYSTEM_TAP_COUNT).toBeLessThanOrEqual(MAX_TAP_COUNT)
 })

@@ -1,20 +1,11 @@
 import type { Page } from "@playwright/test"
 import { expect, test } from "./support/fixtures"
+import { acceptInvite } from "./support/flows"
 import { attachFile, PHOTO_PATH } from "./support/media"
-import { fillFields, pressButton, pressTab } from "./support/pageActions"
+import { chooseOption, fillFields, pressButton, pressTab } from "./support/pageActions"
 
 const MISSION_TITLE = "Write a thank-you card"
 const CODE_PATTERN = /^\w{4}-\w{4}-\w{4}$/
-
-async function acceptInvite(page: Page, code: string, name: string): Promise<Page> {
-	await pressButton(page, "I have an invite code")
-	await fillFields(page, { "Invite code": code })
-	await pressButton(page, "Continue")
-	await fillFields(page, { "Your name": name, "Choose a password": "a long password" })
-	await pressButton(page, "Join")
-	await expect(page.getByRole("tab", { name: "Profile" })).toBeVisible()
-	return page
-}
 
 /** Saves the open form, and goes back from the screen that follows it to the Admin tab. */
 async function saveAndGoBack(page: Page, savedMessage: string): Promise<void> {
@@ -22,11 +13,6 @@ async function saveAndGoBack(page: Page, savedMessage: string): Promise<void> {
 	await expect(page.getByRole("status")).toContainText(savedMessage)
 	await expect(page.getByRole("button", { name: "Save", exact: true })).toBeHidden()
 	await pressButton(page, "Back")
-}
-
-async function chooseOption(page: Page, fieldLabel: string, optionName: string): Promise<void> {
-	await pressButton(page, new RegExp(`^${fieldLabel}:`))
-	await page.getByRole("radio", { name: optionName }).click()
 }
 
 async function createInvite(page: Page, role: "Teacher" | "Student"): Promise<string> {

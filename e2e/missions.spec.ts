@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test"
 import type { RequestBody } from "./support/ApiClient"
 import type { School, TestUser } from "./support/School"
 import { test as base, expect, type OpenApp } from "./support/fixtures"
+import { openReviewQueue } from "./support/flows"
 import { attachFile, PHOTO_PATH } from "./support/media"
 import { getButton, pressButton, pressTab } from "./support/pageActions"
 
@@ -46,8 +47,7 @@ async function openMission(page: Page) {
 /** Approves the only pending submission in the teacher's app, and waits for the server to have it. */
 async function approveSubmission(openApp: OpenApp, teacher: TestUser) {
 	const page = await openApp(teacher)
-	await pressTab(page, "Missions")
-	await pressTab(page, "Review queue")
+	await openReviewQueue(page)
 	await pressButton(page, /Maya Okafor/)
 	const response = page.waitForResponse(/\/review$/, { timeout: APPROVAL_TIMEOUT_MS })
 	await pressButton(page, "Approve")

@@ -1,16 +1,11 @@
-import type { Page } from "@playwright/test"
 import { expect, test } from "./support/fixtures"
+import { fillComposer } from "./support/flows"
 import { attachFile, PHOTO_PATH } from "./support/media"
 import { getButton, pressButton } from "./support/pageActions"
 
 const EMPTY_MURAL = "No posts yet — start the conversation."
 /** The socket's longest reconnection delay, with its jitter and the refetch. */
 const RECONNECTION_TIMEOUT_MS = 30_000
-
-async function fillComposer(page: Page, text: string): Promise<void> {
-	await pressButton(page, "Share with your class…")
-	await page.getByLabel("What would you like to share?").fill(text)
-}
 
 test("acceptance check 8: a hidden post leaves a classmate's open mural", async ({
 	school,

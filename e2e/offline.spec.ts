@@ -1,8 +1,9 @@
 import type { Page } from "@playwright/test"
 import testLogins from "../dev/testLogins.json"
 import { expect, test } from "./support/fixtures"
+import { fillComposer } from "./support/flows"
 import { attachFile, PHOTO_PATH } from "./support/media"
-import { fillFields, pressButton, pressTab } from "./support/pageActions"
+import { pressButton, pressTab } from "./support/pageActions"
 
 const findLogin = (role: string) => testLogins.find((login) => login.role === role)!
 
@@ -74,8 +75,7 @@ test("a lost response leaves one post", async ({ server, school, openApp }) => {
 	})
 	const replay = page.waitForResponse(`${server.url}/posts`)
 
-	await pressButton(page, "Share with your class…")
-	await fillFields(page, { "What would you like to share?": "Only once" })
+	await fillComposer(page, "Only once")
 	await pressButton(page, "Post")
 
 	expect((await replay).status()).toBe(201)

@@ -1,7 +1,7 @@
-import type { Page } from "@playwright/test"
 import type { School, TestUser } from "./support/School"
 import { expect, test } from "./support/fixtures"
-import { getButton, pressButton, pressTab } from "./support/pageActions"
+import { openReviewQueue } from "./support/flows"
+import { getButton, pressButton, pressTab, trackTaps } from "./support/pageActions"
 
 const CLASS_SIZE = 30
 
@@ -26,11 +26,6 @@ async function createReviewQueue(school: School, studentNames: string[]) {
 async function listStudentNames(teacher: TestUser, status: "approved" | "submitted") {
 	const { items } = await teacher.api.send("get", "/submissions", { query: { status, limit: 100 } })
 	return items.map(({ student }) => student.name)
-}
-
-async function openReviewQueue(page: Page): Promise<void> {
-	await pressTab(page, "Missions")
-	await pressTab(page, "Review queue")
 }
 
 test("acceptance check 10: the roster lists only the class's students, with their points", async ({
@@ -60,9 +55,7 @@ test("a class of 30 takes 31 taps from the queue", async ({ school, openApp }) =
 	const teacher = await createReviewQueue(school, names)
 	const page = await openApp(teacher)
 	await openReviewQueue(page)
-	let tapCount = 0
-	await page.exposeFunction("countTap", () => ++tapCount)
-	await page.evaluate("addEventListener('pointerdown', () => countTap(), true)")
+	const getTapCount = await trackTaps(page)
 
 	await page.getByText("Student 1", { exact: true }).tap()
 	for (const name of names) {
@@ -72,7 +65,7 @@ test("a class of 30 takes 31 taps from the queue", async ({ school, openApp }) =
 
 	await expect(page.getByText("All done!")).toBeVisible()
 	await expect.poll(() => listStudentNames(teacher, "approved"), { timeout: 20_000 }).toEqual(names)
-	expect(tapCount).toBe(CLASS_SIZE + 1)
+	expect(getTapCount()).toBe(CLASS_SIZE + 1)
 })
 
 test("Undo leaves the submission pending", async ({ school, openApp }) => {

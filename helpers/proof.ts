@@ -1,4 +1,5 @@
 import type { MediaType, Schemas } from "../types/records"
+import { capitalizeFirstLetter } from "./text"
 
 export type ProofType = Schemas["StudentMission"]["proofTypes"][number]
 
@@ -16,7 +17,7 @@ function joinProofTypes(proofTypes: ProofType[]): string {
 
 /** "Photo or video" */
 export function formatProofTypes(proofTypes: ProofType[]): string {
-	return joinProofTypes(proofTypes).replace(/^\w/, (letter) => letter.toUpperCase())
+	return capitalizeFirstLetter(joinProofTypes(proofTypes))
 }
 
 /** The same message as the server's `proof_required` error. */

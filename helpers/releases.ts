@@ -5,7 +5,7 @@ import { formatDueDate, formatWeekdayDate } from "./dates"
 
 export type ReleaseDates = Pick<Schemas["ReleaseDetail"], "id" | "opensAt" | "dueAt">
 
-export type ReleaseStatus = "scheduled" | "open" | "pastDue"
+type ReleaseStatus = "scheduled" | "open" | "pastDue"
 
 export interface ReleaseValues {
 	classIds: string[]

@@ -7,7 +7,7 @@ interface WriteRule {
 	/** A 404 means that nothing is left to do. */
 	isDoneIfMissing?: boolean
 	/** The app made this write by itself, so it is not shown as the user's unsent work. */
-	isBookkeeping?: boolean
+	isAutomatic?: boolean
 	/** The write holds the user's text or media, so it is kept when a later write supersedes it. */
 	isKeptIfSuperseded?: boolean
 }
@@ -40,11 +40,11 @@ export const WRITE_RULES: Record<WriteType, WriteRule> = {
 	editRelease: { affectedUrls: TEACHER_MISSION_URLS },
 	cancelRelease: { affectedUrls: TEACHER_MISSION_URLS, isDoneIfMissing: true },
 	updateProfile: { affectedUrls: ["/me", "/posts"], isKeptIfSuperseded: true },
-	readNotifications: { affectedUrls: ["/notifications"], isBookkeeping: true },
+	readNotifications: { affectedUrls: ["/notifications"], isAutomatic: true },
 	markCelebrationSeen: {
 		affectedUrls: ["/me/celebrations"],
 		isDoneIfMissing: true,
-		isBookkeeping: true,
+		isAutomatic: true,
 	},
 }
 

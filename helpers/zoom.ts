@@ -5,13 +5,13 @@ export interface Size {
 	height: number
 }
 
-export interface Point {
+interface Point {
 	x: number
 	y: number
 }
 
 /** `x` and `y` are the offset of the image's centre from the viewport's centre. */
-export interface Zoom extends Point {
+interface Zoom extends Point {
 	scale: number
 }
 

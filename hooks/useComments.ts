@@ -13,15 +13,15 @@ export function useComments(postId: string): {
 	const query = usePagedQuery("/posts/{post_id}/comments", { path: { post_id: postId } })
 	const isOnPost = (write: { postId: string }) => write.postId === postId
 	const unsentItems = useQueueItems("createComment", isOnPost)
-	const deletions = useQueueItems("deleteComment", isOnPost).filter(isPendingOrApplied)
-	const hidings = useQueueItems("hideComment", isOnPost).filter(isPendingOrApplied)
+	const deleteItems = useQueueItems("deleteComment", isOnPost).filter(isPendingOrApplied)
+	const hideItems = useQueueItems("hideComment", isOnPost).filter(isPendingOrApplied)
 	const comments = sortComments(query.data ?? [])
 
 	const commentRows = comments
-		.filter(({ id }) => !deletions.some(({ write }) => write.commentId === id))
+		.filter(({ id }) => !deleteItems.some(({ write }) => write.commentId === id))
 		.map((comment) => {
-			const hiding = hidings.filter(({ write }) => write.commentId === comment.id).at(-1)
-			const hidden = hiding?.write.isHidden ?? comment.hidden
+			const hideItem = hideItems.filter(({ write }) => write.commentId === comment.id).at(-1)
+			const hidden = hideItem?.write.isHidden ?? comment.hidden
 			return { id: comment.id, comment: { ...comment, hidden } }
 		})
 	const unsentRows = unsentItems

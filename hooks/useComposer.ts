@@ -1,9 +1,10 @@
-import { useRef, useState } from "react"
+import { useState } from "react"
 import { ValidationError } from "yup"
 import { createTextSchema } from "../helpers/validation"
 import type { Draft, DraftKey } from "../types/drafts"
 import type { Write } from "../types/writes"
 import { useDraft } from "./useDraft"
+import { useSingleFlight } from "./useSingleFlight"
 import { useEnqueue } from "./useUploadQueue"
 
 const EMPTY_DRAFT: Draft = { text: "", attachment: null }
@@ -45,7 +46,7 @@ export function useComposer(options: ComposerOptions): Composer {
 	const enqueue = useEnqueue()
 	const { initialDraft, saveDraft, removeDraft } = useDraft(draftKey)
 	const [draft, setDraft] = useState(initialDraft ?? defaultDraft)
-	const isSubmitting = useRef(false)
+	const runOnce = useSingleFlight()
 
 	function clearDraft(): void {
 		removeDraft()
@@ -63,10 +64,7 @@ export function useComposer(options: ComposerOptions): Composer {
 		},
 		clearDraft,
 		async submitWrite(write) {
-			if (isSubmitting.current) return false
-			isSubmitting.current = true
-			const queueItem = await enqueue(write, { replacedItemId, draftKey })
-			isSubmitting.current = false
+			const queueItem = await runOnce(() => enqueue(write, { replacedItemId, draftKey }))
 			if (queueItem) clearDraft()
 			return !!queueItem
 		},

@@ -17,7 +17,7 @@ const FEED_WRITE_TYPES: WriteType[] = ["createPost", "sharePost", "muteStudent"]
 
 export type FeedRow = { id: string; post: Post } | { id: string; queueItem: QueueItem }
 
-export interface Feed {
+interface Feed {
 	query: PagedQuery<Post>
 	/** The unsent posts, then the class's posts, both newest first. */
 	rows: FeedRow[]

@@ -1,10 +1,6 @@
 import { useSyncExternalStore } from "react"
 import { AppState } from "react-native"
-
-function subscribeToAppState(onChange: () => void): () => void {
-	const subscription = AppState.addEventListener("change", onChange)
-	return () => subscription.remove()
-}
+import { subscribeToAppState } from "../services/appState"
 
 export function useIsInForeground(): boolean {
 	return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== "background")

@@ -33,11 +33,11 @@ function createProofSchema(proofTypes: ProofType[]) {
 /** The draft wins over the queued submission, which wins over the previous attempt's text. */
 function getInitialValues(mission: DisplayedMission, draft: Draft | undefined): ProofValues {
 	const previousAttempt = mission.attempts.at(-1)
-	const saved = draft ?? mission.queuedSubmission?.write
+	const savedValues = draft ?? mission.queuedSubmission?.write
 	return {
-		text: saved?.text ?? previousAttempt?.text ?? "",
-		attachment: saved?.attachment ?? null,
-		shareOnMural: saved?.shareOnMural ?? previousAttempt?.shareOnMural ?? false,
+		text: savedValues?.text ?? previousAttempt?.text ?? "",
+		attachment: savedValues?.attachment ?? null,
+		shareOnMural: savedValues?.shareOnMural ?? previousAttempt?.shareOnMural ?? false,
 	}
 }
 

@@ -25,19 +25,22 @@ export function useReviewSequence(params: RootParams["Review"]): ReviewSequence 
 	const { classId, releaseId } = params
 	const queue = useReviewQueue(classId)
 	const [submissionId, setSubmissionId] = useState<string | null>(params.submissionId)
-	const pending = queue.data?.filter((each) => !releaseId || each.releaseId === releaseId) ?? []
-	const index = pending.findIndex(({ id }) => id === submissionId)
-	const next = pending[index + 1] ?? pending.find(({ id }) => id !== submissionId)
-	if (submissionId === null && next) setSubmissionId(next.id)
+	const pendingSubmissions =
+		queue.data?.filter((each) => !releaseId || each.releaseId === releaseId) ?? []
+	const index = pendingSubmissions.findIndex(({ id }) => id === submissionId)
+	const nextSubmission =
+		pendingSubmissions[index + 1] ?? pendingSubmissions.find(({ id }) => id !== submissionId)
+	if (submissionId === null && nextSubmission) setSubmissionId(nextSubmission.id)
 
-	const listed = pending[index] ?? queue.reviewedSubmissions.find(({ id }) => id === submissionId)
-	const detail = useApiQuery(
+	const listedSubmission =
+		pendingSubmissions[index] ?? queue.reviewedSubmissions.find(({ id }) => id === submissionId)
+	const detailQuery = useApiQuery(
 		"/submissions/{submission_id}",
-		submissionId && !listed ? { path: { submission_id: submissionId } } : null,
+		submissionId && !listedSubmission ? { path: { submission_id: submissionId } } : null,
 	)
-	usePrefetchMedia(next?.media)
+	usePrefetchMedia(nextSubmission?.media)
 
-	const needsPage = queue.hasMore && pending.length - index <= LOOKAHEAD_COUNT
+	const needsPage = queue.hasMore && pendingSubmissions.length - index <= LOOKAHEAD_COUNT
 	const lastLoadedId = queue.data?.at(-1)?.id
 	const loadPage = useEffectEvent(() => queue.loadMore())
 	// A failed page is requested again with the next submission.
@@ -48,10 +51,10 @@ export function useReviewSequence(params: RootParams["Review"]): ReviewSequence 
 	return {
 		queue,
 		submissionId,
-		submission: { ...detail, data: listed ?? detail.data },
-		pendingCount: releaseId ? pending.length : queue.pendingCount,
-		hasNext: next !== undefined,
-		openNext: () => setSubmissionId(next?.id ?? null),
+		submission: { ...detailQuery, data: listedSubmission ?? detailQuery.data },
+		pendingCount: releaseId ? pendingSubmissions.length : queue.pendingCount,
+		hasNext: nextSubmission !== undefined,
+		openNext: () => setSubmissionId(nextSubmission?.id ?? null),
 		openSubmission: setSubmissionId,
 	}
 }

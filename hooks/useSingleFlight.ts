@@ -1,12 +1,14 @@
 import { useRef } from "react"
 
-/** Returns a function that runs `action`, unless an earlier one is still running. */
-export function useSingleFlight(): (action: () => Promise<unknown>) => Promise<void> {
+/** Returns a function that runs `action`, or resolves with undefined while an earlier one runs. */
+export function useSingleFlight(): <Result>(
+	action: () => Promise<Result>,
+) => Promise<Result | undefined> {
 	const isRunning = useRef(false)
 	return async function runOnce(action) {
-		if (isRunning.current) return
+		if (isRunning.current) return undefined
 		isRunning.current = true
-		await action().finally(() => {
+		return action().finally(() => {
 			isRunning.current = false
 		})
 	}

@@ -1,15 +1,6 @@
 import { useMemo } from "react"
-import { useSWRConfig } from "swr"
-import {
-	addPendingAttempt,
-	hasAttempt,
-	removePendingAttempt,
-	type Attempt,
-	type StudentMission,
-} from "../helpers/studentMissions"
-import type { Schemas } from "../types/records"
+import { hasAttempt, removePendingAttempt, type StudentMission } from "../helpers/studentMissions"
 import { useApiQuery, type Query } from "./useApiQuery"
-import { useSessionEvent } from "./useSession"
 import { isPendingOrApplied, useQueueItems, type QueueItemOf } from "./useUploadQueue"
 
 type QueuedSubmission = QueueItemOf<"createSubmission">
@@ -62,28 +53,4 @@ export function useStudentMissions(classId: string | undefined): Query<Displayed
 		[page, submissions, withdrawals],
 	)
 	return { data, error, refresh }
-}
-
-/** Writes applied submissions and withdrawals to the cache, in case the refetch after them fails. */
-export function useMissionCacheUpdates(): void {
-	const { mutate } = useSWRConfig()
-
-	function updateMissions(update: (mission: StudentMission) => StudentMission): Promise<unknown> {
-		return mutate<Schemas["Page_StudentMission_"]>(
-			(key) => String(key).startsWith("/me/missions"),
-			(page) => page && { ...page, items: page.items.map(update) },
-			{ revalidate: false },
-		)
-	}
-
-	useSessionEvent((event) => {
-		if (event.type !== "writeApplied") return
-		const { write, result } = event
-		if (write.type === "createSubmission" && result) {
-			return updateMissions((mission) => addPendingAttempt(mission, result as Attempt))
-		}
-		if (write.type === "withdrawSubmission") {
-			return updateMissions((mission) => removePendingAttempt(mission, write.submissionId))
-		}
-	})
 }

@@ -46,7 +46,7 @@ export function useUnsentItems(): QueueItem[] {
 	return useUserSelector(
 		({ uploadQueue }) =>
 			uploadQueue.items.filter(
-				({ status, write }) => status !== "applied" && !WRITE_RULES[write.type].isBookkeeping,
+				({ status, write }) => status !== "applied" && !WRITE_RULES[write.type].isAutomatic,
 			),
 		shallowEqual,
 	)

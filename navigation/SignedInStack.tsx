@@ -1,4 +1,4 @@
-import { useMuralSync } from "../hooks/useMuralCache"
+import { useMuralSync } from "../hooks/useMuralSync"
 import { ClassPickerScreen } from "../screens/classes/ClassPickerScreen"
 import { ClassSearchScreen } from "../screens/classes/ClassSearchScreen"
 import { CelebrationScreen } from "../screens/journey/CelebrationScreen"

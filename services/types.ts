@@ -44,6 +44,12 @@ export interface SocketConnection {
 	close(): void
 }
 
+export interface ServerConnection {
+	apiUrl: string
+	httpAdapter: AxiosAdapter
+	connectSocket(accessToken: string, listeners: SocketListeners): SocketConnection
+}
+
 /** A file that the system handed to the app, and may delete at any time. */
 export interface TemporaryFile {
 	uri: string
@@ -133,10 +139,7 @@ export interface Haptics {
 }
 
 /** Everything outside JavaScript that the app uses. The entry point supplies it. */
-export interface Services {
-	apiUrl: string
-	httpAdapter: AxiosAdapter
-	connectSocket(accessToken: string, listeners: SocketListeners): SocketConnection
+export interface Services extends ServerConnection {
 	storage: KeyValueStorage
 	links: Links
 	network: NetworkStatus

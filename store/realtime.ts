@@ -1,4 +1,4 @@
-import { AppState } from "react-native"
+import { subscribeToForeground } from "../services/appState"
 import type { Services, SocketEventName } from "../services/types"
 import type { SessionEvents } from "./sessionEvents"
 
@@ -48,9 +48,7 @@ export function startRealtime(
 			void invalidate(AFFECTED_URLS[event.name] ?? [])
 		},
 	})
-	const appStateSubscription = AppState.addEventListener("change", (appState) => {
-		if (appState === "active") void joinAndRefetch()
-	})
+	const unsubscribeFromForeground = subscribeToForeground(joinAndRefetch)
 
 	return {
 		followClass(classId) {
@@ -58,7 +56,7 @@ export function startRealtime(
 			void socket.joinClass(classId)
 		},
 		stop() {
-			appStateSubscription.remove()
+			unsubscribeFromForeground()
 			socket.close()
 		},
 	}

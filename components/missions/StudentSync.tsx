@@ -1,7 +1,7 @@
 import { useActiveClass } from "../../hooks/useActiveClass"
 import { useApiQuery } from "../../hooks/useApiQuery"
-import { useCelebrationLauncher } from "../../hooks/useCelebrations"
-import { useMissionCacheUpdates } from "../../hooks/useStudentMissions"
+import { useCelebrationLauncher } from "../../hooks/useCelebrationLauncher"
+import { useMissionCacheUpdates } from "../../hooks/useMissionCacheUpdates"
 
 /** Keeps the missions and the journey cached before their tabs open, and opens celebrations. */
 export function StudentSync() {

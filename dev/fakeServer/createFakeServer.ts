@@ -1,7 +1,7 @@
 import type { AxiosAdapter, InternalAxiosRequestConfig } from "axios"
 import uuid from "react-native-uuid"
 import { deriveRecordId } from "../../helpers/recordIds"
-import type { Services } from "../../services/types"
+import type { ServerConnection } from "../../services/types"
 import { createFakeSockets, type FakeSockets } from "./fakeSockets"
 import { FakeRefusal, type FakeRequest } from "./route"
 import { FAKE_ROUTES } from "./routes"
@@ -15,10 +15,10 @@ interface FakeResponse {
 	data: unknown
 }
 
-export interface FakeServer {
+interface FakeServer {
 	state: FakeState
 	sockets: FakeSockets
-	connection: Pick<Services, "apiUrl" | "httpAdapter" | "connectSocket">
+	connection: ServerConnection
 }
 
 /** An in-memory server behind an axios adapter. Permissions and races are the real server's. */

@@ -2,6 +2,7 @@ import uuid from "react-native-uuid"
 import type { Profile, Schemas } from "../../types/records"
 import { refreshProgress } from "./progress"
 import { findRecord, type FakeRequest } from "./route"
+import { addPost } from "./routes/mural"
 import { toPerson, type FakeState } from "./state"
 
 type Submission = Schemas["SubmissionDetail"]
@@ -58,32 +59,28 @@ export function notifyAboutMission(
 }
 
 function shareOnMural({ state, emit }: Context, submission: Submission): void {
-	const { classId, student, text, media, mediaKey, mediaType, mission } = submission
-	const postId = uuid.v4()
-	submission.sharedPostId = postId
-	state.posts.unshift({
-		id: postId,
+	const {
+		id: submissionId,
 		classId,
-		authorId: student.id,
-		author: student,
+		studentId,
+		text,
+		media,
+		mediaKey,
+		mediaType,
+		mission,
+	} = submission
+	const { id: postId } = addPost(state, findRecord(state.users, studentId, "user"), {
+		classId,
 		kind: "submission",
 		text: text ?? "",
 		media,
 		mediaKey,
 		mediaType,
-		submissionId: submission.id,
+		submissionId,
 		mission: { title: mission.title, value: mission.value },
-		sharedFromPostId: null,
-		sharedFrom: null,
-		hidden: false,
-		pinned: false,
-		likeCount: 0,
-		likedByMe: false,
-		commentCount: 0,
-		createdAt: new Date().toISOString(),
-		editedAt: null,
 	})
-	emit("post:new", { classId, postId, authorId: student.id })
+	submission.sharedPostId = postId
+	emit("post:new", { classId, postId, authorId: studentId })
 }
 
 function awardApproval(context: Context, submission: Submission): void {

@@ -18,6 +18,10 @@ export function getMissionStatus(attempts: Submission[]): Schemas["StudentMissio
 	return attempts.length >= MAX_ATTEMPT_COUNT ? "attempt_limit_reached" : "available"
 }
 
+export function listValues(state: FakeState): Schemas["ValueRecord"][] {
+	return [...state.values].sort((first, second) => first.order - second.order)
+}
+
 export function listValueMissions(state: FakeState, valueId: string): Schemas["MissionRecord"][] {
 	return state.missions
 		.filter((mission) => mission.valueId === valueId)
@@ -60,7 +64,7 @@ function computePatchProgress(
 
 /** Recomputes each student's points, progress and patches. An award is never revoked. */
 export function refreshProgress(state: FakeState): void {
-	const values = [...state.values].sort((first, second) => first.order - second.order)
+	const values = listValues(state)
 	for (const student of state.users.filter(({ role }) => role === "student")) {
 		student.progress = values.map((value) => computeValueProgress(state, student, value))
 		student.patches = state.patches.map((patch) => computePatchProgress(state, student, patch))

@@ -1,3 +1,4 @@
+import { formatCount } from "../../helpers/text"
 import type { SocketEventName } from "../../services/types"
 import type { EndpointInput, EndpointOutput, Method, PathFor } from "../../types/endpoints"
 import type { Profile } from "../../types/records"
@@ -58,6 +59,11 @@ export function findRecord<Record extends { id: string }>(
 		`${resourceName}_not_found`,
 		`This ${resourceName} is no longer available`,
 	)
+}
+
+export function requireUnused(referenceCount: number, singular: string, plural?: string): void {
+	if (referenceCount === 0) return
+	throw new FakeRefusal(409, "in_use", `Used by ${formatCount(referenceCount, singular, plural)}`)
 }
 
 export function createSinglePage<Item>(items: Item[]): { items: Item[]; nextCursor: null } {

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 import { getAdapter } from "axios"
-import { connectSocket } from "../../services/socket"
+import { createServerConnection } from "../../services/serverConnection"
 import type { NetworkStatus, Services } from "../../services/types"
 import { createFakeServer } from "../fakeServer/createFakeServer"
 import { browserDocuments } from "./browserDocuments"
@@ -19,19 +19,11 @@ const browserNetwork: NetworkStatus = {
 	},
 }
 
-function connectToServer(
-	apiUrl: string,
-): Pick<Services, "apiUrl" | "httpAdapter" | "connectSocket"> {
-	return {
-		apiUrl,
-		httpAdapter: getAdapter("xhr"),
-		connectSocket: (accessToken, listeners) => connectSocket(apiUrl, accessToken, listeners),
-	}
-}
-
 export function createBrowserServices(apiUrl: string): Services {
 	return {
-		...(apiUrl === "fake" ? createFakeServer().connection : connectToServer(apiUrl)),
+		...(apiUrl === "fake"
+			? createFakeServer().connection
+			: createServerConnection(apiUrl, getAdapter("xhr"))),
 		storage: AsyncStorage,
 		links: browserLinks,
 		network: browserNetwork,

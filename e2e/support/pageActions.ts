@@ -18,3 +18,20 @@ export async function fillFields(page: Page, textsByLabel: Record<string, string
 		await page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text)
 	}
 }
+
+export async function chooseOption(
+	page: Page,
+	fieldLabel: string,
+	optionName: string,
+): Promise<void> {
+	await pressButton(page, new RegExp(`^${fieldLabel}:`))
+	await page.getByRole("radio", { name: optionName }).click()
+}
+
+/** Returns the function that gives the number of taps since this call. */
+export async function trackTaps(page: Page): Promise<() => number> {
+	let tapCount = 0
+	await page.exposeFunction("countTap", () => ++tapCount)
+	await page.evaluate("addEventListener('pointerdown', () => countTap(), true)")
+	return () => tapCount
+}

@@ -38,7 +38,7 @@ export interface ApiClient {
 	getSource(url: string): AuthorizedSource
 }
 
-export interface Authorization {
+interface Authorization {
 	accessToken: string
 	onUnauthorized(): void
 }
@@ -90,7 +90,7 @@ export function createApiClient(
 		transitional: { clarifyTimeoutError: true },
 	})
 
-	async function send<Output>(
+	async function sendRequest<Output>(
 		method: Method,
 		url: string,
 		{ body, idempotencyKey, signal, onUploadProgress }: RequestOptions & { body?: unknown } = {},
@@ -117,9 +117,9 @@ export function createApiClient(
 	return {
 		request(method, path, ...[input]) {
 			const options = input as (UrlParameters & RequestOptions) | undefined
-			return send(method, buildUrl(path, options), options)
+			return sendRequest(method, buildUrl(path, options), options)
 		},
-		getUrl: (url) => send("get", url),
+		getUrl: (url) => sendRequest("get", url),
 		getSource: (url) => ({ uri: `${apiUrl}${url}`, headers }),
 	}
 }

@@ -23,10 +23,10 @@ export function sendWrite(
 	{ mediaKey, queuedAt }: WriteDetails,
 	options: { idempotencyKey: string; signal: AbortSignal },
 ): Promise<unknown> {
-	const onPost = (postId: string) => ({ ...options, path: { post_id: postId } })
-	const onComment = (commentId: string) => ({ ...options, path: { comment_id: commentId } })
-	const onRelease = (releaseId: string) => ({ ...options, path: { release_id: releaseId } })
-	const onSubmission = (id: string) => ({ ...options, path: { submission_id: id } })
+	const getPostInput = (postId: string) => ({ ...options, path: { post_id: postId } })
+	const getCommentInput = (commentId: string) => ({ ...options, path: { comment_id: commentId } })
+	const getReleaseInput = (releaseId: string) => ({ ...options, path: { release_id: releaseId } })
+	const getSubmissionInput = (id: string) => ({ ...options, path: { submission_id: id } })
 
 	switch (write.type) {
 		case "createPost": {
@@ -35,29 +35,41 @@ export function sendWrite(
 		}
 		case "editPost": {
 			const body = { text: write.text, mediaKey: getMediaChange(mediaKey, write.removesMedia) }
-			return request("patch", "/posts/{post_id}", { ...onPost(write.postId), body })
+			return request("patch", "/posts/{post_id}", { ...getPostInput(write.postId), body })
 		}
 		case "deletePost":
-			return request("delete", "/posts/{post_id}", onPost(write.postId))
+			return request("delete", "/posts/{post_id}", getPostInput(write.postId))
 		case "likePost":
-			return request(getToggleMethod(write.isLiked), "/posts/{post_id}/like", onPost(write.postId))
+			return request(
+				getToggleMethod(write.isLiked),
+				"/posts/{post_id}/like",
+				getPostInput(write.postId),
+			)
 		case "hidePost":
-			return request(getToggleMethod(write.isHidden), "/posts/{post_id}/hide", onPost(write.postId))
+			return request(
+				getToggleMethod(write.isHidden),
+				"/posts/{post_id}/hide",
+				getPostInput(write.postId),
+			)
 		case "pinPost":
-			return request(getToggleMethod(write.isPinned), "/posts/{post_id}/pin", onPost(write.postId))
+			return request(
+				getToggleMethod(write.isPinned),
+				"/posts/{post_id}/pin",
+				getPostInput(write.postId),
+			)
 		case "sharePost": {
 			const body = { classId: write.classId }
-			return request("post", "/posts/{post_id}/share", { ...onPost(write.postId), body })
+			return request("post", "/posts/{post_id}/share", { ...getPostInput(write.postId), body })
 		}
 		case "createComment": {
 			const body = { text: write.text }
-			return request("post", "/posts/{post_id}/comments", { ...onPost(write.postId), body })
+			return request("post", "/posts/{post_id}/comments", { ...getPostInput(write.postId), body })
 		}
 		case "deleteComment":
-			return request("delete", "/comments/{comment_id}", onComment(write.commentId))
+			return request("delete", "/comments/{comment_id}", getCommentInput(write.commentId))
 		case "hideComment": {
 			const method = getToggleMethod(write.isHidden)
-			return request(method, "/comments/{comment_id}/hide", onComment(write.commentId))
+			return request(method, "/comments/{comment_id}/hide", getCommentInput(write.commentId))
 		}
 		case "reportContent":
 			return request("post", "/content-reports", { ...options, body: write.report })
@@ -80,10 +92,14 @@ export function sendWrite(
 			return request("post", "/submissions", { ...options, body })
 		}
 		case "withdrawSubmission":
-			return request("delete", "/submissions/{submission_id}", onSubmission(write.submissionId))
+			return request(
+				"delete",
+				"/submissions/{submission_id}",
+				getSubmissionInput(write.submissionId),
+			)
 		case "reviewSubmission": {
 			const body = { outcome: write.outcome, feedback: write.feedback }
-			const input = { ...onSubmission(write.submissionId), body }
+			const input = { ...getSubmissionInput(write.submissionId), body }
 			return request("post", "/submissions/{submission_id}/review", input)
 		}
 		case "sendMission": {
@@ -93,10 +109,13 @@ export function sendWrite(
 		}
 		case "editRelease": {
 			const body = { opensAt: write.opensAt, dueAt: write.dueAt }
-			return request("patch", "/releases/{release_id}", { ...onRelease(write.releaseId), body })
+			return request("patch", "/releases/{release_id}", {
+				...getReleaseInput(write.releaseId),
+				body,
+			})
 		}
 		case "cancelRelease":
-			return request("delete", "/releases/{release_id}", onRelease(write.releaseId))
+			return request("delete", "/releases/{release_id}", getReleaseInput(write.releaseId))
 		case "updateProfile": {
 			const body = { phone: write.phone, photoKey: getMediaChange(mediaKey, write.removesMedia) }
 			return request("patch", "/me", { ...options, body })
@@ -104,7 +123,7 @@ export function sendWrite(
 		case "readNotifications":
 			return request("post", "/notifications/read", { ...options, body: write.selection })
 		case "markCelebrationSeen": {
-			const input = onSubmission(write.submissionId)
+			const input = getSubmissionInput(write.submissionId)
 			return request("post", "/me/celebrations/{submission_id}/seen", input)
 		}
 	}

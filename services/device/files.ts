@@ -13,6 +13,7 @@ const CLEARED_DIRECTORY_NAMES = [
 	"thumbnails",
 ]
 
+// plugins/withBackupExclusion.js keeps the "uploads" directory out of an iPhone's backup.
 // iOS moves the document directory on an app update, so only file names are ever stored.
 function getUserDirectory(userId: string): Directory {
 	return new Directory(Paths.document, "uploads", userId)

@@ -1,6 +1,6 @@
 import NetInfo from "@react-native-community/netinfo"
-import { AppState } from "react-native"
 import type { ApiClient } from "../api/client"
+import { subscribeToForeground } from "../appState"
 import type { NetworkStatus } from "../types"
 
 export const ONLINE_CHECK_INTERVAL_MS = 60_000
@@ -38,12 +38,10 @@ export function createNetworkStatus(api: ApiClient): NetworkStatus {
 
 			// NetInfo also calls a new listener with the current state.
 			const unsubscribeFromNetInfo = NetInfo.addEventListener(reportStatus)
-			const appStateSubscription = AppState.addEventListener("change", (appState) => {
-				if (appState === "active") void reportStatus()
-			})
+			const unsubscribeFromForeground = subscribeToForeground(reportStatus)
 			return () => {
 				unsubscribeFromNetInfo()
-				appStateSubscription.remove()
+				unsubscribeFromForeground()
 				clearTimeout(checkTimer)
 				latestCheck = undefined
 			}

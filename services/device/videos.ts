@@ -1,4 +1,4 @@
-import { File } from "expo-file-system"
+import { File, Paths } from "expo-file-system"
 import { createVideoThumbnail, Video } from "react-native-compressor"
 import { MAX_BYTE_COUNTS } from "../../helpers/media"
 import type { PreparationControls, TemporaryMedia, Videos } from "../types"
@@ -9,6 +9,7 @@ const MIN_BITRATE = 150_000
 const AUDIO_BITRATE = 128_000
 // An encoder overshoots its average bitrate, and the container adds to the size.
 const TARGET_BIT_COUNT = MAX_BYTE_COUNTS.video * 8 * 0.85
+const COMPRESSOR_OUTPUT_PATTERN = /^[0-9a-f-]{36}\.mp4$/
 
 /** Fits the size limit, and never exceeds the source's bitrate, which would only enlarge it. */
 function calculateBitrate({ uri, durationSec }: TemporaryMedia): number {
@@ -36,6 +37,20 @@ export async function compressVideo(
 	)
 	// On iOS a failed export resolves with the source's URI.
 	return uri === video.uri ? video : { ...video, uri, mimeType: "video/mp4" }
+}
+
+/**
+ * On Android, a compression that was cancelled or killed leaves its output in the root of the cache
+ * directory. Call this at start-up, when none is running.
+ */
+export function deletePartialVideos(): void {
+	try {
+		for (const entry of Paths.cache.list()) {
+			if (COMPRESSOR_OUTPUT_PATTERN.test(entry.name)) entry.delete()
+		}
+	} catch {
+		// The next start tries again, and a failure must not prevent this one.
+	}
 }
 
 export const videos: Videos = {

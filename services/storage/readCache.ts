@@ -67,12 +67,12 @@ export async function openReadCache(storage: KeyValueStorage, userId: string): P
 	}
 
 	function setState(key: string, state: State): void {
-		const previous = states.get(key)
+		const previousState = states.get(key)
 		states.set(key, state)
 		if (isClosed || TRANSIENT_KEY_PATTERN.test(key)) return
 		if (isRefusal(state.error) || state.data === undefined) return removeEntry(key)
-		const isResponse = previous?.isValidating && !state.isValidating && !state.error
-		if (state.data === previous?.data && !isResponse) return
+		const isResponse = previousState?.isValidating && !state.isValidating && !state.error
+		if (state.data === previousState?.data && !isResponse) return
 		// Only the first page of a paged list is saved.
 		saveEntry(key, key.endsWith(PAGED_KEY_SUFFIX) ? state.data.slice(0, 1) : state.data)
 	}

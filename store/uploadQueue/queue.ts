@@ -30,7 +30,7 @@ interface QueueContext {
 }
 
 export interface EnqueueOptions {
-	/** How long the write is held on the phone, so that `undo` can take it back. At most 10 s. */
+	/** How long the write is held on the phone, so that `undo` can cancel it. At most 10 s. */
 	holdMs?: number
 	/** The item that this write is an edit of. Without a conflict key, it keeps its position. */
 	replacedItemId?: string

@@ -46,7 +46,7 @@ export function createUploadWorker(context: WorkerContext): UploadWorker {
 			const attachment = getAttachment(write)
 			if (!attachment || isStopped) return
 			await files.release(attachment.fileName)
-			// A full phone can refuse even a deletion, until the file has made room.
+			// A full phone can refuse even a deletion, until the file has freed space.
 			await items.remove(id)
 		})
 	}
@@ -54,7 +54,7 @@ export function createUploadWorker(context: WorkerContext): UploadWorker {
 	/** Returns the delay before the next try. */
 	async function recordFailure({ id, write }: QueueItem, error: unknown): Promise<number> {
 		const failureMessage = getErrorMessage(error)
-		if (isRefusal(error) && WRITE_RULES[write.type].isBookkeeping) {
+		if (isRefusal(error) && WRITE_RULES[write.type].isAutomatic) {
 			await items.remove(id)
 			return 0
 		}

@@ -24,6 +24,19 @@ test("the launch URL is delivered once", async () => {
 	expect(listener.mock.calls).toEqual([[INVITE_LINK]])
 })
 
+test("the launch URL of a recreated Android activity is delivered too", async () => {
+	const links = createLinks()
+	const listener = jest.fn()
+
+	for (const launchUrl of ["kindpatch://invite/OLD", INVITE_LINK]) {
+		jest.mocked(getInitialURL).mockResolvedValue(launchUrl)
+		links.subscribe(listener)
+		await getInitialURL()
+	}
+
+	expect(listener).toHaveBeenLastCalledWith(INVITE_LINK)
+})
+
 test("the launch URL skips a listener that has unsubscribed", async () => {
 	jest.mocked(getInitialURL).mockResolvedValue(INVITE_LINK)
 	const links = createLinks()

@@ -78,21 +78,23 @@ describe("picking", () => {
 		})
 	})
 
-	test("a recording is limited, and its duration is converted to seconds", async () => {
+	function recordVideo() {
 		setCameraPermission(true)
 		const asset = { ...ASSET, type: "video" as const, mimeType: VIDEO.mimeType, duration: 60_000 }
 		jest.mocked(launchCameraAsync).mockResolvedValue({ canceled: false, assets: [asset] })
+		return mediaPicker.pickMedia({ source: "camera", mediaTypes: ["video"], maxDurationSec: 180 })
+	}
 
-		const result = await mediaPicker.pickMedia({
-			source: "camera",
-			mediaTypes: ["video"],
-			maxDurationSec: 180,
-		})
+	test("a recording is limited to the maximum duration", async () => {
+		await recordVideo()
 
-		expect(result).toEqual(VIDEO)
 		expect(launchCameraAsync).toHaveBeenCalledWith(
 			expect.objectContaining({ mediaTypes: ["videos"], videoMaxDuration: 180 }),
 		)
+	})
+
+	test("a recording's duration is converted to seconds", async () => {
+		expect(await recordVideo()).toEqual(VIDEO)
 	})
 
 	test("a denied permission does not open the camera", async () => {

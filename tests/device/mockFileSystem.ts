@@ -38,10 +38,6 @@ export class File extends Entry {
 	async copy(destination: File) {
 		calls.push(["copy", this.uri, destination.uri])
 	}
-
-	write(text: string) {
-		calls.push(["write", this.uri, text])
-	}
 }
 
 export class Directory extends Entry {

@@ -20,7 +20,7 @@ jest.mock("@react-native-async-storage/async-storage", () => ({}))
 jest.mock("@react-native-community/netinfo", () => ({ configure: jest.fn() }))
 jest.mock("axios", () => ({ create: jest.fn(), getAdapter: (name: string) => `${name} adapter` }))
 jest.mock("../../services/device/mediaPicker", () => ({}))
-jest.mock("../../services/device/videos", () => ({}))
+jest.mock("react-native-compressor", () => ({}))
 jest.mock("../../services/socket", () => ({ connectSocket: jest.fn() }))
 
 const API_URL = "https://school.example"
@@ -51,6 +51,15 @@ describe("native services", () => {
 		services.connectSocket("token", listeners)
 
 		expect(connectSocket).toHaveBeenCalledWith(API_URL, "token", listeners)
+	})
+
+	test("start-up deletes a partial video of the compressor, and no other cached file", () => {
+		const partialUri = "file:///cache/0b8f4c1e-6f0a-4d55-9a41-3c2d7e9b5a10.mp4"
+		entries.set(partialUri, 1).set("file:///cache/ImagePicker", 0)
+
+		createNativeServices(API_URL)
+
+		expect(calls).toEqual([["delete", partialUri]])
 	})
 
 	test("a prefetch sends the headers", async () => {

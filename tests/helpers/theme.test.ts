@@ -38,12 +38,15 @@ describe.each([
 		expect(getContrast(colors[foreground], colors[background])).toBeGreaterThanOrEqual(4.5)
 	})
 
-	test.each(Object.entries(accents))("%s text reaches 4.5:1 on every ground", (_name, accent) => {
-		const grounds = [accent.container, colors.surface, colors.background]
-		const contrasts = grounds.map((ground) => getContrast(accent.text, ground))
+	test.each(Object.entries(accents))(
+		"%s text reaches 4.5:1 on every background",
+		(_name, accent) => {
+			const backgrounds = [accent.container, colors.surface, colors.background]
+			const contrasts = backgrounds.map((background) => getContrast(accent.text, background))
 
-		expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(4.5)
-	})
+			expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(4.5)
+		},
+	)
 
 	test.each(Object.entries(accents))("muted text reaches 4.5:1 on %s", (_name, accent) => {
 		expect(getContrast(colors.textMuted, accent.container)).toBeGreaterThanOrEqual(4.5)

@@ -127,7 +127,7 @@ describe("the journey", () => {
 })
 
 describe("the celebration", () => {
-	test("an approval shows the counted points and the teacher's words, with a haptic tap", async () => {
+	test("an approval shows the counted points and the teacher's words", async () => {
 		const submission = submitMission("Help out")
 		await renderApp(environment, environment.student)
 
@@ -135,6 +135,15 @@ describe("the celebration", () => {
 
 		expect(await screen.findByText("“So thoughtful”")).toBeOnTheScreen()
 		expect(await screen.findByText("+20")).toBeOnTheScreen()
+	})
+
+	test("an approval plays one haptic tap", async () => {
+		const submission = submitMission("Help out")
+		await renderApp(environment, environment.student)
+
+		await approveSubmission(environment, submission)
+
+		await screen.findByText("+20")
 		expect(environment.services.haptics.notifySuccess).toHaveBeenCalledTimes(1)
 	})
 

@@ -30,15 +30,22 @@ async function openPost(user: Profile, expectedText = "No comments yet."): Promi
 
 const listServerTexts = () => environment.state.comments.map(({ text }) => text)
 
-test("a comment shows once and raises the feed's count", async () => {
+test("a sent comment shows once", async () => {
 	await openPost(environment.student)
 
 	await writeComment("Nice!")
 
-	await screen.findByRole("button", { name: "Comment, 1 comment" })
 	await waitForEmptyQueue(environment)
 	expect(screen.getAllByText("Nice!")).toHaveLength(1)
+})
+
+test("a comment raises the count on its post and in the feed", async () => {
+	await openPost(environment.student)
+	await writeComment("Nice!")
+	await screen.findByRole("button", { name: "Comment, 1 comment" })
+
 	await pressButton("Back")
+
 	expect(await screen.findByRole("button", { name: "Comment, 1 comment" })).toBeOnTheScreen()
 })
 

@@ -28,10 +28,8 @@ export function getStoredText({ services }: TestEnvironment): string {
 	return [...services.storage.rows.values()].join()
 }
 
-export function waitForEmptyQueue({ services }: TestEnvironment): Promise<void> {
-	return waitFor(() =>
-		expect([...services.storage.rows.values()].join()).not.toContain("idempotencyKey"),
-	)
+export function waitForEmptyQueue(environment: TestEnvironment): Promise<void> {
+	return waitFor(() => expect(getStoredText(environment)).not.toContain("idempotencyKey"))
 }
 
 export function waitForRemoval(text: string): Promise<void> {

@@ -134,12 +134,17 @@ test("an event from a newer server invalidates nothing", () => {
 	expect(events.at(-1)).toEqual({ type: "invalidated", urlPrefixes: [] })
 })
 
-test("a rejected socket checks the session and reconnects later", () => {
+test("a rejected socket checks the session", () => {
+	loseConnection({ isRejected: true })
+
+	expect(events).toEqual([{ type: "invalidated", urlPrefixes: ["/me"] }])
+})
+
+test("a rejected socket reconnects later", () => {
 	loseConnection({ isRejected: true })
 
 	jest.advanceTimersByTime(15_000)
 
-	expect(events).toEqual([{ type: "invalidated", urlPrefixes: ["/me"] }])
 	expect(socket.connect).toHaveBeenCalledTimes(1)
 })
 

@@ -4,7 +4,7 @@ import { advanceTime, createQueueHarness, dropConnection, neverRespond } from ".
 const MAX_RETRY_DELAY_MS = 60_000
 
 const stepArbitrary = fc.constantFrom("text", "photo", "restart", "toggleNetwork", "wait")
-/** The fate of each request in turn. One that hangs ends only with a restart. */
+/** The outcome of each request in turn. One that hangs ends only with a restart. */
 const faultArbitrary = fc.constantFrom(
 	"none",
 	"dropRequest",

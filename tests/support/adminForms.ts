@@ -2,10 +2,17 @@ import { screen } from "@testing-library/react-native"
 import { chooseOption, pressButton, pressButtons, renderApp } from "./renderApp"
 import type { TestEnvironment } from "./testEnvironment"
 
-/** Signs the coordinator in and opens one of the Admin tab's areas. */
-export async function openAdminArea(environment: TestEnvironment, title: string): Promise<void> {
+/** Signs the coordinator in, and presses `buttonNames` in order, starting on the Admin tab. */
+export async function openAdminScreen(
+	environment: TestEnvironment,
+	...buttonNames: (string | RegExp)[]
+): Promise<void> {
 	await renderApp(environment, environment.coordinator)
-	await pressButton(new RegExp(`^${title},`))
+	await pressButtons(...buttonNames)
+}
+
+export function openAdminArea(environment: TestEnvironment, title: string): Promise<void> {
+	return openAdminScreen(environment, new RegExp(`^${title},`))
 }
 
 export async function openAdminForm(

@@ -57,7 +57,7 @@ export function createMemoryFileStore(): MemoryFileStore {
 	}
 }
 
-export interface MemoryNetwork extends NetworkStatus {
+interface MemoryNetwork extends NetworkStatus {
 	isOnline: boolean
 	setOnline(isOnline: boolean): void
 }

@@ -1,6 +1,6 @@
 import type { Links } from "../../services/types"
 
-export interface MemoryLinks extends Links {
+interface MemoryLinks extends Links {
 	/** Before the app starts, this sets the launch URL. */
 	openUrl(url: string): void
 }

@@ -2,6 +2,9 @@ import "react-native-gesture-handler/jestSetup"
 import { configure } from "@testing-library/react-native"
 import "./failOnConsoleError"
 
+// React Native's preset makes this a `jest.fn`, which records the call that React makes per fiber.
+performance.now = Date.now
+
 // In fake time, so the result of a test does not depend on the speed of the machine.
 configure({ asyncUtilTimeout: 10_000 })
 

@@ -1,6 +1,6 @@
 import { filterClasses } from "../../../helpers/classes"
 import type { Profile, Schemas } from "../../../types/records"
-import { createPage, defineRoute, FakeRefusal, findRecord } from "../route"
+import { createPage, defineRoute, findRecord, requireUnused } from "../route"
 import { addClass, enrollUser, toPerson, type FakeState } from "../state"
 
 const MEMBER_PATH = "/classes/{class_id}/members/{user_id}"
@@ -51,8 +51,7 @@ export const CLASS_ROUTES = [
 	}),
 
 	defineRoute("delete", "/classes/{class_id}", ({ state, path }) => {
-		const memberCount = getClassDetail(state, path.class_id).members.length
-		if (memberCount > 0) throw new FakeRefusal(409, "in_use", `Used by ${memberCount} members`)
+		requireUnused(getClassDetail(state, path.class_id).members.length, "member")
 		state.classes = state.classes.filter(({ id }) => id !== path.class_id)
 	}),
 

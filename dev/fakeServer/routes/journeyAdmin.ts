@@ -1,13 +1,7 @@
-import { formatCount } from "../../../helpers/text"
-import type { Schemas } from "../../../types/records"
 import { addMission, addPatch, addValue, toValueSummary } from "../missionRecords"
-import { listValueMissions, refreshProgress } from "../progress"
-import { createSinglePage, defineRoute, FakeRefusal, findRecord } from "../route"
+import { listValueMissions, listValues, refreshProgress } from "../progress"
+import { createSinglePage, defineRoute, FakeRefusal, findRecord, requireUnused } from "../route"
 import type { FakeState } from "../state"
-
-function listValues(state: FakeState): Schemas["ValueRecord"][] {
-	return [...state.values].sort((first, second) => first.order - second.order)
-}
 
 /** Recomputes the counts and the embedded values after a write. */
 function refreshJourney(state: FakeState): void {
@@ -30,11 +24,6 @@ function updateRecord<Item extends object>(
 	Object.assign(item, body)
 	refreshJourney(state)
 	return item
-}
-
-function requireUnused(referenceCount: number, singular: string, plural?: string): void {
-	if (referenceCount === 0) return
-	throw new FakeRefusal(409, "in_use", `Used by ${formatCount(referenceCount, singular, plural)}`)
 }
 
 function requireCompleteOrder(records: { id: string }[], ids: string[]): void {

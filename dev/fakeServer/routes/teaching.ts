@@ -1,6 +1,6 @@
 import type { Profile, Schemas } from "../../../types/records"
 import { listMemberIds } from "../missionEffects"
-import { listAttempts, listValueMissions } from "../progress"
+import { listAttempts, listValueMissions, listValues } from "../progress"
 import { createSinglePage, defineRoute, findRecord } from "../route"
 import { toPerson, type FakeState } from "../state"
 
@@ -54,8 +54,7 @@ function toClassMission(
 export const TEACHING_ROUTES = [
 	defineRoute("get", "/classes/{class_id}/missions", ({ state, path }) => {
 		const { id: classId } = findRecord(state.classes, path.class_id, "class")
-		const values = [...state.values].sort((first, second) => first.order - second.order)
-		const missions = values.flatMap(({ id }) => listValueMissions(state, id))
+		const missions = listValues(state).flatMap(({ id }) => listValueMissions(state, id))
 		return createSinglePage(missions.map((mission) => toClassMission(state, classId, mission)))
 	}),
 

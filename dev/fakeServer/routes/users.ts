@@ -1,5 +1,5 @@
-import { formatCount, matchesSearch } from "../../../helpers/text"
-import { createPage, defineRoute, FakeRefusal, findRecord } from "../route"
+import { matchesSearch } from "../../../helpers/text"
+import { createPage, defineRoute, FakeRefusal, findRecord, requireUnused } from "../route"
 import { removeMember } from "./classes"
 
 export const USER_ROUTES = [
@@ -32,9 +32,7 @@ export const USER_ROUTES = [
 
 	defineRoute("delete", "/users/{user_id}", ({ state, path }) => {
 		const classCount = findRecord(state.users, path.user_id, "user").classes.length
-		if (classCount > 0) {
-			throw new FakeRefusal(409, "in_use", `Used by ${formatCount(classCount, "class", "classes")}`)
-		}
+		requireUnused(classCount, "class", "classes")
 		state.users = state.users.filter(({ id }) => id !== path.user_id)
 	}),
 
