@@ -16,6 +16,7 @@ export interface NetworkStatus {
 }
 
 export type SocketEventName =
+	| "class:changed"
 	| "post:new"
 	| "post:changed"
 	| "comment:new"

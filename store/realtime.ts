@@ -7,6 +7,7 @@ const MISSION_URLS = ["/me/missions", "/me/journey", "/classes/", "/releases", "
 
 // The feed is absent: it listens for post events itself, so that it never moves under the reader.
 const AFFECTED_URLS: Record<SocketEventName, string[]> = {
+	"class:changed": ["/me", "/classes", "/roster"],
 	"post:new": [],
 	"post:changed": [],
 	"comment:new": [],

@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native"
+import { act, screen, waitFor } from "@testing-library/react-native"
 import { attachMedia } from "../support/media"
 import {
 	fillField,
@@ -149,4 +149,16 @@ test("a muted refusal keeps the text and replaces the compose bar", async () => 
 	expect(await screen.findByText(/paused your posts/)).toBeOnTheScreen()
 	expect(screen.getByText("Your post didn’t upload")).toBeOnTheScreen()
 	expect(screen.getByText("Hello")).toBeOnTheScreen()
+})
+
+test("the compose bar returns as soon as a teacher unmutes the student", async () => {
+	const { student, schoolClass, sockets } = environment
+	student.classes[0]!.isMuted = true
+	await renderApp(environment, student)
+	await screen.findByText(/paused your posts/)
+
+	student.classes[0]!.isMuted = false
+	await act(async () => sockets.emit("class:changed", { classId: schoolClass.id }, [student.id]))
+
+	expect(await screen.findByRole("button", { name: /Share with your class/ })).toBeOnTheScreen()
 })

@@ -3,7 +3,13 @@ from typing import Annotated
 
 from pydantic import AfterValidator, StringConstraints
 
-from kindpatch.core.schemas import STORABLE_TEXT_PATTERN, Schema, constrain_text
+from kindpatch.core.schemas import (
+    MAX_CODE_LENGTH,
+    MAX_EMAIL_LENGTH,
+    STORABLE_TEXT_PATTERN,
+    Schema,
+    constrain_text,
+)
 from kindpatch.invites.addresses import normalize_email
 from kindpatch.users.schemas import Profile
 
@@ -22,7 +28,7 @@ def normalize_sign_in_address(text: str) -> str:
 
 
 SignInAddress = Annotated[
-    str, constrain_text(max_length=254), AfterValidator(normalize_sign_in_address)
+    str, constrain_text(max_length=MAX_EMAIL_LENGTH), AfterValidator(normalize_sign_in_address)
 ]
 
 
@@ -52,7 +58,7 @@ class PasswordResetReceipt(Schema):
 
 
 class PasswordResetAcceptance(Schema):
-    code: Annotated[str, constrain_text(min_length=1, max_length=64)]
+    code: Annotated[str, constrain_text(min_length=1, max_length=MAX_CODE_LENGTH)]
     password: NewPassword
 
 

@@ -10,7 +10,7 @@ from kindpatch.auth.actor import Actor
 from kindpatch.classes.models import ClassMember
 from kindpatch.classes.permissions import require_writable_class
 from kindpatch.core.errors import ConflictError, InvalidInputError
-from kindpatch.core.events import queue_access_change
+from kindpatch.core.events import get_user_room, queue_access_change, queue_event
 from kindpatch.core.records import lock_record
 from kindpatch.users.models import User
 
@@ -18,6 +18,10 @@ INSERT_MEMBER = insert(ClassMember).on_conflict_do_nothing()
 DELETE_MEMBER = delete(ClassMember).where(
     ClassMember.class_id == bindparam("class_id"), ClassMember.user_id == bindparam("user_id")
 )
+
+
+def queue_membership_event(session: AsyncSession, class_id: UUID, user_id: UUID) -> None:
+    queue_event(session, "class:changed", [get_user_room(user_id)], {"classId": class_id})
 
 
 async def add_member(
@@ -39,9 +43,11 @@ async def add_member(
         await remove_member(session, actor, moved_from_class_id, user_id)
     await session.execute(INSERT_MEMBER, {"class_id": class_id, "user_id": user_id})
     queue_access_change(session, user_id)
+    queue_membership_event(session, class_id, user_id)
 
 
 async def remove_member(session: AsyncSession, actor: Actor, class_id: UUID, user_id: UUID) -> None:
     await require_writable_class(session, actor, class_id)
     await session.execute(DELETE_MEMBER, {"class_id": class_id, "user_id": user_id})
     queue_access_change(session, user_id)
+    queue_membership_event(session, class_id, user_id)

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, any_, or_, select
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
@@ -15,6 +15,14 @@ from kindpatch.auth.actor import (
 )
 from kindpatch.classes.models import SchoolClass
 from kindpatch.core.errors import ForbiddenError, NotFoundError
+
+# Two transactions that lock several classes cannot deadlock, because both lock in id order.
+LOCK_CLASSES = (
+    select(SchoolClass.id, SchoolClass.archived)
+    .where(SchoolClass.id == any_(bindparam("class_ids", type_=ARRAY(Uuid))))
+    .order_by(SchoolClass.id)
+    .with_for_update(key_share=True)
+)
 
 
 def is_class_readable(class_id: QueryableAttribute[Any]) -> ColumnElement[bool]:
@@ -46,6 +54,14 @@ async def require_writable_class(session: AsyncSession, actor: Actor, class_id: 
             select(SchoolClass.archived).where(SchoolClass.id == class_id)
         )
     require_unarchived(is_archived)
+
+
+async def lock_writable_classes(session: AsyncSession, class_ids: set[UUID]) -> None:
+    """Serialise the caller with other writes that lock these classes. Raise if one is archived."""
+    rows = await session.execute(LOCK_CLASSES, {"class_ids": list(class_ids)})
+    archived_by_class_id = {row.id: row.archived for row in rows}
+    for class_id in class_ids:
+        require_unarchived(archived_by_class_id.get(class_id))
 
 
 def require_unarchived(is_archived: bool | None) -> None:

@@ -12,6 +12,7 @@ from kindpatch.classes.permissions import require_class_reader
 from kindpatch.classes.schemas import ClassCreate, ClassDetail, ClassUpdate
 from kindpatch.content_reports.models import ContentReport
 from kindpatch.core.errors import NotFoundError
+from kindpatch.core.events import get_class_room, queue_event
 from kindpatch.core.models import apply_changes
 from kindpatch.core.records import lock_record
 from kindpatch.core.references import require_unreferenced
@@ -72,6 +73,7 @@ async def create_class(session: AsyncSession, class_id: UUID, body: ClassCreate)
 async def update_class(session: AsyncSession, class_id: UUID, body: ClassUpdate) -> None:
     school_class = await lock_record(session, SchoolClass, class_id, "class")
     apply_changes(school_class, body.model_dump(exclude_unset=True))
+    queue_event(session, "class:changed", [get_class_room(class_id)], {"classId": class_id})
 
 
 async def delete_class(session: AsyncSession, class_id: UUID) -> None:

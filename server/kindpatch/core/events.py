@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 EventName = Literal[
+    "class:changed",
     "post:new",
     "post:changed",
     "comment:new",

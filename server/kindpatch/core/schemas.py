@@ -6,6 +6,9 @@ from typing import Annotated, Any
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
 
+MAX_NAME_LENGTH = 100
+MAX_EMAIL_LENGTH = 254
+MAX_CODE_LENGTH = 100
 # PostgreSQL text cannot hold NUL. Matching a pattern also makes pydantic refuse lone surrogates.
 STORABLE_TEXT_PATTERN = r"^[^\x00]*$"
 
@@ -37,7 +40,7 @@ def declare_omittable_field() -> Any:
     return Field(default_factory=lambda: None)
 
 
-Name = Annotated[str, constrain_text(min_length=1, max_length=100)]
+Name = Annotated[str, constrain_text(min_length=1, max_length=MAX_NAME_LENGTH)]
 # Converted to UTC, because PostgreSQL refuses a timestamp literal with an offset over 15:59.
 Instant = Annotated[
     AwareDatetime,

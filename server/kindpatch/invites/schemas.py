@@ -6,13 +6,13 @@ from pydantic import AfterValidator
 
 from kindpatch.auth.schemas import NewPassword
 from kindpatch.core.codes import format_code
-from kindpatch.core.schemas import Name, Schema, constrain_text
+from kindpatch.core.schemas import MAX_CODE_LENGTH, MAX_EMAIL_LENGTH, Name, Schema, constrain_text
 from kindpatch.invites.addresses import normalize_email
 from kindpatch.invites.models import InviteStatus, MailStatus
 from kindpatch.users.models import Role
 
-Email = Annotated[str, constrain_text(max_length=254), AfterValidator(normalize_email)]
-InviteCode = Annotated[str, constrain_text(max_length=100), AfterValidator(format_code)]
+Email = Annotated[str, constrain_text(max_length=MAX_EMAIL_LENGTH), AfterValidator(normalize_email)]
+InviteCode = Annotated[str, constrain_text(max_length=MAX_CODE_LENGTH), AfterValidator(format_code)]
 StatusFilter = Literal[InviteStatus, "not_joined"]
 InviteOutcome = Literal["invite", "enroll", "unchanged"]
 

@@ -5,12 +5,12 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, DateTime, Uuid, any_, bindparam, exists, func, insert, select
+from sqlalchemy import ARRAY, DateTime, Uuid, bindparam, exists, func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from kindpatch.classes.models import SchoolClass
-from kindpatch.classes.permissions import require_unarchived
+from kindpatch.classes.permissions import lock_writable_classes
 from kindpatch.core.errors import InvalidInputError, NotFoundError
 from kindpatch.lessons.models import Lesson, LessonVideo
 from kindpatch.lessons.schemas import CopyResult, CopyTarget
@@ -64,13 +64,6 @@ INSERT_AND_COUNT_COPIES = (
     select(func.count()).select_from(COPIES).add_cte(INSERT_LESSONS.cte(), INSERT_VIDEOS.cte())
 )
 
-# The lock serialises copies into a class, so a repeated request skips what the first created.
-LOCK_CLASSES = (
-    select(SchoolClass.id, SchoolClass.archived)
-    .where(SchoolClass.id == any_(bindparam("class_ids", type_=ARRAY(Uuid))))
-    .order_by(SchoolClass.id)
-    .with_for_update(key_share=True)
-)
 SELECT_START_TIMES = select(Lesson.id, Lesson.starts_at).where(
     Lesson.class_id == bindparam("class_id")
 )
@@ -80,13 +73,6 @@ class PlannedCopy(NamedTuple):
     source_id: UUID
     class_id: UUID
     starts_at: datetime
-
-
-async def lock_writable_classes(session: AsyncSession, class_ids: set[UUID]) -> None:
-    rows = await session.execute(LOCK_CLASSES, {"class_ids": list(class_ids)})
-    archived_by_class_id = {row.id: row.archived for row in rows}
-    for class_id in class_ids:
-        require_unarchived(archived_by_class_id.get(class_id))
 
 
 async def insert_copies(session: AsyncSession, copies: Collection[PlannedCopy]) -> CopyResult:

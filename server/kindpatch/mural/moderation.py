@@ -8,7 +8,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kindpatch.audit.models import AuditAction
 from kindpatch.audit.service import record_staff_action
 from kindpatch.auth.actor import Actor
-from kindpatch.classes.models import ClassMember, SchoolClass
+from kindpatch.classes.membership import queue_membership_event
+from kindpatch.classes.models import ClassMember
+from kindpatch.classes.permissions import lock_writable_classes
 from kindpatch.core.errors import ConflictError, NotFoundError
 from kindpatch.core.models import get_current_time
 from kindpatch.mural.events import notify_post_author, queue_content_change, queue_post_event
@@ -20,11 +22,6 @@ from kindpatch.users.models import User
 
 MAX_PINNED_POST_COUNT = 3
 
-LOCK_CLASS = (
-    select(SchoolClass.id)
-    .where(SchoolClass.id == bindparam("class_id"))
-    .with_for_update(key_share=True)
-)
 COUNT_PINNED_POSTS = select(func.count()).where(
     Post.class_id == bindparam("class_id"), Post.pinned_at.is_not(None), ~IS_SHARE_WITHDRAWN
 )
@@ -106,7 +103,7 @@ async def require_pinnable(session: AsyncSession, post: Post) -> None:
     if post.hidden:
         raise ConflictError("post_hidden", "A hidden post can't be pinned")
     # The class lock serialises concurrent pins, so the count stays valid until the commit.
-    await session.execute(LOCK_CLASS, {"class_id": post.class_id})
+    await lock_writable_classes(session, {post.class_id})
     result = await session.execute(COUNT_PINNED_POSTS, {"class_id": post.class_id})
     if result.scalar_one() >= MAX_PINNED_POST_COUNT:
         raise ConflictError(
@@ -138,5 +135,6 @@ async def set_student_muted(
     if member.muted == muted:
         return
     member.muted = muted
+    queue_membership_event(session, class_id, user_id)
     action: AuditAction = "student_muted" if muted else "student_unmuted"
     record_staff_action(session, actor, action, subject_id=user_id, class_id=class_id)

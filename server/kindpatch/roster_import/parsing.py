@@ -4,6 +4,7 @@ import re
 from dataclasses import dataclass
 from typing import Literal
 
+from kindpatch.core.schemas import MAX_EMAIL_LENGTH, MAX_NAME_LENGTH
 from kindpatch.invites.addresses import normalize_email
 from kindpatch.roster_import.columns import Columns, map_columns
 from kindpatch.roster_import.delimited_text import read_text_rows
@@ -14,8 +15,6 @@ from kindpatch.roster_import.tables import TableRow
 from kindpatch.roster_import.workbooks import ZIP_SIGNATURE, read_workbook_rows
 from kindpatch.users.models import Role
 
-MAX_NAME_LENGTH = 100
-MAX_EMAIL_LENGTH = 254
 INACTIVE_STATUSES = {"tobedeleted", "inactive", "suspended", "archived", "deleted", "withdrawn"}
 TRUE_VALUES = {"true", "yes", "1"}
 FALSE_VALUES = {"false", "no", "0"}

@@ -10,10 +10,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kindpatch.auth.actor import Actor
 from kindpatch.classes.models import SchoolClass
 from kindpatch.classes.permissions import require_writable_class
+from kindpatch.core.schemas import MAX_EMAIL_LENGTH, MAX_NAME_LENGTH
 from kindpatch.core.text import get_search_key
 from kindpatch.invites.enrollment import enroll_users, generate_code_columns, lock_invites
 from kindpatch.invites.models import Invite
-from kindpatch.roster_import.parsing import MAX_EMAIL_LENGTH, MAX_NAME_LENGTH, parse_roster
+from kindpatch.roster_import.parsing import parse_roster
 from kindpatch.roster_import.planning import PlannedRow, get_class_id, plan_import
 from kindpatch.roster_import.schemas import (
     ImportedClass,

@@ -1,11 +1,6 @@
 import pytest
 
 
-@pytest.fixture
-async def student_socket(connect_socket, student_client, school_class):
-    return await connect_socket(student_client, school_class)
-
-
 async def test_new_post_event_carries_ids_only(student_socket, classmate_client, school_class):
     body = {"classId": str(school_class.id), "text": "Hello"}
 

@@ -70,3 +70,8 @@ async def connect_socket(server_url):
     yield connect_socket
     for recording_socket in sockets:
         await recording_socket.client.disconnect()
+
+
+@pytest.fixture
+async def student_socket(connect_socket, student_client, school_class):
+    return await connect_socket(student_client, school_class)

@@ -1,0 +1,25 @@
+async def test_archiving_is_announced_to_the_class(
+    student_socket, coordinator_client, school_class
+):
+    await coordinator_client.patch(f"/classes/{school_class.id}", json={"archived": True})
+
+    assert await student_socket.list_event_names() == ["class:changed"]
+
+
+async def test_joining_is_announced_to_the_new_member(
+    student_socket, coordinator_client, other_class, student
+):
+    await coordinator_client.put(f"/classes/{other_class.id}/members/{student.id}")
+
+    assert await student_socket.list_event_names() == ["class:changed"]
+
+
+async def test_muting_is_announced_to_the_student_alone(
+    student_socket, connect_socket, teacher_client, school_class, student
+):
+    teacher_socket = await connect_socket(teacher_client, school_class)
+
+    await teacher_client.post(f"/classes/{school_class.id}/members/{student.id}/mute")
+
+    assert await student_socket.list_event_names() == ["class:changed"]
+    assert await teacher_socket.list_event_names() == []
