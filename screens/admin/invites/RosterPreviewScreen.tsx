@@ -14,6 +14,7 @@ import { Button } from "../../../components/ui/Button"
 import { Chip, ChipRow } from "../../../components/ui/Chip"
 import { formatCount, formatNumber } from "../../../helpers/text"
 import { useServices } from "../../../hooks/useAppRuntime"
+import { useToast } from "../../../hooks/useOverlays"
 import { useServerAction } from "../../../hooks/useServerAction"
 import { useSession } from "../../../hooks/useSession"
 import { sendRoster } from "../../../services/api/rosterImport"
@@ -23,6 +24,7 @@ export function RosterPreviewScreen({ navigation, route }: ScreenProps<"RosterPr
 	const { upload, preview } = route.params
 	const { api, invalidate } = useSession()
 	const { files } = useServices()
+	const showToast = useToast()
 	const { isRunning, runAction } = useServerAction()
 	const [outcomeFilter, setOutcomeFilter] = useState<ImportOutcome>()
 	const changeCount = countChanges(preview)
@@ -41,7 +43,7 @@ export function RosterPreviewScreen({ navigation, route }: ScreenProps<"RosterPr
 	async function confirmImport(): Promise<void> {
 		const { classes, counts } = await sendRoster(api, files, upload, { dryRun: false })
 		void invalidate("/")
-		if (!navigation.isFocused()) return
+		if (!navigation.isFocused()) return showToast({ message: "Your list was imported" })
 		// Back from the result skips both steps of the import.
 		navigation.pop(2)
 		navigation.navigate("RosterResult", { classes, counts })
