@@ -50,6 +50,7 @@ export function LessonFields({ control, isClassFixed }: LessonFieldsProps) {
 					name="durationMin"
 					label="Length in minutes"
 					inputMode="numeric"
+					returnKeyType="done"
 				/>
 				<ValueField control={control} name="valueId" isOptional />
 			</FormCard>

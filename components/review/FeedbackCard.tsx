@@ -5,6 +5,7 @@ import type { ReviewForm } from "../../hooks/useReviewForm"
 import { useQueueItems } from "../../hooks/useUploadQueue"
 import { Card } from "../ui/Card"
 import { Chip, ChipRow } from "../ui/Chip"
+import { SectionHeader } from "../ui/SectionHeader"
 import { TextField } from "../ui/TextField"
 
 const MAX_RECENT_PHRASE_COUNT = 6
@@ -25,6 +26,7 @@ export function FeedbackCard({ form }: { form: ReviewForm }) {
 	const phrases = usePhrases()
 	return (
 		<Card style={styles.card}>
+			<SectionHeader title="Feedback" />
 			<ChipRow>
 				{phrases.map((phrase) => (
 					<Chip
@@ -37,7 +39,8 @@ export function FeedbackCard({ form }: { form: ReviewForm }) {
 			<TextField
 				ref={registerInput}
 				label="Feedback"
-				placeholder="Optional when you approve. For a redo, say what to change."
+				isLabelHidden
+				placeholder="Needed only for a redo"
 				value={feedback}
 				onChangeText={changeFeedback}
 				error={feedbackError}

@@ -38,7 +38,7 @@ export function StudentActionsCard({ student, membership }: StudentActionsCardPr
 			isDestructive: true,
 		})
 		if (isConfirmed && (await enqueue({ type: "removeProfilePhoto", userId }))) {
-			showToast({ message: `Removed ${firstName}’s photo` })
+			showToast({ message: `Removing ${firstName}’s photo` })
 		}
 	}
 

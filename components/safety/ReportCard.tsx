@@ -27,7 +27,16 @@ const REASON_LABELS: Record<Report["reason"], string> = {
 	unsafe: "Not safe",
 	other: "Something else",
 }
-const RESOLUTION_LABELS: Record<Resolution, string> = { dismissed: "Dismissed", hidden: "Upheld" }
+
+/** Content that its author deleted cannot be hidden, so that resolution only upholds the report. */
+function describeResolution({ contentType, isContentDeleted }: Report, resolution: Resolution) {
+	if (resolution === "dismissed") {
+		return { action: "Dismiss", progress: "Dismissing the report", result: "Dismissed" }
+	}
+	return isContentDeleted
+		? { action: "Uphold", progress: "Upholding the report", result: "Upheld" }
+		: { action: `Hide ${contentType}`, progress: `Hiding the ${contentType}`, result: "Hidden" }
+}
 
 function DecisionButtons({ report }: { report: Report }) {
 	const styles = useStyles()
@@ -37,21 +46,21 @@ function DecisionButtons({ report }: { report: Report }) {
 
 	async function resolveReport(resolution: Resolution): Promise<void> {
 		if (await enqueue({ type: "resolveReport", reportId: report.id, resolution })) {
-			showToast({ message: `${RESOLUTION_LABELS[resolution]} the report` })
+			showToast({ message: describeResolution(report, resolution).progress })
 		}
 	}
 
 	return (
 		<Row wrap>
 			<Button
-				label="Dismiss"
+				label={describeResolution(report, "dismissed").action}
 				variant="tonal"
 				isCompact
 				onPress={() => runOnce(() => resolveReport("dismissed"))}
 				style={styles.button}
 			/>
 			<Button
-				label={report.isContentDeleted ? "Uphold" : `Hide ${report.contentType}`}
+				label={describeResolution(report, "hidden").action}
 				isCompact
 				onPress={() => runOnce(() => resolveReport("hidden"))}
 				style={styles.button}
@@ -87,7 +96,7 @@ export function ReportCard({ report }: { report: Report }) {
 				)}
 				{decision ? (
 					<Row wrap>
-						<Badge label={RESOLUTION_LABELS[decision.write.resolution]} />
+						<Badge label={describeResolution(report, decision.write.resolution).result} />
 						<UploadStatusBadge item={decision} />
 					</Row>
 				) : (

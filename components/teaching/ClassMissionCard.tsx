@@ -97,7 +97,7 @@ export function ClassMissionCard({ classId, mission, ...countProps }: ClassMissi
 						onPress={() => navigation.navigate("ReleaseDetail", params)}
 					>
 						<Column gap="sm">
-							<WrappingRow trailing={<ReleaseStatusBadge release={release} />}>
+							<WrappingRow trailing={<ReleaseStatusBadge mission={mission} />}>
 								{heading}
 							</WrappingRow>
 							{hasCounts && <SubmissionBar mission={mission} />}

@@ -1,9 +1,10 @@
 import { View } from "react-native"
-import { getReleaseStatus, type ReleaseDates } from "../../helpers/releases"
+import { getReleaseStatus } from "../../helpers/releases"
 import { radius } from "../../helpers/theme"
 import type { ClassMission } from "../../hooks/useClassMissions"
 import { createThemedStyles } from "../../hooks/useTheme"
 import { Badge } from "../ui/Badge"
+import { isVisibleToStudents } from "./releaseState"
 
 const STATUS_BADGES = {
 	scheduled: { label: "Scheduled", accent: "sky" },
@@ -11,8 +12,12 @@ const STATUS_BADGES = {
 	pastDue: { label: "Past due", accent: "neutral" },
 } as const
 
-export function ReleaseStatusBadge({ release }: { release: ReleaseDates }) {
-	return <Badge {...STATUS_BADGES[getReleaseStatus(release)]} />
+/** Renders nothing for a send that opens at once and has not reached the server. */
+export function ReleaseStatusBadge({ mission }: { mission: ClassMission }) {
+	if (!mission.release) return null
+	const status = getReleaseStatus(mission.release)
+	if (status !== "scheduled" && !isVisibleToStudents(mission)) return null
+	return <Badge {...STATUS_BADGES[status]} />
 }
 
 /** Approved, then submitted but not approved, as shares of the class. */

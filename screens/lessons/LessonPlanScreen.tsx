@@ -25,7 +25,7 @@ export function LessonPlanScreen({ navigation, route: { params } }: ScreenProps<
 			<Button
 				label="Copy"
 				icon="copy-outline"
-				variant="tonal"
+				variant={query.data.isClassArchived ? "primary" : "tonal"}
 				fill
 				onPress={() => navigation.navigate("LessonCopy", { lessonId: params.lessonId })}
 			/>

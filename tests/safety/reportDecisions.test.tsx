@@ -33,8 +33,8 @@ async function openReports() {
 }
 
 test.each([
-	["Dismiss", "Dismissed the report"],
-	["Hide post", "Upheld the report"],
+	["Dismiss", "Dismissing the report"],
+	["Hide post", "Hiding the post"],
 ])("%s is confirmed", async (buttonName, expectedMessage) => {
 	await openReports()
 

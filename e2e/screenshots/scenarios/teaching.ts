@@ -3,6 +3,10 @@ import { openFromTab, pressButtons, pressTab, respondWith } from "../actions"
 import { disableLongTimers } from "../pageScripts"
 import type { Scenario } from "../scenario"
 
+const SEND_MISSION = ["Missions", "Send Listen first"] as const
+const OPEN_RELEASE = ["Missions", "Write a thank-you card"] as const
+const OPEN_STUDENT = ["Roster", "Imani"] as const
+
 const MAKE_LAST_ATTEMPT_LATE = `
 	UPDATE submissions SET attempt = 3, queued_at = submitted_at - interval '3 hours'
 	WHERE attempt = 2 AND status = 'submitted';
@@ -19,15 +23,17 @@ function openReviewQueue(...buttonNames: (string | RegExp)[]) {
 	}
 }
 
+async function sendOffline(page: Page): Promise<void> {
+	await openFromTab(...SEND_MISSION)(page)
+	await page.context().setOffline(true)
+	await pressButtons(page, "Send mission")
+}
+
 async function approveOffline(page: Page): Promise<void> {
 	await openReviewQueue(/Ben Novak/)(page)
 	await page.context().setOffline(true)
 	await pressButtons(page, "Approve")
 }
-
-const SEND_MISSION = ["Missions", "Send Listen first"] as const
-const OPEN_RELEASE = ["Missions", "Write a thank-you card"] as const
-const OPEN_STUDENT = ["Roster", "Imani"] as const
 
 const scenarios: Scenario[] = [
 	{
@@ -48,10 +54,8 @@ const scenarios: Scenario[] = [
 	{
 		name: "send-mission-waiting",
 		async open(page) {
-			await openFromTab(...SEND_MISSION)(page)
-			await page.context().setOffline(true)
 			await page.evaluate(disableLongTimers, 4000)
-			await pressButtons(page, "Send mission")
+			await sendOffline(page)
 			await page.getByText("waiting to upload", { exact: true }).scrollIntoViewIfNeeded()
 		},
 	},
@@ -65,6 +69,10 @@ const scenarios: Scenario[] = [
 	},
 	{ name: "send-mission-date-picker", open: openFromTab(...SEND_MISSION, "Opening date") },
 	{
+		name: "send-mission-month-picker",
+		open: openFromTab(...SEND_MISSION, "Opening date", /Choose month and year$/),
+	},
+	{
 		name: "send-mission-time-picker",
 		open: openFromTab(...OPEN_RELEASE, "Change dates", "Due time"),
 	},
@@ -75,6 +83,13 @@ const scenarios: Scenario[] = [
 		open: openFromTab(...OPEN_RELEASE),
 	},
 	{ name: "release-dates", open: openFromTab(...OPEN_RELEASE, "Change dates") },
+	{
+		name: "release-waiting",
+		async open(page) {
+			await sendOffline(page)
+			await pressButtons(page, "Listen first")
+		},
+	},
 	{ name: "release-scheduled", open: openFromTab("Missions", "Share your snack") },
 	{
 		name: "release-cancel-dialog",

@@ -23,7 +23,8 @@ export function LessonListScreen({ navigation }: ScreenProps<"LessonList">) {
 		return (
 			<AdminRow
 				title={title}
-				subtitle={`${formatDateTime(startsAt)} · ${className}${isClassArchived ? " (archived)" : ""}`}
+				subtitle={formatDateTime(startsAt)}
+				detail={isClassArchived ? `${className} (archived)` : className}
 				leading={<DateTile instant={startsAt} accent={value?.accentColor} />}
 				trailing={null}
 				onPress={() =>
