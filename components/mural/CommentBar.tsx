@@ -1,6 +1,6 @@
 import type { Ref } from "react"
-import { StyleSheet, type TextInput } from "react-native"
-import { radius, sizes, spacing } from "../../helpers/theme"
+import { StyleSheet, useWindowDimensions, type TextInput } from "react-native"
+import { radius, sizes, spacing, typography } from "../../helpers/theme"
 import { MAX_LENGTHS } from "../../helpers/validation"
 import { useComposer } from "../../hooks/useComposer"
 import { useIsCompactLayout } from "../../hooks/useIsCompactLayout"
@@ -14,6 +14,7 @@ import { TextField } from "../ui/TextField"
 
 const LABEL = "Write a kind comment"
 const MAX_INPUT_HEIGHT = 120
+const INPUT_PADDING = sizes.input - typography.body.lineHeight
 
 interface CommentBarProps {
 	postId: string
@@ -26,6 +27,7 @@ interface CommentBarProps {
 
 export function CommentBar({ postId, editedItem, inputRef, onEditEnd }: CommentBarProps) {
 	const isCompact = useIsCompactLayout()
+	const { fontScale } = useWindowDimensions()
 	const announceQueued = useQueuedAnnouncement()
 	const { draft, trimmedText, textError, updateDraft, clearDraft, submitWrite } = useComposer({
 		draftKey: `comment:${editedItem?.id ?? postId}`,
@@ -33,6 +35,10 @@ export function CommentBar({ postId, editedItem, inputRef, onEditEnd }: CommentB
 		defaultDraft: editedItem && { text: editedItem.write.text, attachment: null },
 		replacedItemId: editedItem?.id,
 	})
+	// An empty field is one line high. On Android, `numberOfLines` cannot be unset again.
+	const maxHeight = draft.text
+		? MAX_INPUT_HEIGHT
+		: INPUT_PADDING + typography.body.lineHeight * Math.min(fontScale, 2)
 
 	async function sendComment(): Promise<void> {
 		if (!(await submitWrite({ type: "createComment", postId, text: trimmedText }))) return
@@ -74,11 +80,9 @@ export function CommentBar({ postId, editedItem, inputRef, onEditEnd }: CommentB
 						error={textError}
 						characterLimit={MAX_LENGTHS.comment}
 						multiline
-						// The placeholder takes one line, and the field grows with typed text.
-						numberOfLines={draft.text ? undefined : 1}
 						autoFocus={!!editedItem}
 						outlineStyle={styles.outline}
-						contentStyle={styles.input}
+						contentStyle={[styles.input, { maxHeight }]}
 					/>
 				</Column>
 				<IconButton
@@ -98,6 +102,6 @@ const styles = StyleSheet.create({
 	editHeading: { marginTop: -spacing.sm },
 	editLabel: { flex: 1 },
 	outline: { borderRadius: radius.card },
-	input: { minHeight: sizes.input, maxHeight: MAX_INPUT_HEIGHT, paddingTop: 14 },
+	input: { minHeight: sizes.input, paddingTop: 14 },
 	sendButton: { width: sizes.input, height: sizes.input },
 })
