@@ -9,5 +9,13 @@ export const libraryScenarios: Scenario[] = [
 		requestPattern: /^\/media-items/,
 		open: openFromTab("Media"),
 	},
+	{
+		name: "media-technical",
+		user: "maya",
+		async open(page) {
+			await openFromTab("Media")(page)
+			await openFromTab("Technical content")(page)
+		},
+	},
 	{ name: "media-item", user: "maya", states: ["long"], open: openFromTab("Media", "Play ") },
 ]

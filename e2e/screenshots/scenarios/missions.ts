@@ -129,14 +129,6 @@ export const missionScenarios: Scenario[] = [
 		},
 	},
 	{
-		name: "media-technical",
-		user: "maya",
-		async open(page) {
-			await pressTab(page, "Media")
-			await pressTab(page, "Technical content")
-		},
-	},
-	{
 		name: "celebration-points",
 		user: "maya",
 		changeData: reopenCelebrations("Care for a plant", "Ask a big question"),

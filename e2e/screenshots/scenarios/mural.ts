@@ -59,7 +59,9 @@ export const muralScenarios: Scenario[] = [
 	{
 		name: "mural-new-posts",
 		user: "maya",
-		changeData: ({ server }) => server.executeSql("UPDATE posts SET edited_at = now()"),
+		// Also has the demo school reloaded, which removes the post that `open` creates.
+		changeData: ({ server }) =>
+			server.executeSql("UPDATE posts SET edited_at = now() WHERE text LIKE 'Kindness Week%'"),
 		async open(page, { school, server }) {
 			const id = await server.executeSql("SELECT id FROM classes WHERE name = 'Class 5A'")
 			await scrollFeedTo(page, /^Post by Grace/)
@@ -166,7 +168,7 @@ export const muralScenarios: Scenario[] = [
 	},
 	{ name: "photo-viewer", user: "maya", open: openFromTab("Mural", /^Open .*photo/) },
 	{
-		name: "mural-muted",
+		name: "mural-muted-with-two-pins",
 		user: "maya",
 		changeData: ({ server }) =>
 			server.executeSql(`UPDATE class_members SET muted = true;
