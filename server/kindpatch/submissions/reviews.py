@@ -12,7 +12,7 @@ from kindpatch.classes.permissions import require_writable_class
 from kindpatch.core.errors import ConflictError, InvalidInputError, NotFoundError
 from kindpatch.core.events import get_user_room, queue_event
 from kindpatch.core.models import get_current_time
-from kindpatch.core.rows import execute_statement
+from kindpatch.core.rows import execute_statement, fetch_rows, nest_columns
 from kindpatch.journey.awards import LOCKED_VALUE_ID, award_patches
 from kindpatch.mural.service import create_submission_card
 from kindpatch.notifications.delivery import notify_users
@@ -32,7 +32,11 @@ CAN_STUDENT_POST = SELECT_ACTIVE_IDS.where(
 ).exists()
 
 LOCK_SUBMISSION = (
-    select(Submission, select_teacher_ids(Submission.class_id), CAN_STUDENT_POST)
+    select(
+        *nest_columns("submission", *Submission.__table__.c),
+        select_teacher_ids(Submission.class_id),
+        CAN_STUDENT_POST.label("can_student_post"),
+    )
     .where(Submission.id == bindparam("submission_id"))
     .with_for_update(key_share=True, of=Submission)
 )
@@ -65,10 +69,10 @@ SELECT_FEEDBACK_PHRASES = (
 async def review_submission(
     session: AsyncSession, actor: Actor, submission_id: UUID, body: ReviewCreate
 ) -> None:
-    row = (await session.execute(LOCK_SUBMISSION, {"submission_id": submission_id})).first()
-    if row is None:
+    rows = await fetch_rows(session, LOCK_SUBMISSION, {"submission_id": submission_id})
+    if not rows:
         raise NotFoundError("submission")
-    submission, teacher_ids, can_student_post = row
+    submission = Submission(**rows[0]["submission"])
     require_reviewer(actor, submission)
     await require_writable_class(session, actor, submission.class_id)
     if submission.status != "submitted":
@@ -80,11 +84,11 @@ async def review_submission(
 
     status: SubmissionStatus = "approved" if is_approval else "redo"
     await store_review(session, submission, status, actor.id, body.feedback or None)
-    if is_approval and submission.share_on_mural and can_student_post:
+    if is_approval and submission.share_on_mural and rows[0]["can_student_post"]:
         await create_submission_card(session, submission)
     kind: NotificationKind = "submission_approved" if is_approval else "submission_redo"
     await notify_student(session, actor, kind, submission)
-    invalidate_review_queues(session, submission.class_id, teacher_ids)
+    invalidate_review_queues(session, submission.class_id, rows[0]["teacher_ids"])
 
 
 async def store_review(
