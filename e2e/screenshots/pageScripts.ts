@@ -67,9 +67,10 @@ export async function scaleText(scale: number): Promise<void> {
 
 	const scaledSizes = listTextElements().map((element) => {
 		const limits = [...listAncestors(element)].map(({ memoizedProps: props }) =>
-			props?.allowFontScaling === false ? 1 : props?.maxFontSizeMultiplier || scale,
+			props?.allowFontScaling === false ? 1 : props?.maxFontSizeMultiplier,
 		)
-		const multiplier = Math.min(scale, ...limits)
+		// The limit that is nearest to the element applies.
+		const multiplier = Math.min(scale, limits.find(Boolean) ?? scale)
 		const { fontSize, lineHeight } = getComputedStyle(element)
 		return {
 			element,

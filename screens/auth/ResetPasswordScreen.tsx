@@ -33,7 +33,7 @@ export function ResetPasswordScreen() {
 					icon="key"
 					accent="violet"
 					title="Get back in"
-					message="Ask your teacher for a reset code, or get one by e-mail below."
+					message="Ask your teacher or coordinator for a code, or get one by e-mail below."
 				/>
 				<Card>
 					<FormTextField
