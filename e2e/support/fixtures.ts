@@ -28,7 +28,7 @@ export const PHONE_OPTIONS: BrowserContextOptions = {
 	timezoneId: "UTC",
 }
 
-async function signIn(page: Page, { email, password }: Credentials): Promise<void> {
+export async function signIn(page: Page, { email, password }: Credentials): Promise<void> {
 	const passwordField = page.getByLabel("Password", { exact: true })
 	await page.getByLabel("E-mail", { exact: true }).fill(email)
 	await passwordField.fill(password)
