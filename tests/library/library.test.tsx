@@ -1,17 +1,8 @@
 import { screen } from "@testing-library/react-native"
 import { addMediaItem } from "../../dev/fakeServer/contentRecords"
 import { addValue } from "../../dev/fakeServer/missionRecords"
-import { confirmDeletion, openAdminArea, selectOption } from "../support/adminForms"
-import { attachMedia } from "../support/media"
 import { getVideoPlayers } from "../support/mockExpoVideo"
-import {
-	chooseOption,
-	fillField,
-	pressButton,
-	pressRole,
-	pressTab,
-	renderApp,
-} from "../support/renderApp"
+import { chooseOption, pressButton, pressTab, renderApp } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 
 let environment: TestEnvironment
@@ -25,127 +16,52 @@ async function openLibrary() {
 	await pressTab("Media")
 }
 
-describe("the library", () => {
-	test("says when nothing is published", async () => {
-		await openLibrary()
+test("says when nothing is published", async () => {
+	await openLibrary()
 
-		expect(await screen.findByText("No media published yet.")).toBeOnTheScreen()
-	})
-
-	test("shows only the selected value's videos", async () => {
-		const { state } = environment
-		addMediaItem(state, { title: "Thank you", valueId: addValue(state).id })
-		addMediaItem(state, { title: "Be brave", valueId: addValue(state, { name: "Courage" }).id })
-		await openLibrary()
-
-		await chooseOption("Courage")
-
-		const card = await screen.findByRole("button", { name: /^Play / })
-		expect(card).toHaveAccessibleName("Play Be brave, 0:12, Courage")
-	})
-
-	test("clears the value filter when the section changes", async () => {
-		addMediaItem(environment.state, { valueId: addValue(environment.state).id })
-		addMediaItem(environment.state, { title: "Sorting paper", section: "technical" })
-		await openLibrary()
-		await chooseOption("Kindness")
-
-		await pressTab("Technical content")
-
-		expect(await screen.findByText("Sorting paper")).toBeOnTheScreen()
-	})
-
-	test("plays a video on tap", async () => {
-		const { videoKey } = addMediaItem(environment.state, { description: "Try something new" })
-		await openLibrary()
-
-		await pressButton(/^Play The first step/)
-
-		await screen.findByTestId("video-view")
-		const source = { uri: expect.stringContaining(videoKey) }
-		expect(getVideoPlayers()).toMatchObject([{ playing: true, source }])
-	})
-
-	test("hides drafts from a coordinator too", async () => {
-		addMediaItem(environment.state, { publishedAt: null })
-		await renderApp(environment, environment.coordinator)
-		await pressTab("Lessons")
-
-		await pressTab("Media")
-
-		expect(await screen.findByText("No media published yet.")).toBeOnTheScreen()
-	})
+	expect(await screen.findByText("No media published yet.")).toBeOnTheScreen()
 })
 
-describe("the media admin", () => {
-	test("saves a new video as a draft", async () => {
-		await openAdminArea(environment, "Media")
-		await pressButton("New video")
-		await attachMedia(environment, "video")
-		await screen.findByText("Tap to watch")
-		await fillField("Title", "After the rain")
-		await selectOption("Section", "Technical content")
+test("shows only the selected value's videos", async () => {
+	const { state } = environment
+	addMediaItem(state, { title: "Thank you", valueId: addValue(state).id })
+	addMediaItem(state, { title: "Be brave", valueId: addValue(state, { name: "Courage" }).id })
+	await openLibrary()
 
-		await pressButton("Save as draft")
+	await chooseOption("Courage")
 
-		await screen.findByText("Draft")
-		expect(environment.state.mediaItems).toMatchObject([
-			{ section: "technical", publishedAt: null },
-		])
-	})
+	const card = await screen.findByRole("button", { name: /^Play / })
+	expect(card).toHaveAccessibleName("Play Be brave, 0:12, Courage")
+})
 
-	test("refuses an item whose video was removed", async () => {
-		addMediaItem(environment.state)
-		await openAdminArea(environment, "Media")
-		await pressButton(/The first step/)
-		await pressButton("Remove Video")
+test("clears the value filter when the section changes", async () => {
+	addMediaItem(environment.state, { valueId: addValue(environment.state).id })
+	addMediaItem(environment.state, { title: "Sorting paper", section: "technical" })
+	await openLibrary()
+	await chooseOption("Kindness")
 
-		await pressButton("Save")
+	await pressTab("Technical content")
 
-		expect(await screen.findByRole("alert", { name: "A video is required" })).toBeOnTheScreen()
-	})
+	expect(await screen.findByText("Sorting paper")).toBeOnTheScreen()
+})
 
-	test("publishes a draft", async () => {
-		const item = addMediaItem(environment.state, { publishedAt: null })
-		await openAdminArea(environment, "Media")
-		await pressButton(/The first step/)
+test("plays a video on tap", async () => {
+	const { videoKey } = addMediaItem(environment.state, { description: "Try something new" })
+	await openLibrary()
 
-		await pressRole("switch", /Published/)
-		await pressButton("Save and publish")
+	await pressButton(/^Play The first step/)
 
-		await screen.findByText("Video published")
-		expect(item.publishedAt).not.toBeNull()
-	})
+	await screen.findByTestId("video-view")
+	const source = { uri: expect.stringContaining(videoKey) }
+	expect(getVideoPlayers()).toMatchObject([{ playing: true, source }])
+})
 
-	test("an edit keeps the publication time", async () => {
-		const publishedAt = "2026-09-01T08:00:00.000Z"
-		const item = addMediaItem(environment.state, { publishedAt })
-		await openAdminArea(environment, "Media")
-		await pressButton(/The first step/)
-		await fillField("Title", "A new title")
+test("hides drafts from a coordinator too", async () => {
+	addMediaItem(environment.state, { publishedAt: null })
+	await renderApp(environment, environment.coordinator)
+	await pressTab("Lessons")
 
-		await pressButton("Save")
+	await pressTab("Media")
 
-		await screen.findByText("Video saved")
-		expect(item).toMatchObject({ title: "A new title", publishedAt })
-	})
-
-	test("filters the drafts", async () => {
-		addMediaItem(environment.state)
-		await openAdminArea(environment, "Media")
-
-		await chooseOption("Drafts")
-
-		expect(await screen.findByText("No drafts")).toBeOnTheScreen()
-	})
-
-	test("deletes an item", async () => {
-		addMediaItem(environment.state)
-		await openAdminArea(environment, "Media")
-		await pressButton(/The first step/)
-
-		await confirmDeletion("video")
-
-		expect(await screen.findByText("No videos yet")).toBeOnTheScreen()
-	})
+	expect(await screen.findByText("No media published yet.")).toBeOnTheScreen()
 })

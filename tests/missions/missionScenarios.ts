@@ -52,3 +52,12 @@ export async function sendText(text: string) {
 	await fillField(TEXT_LABEL, text)
 	await pressButton(/^Send( again)?$/)
 }
+
+export function submitMission(
+	environment: TestEnvironment,
+	title: string,
+	status: "submitted" | "approved" = "submitted",
+) {
+	const release = releaseMission(environment, { title })
+	return addSubmission(environment.state, release, environment.student, { status })
+}

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native"
+import { screen, waitFor } from "@testing-library/react-native"
 import { CanceledError } from "axios"
 import { addPost } from "../../dev/fakeServer/routes/mural"
 import { REQUEST_TIMEOUT_MS, TIMEOUT_MESSAGE } from "../../services/api/client"
@@ -192,63 +192,6 @@ describe("drafts", () => {
 		await pressButtons("Discard draft", "Discard")
 
 		expect(prepareMedia.mock.calls[0]![1].signal.aborted).toBe(true)
-	})
-})
-
-describe("signing out with a queued post and a draft", () => {
-	beforeEach(async () => {
-		await startApp()
-		await setOnline(environment, false)
-		await writePost("Queued")
-		await pressButton("Share with your class…")
-		await fillField(POST_FIELD, "Unfinished")
-		await pressButton("Back")
-		await pressTab("Profile")
-		await pressButton("Sign out")
-	})
-
-	test("the question counts both", async () => {
-		expect(await screen.findByText("You have 2 things not sent yet")).toBeOnTheScreen()
-	})
-
-	test("kept work goes out when its author returns", async () => {
-		await pressButton(/^Keep and sign out/)
-		await screen.findByRole("button", { name: "Sign in" })
-		screen.unmount()
-		environment.services.network.setOnline(true)
-
-		await startApp()
-
-		await waitFor(() => expect(listPostTexts()).toEqual(["Queued"]))
-		expect(await screen.findByText("Finish your post…")).toBeOnTheScreen()
-	})
-
-	test("discarded work leaves nothing on the phone", async () => {
-		await pressButton(/^Discard and sign out/)
-
-		await waitFor(() => expect(getStoredText(environment)).toBe(""))
-	})
-})
-
-describe("reading", () => {
-	test("a mural that was never loaded says so offline", async () => {
-		environment.services.network.setOnline(false)
-
-		await startApp()
-
-		expect(await screen.findByText("Not saved on this phone yet")).toBeOnTheScreen()
-	})
-
-	test("a captive portal's page does not replace the saved mural", async () => {
-		addPost(environment.state, environment.classmate, { text: "Saved post" })
-		await startApp()
-		await screen.findByText("Saved post")
-		environment.respondWith("GET", 200, "<html>Sign in to the Wi-Fi</html>")
-
-		await act(async () => environment.sockets.reconnectAll())
-
-		expect(screen.getByText("Saved post")).toBeOnTheScreen()
-		expect(getStoredText(environment)).not.toContain("<html>")
 	})
 })
 

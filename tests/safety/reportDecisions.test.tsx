@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native"
 import { toPerson } from "../../dev/fakeServer/state"
-import { pressButton, pressTab, pressTwice, renderApp } from "../support/renderApp"
+import { pressButton, pressTwice, renderApp } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
+import { addReport, openReports } from "./support"
 
 const RESOLVE_REQUEST = "POST /content-reports/report/resolve"
 
@@ -9,34 +10,19 @@ let environment: TestEnvironment
 
 beforeEach(() => {
 	environment = createTestEnvironment()
-	environment.state.openReports.push({
-		id: "report",
-		classId: environment.schoolClass.id,
-		className: "Class 5A",
+	addReport(environment, {
 		contentType: "post",
-		postId: null,
-		commentId: null,
 		reason: "private_information",
-		author: toPerson(environment.student),
-		reporter: toPerson(environment.classmate),
 		text: "I live at 12 Maple Lane",
-		media: null,
 		isContentDeleted: false,
-		createdAt: new Date().toISOString(),
 	})
 })
-
-async function openReports() {
-	await renderApp(environment, environment.teacher)
-	await pressTab("Profile")
-	await pressButton("1 to look at")
-}
 
 test.each([
 	["Dismiss", "Dismissing the report"],
 	["Hide post", "Hiding the post"],
 ])("%s is confirmed", async (buttonName, expectedMessage) => {
-	await openReports()
+	await openReports(environment)
 
 	await pressButton(buttonName)
 
@@ -44,7 +30,7 @@ test.each([
 })
 
 test("a double tap sends one decision", async () => {
-	await openReports()
+	await openReports(environment)
 
 	await pressTwice("Dismiss")
 	await screen.findByRole("heading", { name: "All clear" })
@@ -54,7 +40,7 @@ test("a double tap sends one decision", async () => {
 
 test("a refused decision keeps the reported content in view", async () => {
 	environment.respondWith(RESOLVE_REQUEST, 403, { code: "forbidden", message: "Not allowed" })
-	await openReports()
+	await openReports(environment)
 
 	await pressButton("Dismiss")
 	await screen.findByText("Not allowed")
