@@ -52,7 +52,11 @@ class ContentReport(Base):
     comment_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("comments.id", ondelete="SET NULL"), index=True
     )
-    reporter_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    # A report does not block the deletion of its sender. The refusal would tell a coordinator
+    # who reported them.
+    reporter_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
     author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     reason: Mapped[ReportReason]
     text: Mapped[str | None]

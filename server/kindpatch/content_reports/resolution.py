@@ -48,7 +48,7 @@ SELECT_OPEN_REPORTS = apply_keyset(
     .select_from(ContentReport)
     .join(SchoolClass, SchoolClass.id == ContentReport.class_id)
     .join(User, User.id == ContentReport.author_id)
-    .join(Reporter, Reporter.id == ContentReport.reporter_id)
+    .outerjoin(Reporter, Reporter.id == ContentReport.reporter_id)
     .outerjoin(MediaFile, MediaFile.key == ContentReport.media_key)
     .where(ContentReport.resolution.is_(None), IS_REPORT_VISIBLE),
     ContentReport.created_at,

@@ -36,7 +36,7 @@ class OpenReport(ReportReceipt):
 
     class_name: str
     author: Person
-    reporter: Person
+    reporter: Person | None
     text: str
     media: Media | None
     is_content_deleted: bool

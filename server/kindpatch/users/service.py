@@ -121,7 +121,6 @@ async def delete_user(session: AsyncSession, actor: Actor, user_id: UUID) -> Non
             "review": Submission.reviewed_by,
             "patch": PatchAward.student_id,
             "sent mission": Release.sent_by,
-            "sent report": ContentReport.reporter_id,
             "moderation record": ContentReport.author_id,
             "staff action": AuditEntry.staff_id,
         },

@@ -33,6 +33,9 @@ INSERT_ROWS = """
         ('Maya', 'A', 1, 'redo'), ('Maya', 'A', 2, 'approved'), ('Maya', 'B', 1, 'approved'),
         ('Maya', 'C', 1, 'approved'), ('Theo', 'A', 1, 'submitted')
     ) AS t (student, title, attempt, status);
+    INSERT INTO content_reports (id, class_id, content_type, reporter_id, author_id, reason)
+    VALUES (gen_random_uuid(), md5('class')::uuid, 'post', md5('Maya')::uuid, md5('Theo')::uuid,
+            'other');
 """
 TABLE_NAMES = (
     "classes",
@@ -42,6 +45,7 @@ TABLE_NAMES = (
     "missions",
     "releases",
     "submissions",
+    "content_reports",
 )
 
 
@@ -77,19 +81,19 @@ def read_tables(connection):
 def test_upgrade_keeps_every_row(database_url, connection):
     expected_rows = read_tables(connection)
 
-    upgrade_database(database_url, "0002")
+    upgrade_database(database_url, "head")
 
     assert read_tables(connection) == expected_rows
 
 
 def test_upgrade_stores_the_search_key_of_a_class(database_url, connection):
-    upgrade_database(database_url, "0002")
+    upgrade_database(database_url, "head")
 
     assert connection.execute("SELECT search_key FROM classes").fetchall() == [("musica 5a",)]
 
 
 def test_upgrade_counts_the_approvals_in_each_value(database_url, connection):
-    upgrade_database(database_url, "0002")
+    upgrade_database(database_url, "head")
 
     counts = connection.execute(
         "SELECT users.name, journey_values.name, approved_count FROM approval_counts"
