@@ -27,7 +27,7 @@ export function AdminScreen() {
 						<ListRow
 							title="The counts didn’t load"
 							subtitle="Tap to try again"
-							leading={<Patch icon="refresh" accent="amber" size={44} />}
+							leading={<Patch icon="rainy" accent="amber" size={44} />}
 							trailing={null}
 							onPress={refresh}
 						/>

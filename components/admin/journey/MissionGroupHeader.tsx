@@ -33,5 +33,5 @@ export function MissionGroupHeader({ value, isReorderable }: MissionGroupHeaderP
 }
 
 const styles = StyleSheet.create({
-	header: { minHeight: sizes.touchTarget, paddingLeft: spacing.xxs },
+	header: { minHeight: sizes.touchTarget, marginBottom: spacing.xxs, paddingLeft: spacing.xxs },
 })
