@@ -16,7 +16,7 @@ export function OfflineBanner() {
 	const styles = useStyles()
 	const isOnline = useIsOnline()
 	const savedAt = useSession().cache.getLastSaveTime()
-	const prefix = useIsCompactLayout() ? "saved" : "showing what was saved"
+	const prefix = useIsCompactLayout() ? "last online" : "showing what was saved"
 	if (isOnline) return null
 	return (
 		<Row role="status" style={styles.banner}>

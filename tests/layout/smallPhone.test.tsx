@@ -24,5 +24,5 @@ test("the offline banner is shortened on a small phone", async () => {
 
 	await setOnline(environment, false)
 
-	expect(screen.getByText(/^Offline · saved at \d+:\d\d$/)).toBeOnTheScreen()
+	expect(screen.getByText(/^Offline · last online at \d+:\d\d$/)).toBeOnTheScreen()
 })
