@@ -40,7 +40,8 @@ export function FeedbackCard({ form }: { form: ReviewForm }) {
 				ref={registerInput}
 				label="Feedback"
 				isLabelHidden
-				placeholder="Needed only for a redo"
+				// The keyboard scrolls only the caret into view, so it can cover the error below the field.
+				placeholder={feedbackError ?? "Needed only for a redo"}
 				value={feedback}
 				onChangeText={changeFeedback}
 				error={feedbackError}

@@ -4,7 +4,7 @@ import { addClass, enrollUser } from "../../dev/fakeServer/state"
 import type { Schemas } from "../../types/records"
 import { pressButton, pressTab, renderApp } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
-import { addStudentWork, openQueue, pressOutcome } from "./reviewScenarios"
+import { addStudentWork, openQueue, openReview, pressOutcome } from "./reviewScenarios"
 
 let environment: TestEnvironment
 let release: Schemas["ReleaseDetail"]
@@ -39,6 +39,14 @@ test("a run that empties the queue offers no continuation", async () => {
 	await screen.findByText("All done!")
 
 	expect(screen.queryByRole("button", { name: "Continue" })).toBeNull()
+})
+
+test("a redo without feedback says what is missing inside the field", async () => {
+	await openReview(environment, "Ana Reis")
+
+	await pressOutcome("Redo")
+
+	expect(await screen.findByPlaceholderText("Tell Ana what to change")).toBeOnTheScreen()
 })
 
 test("the queue offers no other classes while they have nothing to review", async () => {
