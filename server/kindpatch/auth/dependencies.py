@@ -1,6 +1,7 @@
 """FastAPI dependencies that identify the user and their write."""
 
 from typing import Annotated
+from urllib.parse import quote
 
 from fastapi import Depends, Header, Request
 from fastapi.security import HTTPBearer
@@ -53,7 +54,8 @@ async def claim_request(
     key: Annotated[str | None, Header(alias="Idempotency-Key", pattern=r"^[!-~]{1,200}$")] = None,
 ) -> WriteClaim:
     """A route skips its write when `is_replay` is set, and returns the record as it is now."""
-    request_line = f"{request.method} {request.scope['path']}"
+    # The path parameters are not validated yet, and PostgreSQL text cannot hold a decoded NUL.
+    request_line = f"{request.method} {quote(request.scope['path'])}"
     return await claim_write(await get_session(request), actor.id, key, request_line)
 
 

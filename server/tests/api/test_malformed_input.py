@@ -75,6 +75,8 @@ async def test_malformed_query_parameter_is_4xx(scenario, route):
 async def test_nul_and_surrogate_bytes_in_the_path_are_4xx(scenario, route):
     url = route.path.format_map(dict.fromkeys(route.list_parameters("path"), "a%00%ED%A0%80"))
 
-    response = await route.send_request(scenario, route.allowed_actors[0], url=url)
+    response = await route.send_request(
+        scenario, route.allowed_actors[0], url=url, headers={"Idempotency-Key": "write-1"}
+    )
 
     assert response.is_client_error
