@@ -21,6 +21,7 @@ from kindpatch.media.attachments import MEDIA_COLUMNS
 from kindpatch.media.models import MediaFile
 from kindpatch.mural.models import Comment, Post
 from kindpatch.mural.moderation import apply_comment_hidden, apply_post_hidden
+from kindpatch.users.locks import select_owner_lock
 from kindpatch.users.models import User
 from kindpatch.users.person_columns import select_person
 
@@ -58,7 +59,7 @@ SELECT_OPEN_REPORTS = apply_keyset(
     # Without the limit's value, the planner reads a teacher's page from the whole school's reports.
     bindparam("row_limit", type_=Integer, literal_execute=True)
 )
-SELECT_REPORT = select(ContentReport).where(
+SELECT_REPORT = select(ContentReport, select_owner_lock(ContentReport.author_id)).where(
     ContentReport.id == bindparam("report_id"), IS_REPORT_VISIBLE
 )
 

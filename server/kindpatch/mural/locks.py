@@ -9,15 +9,16 @@ from kindpatch.auth.actor import Actor
 from kindpatch.core.errors import NotFoundError
 from kindpatch.mural.models import Comment, Post
 from kindpatch.mural.permissions import IS_COMMENT_VISIBLE, IS_POST_VISIBLE
+from kindpatch.users.locks import select_owner_lock
 
 LOCK_POST = (
-    select(Post)
+    select(Post, select_owner_lock(Post.author_id))
     .where(Post.id == bindparam("post_id"), IS_POST_VISIBLE)
     .with_for_update(key_share=True, of=Post)
 )
 # The post is locked first, in the same order as the cascade of its deletion.
 LOCK_COMMENT = (
-    select(Post, Comment)
+    select(Post, Comment, select_owner_lock(Comment.author_id))
     .join(Comment, Comment.post_id == Post.id)
     .where(Comment.id == bindparam("comment_id"), IS_COMMENT_VISIBLE)
     .with_for_update(key_share=True, of=[Post, Comment])
@@ -25,7 +26,7 @@ LOCK_COMMENT = (
 
 
 async def lock_visible_post(session: AsyncSession, actor: Actor, post_id: UUID) -> Post:
-    post = await session.scalar(LOCK_POST, actor.get_parameters(post_id=post_id))
+    post: Post | None = await session.scalar(LOCK_POST, actor.get_parameters(post_id=post_id))
     if post is None:
         raise NotFoundError("post")
     return post
@@ -37,5 +38,5 @@ async def lock_visible_comment(
     row = (await session.execute(LOCK_COMMENT, actor.get_parameters(comment_id=comment_id))).first()
     if row is None:
         raise NotFoundError("comment")
-    post, comment = row
+    post, comment, _ = row
     return post, comment

@@ -21,6 +21,7 @@ from kindpatch.submissions.models import Submission, SubmissionStatus
 from kindpatch.submissions.permissions import require_reviewer
 from kindpatch.submissions.schemas import FeedbackPhrase, ReviewCreate
 from kindpatch.submissions.service import get_event_ids, invalidate_review_queues
+from kindpatch.users.locks import select_owner_lock
 
 RECENT_REVIEW_COUNT = 200
 PHRASE_COUNT = 12
@@ -36,6 +37,7 @@ LOCK_SUBMISSION = (
         *nest_columns("submission", *Submission.__table__.c),
         select_teacher_ids(Submission.class_id),
         CAN_STUDENT_POST.label("can_student_post"),
+        select_owner_lock(Submission.student_id).label("locked_student_id"),
     )
     .where(Submission.id == bindparam("submission_id"))
     .with_for_update(key_share=True, of=Submission)
@@ -72,7 +74,8 @@ async def review_submission(
     rows = await fetch_rows(session, LOCK_SUBMISSION, {"submission_id": submission_id})
     if not rows:
         raise NotFoundError("submission")
-    submission = Submission(**rows[0]["submission"])
+    (row,) = rows
+    submission = Submission(**row["submission"])
     require_reviewer(actor, submission)
     await require_writable_class(session, actor, submission.class_id)
     if submission.status != "submitted":
@@ -84,11 +87,11 @@ async def review_submission(
 
     status: SubmissionStatus = "approved" if is_approval else "redo"
     await store_review(session, submission, status, actor.id, body.feedback or None)
-    if is_approval and submission.share_on_mural and rows[0]["can_student_post"]:
+    if is_approval and submission.share_on_mural and row["can_student_post"]:
         await create_submission_card(session, submission)
     kind: NotificationKind = "submission_approved" if is_approval else "submission_redo"
     await notify_student(session, actor, kind, submission)
-    invalidate_review_queues(session, submission.class_id, rows[0]["teacher_ids"])
+    invalidate_review_queues(session, submission.class_id, row["teacher_ids"])
 
 
 async def store_review(

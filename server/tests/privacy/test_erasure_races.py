@@ -3,13 +3,19 @@
 from contextlib import asynccontextmanager
 
 import pytest
+from sqlalchemy import delete
 
+from kindpatch.content_reports.models import ContentReport
 from kindpatch.core.idempotency import claim_write
-from kindpatch.mural.models import Post
+from kindpatch.mural.models import Comment, Post
 from kindpatch.privacy.erasure import anonymize_user
+from kindpatch.submissions.models import Submission
 from kindpatch.users.models import User
 from tests.media.samples import upload_file
 from tests.support.locks import start_blocked_request
+from tests.support.missions import post_review
+from tests.support.reports import resolve_report
+from tests.support.responses import get_error
 
 
 @asynccontextmanager
@@ -17,7 +23,7 @@ async def begin_erasure(database, user):
     async with database.begin_transaction() as session:
         anonymize_user(await session.get_one(User, user.id))
         await session.flush()
-        yield
+        yield session
 
 
 @pytest.mark.parametrize("headers", [{}, {"Idempotency-Key": "post-1"}])
@@ -55,3 +61,51 @@ async def test_erasure_waits_for_an_open_write_and_deletes_its_record(
 
     assert (await task).status_code == 204
     assert await factory.list_records(Post) == []
+
+
+async def test_review_waits_for_an_erasure_without_a_deadlock(
+    database, teacher_client, student, submission
+):
+    async with begin_erasure(database, student) as session:
+        task = await start_blocked_request(database, post_review(teacher_client, submission.id))
+        await session.execute(delete(Submission))
+
+    assert (await task).status_code == 404
+
+
+async def test_comment_waits_for_the_erasure_of_the_posts_author_without_a_deadlock(
+    database, classmate_client, student, post
+):
+    async with begin_erasure(database, student) as session:
+        request = classmate_client.post(f"/posts/{post.id}/comments", json={"text": "Hello"})
+        task = await start_blocked_request(database, request)
+        await session.execute(delete(Post))
+
+    assert (await task).status_code == 404
+
+
+async def test_hiding_a_comment_waits_for_the_erasure_of_its_author_without_a_deadlock(
+    database, factory, teacher_client, classmate, post
+):
+    comment = await factory.create_comment(post, classmate)
+
+    async with begin_erasure(database, classmate) as session:
+        request = teacher_client.post(f"/comments/{comment.id}/hide")
+        task = await start_blocked_request(database, request)
+        await session.execute(delete(Comment))
+
+    assert (await task).status_code == 404
+
+
+async def test_resolution_waits_for_the_erasure_of_the_reported_author_without_a_deadlock(
+    database, factory, teacher_client, student, classmate, post
+):
+    report = await factory.create_report(post, classmate)
+
+    async with begin_erasure(database, student) as session:
+        request = resolve_report(teacher_client, report.id, "hidden")
+        task = await start_blocked_request(database, request)
+        await session.execute(delete(ContentReport))
+        await session.execute(delete(Post))
+
+    assert get_error(await task) == (409, "already_resolved")
