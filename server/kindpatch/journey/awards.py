@@ -4,12 +4,25 @@ A value's row lock serialises the changes to its approval counts and awards, so 
 approvals and patch rules that the previous one committed.
 """
 
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, FromClause, Uuid, any_, bindparam, exists, func, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    FromClause,
+    Select,
+    Uuid,
+    any_,
+    bindparam,
+    exists,
+    func,
+    select,
+)
 from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from kindpatch.core.pagination import SelectT
 from kindpatch.core.rows import execute_statement
 from kindpatch.journey.models import ApprovalCount, Mission, Patch, PatchAward, Value
 from kindpatch.submissions.models import Submission
@@ -19,6 +32,13 @@ IS_APPROVED = Submission.status == "approved"
 COUNTED_VALUE_ID = bindparam("counted_value_id", type_=Uuid)
 
 
+def exclude_erased_students(statement: SelectT) -> SelectT:
+    """`statement` reads `users`. The lock waits for the outcome of a concurrent erasure."""
+    return statement.where(User.erased_at.is_(None)).with_for_update(
+        read=True, key_share=True, of=User
+    )
+
+
 def build_count_upsert(student_condition: ColumnElement[bool]) -> Insert:
     """Recount, in one value, the approvals of the students who meet `student_condition`."""
     approved_count = (
@@ -26,11 +46,8 @@ def build_count_upsert(student_condition: ColumnElement[bool]) -> Insert:
         .join_from(Submission, Mission)
         .where(Submission.student_id == User.id, IS_APPROVED, Mission.value_id == COUNTED_VALUE_ID)
     )
-    # The lock waits for a concurrent erasure, whose student must not get a row.
-    counts = (
-        select(User.id, COUNTED_VALUE_ID, approved_count.scalar_subquery())
-        .where(student_condition, User.erased_at.is_(None))
-        .with_for_update(read=True, key_share=True, of=User)
+    counts = exclude_erased_students(
+        select(User.id, COUNTED_VALUE_ID, approved_count.scalar_subquery()).where(student_condition)
     )
     upsert = insert(ApprovalCount).from_select(["student_id", "value_id", "approved_count"], counts)
     return upsert.on_conflict_do_update(
@@ -39,9 +56,9 @@ def build_count_upsert(student_condition: ColumnElement[bool]) -> Insert:
     )
 
 
-def build_award_insert(counts: FromClause, *patch_conditions: ColumnElement[bool]) -> Insert:
-    """Insert the missing awards that `counts`, which are rows of `approval_counts`, have earned."""
-    earned_patches = (
+def select_missing_awards(counts: FromClause) -> Select[*tuple[Any, ...]]:
+    """Select the new awards that `counts`, which are rows of `approval_counts`, have earned."""
+    return (
         select(
             func.gen_random_uuid(),
             Patch.id,
@@ -54,19 +71,22 @@ def build_award_insert(counts: FromClause, *patch_conditions: ColumnElement[bool
             ~exists().where(
                 PatchAward.patch_id == Patch.id, PatchAward.student_id == counts.c.student_id
             ),
-            *patch_conditions,
         )
     )
+
+
+def build_award_insert(awards: Select[*tuple[Any, ...]]) -> Insert:
     column_names = ["id", "patch_id", "student_id", "submission_id"]
     return (
         insert(PatchAward)
-        .from_select(column_names, earned_patches, include_defaults=False)
+        .from_select(column_names, awards, include_defaults=False)
         .on_conflict_do_nothing()
     )
 
 
 def build_recount_and_award(count_upsert: Insert) -> Insert:
-    return build_award_insert(count_upsert.returning(ApprovalCount).cte("new_counts"))
+    new_counts = count_upsert.returning(ApprovalCount).cte("new_counts")
+    return build_award_insert(select_missing_awards(new_counts))
 
 
 MISSION_STUDENT_IDS = select(Submission.student_id).where(
@@ -78,7 +98,11 @@ UPSERT_STUDENT_COUNT = build_count_upsert(User.id == bindparam("awarded_student_
 INSERT_MISSION_AWARDS = build_recount_and_award(UPSERT_MISSION_COUNTS)
 INSERT_STUDENT_AWARDS = build_recount_and_award(UPSERT_STUDENT_COUNT)
 INSERT_PATCH_AWARDS = build_award_insert(
-    ApprovalCount.__table__, Patch.id == bindparam("awarded_patch_id")
+    exclude_erased_students(
+        select_missing_awards(ApprovalCount.__table__)
+        .join(User, User.id == ApprovalCount.student_id)
+        .where(Patch.id == bindparam("awarded_patch_id"))
+    )
 )
 
 # Two transactions that lock several values cannot deadlock, because both lock in id order.

@@ -108,3 +108,14 @@ async def test_move_skips_a_student_who_is_being_erased(
     (await move).raise_for_status()
 
     assert await factory.list_records(ApprovalCount, ApprovalCount.value_id == other_value.id) == []
+
+
+async def test_new_patch_skips_a_student_who_is_being_erased(
+    coordinator_client, database, value, student, approved_submission
+):
+    async with database.begin_transaction() as session:
+        anonymize_user(await session.get_one(User, student.id))
+        await session.flush()
+        creation = await start_blocked_request(database, post_patch(coordinator_client, value, 1))
+
+    assert (await creation).json()["awardCount"] == 0
