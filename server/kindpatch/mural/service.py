@@ -8,7 +8,11 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kindpatch.auth.actor import Actor
-from kindpatch.classes.permissions import require_class_teacher, require_writable_class
+from kindpatch.classes.permissions import (
+    lock_writable_classes,
+    require_class_teacher,
+    require_writable_class,
+)
 from kindpatch.core.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
 from kindpatch.core.models import get_current_time
 from kindpatch.core.records import insert_record
@@ -107,6 +111,8 @@ async def share_post(
     original = await session.get(Post, post.shared_from_post_id or post.id)
     if original is None:
         raise NotFoundError("post")
+    # The class lock serialises shares into the class, so the check stays valid until the commit.
+    await lock_writable_classes(session, {class_id})
     parameters = {"post_id": original.id, "class_id": class_id}
     if class_id == original.class_id or await session.scalar(HAS_SHARE_IN_CLASS, parameters):
         message = "This post is already on that class's mural"

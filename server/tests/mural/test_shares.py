@@ -1,5 +1,10 @@
+from uuid import uuid4
+
 import pytest
 
+from kindpatch.auth.actor import Actor, Membership
+from kindpatch.mural.service import share_post
+from tests.support.locks import start_blocked_request
 from tests.support.mural import list_posts
 from tests.support.responses import get_error
 
@@ -116,3 +121,18 @@ async def test_archived_class_accepts_no_share(teacher_client, post, second_clas
 @pytest.mark.usefixtures("share")
 async def test_post_is_shared_to_a_class_once(teacher_client, post, second_class):
     assert get_error(await send_share(teacher_client, post, second_class)) == (422, "same_class")
+
+
+async def test_concurrent_shares_of_a_post_and_its_share_reach_a_class_once(
+    teacher_client, database, factory, teacher, post, share
+):
+    third_class = await factory.create_class()
+    await factory.add_member(third_class, teacher)
+    memberships = dict.fromkeys([post.class_id, third_class.id], Membership(False, False))
+    actor = Actor(teacher.id, uuid4(), "teacher", memberships)
+
+    async with database.begin_transaction() as session:
+        await share_post(session, actor, post.id, share_id=uuid4(), class_id=third_class.id)
+        task = await start_blocked_request(database, send_share(teacher_client, share, third_class))
+
+    assert get_error(await task) == (422, "same_class")
