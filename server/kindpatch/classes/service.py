@@ -92,7 +92,8 @@ async def delete_class(session: AsyncSession, class_id: UUID) -> None:
             "lesson": Lesson.class_id,
             "sent mission": Release.class_id,
             "post": Post.class_id,
-            "report": ContentReport.class_id,
         },
     )
+    # A separate check, so that the refusal above does not count reports about its reader.
+    await require_unreferenced(session, class_id, {"report": ContentReport.class_id})
     await session.delete(school_class)

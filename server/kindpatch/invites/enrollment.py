@@ -9,11 +9,13 @@ from sqlalchemy import ARRAY, Uuid, bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from kindpatch.classes.membership import queue_membership_event
 from kindpatch.classes.models import ClassMember
 from kindpatch.core.codes import generate_code
 from kindpatch.core.events import queue_access_change
 from kindpatch.core.mail import can_send_mail
 from kindpatch.core.models import get_current_time
+from kindpatch.core.rows import execute_statement
 from kindpatch.settings import Settings
 
 INVITE_LIFETIME = timedelta(days=14)
@@ -29,7 +31,7 @@ INSERT_MEMBERS = (
         ),
     )
     .on_conflict_do_nothing()
-    .returning(ClassMember.user_id)
+    .returning(ClassMember.class_id, ClassMember.user_id)
 )
 
 
@@ -57,8 +59,9 @@ async def enroll_users(session: AsyncSession, memberships: Sequence[tuple[UUID, 
         "class_ids": [class_id for class_id, _ in memberships],
         "user_ids": [user_id for _, user_id in memberships],
     }
-    connection = await session.connection()
-    enrolled_user_ids = set(await connection.scalars(INSERT_MEMBERS, parameters))
-    for user_id in enrolled_user_ids:
+    new_memberships = (await execute_statement(session, INSERT_MEMBERS, parameters)).all()
+    for user_id in {membership.user_id for membership in new_memberships}:
         queue_access_change(session, user_id)
-    return bool(enrolled_user_ids)
+    for class_id, user_id in new_memberships:
+        queue_membership_event(session, class_id, user_id)
+    return bool(new_memberships)

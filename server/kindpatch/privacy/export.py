@@ -28,6 +28,8 @@ from kindpatch.users.profile import get_profile
 
 USER_ID = bindparam("user_id", type_=Uuid)
 CLASS_NAME = SchoolClass.name.label("class_name")
+# A coordinator must not learn from another user's export that their own content was reported.
+IS_REPORT_ABOUT_ACTOR = ContentReport.author_id.is_not_distinct_from(ACTOR_ID)
 
 DOCUMENT_QUERIES: dict[str, Select[*tuple[Any, ...]]] = {
     "posts.json": select(
@@ -77,11 +79,11 @@ DOCUMENT_QUERIES: dict[str, Select[*tuple[Any, ...]]] = {
         CLASS_NAME, ContentReport.content_type, ContentReport.reason, ContentReport.created_at
     )
     .join_from(ContentReport, SchoolClass)
-    # A coordinator must not learn from an export who reported their content.
-    .where(ContentReport.reporter_id == USER_ID, ContentReport.author_id != ACTOR_ID)
+    .where(ContentReport.reporter_id == USER_ID, ~IS_REPORT_ABOUT_ACTOR)
     .order_by(ContentReport.created_at),
     "notifications.json": select(Notification.kind, Notification.created_at, Notification.read_at)
-    .where(Notification.user_id == USER_ID)
+    .outerjoin_from(Notification, ContentReport)
+    .where(Notification.user_id == USER_ID, ~IS_REPORT_ABOUT_ACTOR)
     .order_by(Notification.created_at),
 }
 

@@ -10,7 +10,7 @@ from kindpatch.classes.models import ClassMember, SchoolClass
 from kindpatch.core.cursors import Cursor
 from kindpatch.core.pagination import Page
 from kindpatch.core.rows import fetch_rows
-from kindpatch.core.schemas import constrain_text
+from kindpatch.core.schemas import MAX_NAME_LENGTH, constrain_text
 from kindpatch.core.search import apply_person_search, plan_for_search
 from kindpatch.users.admin_schemas import UserQuery, UserSummary
 from kindpatch.users.models import User
@@ -40,7 +40,7 @@ SELECT_USERS = (
 
 
 class UserCursor(Cursor):
-    name: Annotated[str, constrain_text(max_length=100)]
+    name: Annotated[str, constrain_text(max_length=MAX_NAME_LENGTH)]
     id: UUID
 
 

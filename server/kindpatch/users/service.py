@@ -10,6 +10,7 @@ from kindpatch.audit.service import record_staff_action
 from kindpatch.auth.actor import Actor
 from kindpatch.auth.reset_codes import revoke_reset_codes
 from kindpatch.auth.sessions import revoke_sessions
+from kindpatch.classes.membership import queue_membership_event
 from kindpatch.classes.models import ClassMember
 from kindpatch.content_reports.models import ContentReport
 from kindpatch.core.errors import ConflictError
@@ -65,7 +66,13 @@ async def change_email(session: AsyncSession, user: User, email: str) -> None:
 async def change_role(session: AsyncSession, actor: Actor, user: User, role: Role) -> None:
     """A change from or to student ends all memberships: a staff membership means teaching."""
     if "student" in (user.role, role):
-        await session.execute(delete(ClassMember).where(ClassMember.user_id == user.id))
+        class_ids = await session.scalars(
+            delete(ClassMember)
+            .where(ClassMember.user_id == user.id)
+            .returning(ClassMember.class_id)
+        )
+        for class_id in class_ids:
+            queue_membership_event(session, class_id, user.id)
     if role != "coordinator":
         is_about_own_class = exists().where(
             ClassMember.user_id == user.id, ClassMember.class_id == Notification.class_id
@@ -121,10 +128,11 @@ async def delete_user(session: AsyncSession, actor: Actor, user_id: UUID) -> Non
             "review": Submission.reviewed_by,
             "patch": PatchAward.student_id,
             "sent mission": Release.sent_by,
-            "moderation record": ContentReport.author_id,
             "staff action": AuditEntry.staff_id,
         },
     )
+    # A separate check, so that the refusal above does not count reports about its reader.
+    await require_unreferenced(session, user.id, {"moderation record": ContentReport.author_id})
     await delete_invites(session, user)
     await session.delete(user)
     queue_access_change(session, user.id)

@@ -14,3 +14,13 @@ async def test_only_an_open_report_blocks_the_deletion(
     response = await coordinator_client.delete(f"/classes/{emptied_class.id}")
 
     assert response.status_code == expected_status
+
+
+async def test_refusal_does_not_reveal_a_report_about_the_coordinator(
+    coordinator_client, factory, school_class, coordinator, student
+):
+    await factory.create_report(await factory.create_post(school_class, coordinator), student)
+
+    response = await coordinator_client.delete(f"/classes/{school_class.id}")
+
+    assert response.json()["message"] == "Used by 1 member, 1 post"

@@ -2,6 +2,8 @@ import json
 from io import BytesIO
 from zipfile import ZipFile
 
+import pytest
+
 from kindpatch.audit.models import AuditEntry
 from kindpatch.mural.models import Like
 
@@ -105,6 +107,30 @@ async def test_coordinator_does_not_learn_who_reported_them(
     entries = await download_export(coordinator_client, f"/users/{student.id}/export")
 
     assert json.loads(entries["reports.json"]) == []
+
+
+@pytest.mark.parametrize(
+    ("author_role", "expected_kinds"), [("coordinator", []), ("student", ["content_reported"])]
+)
+async def test_teachers_export_omits_only_notifications_of_reports_about_the_exporter(
+    coordinator_client,
+    classmate_client,
+    factory,
+    school_class,
+    coordinator,
+    student,
+    teacher,
+    author_role,
+    expected_kinds,
+):
+    author = {"coordinator": coordinator, "student": student}[author_role]
+    post = await factory.create_post(school_class, author)
+    body = {"postId": str(post.id), "reason": "unkind"}
+    (await classmate_client.post("/content-reports", json=body)).raise_for_status()
+
+    entries = await download_export(coordinator_client, f"/users/{teacher.id}/export")
+
+    assert [item["kind"] for item in json.loads(entries["notifications.json"])] == expected_kinds
 
 
 async def test_missing_file_is_listed(student_client, factory, student):

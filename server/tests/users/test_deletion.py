@@ -39,3 +39,14 @@ async def test_report_outlives_its_deleted_sender(coordinator_client, factory, p
 
     (report,) = (await coordinator_client.get("/content-reports")).json()["items"]
     assert report["reporter"] is None
+
+
+async def test_refused_self_deletion_does_not_reveal_a_report(
+    coordinator_client, factory, school_class, coordinator, student
+):
+    await factory.create_user("coordinator")
+    await factory.create_report(await factory.create_post(school_class, coordinator), student)
+
+    response = await coordinator_client.delete(f"/users/{coordinator.id}")
+
+    assert response.json()["message"] == "Used by 1 post"
