@@ -34,7 +34,7 @@ export function MediaLibrary() {
 					onSelect={(id) => setFilter({ section, valueId: id })}
 				/>
 			</Toolbar>
-			<QueryContent query={query} skeleton="media">
+			<QueryContent query={query} skeleton="library">
 				{(items) => (
 					<List
 						key={`${section}/${valueId}`}

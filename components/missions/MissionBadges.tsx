@@ -1,6 +1,7 @@
 import { formatDate } from "../../helpers/dates"
 import { formatProofTypes, type ProofType } from "../../helpers/proof"
 import { formatDueStatus, isMissionOverdue } from "../../helpers/studentMissions"
+import { useClass } from "../../hooks/useActiveClass"
 import { useUserSelector } from "../../hooks/useSession"
 import type { DisplayedMission } from "../../hooks/useStudentMissions"
 import { Badge } from "../ui/Badge"
@@ -14,9 +15,11 @@ function getProofIcon(proofTypes: ProofType[]): IconName {
 }
 
 function AvailableBadges({ mission }: { mission: DisplayedMission }) {
-	const { releaseId, status, dueAt, attempts } = mission
+	const { classId, releaseId, status, dueAt, attempts } = mission
 	const hasDraft = useUserSelector(({ drafts }) => `submission:${releaseId}` in drafts)
+	const isArchived = useClass(classId)?.archived
 	const isOverdue = isMissionOverdue(status, dueAt)
+	if (isArchived) return <Badge label="Closed" icon="archive-outline" />
 	return (
 		<>
 			{attempts.length > 0 && <Badge label="Try again" icon="refresh" accent="amber" />}

@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native"
 import { formatDueStatus } from "../../helpers/studentMissions"
+import { useClass } from "../../hooks/useActiveClass"
 import { useIsCompactLayout } from "../../hooks/useIsCompactLayout"
 import type { DisplayedMission } from "../../hooks/useStudentMissions"
 import { Card } from "../ui/Card"
@@ -9,8 +10,9 @@ import { Column, Row } from "../ui/Stack"
 import { Text } from "../ui/Text"
 
 export function MissionBrief({ mission }: { mission: DisplayedMission }) {
-	const { title, instructions, points, value, status, dueAt } = mission
+	const { classId, title, instructions, points, value, status, dueAt } = mission
 	const { accentColor } = value
+	const isOpen = !useClass(classId)?.archived && status === "available"
 	const separator = useIsCompactLayout() ? "\n" : " · "
 	return (
 		<Card accent={accentColor}>
@@ -18,7 +20,7 @@ export function MissionBrief({ mission }: { mission: DisplayedMission }) {
 				<Row>
 					<Icon name={value.icon} size={16} accent={accentColor} isInline />
 					<Text variant="small" weight="extraBold" accent={accentColor} style={styles.overline}>
-						{dueAt && status === "available"
+						{dueAt && isOpen
 							? `${value.name}${separator}${formatDueStatus(status, dueAt)}`
 							: value.name}
 					</Text>

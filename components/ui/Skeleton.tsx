@@ -19,7 +19,7 @@ const PULSE: CSSAnimationProperties = {
 	animationIterationCount: "infinite",
 }
 
-export type SkeletonShape = keyof typeof CARD_SHAPES | "path"
+export type SkeletonShape = keyof typeof CARD_SHAPES | "path" | "library"
 
 export function SkeletonCard({ bodyHeight = 0 }: { bodyHeight?: number }) {
 	const styles = useStyles()
@@ -49,6 +49,25 @@ function SkeletonPath() {
 	)
 }
 
+function SkeletonLibrary() {
+	const styles = useStyles()
+	return (
+		<>
+			<Card>
+				<View style={[styles.block, styles.poster]} />
+				<View style={[styles.block, styles.title]} />
+			</Card>
+			<SkeletonCards {...CARD_SHAPES.rows} />
+		</>
+	)
+}
+
+function SkeletonContent({ shape }: { shape: SkeletonShape }) {
+	if (shape === "path") return <SkeletonPath />
+	if (shape === "library") return <SkeletonLibrary />
+	return <SkeletonCards {...CARD_SHAPES[shape]} />
+}
+
 function SkeletonCards({ cardCount, bodyHeight }: { cardCount: number; bodyHeight: number }) {
 	return Array.from({ length: cardCount }, (_, index) => (
 		<SkeletonCard key={index} bodyHeight={bodyHeight} />
@@ -65,7 +84,7 @@ export function Skeleton({ shape }: { shape: SkeletonShape }) {
 			aria-label="Loading"
 			style={[styles.container, !isMotionReduced && PULSE]}
 		>
-			{shape === "path" ? <SkeletonPath /> : <SkeletonCards {...CARD_SHAPES[shape]} />}
+			<SkeletonContent shape={shape} />
 		</Animated.View>
 	)
 }
@@ -81,6 +100,7 @@ const useStyles = createThemedStyles(({ colors, accents }) => ({
 		borderRadius: radius.pill,
 		backgroundColor: colors.track,
 	},
+	poster: { aspectRatio: 16 / 9 },
 	title: { width: "65%", height: 14 },
 	subtitle: { width: "40%", height: 12 },
 }))

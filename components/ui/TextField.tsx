@@ -81,7 +81,7 @@ export function TextField({
 					/>
 				)}
 			</View>
-			<Row align="flex-start" justify="space-between">
+			<Row wrap align="flex-start" justify="space-between" style={styles.footer}>
 				<FieldMessage error={error} hint={hint} />
 				{hasCounter && (
 					<Text
@@ -109,5 +109,6 @@ const styles = StyleSheet.create({
 	multiline: { minHeight: 96 },
 	password: { marginRight: spacing.xl },
 	revealButton: { position: "absolute", top: 0, right: spacing.xxs, bottom: 0 },
-	counter: { marginLeft: "auto", paddingTop: spacing.xxs },
+	footer: { rowGap: 0 },
+	counter: { flexShrink: 0, marginLeft: "auto", paddingTop: spacing.xxs },
 })

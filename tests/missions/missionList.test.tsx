@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native"
 import dayjs from "dayjs"
 import { addSubmission } from "../../dev/fakeServer/missionRecords"
+import { addClass, enrollUser } from "../../dev/fakeServer/state"
 import { pressButton, pressTab, renderApp } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
 import { addAttempts, sendText, startOnMission, releaseMission } from "./missionScenarios"
@@ -80,4 +81,17 @@ test("a student without missions is led to the journey", async () => {
 	await pressButton("See my journey")
 
 	expect(await screen.findByText("Your journey starts soon")).toBeOnTheScreen()
+})
+
+test("an unfinished mission of an archived class is closed instead of overdue", async () => {
+	const archivedClass = addClass(environment.state, { archived: true })
+	environment.student.classes = []
+	enrollUser(environment.student, archivedClass)
+	releaseMission(environment, {}, { classId: archivedClass.id, dueAt: YESTERDAY })
+
+	await startOnList()
+
+	const card = await screen.findByRole("button", { name: /thank-you card/ })
+	expect(card).toHaveTextContent(/Closed/)
+	expect(card).not.toHaveTextContent(/Overdue/)
 })
