@@ -1,8 +1,5 @@
-module.exports = (api) => {
-	api.cache.using(() => process.env.NODE_ENV)
-	return {
-		presets: ["babel-preset-expo"],
-		// Paper's own plugin leaves its unused components out of a release bundle.
-		env: { production: { plugins: ["react-native-paper/babel"] } },
-	}
-}
+module.exports = (api) => ({
+	presets: ["babel-preset-expo"],
+	// Paper's own plugin leaves its unused components out of a release bundle, and out of Jest.
+	plugins: api.env("development") ? [] : ["react-native-paper/babel"],
+})

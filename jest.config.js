@@ -29,6 +29,8 @@ module.exports = {
 		// The other .ts tests render nothing and call no native module, so one platform covers them.
 		createProject("android", ["<rootDir>/tests/**/*.test.tsx", "<rootDir>/tests/device/*.test.ts"]),
 	],
+	// A worker otherwise grows to 1.4 GB, and can take longer to exit than the 500 ms that Jest waits.
+	workerIdleMemoryLimit: "600MB",
 	testTimeout: 60_000,
 	coverageReporters: ["text-summary", "html"],
 	coverageThreshold: { global: { branches: 80 } },
