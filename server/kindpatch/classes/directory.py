@@ -8,8 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kindpatch.auth.actor import Actor
 from kindpatch.classes.models import ClassMember, SchoolClass
 from kindpatch.classes.permissions import is_class_readable
-from kindpatch.classes.schemas import ClassQuery, ClassSummary, Term
-from kindpatch.core.cursors import Cursor
+from kindpatch.classes.schemas import ClassSummary, Term
+from kindpatch.core.cursors import Cursor, SearchQuery
 from kindpatch.core.pagination import Page
 from kindpatch.core.rows import fetch_rows
 from kindpatch.core.schemas import Name
@@ -52,7 +52,7 @@ def class_name_contains(word: str) -> ColumnElement[bool]:
     return SchoolClass.search_key.contains(get_search_key(word), autoescape=True)
 
 
-def build_conditions(query: ClassQuery) -> list[ColumnElement[bool]]:
+def build_conditions(query: SearchQuery) -> list[ColumnElement[bool]]:
     conditions: list[ColumnElement[bool]] = [
         class_name_contains(word) | contains_word(word, SchoolClass.term)
         for word in query.search.split()
@@ -66,7 +66,7 @@ def build_conditions(query: ClassQuery) -> list[ColumnElement[bool]]:
 
 
 async def list_classes(
-    session: AsyncSession, actor: Actor, query: ClassQuery
+    session: AsyncSession, actor: Actor, query: SearchQuery
 ) -> Page[ClassSummary]:
     conditions = build_conditions(query)
     statement = SELECT_CLASS_PAGE.where(*conditions) if conditions else SELECT_CLASS_PAGE

@@ -8,11 +8,11 @@ from kindpatch.classes import directory, membership, service
 from kindpatch.classes.schemas import (
     ClassCreate,
     ClassDetail,
-    ClassQuery,
     ClassSummary,
     ClassUpdate,
     MemberAddition,
 )
+from kindpatch.core.cursors import SearchQuery
 from kindpatch.core.dependencies import Session
 from kindpatch.core.pagination import Page
 from kindpatch.core.routing import SessionRoute
@@ -22,7 +22,7 @@ router = APIRouter(tags=["classes"], route_class=SessionRoute)
 
 @router.get("/classes")
 async def list_classes(
-    actor: CurrentActor, session: Session, query: Annotated[ClassQuery, Query()]
+    actor: CurrentActor, session: Session, query: Annotated[SearchQuery, Query()]
 ) -> Page[ClassSummary]:
     """Each word of `search` is in the name or the term. Archived classes come last."""
     return await directory.list_classes(session, actor, query)

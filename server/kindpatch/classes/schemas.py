@@ -1,19 +1,10 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
-
 from kindpatch.core.schemas import Name, Schema, constrain_text, declare_omittable_field
-from kindpatch.core.search import SearchText
 from kindpatch.users.schemas import Person
 
 Term = Annotated[str, constrain_text(max_length=100)]
-
-
-class ClassQuery(Schema):
-    search: SearchText = ""
-    cursor: Annotated[str, Field(max_length=2000)] | None = None
-    limit: Annotated[int, Field(ge=1, le=100)] = 20
 
 
 class ClassSummary(Schema):

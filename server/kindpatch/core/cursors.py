@@ -1,10 +1,22 @@
 """Opaque cursors, for lists whose sort key is not a timestamp and an id."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from typing import Self
+from typing import Annotated, Self
+
+from pydantic import Field
 
 from kindpatch.core.errors import InvalidInputError
+from kindpatch.core.pagination import DEFAULT_PAGE_SIZE, PageSize
 from kindpatch.core.schemas import Schema
+from kindpatch.core.search import SearchText
+
+
+class SearchQuery(Schema):
+    """The query parameters of a list that is searched, and paged with a `Cursor`."""
+
+    search: SearchText = ""
+    cursor: Annotated[str, Field(max_length=2000)] | None = None
+    limit: PageSize = DEFAULT_PAGE_SIZE
 
 
 class Cursor(Schema):

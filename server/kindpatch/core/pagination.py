@@ -7,6 +7,7 @@ from typing import Annotated, Any, Generic, Literal, TypeVar
 from uuid import UUID
 
 from fastapi import Depends, Query
+from pydantic import Field
 from sqlalchemy import DateTime, Integer, Select, SQLColumnExpression, Uuid, bindparam, tuple_
 
 from kindpatch.core.schemas import Schema
@@ -15,7 +16,9 @@ ItemT = TypeVar("ItemT")
 SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
 Direction = Literal["newest_first", "oldest_first"]
 SortKey = tuple[datetime, UUID]
+PageSize = Annotated[int, Field(ge=1, le=100)]
 
+DEFAULT_PAGE_SIZE = 20
 EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 MICROSECOND = timedelta(microseconds=1)
 FIRST_PAGE_KEYS: dict[Direction, SortKey] = {
@@ -73,7 +76,7 @@ class PageRequest:
 
 async def parse_page_request(
     cursor: Annotated[str | None, Query(pattern=r"^[0-9]{1,17}_[0-9a-f]{32}$")] = None,
-    limit: Annotated[int, Query(ge=1, le=100)] = 20,
+    limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> PageRequest:
     if cursor is None:
         return PageRequest(None, limit)

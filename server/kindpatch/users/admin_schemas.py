@@ -1,13 +1,10 @@
 """Schemas of the coordinator's user administration."""
 
 from datetime import datetime
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
-
+from kindpatch.core.cursors import SearchQuery
 from kindpatch.core.schemas import Name, Schema, declare_omittable_field
-from kindpatch.core.search import SearchText
 from kindpatch.invites.schemas import Email
 from kindpatch.users.models import Role
 from kindpatch.users.schemas import Person
@@ -27,10 +24,7 @@ class UserSummary(Person):
     erasure_requested_at: datetime | None
 
 
-class UserQuery(Schema):
-    search: SearchText = ""
+class UserQuery(SearchQuery):
     role: Role | None = None
     class_id: UUID | None = None
     erasure_requested: bool | None = None
-    cursor: Annotated[str, Field(max_length=1000)] | None = None
-    limit: Annotated[int, Field(ge=1, le=100)] = 20
