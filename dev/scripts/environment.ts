@@ -46,10 +46,19 @@ export function requireServerPackages(): void {
 	exitWithMessage("The server's packages are not installed: run `poetry -C server install`.")
 }
 
-/** Exits unless PostgreSQL is reachable. `--create` also creates the database if it is missing. */
-export function requireDatabaseServer(...args: "--create"[]): void {
+function checkDatabase(databaseUrl: string, args: string[]): void {
 	requireServerPackages()
 	runOrExit(PYTHON_PATH, [path.join(__dirname, "check_database.py"), ...args], {
-		env: { DATABASE_URL },
+		env: { DATABASE_URL: databaseUrl },
 	})
+}
+
+/** Exits unless PostgreSQL is reachable. */
+export function requireDatabaseServer(): void {
+	checkDatabase(DATABASE_URL, [])
+}
+
+/** Creates the database of `databaseUrl` if it is missing. Exits unless PostgreSQL is reachable. */
+export function ensureDatabase(databaseUrl: string): void {
+	checkDatabase(databaseUrl, ["--create"])
 }

@@ -1,4 +1,7 @@
-/** Starts the server, the browser preview and, unless `--preview-only` is set, the phone bundler. */
+/**
+ * Starts the server, the browser preview and, unless `--preview-only` is set, the phone bundler.
+ * `--empty-school` replaces the demo school with a school that has no data.
+ */
 
 import { randomBytes } from "node:crypto"
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs"
@@ -9,11 +12,11 @@ import appConfig from "../../app.json"
 import testLogins from "../testLogins.json"
 import {
 	DATABASE_URL,
+	ensureDatabase,
 	EXPO_ENVIRONMENT,
 	exitWithMessage,
 	KINDPATCH_MODULE,
 	PYTHON_PATH,
-	requireDatabaseServer,
 	ROOT_DIRECTORY,
 	runOrExit,
 } from "./environment"
@@ -24,6 +27,8 @@ const STARTUP_TIMEOUT_MS = 180_000
 
 /** `host` is the address at which the phone reaches this computer. */
 type PhoneBundler = { host: string; port: number }
+
+type StartOptions = { isPreviewOnly: boolean; isEmptySchool: boolean }
 
 async function getFreePort(variableName: string, defaultPort: number): Promise<number> {
 	const value = process.env[variableName] || String(defaultPort)
@@ -47,11 +52,12 @@ function loadJwtSecret(): string {
 	return readFileSync(secretPath, "utf8")
 }
 
-function createServerEnvironment(publicUrl: string, previewPort: number): Record<string, string> {
-	const mediaDirectory = path.join(DATA_DIRECTORY, "media")
+/** `storageSuffix` is appended to the names of the database and the media directory. */
+function createServerEnvironment(publicUrl: string, previewPort: number, storageSuffix: string) {
+	const mediaDirectory = path.join(DATA_DIRECTORY, `media${storageSuffix}`)
 	mkdirSync(mediaDirectory, { recursive: true })
 	return {
-		DATABASE_URL,
+		DATABASE_URL: DATABASE_URL.replace(/(?=\?|$)/, storageSuffix),
 		JWT_SECRET: loadJwtSecret(),
 		MEDIA_DIRECTORY: mediaDirectory,
 		PUBLIC_URL: publicUrl,
@@ -80,24 +86,27 @@ function printPhoneLink({ host, port }: PhoneBundler): void {
 	console.log(`\nPhone:            ${link}`)
 }
 
-function printSummary(previewUrl: string, apiUrl: string): void {
-	console.log(`Browser preview:  ${previewUrl}\nServer:           ${apiUrl}\n\nTest logins:`)
+function printTestLogins(): void {
+	console.log("Test logins:")
 	for (const { role, name, email, password } of testLogins) {
 		console.log(`  ${role.padEnd(12)} ${name.padEnd(18)} ${email.padEnd(32)} ${password}`)
 	}
-	console.log("\nPress Ctrl-C to stop.\n")
 }
 
-async function startDevelopment(isPreviewOnly: boolean): Promise<void> {
-	requireDatabaseServer("--create")
+async function startDevelopment({ isPreviewOnly, isEmptySchool }: StartOptions): Promise<void> {
 	const apiPort = await getFreePort("KINDPATCH_API_PORT", 8000)
 	const previewPort = await getFreePort("KINDPATCH_PREVIEW_PORT", 8082)
 	const phone = isPreviewOnly ? undefined : await getPhoneBundler()
 	const apiUrl = `http://${phone?.host ?? "localhost"}:${apiPort}`
 
-	const serverEnvironment = createServerEnvironment(apiUrl, previewPort)
+	const serverEnvironment = createServerEnvironment(
+		apiUrl,
+		previewPort,
+		isEmptySchool ? "_empty" : "",
+	)
+	ensureDatabase(serverEnvironment.DATABASE_URL)
 	runOrExit(PYTHON_PATH, [...KINDPATCH_MODULE, "migrate"], { env: serverEnvironment })
-	runOrExit(PYTHON_PATH, ["-m", "dev.demo_school"], { env: serverEnvironment })
+	if (!isEmptySchool) runOrExit(PYTHON_PATH, ["-m", "dev.demo_school"], { env: serverEnvironment })
 
 	const apiHost = phone ? "0.0.0.0" : LOOPBACK_ADDRESS
 	const commands = [
@@ -137,8 +146,19 @@ async function startDevelopment(isPreviewOnly: boolean): Promise<void> {
 		readinessPaths.map((suffix) => waitForUrl(`http://${LOOPBACK_ADDRESS}:${suffix}`, signal)),
 	)
 	if (phone) printPhoneLink(phone)
-	printSummary(`http://localhost:${previewPort}`, apiUrl)
+	console.log(`Browser preview:  http://localhost:${previewPort}\nServer:           ${apiUrl}\n`)
+	if (isEmptySchool) runOrExit(PYTHON_PATH, ["-m", "dev.empty_school"], { env: serverEnvironment })
+	else printTestLogins()
+	console.log("\nPress Ctrl-C to stop.\n")
 }
 
-const { values } = parseArgs({ options: { "preview-only": { type: "boolean", default: false } } })
-startDevelopment(values["preview-only"]).catch(console.error)
+const { values } = parseArgs({
+	options: {
+		"preview-only": { type: "boolean", default: false },
+		"empty-school": { type: "boolean", default: false },
+	},
+})
+startDevelopment({
+	isPreviewOnly: values["preview-only"],
+	isEmptySchool: values["empty-school"],
+}).catch(console.error)
