@@ -19,8 +19,13 @@ const DRAFT_NOUNS: Record<DraftType, string> = {
 	review: "feedback",
 }
 
+export function parseDraftKey(draftKey: DraftKey): { type: DraftType; targetId: string } {
+	const [type, targetId] = draftKey.split(":") as [DraftType, string]
+	return { type, targetId }
+}
+
 export function getDraftNoun(draftKey: DraftKey): string {
-	return DRAFT_NOUNS[draftKey.split(":")[0] as DraftType]
+	return DRAFT_NOUNS[parseDraftKey(draftKey).type]
 }
 
 export function describeWrite(write: Write, queueItemId: string): WriteDescription {

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react"
 import { getDraftNoun } from "../../helpers/writeDescriptions"
 import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation"
 import { useServerAction } from "../../hooks/useServerAction"
@@ -7,8 +8,12 @@ import { Card } from "../ui/Card"
 import { Text } from "../ui/Text"
 import { UnsentHeader } from "./UnsentHeader"
 
+interface DraftCardProps extends StoredDraft {
+	action?: ReactNode
+}
+
 /** A draft in full, with Discard. It does not depend on the record that the draft is for. */
-export function DraftCard({ draftKey, draft: { text, attachment } }: StoredDraft) {
+export function DraftCard({ draftKey, draft: { text, attachment }, action }: DraftCardProps) {
 	const { drafts } = useSession()
 	const confirmDiscard = useDiscardConfirmation()
 	const { runAction } = useServerAction()
@@ -32,6 +37,7 @@ export function DraftCard({ draftKey, draft: { text, attachment } }: StoredDraft
 				onDiscard={() => runAction(discardDraft)}
 			/>
 			{!!text && <Text selectable>{text}</Text>}
+			{action}
 		</Card>
 	)
 }

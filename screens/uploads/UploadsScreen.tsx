@@ -1,6 +1,7 @@
 import { DetailScreen } from "../../components/layout/DetailScreen"
 import { List } from "../../components/ui/List"
 import { Notice } from "../../components/ui/Notice"
+import { ContinueDraftButton } from "../../components/uploads/ContinueDraftButton"
 import { DraftCard } from "../../components/uploads/DraftCard"
 import { UploadCard } from "../../components/uploads/UploadCard"
 import { useSession } from "../../hooks/useSession"
@@ -18,7 +19,11 @@ export function UploadsScreen() {
 				data={[...items, ...drafts]}
 				keyExtractor={(row) => ("draft" in row ? row.draftKey : row.id)}
 				renderItem={({ item: row }) =>
-					"draft" in row ? <DraftCard {...row} /> : <UploadCard item={row} />
+					"draft" in row ? (
+						<DraftCard {...row} action={<ContinueDraftButton draftKey={row.draftKey} />} />
+					) : (
+						<UploadCard item={row} />
+					)
 				}
 				header={
 					items.some(({ status }) => status === "waiting") ? (
