@@ -6,6 +6,7 @@ import { spacing } from "../../helpers/theme"
 import type { ActiveClass } from "../../hooks/useActiveClass"
 import { useApiQuery } from "../../hooks/useApiQuery"
 import { useProfile } from "../../hooks/useProfile"
+import { useRefreshOnReturn } from "../../hooks/useRefreshOnReturn"
 import { useToday } from "../../hooks/useToday"
 import type { EmptyStateProps } from "../ui/EmptyState"
 import { List } from "../ui/List"
@@ -19,6 +20,7 @@ export function Schedule({ schoolClass }: { schoolClass: ActiveClass }) {
 	const canEdit = useProfile().role === "coordinator" && !archived
 	const today = useToday()
 	const query = useApiQuery("/lessons", { query: { classId } })
+	useRefreshOnReturn(query.refresh)
 	const lessons = query.data?.items
 	const weeks = useMemo(
 		() => (lessons?.length ? groupByWeek(lessons, today) : []),

@@ -2,6 +2,7 @@ import { useState } from "react"
 import { LIBRARY_SECTIONS } from "../../helpers/content"
 import type { LibrarySection } from "../../helpers/contentSchemas"
 import { useApiQuery, usePagedQuery } from "../../hooks/useApiQuery"
+import { useRefreshOnReturn } from "../../hooks/useRefreshOnReturn"
 import { Toolbar } from "../layout/TabScreen"
 import { FilterChips } from "../ui/FilterChips"
 import { List } from "../ui/List"
@@ -20,6 +21,7 @@ export function MediaLibrary() {
 	const query = usePagedQuery("/media-items", { query: { section, valueId, published: true } })
 	// The chips have their own read, so that they stay on screen while a filtered list loads.
 	const chipsQuery = useApiQuery("/media-items", { query: { section, published: true, limit: 1 } })
+	useRefreshOnReturn(() => Promise.all([query.refresh(), chipsQuery.refresh()]))
 	return (
 		<>
 			<Toolbar>

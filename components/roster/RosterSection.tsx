@@ -6,6 +6,7 @@ import { formatCount, matchesSearch } from "../../helpers/text"
 import { useAnnouncement } from "../../hooks/useAnnouncement"
 import { useApiQuery } from "../../hooks/useApiQuery"
 import { useDebouncedValue } from "../../hooks/useDebouncedValue"
+import { useRefreshOnReturn } from "../../hooks/useRefreshOnReturn"
 import { isPendingOrApplied, useQueueItems } from "../../hooks/useUploadQueue"
 import type { Schemas } from "../../types/records"
 import { Toolbar } from "../layout/TabScreen"
@@ -24,6 +25,7 @@ type Student = Schemas["RosterStudent"]
 export function RosterSection({ classId }: { classId: string }) {
 	const navigation = useNavigation()
 	const query = useApiQuery("/roster", { query: { classId } })
+	useRefreshOnReturn(query.refresh)
 	const mutes = useQueueItems("muteStudent", (write) => write.classId === classId)
 	const [search, setSearch] = useState("")
 	const [order, setOrder] = useState<RosterOrder>(DEFAULT_ORDER)

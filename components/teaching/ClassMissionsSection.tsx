@@ -4,6 +4,7 @@ import { spacing } from "../../helpers/theme"
 import { useClassMissions, type ClassMission } from "../../hooks/useClassMissions"
 import { useMissionReviews } from "../../hooks/useMissionReviews"
 import { useProfile } from "../../hooks/useProfile"
+import { useRefreshOnReturn } from "../../hooks/useRefreshOnReturn"
 import type { Schemas } from "../../types/records"
 import type { EmptyStateProps } from "../ui/EmptyState"
 import { List } from "../ui/List"
@@ -23,6 +24,7 @@ function insertValueRows(missions: ClassMission[]): MissionRow[] {
 export function ClassMissionsSection({ classId }: { classId: string }) {
 	const navigation = useNavigation()
 	const query = useClassMissions(classId)
+	useRefreshOnReturn(query.refresh)
 	const reviews = useMissionReviews(classId)
 	const isCoordinator = useProfile().role === "coordinator"
 	const empty: EmptyStateProps = {

@@ -1,5 +1,4 @@
-import { useFocusEffect, useNavigation } from "@react-navigation/native"
-import { useCallback } from "react"
+import { useNavigation } from "@react-navigation/native"
 import { AreaTiles } from "../../components/admin/AreaTiles"
 import { SetupChecklist } from "../../components/admin/SetupChecklist"
 import { TabScreen } from "../../components/layout/TabScreen"
@@ -11,13 +10,14 @@ import { ScrollContent } from "../../components/ui/ScrollContent"
 import { formatCount } from "../../helpers/text"
 import { useApiQuery } from "../../hooks/useApiQuery"
 import { useRefreshControl } from "../../hooks/useRefreshControl"
+import { useRefreshOnReturn } from "../../hooks/useRefreshOnReturn"
 
 /** Every area opens without the summary, which only adds counts and the checklist. */
 export function AdminScreen() {
 	const navigation = useNavigation()
 	const { data: summary, error, refresh } = useApiQuery("/school/summary", {})
 	const refreshControl = useRefreshControl(refresh)
-	useFocusEffect(useCallback(() => void refresh(), [refresh]))
+	useRefreshOnReturn(refresh)
 
 	return (
 		<TabScreen title="Admin" subtitle="Whole school">

@@ -5,6 +5,7 @@ import { ClassTabScreen } from "../../components/layout/TabScreen"
 import { QueryContent } from "../../components/ui/QueryContent"
 import { createJourneyRows } from "../../helpers/journeyRows"
 import { useApiQuery } from "../../hooks/useApiQuery"
+import { useRefreshOnReturn } from "../../hooks/useRefreshOnReturn"
 import { useSession } from "../../hooks/useSession"
 import { useStudentMissions } from "../../hooks/useStudentMissions"
 
@@ -12,6 +13,7 @@ function ClassJourney({ classId }: { classId: string }) {
 	const { invalidate } = useSession()
 	const [selectedPatch, setSelectedPatch] = useState<JourneyPatch>()
 	const query = useApiQuery("/me/journey", { query: { classId } })
+	useRefreshOnReturn(query.refresh)
 	// The mission list's statuses include the submissions that are still queued.
 	const missions = useStudentMissions(classId).data
 	const values = query.data?.items
