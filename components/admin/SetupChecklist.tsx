@@ -26,12 +26,19 @@ export function SetupChecklist({ summary }: { summary: Schemas["SchoolSummary"] 
 			onPress: () => navigation.navigate("InviteList", {}),
 		},
 		{
-			label: "Add a value and its missions",
+			label: "Add a value, such as kindness",
+			isDone: summary.valueCount > 0,
+			onPress: () => navigation.navigate("ValueForm", {}),
+		},
+		{
+			label: "Write its missions",
 			isDone: summary.missionCount > 0,
-			onPress: () =>
-				summary.valueCount > 0
-					? navigation.navigate("MissionList")
-					: navigation.navigate("ValueForm", {}),
+			onPress: () => navigation.navigate("MissionList"),
+		},
+		{
+			label: "Add a patch to earn",
+			isDone: summary.patchCount > 0,
+			onPress: () => navigation.navigate("PatchList"),
 		},
 		{
 			label: "Plan the first lesson",

@@ -8,11 +8,14 @@ import { RosterExample } from "../../../components/invites/RosterExample"
 import { DetailScreen } from "../../../components/layout/DetailScreen"
 import { Button } from "../../../components/ui/Button"
 import { FormTextField } from "../../../components/ui/FormTextField"
+import { IconTile } from "../../../components/ui/IconTile"
+import { ListRow } from "../../../components/ui/ListRow"
 import { ErrorNotice, Notice } from "../../../components/ui/Notice"
 import { ScrollContent } from "../../../components/ui/ScrollContent"
 import { SegmentedControl } from "../../../components/ui/SegmentedControl"
 import { typography } from "../../../helpers/theme"
 import { createTextSchema, MAX_LENGTHS } from "../../../helpers/validation"
+import { useWritableClasses } from "../../../hooks/useActiveClass"
 import { useServices } from "../../../hooks/useAppRuntime"
 import { useDiscardGuard } from "../../../hooks/useDiscardGuard"
 import { useServerForm } from "../../../hooks/useServerForm"
@@ -52,6 +55,7 @@ const importSchema = object({
 export function RosterImportScreen({ navigation, route }: ScreenProps<"RosterImport">) {
 	const { api } = useSession()
 	const { documents, files } = useServices()
+	const hasClasses = useWritableClasses().length > 0
 
 	async function pickFile(): Promise<RosterUpload["source"] | null> {
 		const file = await documents.pickDocument(ROSTER_MIME_TYPES)
@@ -119,12 +123,21 @@ export function RosterImportScreen({ navigation, route }: ScreenProps<"RosterImp
 					<RosterExample />
 				)}
 				<FormCard>
-					<ClassSelectField
-						label="Class for rows without one"
-						emptyLabel="No class"
-						value={classId.value}
-						onChange={classId.onChange}
-					/>
+					{hasClasses ? (
+						<ClassSelectField
+							label="Class for rows without one"
+							emptyLabel="No class"
+							value={classId.value}
+							onChange={classId.onChange}
+						/>
+					) : (
+						<ListRow
+							title="No class column?"
+							subtitle="Create the class first"
+							leading={<IconTile icon="school" accent="sky" />}
+							onPress={() => navigation.navigate("ClassForm", {})}
+						/>
+					)}
 					<FormTextField
 						control={control}
 						name="term"
