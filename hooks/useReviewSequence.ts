@@ -18,6 +18,8 @@ interface ReviewSequence {
 	hasNext: boolean
 	openNext(): void
 	openSubmission(submissionId: string): void
+	/** After the end of the run, opens the next submission as soon as there is one. */
+	resumeRun(): void
 }
 
 /** Steps through the review queue. A refetch never replaces the submission that is open. */
@@ -25,12 +27,14 @@ export function useReviewSequence(params: RootParams["Review"]): ReviewSequence 
 	const { classId, releaseId } = params
 	const queue = useReviewQueue(classId)
 	const [submissionId, setSubmissionId] = useState<string | null>(params.submissionId)
+	// Work that arrives after the end does not open by itself: Approve would replace Finish.
+	const [hasEnded, setHasEnded] = useState(false)
 	const pendingSubmissions =
 		queue.data?.filter((each) => !releaseId || each.releaseId === releaseId) ?? []
 	const index = pendingSubmissions.findIndex(({ id }) => id === submissionId)
 	const nextSubmission =
 		pendingSubmissions[index + 1] ?? pendingSubmissions.find(({ id }) => id !== submissionId)
-	if (submissionId === null && nextSubmission) setSubmissionId(nextSubmission.id)
+	if (submissionId === null && !hasEnded && nextSubmission) setSubmissionId(nextSubmission.id)
 
 	const listedSubmission =
 		pendingSubmissions[index] ?? queue.reviewedSubmissions.find(({ id }) => id === submissionId)
@@ -54,7 +58,11 @@ export function useReviewSequence(params: RootParams["Review"]): ReviewSequence 
 		submission: { ...detailQuery, data: listedSubmission ?? detailQuery.data },
 		pendingCount: releaseId ? pendingSubmissions.length : queue.pendingCount,
 		hasNext: nextSubmission !== undefined,
-		openNext: () => setSubmissionId(nextSubmission?.id ?? null),
+		openNext() {
+			setSubmissionId(nextSubmission?.id ?? null)
+			setHasEnded(!nextSubmission && !queue.hasMore)
+		},
 		openSubmission: setSubmissionId,
+		resumeRun: () => setHasEnded(false),
 	}
 }

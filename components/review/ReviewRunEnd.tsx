@@ -7,15 +7,29 @@ import { Skeleton } from "../ui/Skeleton"
 interface ReviewRunEndProps {
 	queue: ReviewQueue
 	reviewedCount: number
-	/** The submissions of other missions. */
+	/** The submissions that are still in the queue, of any mission. */
 	remainingCount: number
+	/** A submission for this run arrived after its end. */
+	hasNewWork: boolean
+}
+
+function describeEnd({
+	reviewedCount,
+	remainingCount,
+	hasNewWork,
+}: Omit<ReviewRunEndProps, "queue">) {
+	const summary = `You reviewed ${formatCount(reviewedCount, "submission")}.`
+	if (hasNewWork) return { title: "New work just arrived", message: summary }
+	if (remainingCount === 0) return { title: "All done!", message: summary }
+	return {
+		title: "This mission is all done!",
+		message: `${summary} Other missions have ${remainingCount} more.`,
+	}
 }
 
 /** Follows the last loaded submission. The queue can still have a page that failed to load. */
-export function ReviewRunEnd({ queue, reviewedCount, remainingCount }: ReviewRunEndProps) {
+export function ReviewRunEnd({ queue, ...progress }: ReviewRunEndProps) {
 	if (queue.isLoadingMore) return <Skeleton shape="media" />
-	const summary = `You reviewed ${formatCount(reviewedCount, "submission")}.`
-	const hasOtherWork = remainingCount > 0
 	return (
 		<ScrollContent>
 			{queue.hasMore ? (
@@ -28,14 +42,7 @@ export function ReviewRunEnd({ queue, reviewedCount, remainingCount }: ReviewRun
 					action={{ label: "Retry", icon: "refresh", onPress: queue.loadMore }}
 				/>
 			) : (
-				<EmptyState
-					icon="checkmark-done"
-					accent="green"
-					title={hasOtherWork ? "This mission is all done!" : "All done!"}
-					message={
-						hasOtherWork ? `${summary} Other missions have ${remainingCount} more.` : summary
-					}
-				/>
+				<EmptyState icon="checkmark-done" accent="green" {...describeEnd(progress)} />
 			)}
 		</ScrollContent>
 	)

@@ -62,6 +62,11 @@ function ReviewRun({ navigation, route: { params } }: ScreenProps<"Review">) {
 		})
 	}
 
+	function continueRun(): void {
+		if (!sequence.hasNext) navigation.setParams({ releaseId: undefined })
+		sequence.resumeRun()
+	}
+
 	const nextButton = sequence.hasNext && (
 		<Button label="Next submission" icon="arrow-forward" onPress={sequence.openNext} />
 	)
@@ -114,11 +119,7 @@ function ReviewRun({ navigation, route: { params } }: ScreenProps<"Review">) {
 		remainingCount > 0 ? (
 			<Row gap="sm" align="stretch">
 				<Button label="Finish" variant="tonal" fill onPress={navigation.goBack} />
-				<Button
-					label="Continue"
-					fill
-					onPress={() => navigation.setParams({ releaseId: undefined })}
-				/>
+				<Button label="Continue" fill onPress={continueRun} />
 			</Row>
 		) : (
 			finishButton
@@ -132,6 +133,7 @@ function ReviewRun({ navigation, route: { params } }: ScreenProps<"Review">) {
 						queue={queue}
 						reviewedCount={reviewedCount}
 						remainingCount={remainingCount}
+						hasNewWork={sequence.hasNext}
 					/>
 				)}
 			</QueryContent>

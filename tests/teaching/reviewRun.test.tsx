@@ -4,7 +4,13 @@ import { addClass, enrollUser } from "../../dev/fakeServer/state"
 import type { Schemas } from "../../types/records"
 import { pressButton, pressTab, renderApp } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
-import { addStudentWork, openQueue, openReview, pressOutcome } from "./reviewScenarios"
+import {
+	addStudentWork,
+	openQueue,
+	openReview,
+	passUndoWindow,
+	pressOutcome,
+} from "./reviewScenarios"
 
 let environment: TestEnvironment
 let release: Schemas["ReleaseDetail"]
@@ -39,6 +45,27 @@ test("a run that empties the queue offers no continuation", async () => {
 	await screen.findByText("All done!")
 
 	expect(screen.queryByRole("button", { name: "Continue" })).toBeNull()
+})
+
+describe("work that arrives after the end of a run", () => {
+	beforeEach(async () => {
+		await approveFromMission()
+		await screen.findByText("All done!")
+		addStudentWork(environment, release, "Ben Novak")
+		await passUndoWindow()
+		await screen.findByText("New work just arrived")
+	})
+
+	test("does not replace Finish with Approve", () => {
+		expect(screen.getByRole("button", { name: "Finish" })).toBeOnTheScreen()
+		expect(screen.queryByRole("button", { name: "Approve" })).toBeNull()
+	})
+
+	test("opens with Continue", async () => {
+		await pressButton("Continue")
+
+		expect(await screen.findByRole("heading", { name: "Ben Novak" })).toBeOnTheScreen()
+	})
 })
 
 test("a redo without feedback says what is missing inside the field", async () => {
