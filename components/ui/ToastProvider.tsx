@@ -4,6 +4,7 @@ import Animated, { FadeInDown } from "react-native-reanimated"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { radius, sizes, spacing } from "../../helpers/theme"
 import { useAnnouncement } from "../../hooks/useAnnouncement"
+import { useHasOpenOverlay } from "../../hooks/useOpenOverlays"
 import { ToastContext, type Toast } from "../../hooks/useOverlays"
 import { createThemedStyles } from "../../hooks/useTheme"
 import { Text } from "./Text"
@@ -18,6 +19,14 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 	const { bottom } = useSafeAreaInsets()
 	const [toast, setToast] = useState<Toast>()
 	useAnnouncement(toast?.message)
+
+	// A toast would cover the options of a sheet that opens after it. One with an action stays.
+	const hasOpenOverlay = useHasOpenOverlay()
+	const [hadOpenOverlay, setHadOpenOverlay] = useState(hasOpenOverlay)
+	if (hasOpenOverlay !== hadOpenOverlay) {
+		setHadOpenOverlay(hasOpenOverlay)
+		if (hasOpenOverlay && !toast?.action) setToast(undefined)
+	}
 
 	useEffect(() => {
 		if (!toast) return
