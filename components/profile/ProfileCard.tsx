@@ -53,16 +53,28 @@ export function ProfileCard({ profile, localPhotoUri, action }: ProfileCardProps
 			</Row>
 			{profile.role === "student" && (
 				<Row align="stretch">
-					<Statistic label="Points" count={profile.totalPoints} accent="amber" />
-					<Statistic label="Missions" count={missionCount} accent="mint" />
-					<Statistic label="Patches" count={patchCount} accent="rose" />
+					<Statistic
+						label="Points"
+						singularLabel="Point"
+						count={profile.totalPoints}
+						accent="amber"
+					/>
+					<Statistic label="Missions" singularLabel="Mission" count={missionCount} accent="mint" />
+					<Statistic label="Patches" singularLabel="Patch" count={patchCount} accent="rose" />
 				</Row>
 			)}
 		</Card>
 	)
 }
 
-function Statistic({ label, count, accent }: { label: string; count: number; accent: AccentName }) {
+interface StatisticProps {
+	label: string
+	singularLabel: string
+	count: number
+	accent: AccentName
+}
+
+function Statistic({ label, singularLabel, count, accent }: StatisticProps) {
 	const backgroundColor = useTheme().accents[accent].container
 	return (
 		<Column
@@ -77,7 +89,7 @@ function Statistic({ label, count, accent }: { label: string; count: number; acc
 				{formatNumber(count)}
 			</Text>
 			<Text variant="caption" weight="bold" accent={accent} maxFontSizeMultiplier={1.5}>
-				{label}
+				{count === 1 ? singularLabel : label}
 			</Text>
 		</Column>
 	)
