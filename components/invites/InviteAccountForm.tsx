@@ -12,8 +12,7 @@ import { FormTextField } from "../ui/FormTextField"
 import { ErrorNotice } from "../ui/Notice"
 import { PatchHeading } from "../ui/PatchHeading"
 import { ScrollContent } from "../ui/ScrollContent"
-import { Column } from "../ui/Stack"
-import { Text } from "../ui/Text"
+import { TextField } from "../ui/TextField"
 import type { VerifiedInvite } from "./InviteCodeForm"
 
 const accountSchema = object({
@@ -63,6 +62,16 @@ export function InviteAccountForm({ invite }: { invite: VerifiedInvite }) {
 						submitBehavior="submit"
 						onSubmitEditing={() => setFocus("password")}
 					/>
+					{/* A password manager saves this with the password. `editable={false}` would disable the
+					native field, which autofill may skip, so a fixed `value` keeps it from changing. */}
+					<TextField
+						label="Your e-mail"
+						value={invite.email}
+						hint="Next time, sign in with this e-mail."
+						autoComplete="username"
+						showSoftInputOnFocus={false}
+						caretHidden
+					/>
 					<FormTextField
 						control={control}
 						name="password"
@@ -72,16 +81,6 @@ export function InviteAccountForm({ invite }: { invite: VerifiedInvite }) {
 						autoComplete="new-password"
 						returnKeyType="done"
 					/>
-				</Card>
-				<Card accent="sky">
-					<Column>
-						<Text variant="small" weight="bold" accent="sky">
-							Next time, sign in with this e-mail
-						</Text>
-						<Text weight="extraBold" selectable>
-							{invite.email}
-						</Text>
-					</Column>
 				</Card>
 				<ClassRulesAndPrivacy />
 			</ScrollContent>

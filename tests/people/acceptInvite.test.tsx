@@ -58,8 +58,22 @@ describe("the invite form", () => {
 		await submitCode(invite.code)
 
 		expect(await screen.findByLabelText("Your name")).toHaveDisplayValue("Noor Haddad")
-		expect(screen.getByText(invite.email)).toBeOnTheScreen()
+		expect(screen.getByLabelText("Your e-mail")).toHaveDisplayValue(invite.email)
 		expect(screen.getByText("Class rules")).toBeOnTheScreen()
+	})
+
+	test("gives a password manager the sign-in address as the username", async () => {
+		await submitCode(invite.code)
+
+		expect(await screen.findByDisplayValue(invite.email)).toHaveProp("autoComplete", "username")
+	})
+
+	test("keeps the sign-in address when it is typed over", async () => {
+		await submitCode(invite.code)
+
+		await fillField("Your e-mail", "other@school.example")
+
+		expect(screen.getByLabelText("Your e-mail")).toHaveDisplayValue(invite.email)
 	})
 
 	test("reports a short password beside its field", async () => {
