@@ -11,13 +11,27 @@ beforeEach(() => {
 	environment = createTestEnvironment()
 })
 
-async function previewText(text: string): Promise<void> {
+async function submitText(text: string): Promise<void> {
 	await renderApp(environment, environment.coordinator)
 	await pressButtons(/^Import a class list/)
 	await pressTab("Paste")
 	await fillField(FIELD_LABEL, text)
 	await pressButtons("Preview")
+}
+
+async function previewText(text: string): Promise<void> {
+	await submitText(text)
 	await screen.findByText("Nothing is saved yet")
+}
+
+/** Returns the function that lets the held request through. */
+function holdImportRequest(): () => void {
+	let releaseRequest: () => void
+	environment.intercept("POST /invites/import", async (config, forward) => {
+		await new Promise<void>((resolve) => (releaseRequest = resolve))
+		return forward(config)
+	})
+	return () => releaseRequest()
 }
 
 test("a preview without changes leads back to the pasted rows", async () => {
@@ -41,14 +55,20 @@ test("the result counts the skipped rows", async () => {
 
 test("an import that finishes after the user went back is reported", async () => {
 	await previewText(NEW_STUDENT_TEXT)
-	let releaseResponse: () => void
-	environment.intercept("POST /invites/import", async (config, forward) => {
-		await new Promise<void>((resolve) => (releaseResponse = resolve))
-		return forward(config)
-	})
+	const releaseRequest = holdImportRequest()
 	await pressButtons("Import 1 person", "Back")
 
-	await runAndFlush(() => releaseResponse())
+	await runAndFlush(releaseRequest)
 
 	expect(await screen.findByText("Your list was imported")).toBeOnTheScreen()
+})
+
+test("a preview that arrives after the user left does not open", async () => {
+	const releaseRequest = holdImportRequest()
+	await submitText(NEW_STUDENT_TEXT)
+	await pressButtons("Back", "Discard")
+
+	await runAndFlush(releaseRequest)
+
+	expect(screen.queryByText("Nothing is saved yet")).toBeNull()
 })

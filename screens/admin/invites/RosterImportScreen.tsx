@@ -75,7 +75,8 @@ export function RosterImportScreen({ navigation, route }: ScreenProps<"RosterImp
 			if (!source) return
 			const upload = { source, classId, term }
 			const preview = await sendRoster(api, files, upload, { dryRun: true })
-			navigation.navigate("RosterPreview", { upload, preview })
+			// After the user has left, the preview would open without this screen under it.
+			if (navigation.isFocused()) navigation.navigate("RosterPreview", { upload, preview })
 		},
 	})
 	const sourceType = useController({ control, name: "sourceType" }).field
