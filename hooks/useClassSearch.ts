@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 import { useId } from "react"
+import { Keyboard } from "react-native"
 import type { RootParams } from "../types/navigation"
 import type { ClassOption } from "../types/records"
 import { useSessionEvent } from "./useSession"
@@ -15,5 +16,8 @@ export function useClassSearch(
 	useSessionEvent((event) => {
 		if (event.type === "classesSelected" && event.requestId === requestId) onChange(event.classes)
 	})
-	return (options) => navigation.navigate("ClassSearch", { ...options, requestId })
+	return function openSearch(options) {
+		Keyboard.dismiss()
+		navigation.navigate("ClassSearch", { ...options, requestId })
+	}
 }

@@ -1,10 +1,9 @@
-import { useNavigation } from "@react-navigation/native"
 import type { FlashListRef } from "@shopify/flash-list"
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react"
 import { View } from "react-native"
-import { useKeyboardState } from "react-native-keyboard-controller"
 import { useAnnouncement } from "../../hooks/useAnnouncement"
 import type { PagedQuery, Query } from "../../hooks/useApiQuery"
+import { useKeyboardOverlap } from "../../hooks/useKeyboardOverlap"
 import { DetailScreen } from "../layout/DetailScreen"
 import { Toolbar } from "../layout/TabScreen"
 import { Button } from "../ui/Button"
@@ -42,14 +41,6 @@ interface AdminListScreenProps<Item> {
 	createAction?: { label: string; onPress: () => void }
 }
 
-/** Zero while the keyboard is closed or belongs to a screen above this one. */
-function useKeyboardHeight(): number {
-	const navigation = useNavigation()
-	return useKeyboardState(({ isVisible, height }) =>
-		isVisible && navigation.isFocused() ? height : 0,
-	)
-}
-
 export function AdminListScreen<Item extends { id: string }>({
 	title,
 	headerRight,
@@ -66,7 +57,7 @@ export function AdminListScreen<Item extends { id: string }>({
 }: AdminListScreenProps<Item>) {
 	const listRef = useRef<FlashListRef<Item>>(null)
 	const isSearching = search.value.trim() !== ""
-	const keyboardHeight = useKeyboardHeight()
+	const keyboardOverlap = useKeyboardOverlap()
 	const ListComponent = isGrouped ? GroupedList : List
 
 	useAnnouncement(isSearching && items?.length === 0 ? NO_MATCH.title : undefined)
@@ -79,13 +70,13 @@ export function AdminListScreen<Item extends { id: string }>({
 		<DetailScreen
 			title={title}
 			headerRight={headerRight}
-			footer={keyboardHeight === 0 && createAction && <Button icon="add" {...createAction} />}
+			footer={keyboardOverlap === 0 && createAction && <Button icon="add" {...createAction} />}
 		>
 			<Toolbar>
 				<SearchField {...search} />
 				{filters}
 			</Toolbar>
-			<QueryContent query={query} skeleton="rows">
+			<QueryContent query={query} skeleton={isGrouped ? "group" : "rows"}>
 				{() => (
 					<ListComponent
 						ref={listRef}
@@ -98,8 +89,7 @@ export function AdminListScreen<Item extends { id: string }>({
 					/>
 				)}
 			</QueryContent>
-			{/* Neither platform resizes the window for the keyboard, which would cover the results. */}
-			<View style={{ height: keyboardHeight }} />
+			<View style={{ height: keyboardOverlap }} />
 		</DetailScreen>
 	)
 }

@@ -1,12 +1,21 @@
 import type { FlashListRef } from "@shopify/flash-list"
 import { useEffect, useRef, type ReactElement } from "react"
+import { View } from "react-native"
 import type { PagedQuery, Query } from "../../hooks/useApiQuery"
+import { useKeyboardOverlap } from "../../hooks/useKeyboardOverlap"
 import type { ClassOption } from "../../types/records"
-import { Card } from "../ui/Card"
-import { ChoiceRow } from "../ui/ChoiceRow"
-import { IconTile } from "../ui/IconTile"
+import type { EmptyStateProps } from "../ui/EmptyState"
 import { List } from "../ui/List"
 import { QueryContent } from "../ui/QueryContent"
+import { ChoiceCard } from "./ChoiceCard"
+import { ClassIcon } from "./ClassIcon"
+
+const NO_MATCH: EmptyStateProps = {
+	icon: "search",
+	accent: "neutral",
+	title: "No class matches",
+	message: "Try another name.",
+}
 
 interface ClassChoiceListProps {
 	query: Query<ClassOption[]> | PagedQuery<ClassOption>
@@ -27,6 +36,7 @@ export function ClassChoiceList({
 	onPress,
 }: ClassChoiceListProps) {
 	const listRef = useRef<FlashListRef<ClassOption>>(null)
+	const keyboardOverlap = useKeyboardOverlap()
 
 	useEffect(() => {
 		listRef.current?.scrollToOffset({ offset: 0, animated: false })
@@ -35,37 +45,33 @@ export function ClassChoiceList({
 	function renderClass(schoolClass: ClassOption) {
 		const { id, name, term, archived } = schoolClass
 		return (
-			<Card>
-				<ChoiceRow
-					role={role}
-					title={name}
-					subtitle={[term, archived && "Archived"].filter(Boolean).join(" · ")}
-					leading={
-						<IconTile
-							icon={archived ? "archive" : "school"}
-							accent={archived ? "neutral" : "sky"}
-						/>
-					}
-					isChecked={isSelected(id)}
-					onPress={() => onPress(schoolClass)}
-				/>
-			</Card>
+			<ChoiceCard
+				role={role}
+				title={name}
+				subtitle={[term, archived && "Archived"].filter(Boolean).join(" · ")}
+				leading={<ClassIcon isArchived={archived} />}
+				isChecked={isSelected(id)}
+				onPress={() => onPress(schoolClass)}
+			/>
 		)
 	}
 
 	return (
-		<QueryContent query={query} skeleton="rows">
-			{(classes) => (
-				<List
-					ref={listRef}
-					query={query}
-					data={classes}
-					keyExtractor={({ id }) => id}
-					header={header}
-					empty={{ icon: "search", title: "No class matches", message: "Try another name." }}
-					renderItem={({ item }) => renderClass(item)}
-				/>
-			)}
-		</QueryContent>
+		<>
+			<QueryContent query={query} skeleton="rows">
+				{(classes) => (
+					<List
+						ref={listRef}
+						query={query}
+						data={classes}
+						keyExtractor={({ id }) => id}
+						header={header}
+						empty={NO_MATCH}
+						renderItem={({ item }) => renderClass(item)}
+					/>
+				)}
+			</QueryContent>
+			<View style={{ height: keyboardOverlap }} />
+		</>
 	)
 }

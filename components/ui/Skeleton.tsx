@@ -3,6 +3,7 @@ import Animated, { useReducedMotion, type CSSAnimationProperties } from "react-n
 import { radius, spacing } from "../../helpers/theme"
 import { createThemedStyles } from "../../hooks/useTheme"
 import { Card } from "./Card"
+import { GroupedRow } from "./GroupedRow"
 import { Column, Row } from "./Stack"
 
 const CARD_SHAPES = {
@@ -10,6 +11,7 @@ const CARD_SHAPES = {
 	cards: { cardCount: 6, bodyHeight: 24 },
 	media: { cardCount: 3, bodyHeight: 180 },
 }
+const GROUP_ROW_COUNT = 12
 const PATH_NODE_OFFSETS = ["22%", "52%", "16%", "48%", "22%"] as const
 
 const PULSE: CSSAnimationProperties = {
@@ -19,19 +21,26 @@ const PULSE: CSSAnimationProperties = {
 	animationIterationCount: "infinite",
 }
 
-export type SkeletonShape = keyof typeof CARD_SHAPES | "path" | "library"
+export type SkeletonShape = keyof typeof CARD_SHAPES | "path" | "library" | "group"
+
+function SkeletonRow({ isRound }: { isRound?: boolean }) {
+	const styles = useStyles()
+	return (
+		<Row gap="sm">
+			<View style={[styles.block, styles.avatar, isRound && styles.round]} />
+			<Column fill gap="xs">
+				<View style={[styles.block, styles.title]} />
+				<View style={[styles.block, styles.subtitle]} />
+			</Column>
+		</Row>
+	)
+}
 
 export function SkeletonCard({ bodyHeight = 0 }: { bodyHeight?: number }) {
 	const styles = useStyles()
 	return (
 		<Card>
-			<Row gap="sm">
-				<View style={[styles.block, styles.avatar]} />
-				<Column fill gap="xs">
-					<View style={[styles.block, styles.title]} />
-					<View style={[styles.block, styles.subtitle]} />
-				</Column>
-			</Row>
+			<SkeletonRow />
 			{bodyHeight > 0 && <View style={[styles.block, { height: bodyHeight }]} />}
 		</Card>
 	)
@@ -62,9 +71,22 @@ function SkeletonLibrary() {
 	)
 }
 
+function SkeletonGroup() {
+	return (
+		<View>
+			{Array.from({ length: GROUP_ROW_COUNT }, (_, index) => (
+				<GroupedRow key={index} isFirst={index === 0} isLast={index === GROUP_ROW_COUNT - 1}>
+					<SkeletonRow isRound />
+				</GroupedRow>
+			))}
+		</View>
+	)
+}
+
 function SkeletonContent({ shape }: { shape: SkeletonShape }) {
 	if (shape === "path") return <SkeletonPath />
 	if (shape === "library") return <SkeletonLibrary />
+	if (shape === "group") return <SkeletonGroup />
 	return <SkeletonCards {...CARD_SHAPES[shape]} />
 }
 
@@ -93,6 +115,7 @@ const useStyles = createThemedStyles(({ colors, accents }) => ({
 	container: { flex: 1, gap: spacing.sm, padding: spacing.md, overflow: "hidden" },
 	block: { borderRadius: radius.input, backgroundColor: accents.neutral.container },
 	avatar: { width: 44, height: 44 },
+	round: { borderRadius: radius.pill },
 	node: {
 		width: 72,
 		height: 72,

@@ -1,5 +1,4 @@
 import { useState } from "react"
-import { useSWRConfig } from "swr"
 import { ClassChoiceList } from "../../components/classes/ClassChoiceList"
 import { DetailScreen } from "../../components/layout/DetailScreen"
 import { Toolbar } from "../../components/layout/TabScreen"
@@ -8,9 +7,9 @@ import { filterClasses, mergeClasses } from "../../helpers/classes"
 import { useClassSelection } from "../../hooks/useActiveClass"
 import type { PagedQuery, Query } from "../../hooks/useApiQuery"
 import { useSchoolClasses } from "../../hooks/useSchoolClasses"
+import { useSelectClass } from "../../hooks/useSelectClass"
 import { useServerAction } from "../../hooks/useServerAction"
 import { useSession } from "../../hooks/useSession"
-import { buildUrl } from "../../services/api/client"
 import type { ScreenProps } from "../../types/navigation"
 import type { ClassOption } from "../../types/records"
 
@@ -33,8 +32,7 @@ function useClassChoices(search: string): Query<ClassOption[]> | PagedQuery<Clas
 }
 
 export function ClassPickerScreen({ navigation }: ScreenProps<"ClassPicker">) {
-	const { api, selectClass } = useSession()
-	const { mutate } = useSWRConfig()
+	const selectClass = useSelectClass()
 	const { classes, activeClass } = useClassSelection()
 	const { isRunning, runAction } = useServerAction()
 	const [search, setSearch] = useState("")
@@ -42,12 +40,7 @@ export function ClassPickerScreen({ navigation }: ScreenProps<"ClassPicker">) {
 	const query = useClassChoices(search)
 
 	async function openClass(classId: string): Promise<void> {
-		// ProfileProvider reads the class from this entry. Without it, the tabs would show another.
-		if (!classes.some(({ id }) => id === classId)) {
-			const url = buildUrl("/classes/{class_id}", { path: { class_id: classId } })
-			await mutate(url, await api.getUrl(url), { revalidate: false })
-		}
-		selectClass(classId)
+		await selectClass(classId)
 		if (navigation.isFocused()) navigation.goBack()
 	}
 

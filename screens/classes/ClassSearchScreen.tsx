@@ -1,10 +1,9 @@
 import { useState } from "react"
+import { ChoiceCard } from "../../components/classes/ChoiceCard"
 import { ClassChoiceList } from "../../components/classes/ClassChoiceList"
 import { DetailScreen } from "../../components/layout/DetailScreen"
 import { Toolbar } from "../../components/layout/TabScreen"
 import { Button } from "../../components/ui/Button"
-import { Card } from "../../components/ui/Card"
-import { ChoiceRow } from "../../components/ui/ChoiceRow"
 import { IconTile } from "../../components/ui/IconTile"
 import { SearchField } from "../../components/ui/SearchField"
 import { endsInArchivedClass, mergeClasses } from "../../helpers/classes"
@@ -54,14 +53,12 @@ export function ClassSearchScreen({ navigation, route: { params } }: ScreenProps
 		}
 		if (!emptyLabel || search.trim()) return undefined
 		return (
-			<Card>
-				<ChoiceRow
-					title={emptyLabel}
-					leading={<IconTile icon="remove-circle" accent="neutral" />}
-					isChecked={selection.length === 0}
-					onPress={() => changeSelection([])}
-				/>
-			</Card>
+			<ChoiceCard
+				title={emptyLabel}
+				leading={<IconTile icon="remove-circle" accent="neutral" />}
+				isChecked={selection.length === 0}
+				onPress={() => changeSelection([])}
+			/>
 		)
 	}
 

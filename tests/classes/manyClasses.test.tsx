@@ -1,8 +1,11 @@
 import { screen, waitFor } from "@testing-library/react-native"
+import { Keyboard } from "react-native"
 import { addLesson } from "../../dev/fakeServer/contentRecords"
 import { addClass, enrollUser } from "../../dev/fakeServer/state"
 import { CLASS_PAGE_SIZE } from "../../hooks/useSchoolClasses"
 import type { Schemas } from "../../types/records"
+import { addNotification } from "../notifications/support"
+import { openAdminScreen } from "../support/adminForms"
 import {
 	chooseOption,
 	fillField,
@@ -26,11 +29,6 @@ beforeEach(() => {
 	zebraClass = addClass(environment.state, { name: "Zebras" })
 })
 
-async function openAdminScreen(...buttonNames: (string | RegExp)[]) {
-	await renderApp(environment, environment.coordinator)
-	await pressButtons(...buttonNames)
-}
-
 async function openClassPicker() {
 	await renderApp(environment, environment.coordinator)
 	await pressTab("Mural")
@@ -43,7 +41,7 @@ async function searchAndChooseZebras() {
 }
 
 test("the app starts with one page of classes", async () => {
-	await openAdminScreen()
+	await openAdminScreen(environment)
 	await screen.findByText("42 active")
 
 	const classRequests = environment.requestLines.filter((line) => line.startsWith("GET /classes"))
@@ -86,9 +84,34 @@ describe("the class picker", () => {
 	})
 })
 
+describe("a notification from a class on a later page", () => {
+	async function openNotification() {
+		addNotification(environment, {
+			userId: environment.coordinator.id,
+			kind: "post_hidden",
+			classId: zebraClass.id,
+		})
+		await openAdminScreen(environment, "Inbox, 1 unread", /was hidden/)
+	}
+
+	test("switches to that class", async () => {
+		await openNotification()
+
+		expect(await screen.findByRole("button", { name: /Zebras.+Change class/ })).toBeOnTheScreen()
+	})
+
+	test("keeps the active class if that class does not load", async () => {
+		environment.respondWith(`GET /classes/${zebraClass.id}`, 404, { code: "gone", message: "Gone" })
+
+		await openNotification()
+
+		expect(await screen.findByRole("button", { name: /Class 5A.+Change class/ })).toBeOnTheScreen()
+	})
+})
+
 describe("the class list", () => {
 	test("searches the whole school", async () => {
-		await openAdminScreen(/^Classes/)
+		await openAdminScreen(environment, /^Classes/)
 
 		await fillField("Search classes", "zeb")
 
@@ -97,7 +120,7 @@ describe("the class list", () => {
 	})
 
 	test("does not show the previous rows as the result of a failed search", async () => {
-		await openAdminScreen(/^Classes/)
+		await openAdminScreen(environment, /^Classes/)
 		await screen.findByText("Class 5A · Spring")
 		await setOnline(environment, false)
 
@@ -109,7 +132,7 @@ describe("the class list", () => {
 
 describe("a class field", () => {
 	test("takes the class that was chosen in the search", async () => {
-		await openAdminScreen(/^Invites/, "Invite someone", "Class: Choose")
+		await openAdminScreen(environment, /^Invites/, "Invite someone", "Class: Choose")
 		await searchAndChooseZebras()
 		await screen.findByRole("button", { name: "Class: Zebras · Spring" })
 
@@ -119,8 +142,17 @@ describe("a class field", () => {
 		await waitFor(() => expect(environment.state.invites[0]?.classId).toBe(zebraClass.id))
 	})
 
+	test("closes the form’s keyboard when the search opens", async () => {
+		await openAdminScreen(environment, /^Invites/, "Invite someone")
+		const dismissKeyboard = jest.spyOn(Keyboard, "dismiss")
+
+		await pressButton("Class: Choose")
+
+		expect(dismissKeyboard).toHaveBeenCalledTimes(1)
+	})
+
 	test("can be cleared where the class is optional", async () => {
-		await openAdminScreen(/^Invites/, "Invite someone")
+		await openAdminScreen(environment, /^Invites/, "Invite someone")
 		await pressTab("Teacher")
 		await pressButton("Class: No class")
 		await searchAndChooseZebras()
@@ -133,7 +165,7 @@ describe("a class field", () => {
 
 	test("does not offer an archived class", async () => {
 		zebraClass.archived = true
-		await openAdminScreen(/^Invites/, "Invite someone", "Class: Choose")
+		await openAdminScreen(environment, /^Invites/, "Invite someone", "Class: Choose")
 
 		await fillField("Search classes", "zeb")
 
@@ -143,7 +175,7 @@ describe("a class field", () => {
 	test("needs no search while the active classes fit on one page", async () => {
 		for (const schoolClass of environment.state.classes.slice(1)) schoolClass.archived = true
 
-		await openAdminScreen(/^Invites/, "Invite someone", "Class: Choose")
+		await openAdminScreen(environment, /^Invites/, "Invite someone", "Class: Choose")
 
 		expect(await screen.findByRole("radio", { name: /^Class 5A/ })).toBeOnTheScreen()
 		expect(screen.queryByLabelText("Search classes")).toBeNull()
@@ -151,7 +183,7 @@ describe("a class field", () => {
 })
 
 test("a student moves to the class that was chosen in the search", async () => {
-	await openAdminScreen(/^Classes/, /^Class 5A/, /^Maya/, /^Move to another class/)
+	await openAdminScreen(environment, /^Classes/, /^Class 5A/, /^Maya/, /^Move to another class/)
 
 	await searchAndChooseZebras()
 
@@ -162,7 +194,7 @@ test("a student moves to the class that was chosen in the search", async () => {
 test("the lesson list narrows to the class that was chosen in the search", async () => {
 	addLesson(environment.state, { title: "Sharing" })
 	addLesson(environment.state, { title: "Stripes", classId: zebraClass.id })
-	await openAdminScreen(/^Lessons/)
+	await openAdminScreen(environment, /^Lessons/)
 	await chooseOption("One class")
 
 	await searchAndChooseZebras()
@@ -175,7 +207,7 @@ test("the lesson list narrows to the class that was chosen in the search", async
 test("a lesson is copied to all classes that match a search", async () => {
 	const otherClass = addClass(environment.state, { name: "Zebus" })
 	addLesson(environment.state, { title: "Sharing" })
-	await openAdminScreen(/^Lessons/, "Copy Sharing", "Choose classes")
+	await openAdminScreen(environment, /^Lessons/, "Copy Sharing", "Choose classes")
 
 	await fillField("Search classes", "zeb")
 	await pressButtons("Select all 2", "Done · 2 classes", "Make copies")

@@ -3,8 +3,11 @@ import { toPerson } from "../../dev/fakeServer/state"
 import { type InboxItem } from "../../helpers/notifications"
 import { type TestEnvironment } from "../support/testEnvironment"
 
-/** Stores an unread notification for the teacher, newer than all the earlier ones. */
-export function addNotification(environment: TestEnvironment, overrides: Partial<InboxItem> = {}) {
+/** Stores an unread notification (by default the teacher's), newer than all the earlier ones. */
+export function addNotification(
+	environment: TestEnvironment,
+	overrides: Partial<InboxItem & { userId: string }> = {},
+) {
 	const { state, schoolClass, teacher, student } = environment
 	const notification = {
 		id: uuid.v4(),

@@ -48,7 +48,7 @@ export function ClassDetailScreen({ navigation, route }: ScreenProps<"ClassDetai
 				)
 			}
 		>
-			<QueryContent query={query} skeleton="rows">
+			<QueryContent query={query} skeleton="group">
 				{(schoolClass) => (
 					<>
 						<GroupedList

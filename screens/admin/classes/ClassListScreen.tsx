@@ -1,8 +1,8 @@
 import { useState } from "react"
 import { AdminListScreen } from "../../../components/admin/AdminListScreen"
 import { AdminRow } from "../../../components/admin/AdminRow"
+import { ClassIcon } from "../../../components/classes/ClassIcon"
 import { Badge } from "../../../components/ui/Badge"
-import { IconTile } from "../../../components/ui/IconTile"
 import { describeClassSize } from "../../../helpers/people"
 import { formatClassName } from "../../../helpers/text"
 import { useSchoolClasses } from "../../../hooks/useSchoolClasses"
@@ -31,13 +31,7 @@ export function ClassListScreen({ navigation }: ScreenProps<"ClassList">) {
 				<AdminRow
 					title={formatClassName(schoolClass)}
 					subtitle={describeClassSize(schoolClass)}
-					leading={
-						schoolClass.archived ? (
-							<IconTile icon="archive" accent="neutral" />
-						) : (
-							<IconTile icon="school" accent="sky" />
-						)
-					}
+					leading={<ClassIcon isArchived={schoolClass.archived} />}
 					badge={schoolClass.archived && <Badge label="Archived" />}
 					onPress={() => navigation.navigate("ClassDetail", { classId: schoolClass.id })}
 				/>
