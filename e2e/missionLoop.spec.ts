@@ -34,7 +34,7 @@ test("the mission loop runs from an empty server", async ({ server, openApp }) =
 
 	await test.step("the coordinator creates a class, a value, a mission and a patch", async () => {
 		await pressButton(coordinator, /^Create a class/)
-		await fillFields(coordinator, { Name: "Class 5A", Term: "Spring" })
+		await fillFields(coordinator, { Name: "Class 5A", "Term (optional)": "Spring" })
 		await saveAndGoBack(coordinator, "Class 5A was saved")
 
 		await pressButton(coordinator, /^Values/)

@@ -2,8 +2,15 @@ import { useNavigation } from "@react-navigation/native"
 import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form"
 import { useApiQuery } from "../../hooks/useApiQuery"
 import { Button } from "../ui/Button"
+import { IconTile } from "../ui/IconTile"
 import { SelectField } from "../ui/SelectField"
 import { Column } from "../ui/Stack"
+
+const NO_VALUE_OPTION = {
+	value: null,
+	label: "No value",
+	leading: <IconTile icon="remove-circle" accent="neutral" />,
+}
 
 interface ValueFieldProps<Values extends FieldValues> {
 	control: Control<Values>
@@ -21,12 +28,16 @@ export function ValueField<Values extends FieldValues>({
 	const navigation = useNavigation()
 	const { field, fieldState } = useController({ control, name })
 	const { data, error, refresh } = useApiQuery("/values", {})
-	const options = (data?.items ?? []).map((value) => ({ value: value.id, label: value.name }))
+	const options = (data?.items ?? []).map(({ id, name, icon, accentColor }) => ({
+		value: id,
+		label: name,
+		leading: <IconTile icon={icon} accent={accentColor} />,
+	}))
 	return (
 		<Column gap="xs">
 			<SelectField<string | null>
 				label="Value"
-				options={isOptional ? [{ value: null, label: "No value" }, ...options] : options}
+				options={isOptional ? [NO_VALUE_OPTION, ...options] : options}
 				value={field.value}
 				onChange={field.onChange}
 				error={fieldState.error?.message}

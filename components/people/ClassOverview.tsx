@@ -1,5 +1,4 @@
 import { describeClassSize } from "../../helpers/people"
-import { formatClassName } from "../../helpers/text"
 import type { Schemas } from "../../types/records"
 import { Card } from "../ui/Card"
 import { Notice } from "../ui/Notice"
@@ -12,7 +11,7 @@ import { NotJoinedCard } from "./NotJoinedCard"
 
 /** Everything above a class's list of members. */
 export function ClassOverview({ schoolClass }: { schoolClass: Schemas["ClassDetail"] }) {
-	const { archived, members, teacherCount } = schoolClass
+	const { name, term, archived, members, teacherCount } = schoolClass
 	return (
 		<Column gap="sm">
 			<Card>
@@ -20,8 +19,13 @@ export function ClassOverview({ schoolClass }: { schoolClass: Schemas["ClassDeta
 					<Patch icon="school" accent={archived ? "neutral" : "sky"} size={56} />
 					<Column fill>
 						<Text role="heading" variant="subtitle">
-							{formatClassName(schoolClass)}
+							{name}
 						</Text>
+						{!!term && (
+							<Text variant="small" weight="bold" color="textMuted">
+								{term}
+							</Text>
+						)}
 						<Text variant="small" color="textMuted">
 							{describeClassSize(schoolClass)}
 						</Text>

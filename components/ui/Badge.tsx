@@ -46,6 +46,11 @@ const styles = StyleSheet.create({
 		paddingVertical: spacing.xxs,
 		borderRadius: radius.button,
 	},
-	large: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+	large: {
+		justifyContent: "center",
+		minWidth: 36,
+		paddingHorizontal: spacing.sm,
+		paddingVertical: spacing.xs,
+	},
 	label: { flexShrink: 1 },
 })

@@ -1,11 +1,11 @@
-import { useState } from "react"
+import { useState, type ReactNode } from "react"
 import { ChoiceRow } from "./ChoiceRow"
 import { PickerField } from "./PickerField"
 import { Sheet } from "./Sheet"
 
 interface SelectFieldProps<Value> {
 	label: string
-	options: readonly { value: Value; label: string }[]
+	options: readonly { value: Value; label: string; leading?: ReactNode }[]
 	value: Value | undefined
 	onChange: (value: Value) => void
 	error?: string
@@ -33,6 +33,7 @@ export function SelectField<Value extends string | null>({
 					<ChoiceRow
 						key={String(option.value)}
 						title={option.label}
+						leading={option.leading}
 						isChecked={option.value === value}
 						onPress={() => {
 							setIsOpen(false)

@@ -61,3 +61,13 @@ test("a failed e-mail is announced", async () => {
 	await screen.findByRole("button", { name: "Retry failed e-mails" })
 	expectAnnouncement(/could not be sent/)
 })
+
+test("the refusal to delete an archived class does not suggest archiving", async () => {
+	environment.schoolClass.archived = true
+	await openAdminForm(environment, "Classes", /^Class 5A/)
+
+	await pressButtons("Edit class", "Delete class", "Delete")
+
+	await screen.findByText(/^Can’t delete this class/)
+	expect(screen.queryByText("You can archive it instead.")).toBeNull()
+})

@@ -28,7 +28,13 @@ test("a renamed class shows its new name", async () => {
 	await fillField("Name", "Class 5Z")
 	await pressButton("Save")
 
-	expect(await screen.findByRole("heading", { name: "Class 5Z · Spring" })).toBeOnTheScreen()
+	expect(await screen.findByRole("heading", { name: "Class 5Z" })).toBeOnTheScreen()
+})
+
+test("a class shows its term", async () => {
+	await openClass()
+
+	expect(await screen.findByText("Spring")).toBeOnTheScreen()
 })
 
 test("deleting a class with members is blocked with the reason", async () => {

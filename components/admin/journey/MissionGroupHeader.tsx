@@ -16,7 +16,7 @@ export function MissionGroupHeader({ value, isReorderable }: MissionGroupHeaderP
 	const { id: valueId, name, icon, accentColor } = value
 	return (
 		<Row style={styles.header}>
-			<Column fill>
+			<Column fill style={styles.title}>
 				<SectionHeader title={name} icon={icon} accent={accentColor} />
 			</Column>
 			{isReorderable && (
@@ -34,4 +34,5 @@ export function MissionGroupHeader({ value, isReorderable }: MissionGroupHeaderP
 
 const styles = StyleSheet.create({
 	header: { minHeight: sizes.touchTarget, marginBottom: spacing.xxs, paddingLeft: spacing.xxs },
+	title: { paddingVertical: spacing.xs },
 })

@@ -42,7 +42,7 @@ function ClassForm({ schoolClass }: { schoolClass?: Schemas["ClassDetail"] }) {
 			deletion={
 				path && {
 					noun: "class",
-					inUseAdvice: "You can archive it instead.",
+					inUseAdvice: schoolClass?.archived ? undefined : "You can archive it instead.",
 					onDelete: () => api.request("delete", "/classes/{class_id}", { path }),
 				}
 			}
@@ -63,8 +63,8 @@ function ClassForm({ schoolClass }: { schoolClass?: Schemas["ClassDetail"] }) {
 				<FormTextField
 					control={form.control}
 					name="term"
-					label="Term"
-					hint="Optional. It tells apart classes with the same name."
+					label="Term (optional)"
+					hint="It tells apart classes with the same name."
 					characterLimit={MAX_LENGTHS.name}
 					autoCapitalize="words"
 					returnKeyType="done"

@@ -71,7 +71,7 @@ export function InviteListScreen({ navigation, route }: ScreenProps<"InviteList"
 				title: filter.emptyTitle,
 				message:
 					isWritable && filter.status === "not_joined"
-						? "Invite one person, or import a whole list."
+						? "Invite one person, or import a list."
 						: undefined,
 			}}
 			createAction={
