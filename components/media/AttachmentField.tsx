@@ -49,7 +49,11 @@ export function AttachmentField({
 
 	return (
 		<Column gap="xs">
-			<MediaPickerPanel picker={picker} allowsText={allowsText} />
+			<MediaPickerPanel
+				picker={picker}
+				allowsText={allowsText}
+				onCancelled={value ? undefined : onRemove}
+			/>
 			{value && (
 				<View>
 					<MediaView

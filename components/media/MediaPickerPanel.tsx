@@ -9,11 +9,23 @@ interface MediaPickerPanelProps {
 	picker: MediaPickerHandle
 	/** Set it to false where text cannot replace the attachment. */
 	allowsText?: boolean
+	/** The user confirmed Cancel. The preparation may have finished while the dialog was open. */
+	onCancelled?: () => void
 }
 
 /** The attachment sheet, and the progress or failure of the pick. Takes no space while idle. */
-export function MediaPickerPanel({ picker, allowsText = true }: MediaPickerPanelProps) {
+export function MediaPickerPanel({
+	picker,
+	allowsText = true,
+	onCancelled,
+}: MediaPickerPanelProps) {
 	const { mediaTypes, status, pickMedia, cancelPick } = picker
+
+	function cancelPreparation(): void {
+		cancelPick()
+		onCancelled?.()
+	}
+
 	return (
 		<>
 			<ActionSheet
@@ -45,7 +57,7 @@ export function MediaPickerPanel({ picker, allowsText = true }: MediaPickerPanel
 				<PreparationCard
 					mediaType={status.mediaType}
 					percent={status.percent}
-					onCancel={cancelPick}
+					onCancel={cancelPreparation}
 				/>
 			)}
 			{status.type === "denied" && (

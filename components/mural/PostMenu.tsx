@@ -58,7 +58,7 @@ export function PostMenu({ post, schoolClass, onDeleted }: PostMenuProps) {
 					canPin && {
 						label: pinned ? "Unpin" : "Pin to the top",
 						icon: "pin",
-						accent: "rose",
+						accent: "amber",
 						onPress: () => enqueue({ type: "pinPost", postId, isPinned: !pinned }),
 					},
 					canShare && {

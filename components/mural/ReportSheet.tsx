@@ -1,4 +1,5 @@
 import { useToast } from "../../hooks/useOverlays"
+import { useProfile } from "../../hooks/useProfile"
 import { useEnqueue } from "../../hooks/useUploadQueue"
 import type { Schemas } from "../../types/records"
 import { ActionSheet, type SheetAction } from "../ui/ActionSheet"
@@ -38,11 +39,15 @@ interface ReportSheetProps {
 export function ReportSheet({ target, onClose }: ReportSheetProps) {
 	const enqueue = useEnqueue()
 	const showToast = useToast()
+	// The report can still be queued, or have no recipient, so neither message promises a response.
+	const message =
+		useProfile().role === "student"
+			? "Thank you. Please also tell a grown-up you trust."
+			: "Thank you for reporting it."
 
 	async function reportContent(reason: Reason): Promise<void> {
 		const queueItem = await enqueue({ type: "reportContent", report: { ...target, reason } })
-		// The report can still be queued, or have no recipient, so this promises no response.
-		if (queueItem) showToast({ message: "Thank you. Please also tell a grown-up you trust." })
+		if (queueItem) showToast({ message })
 	}
 
 	return (

@@ -33,7 +33,7 @@ export function ResetPasswordScreen() {
 					icon="key"
 					accent="violet"
 					title="Get back in"
-					message="Ask your teacher or coordinator for a code, or get one by e-mail below."
+					message="Your teacher or coordinator can give you a reset code."
 				/>
 				<Card>
 					<FormTextField
@@ -89,7 +89,7 @@ function CodeRequestCard() {
 	}
 	return (
 		<Card>
-			<SectionHeader title="No code yet?" />
+			<SectionHeader title="Or get a code by e-mail" />
 			<FormTextField
 				control={control}
 				name="email"

@@ -26,3 +26,13 @@ test("a compression continues when its cancellation is not confirmed", async () 
 
 	expect(controls.signal.aborted).toBe(false)
 })
+
+test("a compression that finishes before its cancellation is confirmed attaches nothing", async () => {
+	const { finish } = await startCompression(environment)
+	await pressButtons("Cancel")
+	await finish()
+
+	await pressButtons("Remove")
+
+	expect(screen.getByRole("button", { name: "Add a photo or video" })).toBeOnTheScreen()
+})
