@@ -5,6 +5,8 @@ import { MAX_LENGTHS } from "../../helpers/validation"
 import { useComposer } from "../../hooks/useComposer"
 import { useIsCompactLayout } from "../../hooks/useIsCompactLayout"
 import { useQueuedAnnouncement } from "../../hooks/useQueuedAnnouncement"
+import { useServerAction } from "../../hooks/useServerAction"
+import { useSession } from "../../hooks/useSession"
 import type { QueueItemOf } from "../../hooks/useUploadQueue"
 import { Icon } from "../ui/Icon"
 import { IconButton } from "../ui/IconButton"
@@ -28,6 +30,8 @@ interface CommentBarProps {
 export function CommentBar({ postId, editedItem, inputRef, onEditEnd }: CommentBarProps) {
 	const isCompact = useIsCompactLayout()
 	const { fontScale } = useWindowDimensions()
+	const { queue } = useSession()
+	const { runAction } = useServerAction()
 	const announceQueued = useQueuedAnnouncement()
 	const { draft, trimmedText, textError, updateDraft, clearDraft, submitWrite } = useComposer({
 		draftKey: `comment:${editedItem?.id ?? postId}`,
@@ -47,6 +51,8 @@ export function CommentBar({ postId, editedItem, inputRef, onEditEnd }: CommentB
 	}
 
 	function cancelEdit(): void {
+		// Editing set the comment aside. One that had failed keeps its reason and waits for Retry.
+		if (editedItem?.failureMessage === null) void runAction(() => queue.retry(editedItem.id))
 		clearDraft()
 		onEditEnd()
 	}

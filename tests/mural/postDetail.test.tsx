@@ -3,7 +3,7 @@ import { addComment, addPost } from "../../dev/fakeServer/routes/mural"
 import type { Post } from "../../helpers/posts"
 import { fillField, pressButton, pressButtons, renderApp, setOnline } from "../support/renderApp"
 import { createTestEnvironment, type TestEnvironment } from "../support/testEnvironment"
-import { COMMENT_FIELD, emitPostEvent, writeComment } from "./support"
+import { COMMENT_FIELD, emitPostEvent, waitForEmptyQueue, writeComment } from "./support"
 
 let environment: TestEnvironment
 let post: Post
@@ -42,6 +42,18 @@ test("cancelling the edit of an unsent comment keeps the comment as it was", asy
 
 	expect(screen.getByLabelText(COMMENT_FIELD)).toHaveDisplayValue("")
 	expect(screen.getByText("Nice!")).toBeOnTheScreen()
+})
+
+test("an unsent comment still goes out after its edit is cancelled", async () => {
+	await setOnline(environment, false)
+	await writeComment("Nice!")
+	await screen.findByText("waiting to upload")
+	await pressButtons("Options for your unsent comment", "Edit", "Cancel editing")
+
+	await setOnline(environment, true)
+	await waitForEmptyQueue(environment)
+
+	expect(environment.state.comments.map(({ text }) => text)).toContain("Nice!")
 })
 
 test("a half-written comment stays readable when the post is removed", async () => {
