@@ -7,11 +7,13 @@ import Animated, {
 	withSpring,
 } from "react-native-reanimated"
 import { radius, spacing } from "../../helpers/theme"
+import { useIsShortLayout } from "../../hooks/useIsShortLayout"
 import { createThemedStyles } from "../../hooks/useTheme"
 import { Confetti } from "./Confetti"
 
 const MAX_HERO_SIZE = 350
 const MAX_HEIGHT_FRACTION = 0.38
+const SHORT_LAYOUT_HEIGHT_FRACTION = 0.31
 const SPRING_DELAY_MS = 150
 
 interface CelebrationHeroProps {
@@ -22,8 +24,9 @@ interface CelebrationHeroProps {
 export function CelebrationHero({ renderArtwork }: CelebrationHeroProps) {
 	const styles = useStyles()
 	const { width, height, fontScale } = useWindowDimensions()
+	const heightFraction = useIsShortLayout() ? SHORT_LAYOUT_HEIGHT_FRACTION : MAX_HEIGHT_FRACTION
 	// Larger text takes its room from the artwork.
-	const maxHeight = (height * MAX_HEIGHT_FRACTION) / Math.sqrt(Math.max(1, fontScale))
+	const maxHeight = (height * heightFraction) / Math.sqrt(Math.max(1, fontScale))
 	const size = Math.min(MAX_HERO_SIZE, width - 2 * spacing.md, maxHeight)
 	const progress = useSharedValue(0)
 	const springStyle = useAnimatedStyle(() => ({

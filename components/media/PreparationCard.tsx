@@ -9,7 +9,6 @@ import { Card } from "../ui/Card"
 import { ProgressBar } from "../ui/ProgressBar"
 import { Column, Row } from "../ui/Stack"
 import { Text } from "../ui/Text"
-import { WrappingRow } from "../ui/WrappingRow"
 
 interface PreparationCardProps {
 	mediaType: MediaType
@@ -31,10 +30,8 @@ export function PreparationCard({ mediaType, percent, onCancel }: PreparationCar
 
 	return (
 		<Card accent="sky" style={styles.card}>
-			<WrappingRow
-				trailing={<Button label="Cancel" variant="surface" isCompact onPress={cancelPreparation} />}
-			>
-				<Column gap="xs">
+			<Row gap="sm">
+				<Column fill gap="xs">
 					<Row>
 						{!hasProgress && <ActivityIndicator aria-hidden color={accents.sky.text} />}
 						<Text variant="small" weight="extraBold" accent="sky" style={styles.text}>
@@ -45,7 +42,8 @@ export function PreparationCard({ mediaType, percent, onCancel }: PreparationCar
 						<ProgressBar percent={percent} label={label} accent="sky" trackColor="surface" />
 					)}
 				</Column>
-			</WrappingRow>
+				<Button label="Cancel" variant="surface" isCompact onPress={cancelPreparation} />
+			</Row>
 		</Card>
 	)
 }

@@ -13,22 +13,26 @@ export function MissionBrief({ mission }: { mission: DisplayedMission }) {
 	const { classId, title, instructions, points, value, status, dueAt } = mission
 	const { accentColor } = value
 	const isOpen = !useClass(classId)?.archived && status === "available"
-	const separator = useIsCompactLayout() ? "\n" : " · "
+	const dueStatus = dueAt && isOpen ? formatDueStatus(status, dueAt) : undefined
+	const isCompact = useIsCompactLayout()
 	return (
 		<Card accent={accentColor}>
 			<Column gap="xs">
 				<Row>
 					<Icon name={value.icon} size={16} accent={accentColor} isInline />
 					<Text variant="small" weight="extraBold" accent={accentColor} style={styles.overline}>
-						{dueAt && isOpen
-							? `${value.name}${separator}${formatDueStatus(status, dueAt)}`
-							: value.name}
+						{dueStatus && !isCompact ? `${value.name} · ${dueStatus}` : value.name}
 					</Text>
 					<PointsBadge points={points} isReward />
 				</Row>
 				<Text role="heading" variant="title">
 					{title}
 				</Text>
+				{!!dueStatus && isCompact && (
+					<Text variant="small" weight="extraBold" accent={accentColor}>
+						{dueStatus}
+					</Text>
+				)}
 				<Text selectable>{instructions}</Text>
 			</Column>
 		</Card>

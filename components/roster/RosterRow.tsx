@@ -54,5 +54,5 @@ export function RosterRow({ student, onPress }: RosterRowProps) {
 
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center", gap: spacing.sm, minHeight: 48 },
-	stackedTotals: { flexDirection: "column", alignItems: "flex-end", gap: spacing.xxs },
+	stackedTotals: { flexDirection: "column", alignItems: "flex-end", rowGap: spacing.xxs },
 })

@@ -113,7 +113,7 @@ const useStyles = createThemedStyles(({ colors, accents }) => ({
 		paddingBottom: spacing.xs,
 		paddingLeft: spacing.lg,
 	},
-	title: { flex: 1 },
+	title: { flex: 1, paddingVertical: spacing.xs },
 	content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 	lastSection: { paddingBottom: spacing.lg },
 	footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },

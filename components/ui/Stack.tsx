@@ -12,7 +12,9 @@ export interface StackProps extends ViewProps {
 
 export function Column({ gap, align, justify, fill, wrap, style, ...props }: StackProps) {
 	const layout: ViewStyle = {
-		gap: gap && spacing[gap],
+		// Per axis, so that `style` can override one of them in a browser as it does on a phone.
+		rowGap: gap && spacing[gap],
+		columnGap: gap && spacing[gap],
 		alignItems: align,
 		justifyContent: justify,
 		flex: fill ? 1 : undefined,

@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native"
+import { useWindowDimensions } from "react-native"
 import { describeWrite } from "../../helpers/writeDescriptions"
 import { getAttachment } from "../../helpers/writes"
 import { useAnnouncement } from "../../hooks/useAnnouncement"
@@ -14,6 +14,9 @@ import { Text } from "../ui/Text"
 import { UnsentHeader } from "./UnsentHeader"
 import { UploadStatusBadge } from "./UploadStatusBadge"
 
+/** At the default text size. The actions share a row equally, and wrap where they do not fit. */
+const MIN_ACTION_WIDTH = 96
+
 /** A queued write with its progress or failure, and Retry, Edit, Set aside and Discard. */
 export function UploadCard({ item }: { item: QueueItem }) {
 	const { retry, edit, setAside, discard } = useQueueItemActions(item)
@@ -27,6 +30,8 @@ export function UploadCard({ item }: { item: QueueItem }) {
 	const title = hasFailed ? `Your ${failedNoun} didn’t upload` : `Your ${noun}`
 	const canSetAside = item.status === "waiting" && (!!attachment || hasFailed)
 	const canRetry = needsAttention(item) && !isSending && !item.isSuperseded
+	const { fontScale } = useWindowDimensions()
+	const actionStyle = { flexGrow: 1, flexBasis: MIN_ACTION_WIDTH * fontScale }
 	useAnnouncement(hasFailed ? title : undefined)
 
 	return (
@@ -62,7 +67,7 @@ export function UploadCard({ item }: { item: QueueItem }) {
 			{(edit || canSetAside || canRetry) && (
 				<Row wrap>
 					{edit && (
-						<Button label="Edit" variant="tonal" isCompact onPress={edit} style={styles.action} />
+						<Button label="Edit" variant="tonal" isCompact onPress={edit} style={actionStyle} />
 					)}
 					{canSetAside && (
 						<Button
@@ -70,18 +75,14 @@ export function UploadCard({ item }: { item: QueueItem }) {
 							variant="tonal"
 							isCompact
 							onPress={setAside}
-							style={styles.action}
+							style={actionStyle}
 						/>
 					)}
 					{canRetry && (
-						<Button label="Retry" icon="refresh" isCompact onPress={retry} style={styles.action} />
+						<Button label="Retry" icon="refresh" isCompact onPress={retry} style={actionStyle} />
 					)}
 				</Row>
 			)}
 		</Card>
 	)
 }
-
-const styles = StyleSheet.create({
-	action: { flexGrow: 1 },
-})

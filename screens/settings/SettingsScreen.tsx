@@ -91,7 +91,7 @@ function ErasureRow() {
 	return erasureRequestedAt ? (
 		<ListRow
 			title="Keep my account"
-			subtitle={`You asked to have it erased on ${formatDate(erasureRequestedAt)}. Tap to take that back.`}
+			subtitle={`On ${formatDate(erasureRequestedAt)} you asked to have it erased. Tap to take that back.`}
 			leading={<IconTile icon="arrow-undo" accent="amber" />}
 			disabled={isRunning}
 			onPress={() => runAction(cancelErasure)}
