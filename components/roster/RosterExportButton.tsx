@@ -3,6 +3,7 @@ import { useServices } from "../../hooks/useAppRuntime"
 import { useToast } from "../../hooks/useOverlays"
 import { useServerAction } from "../../hooks/useServerAction"
 import { useIsOnline, useSession } from "../../hooks/useSession"
+import { useSingleFlight } from "../../hooks/useSingleFlight"
 import { buildUrl } from "../../services/api/client"
 import { IconButton } from "../ui/IconButton"
 
@@ -17,6 +18,7 @@ export function RosterExportButton() {
 	const { api } = useSession()
 	const { documents } = useServices()
 	const { isRunning, runAction } = useServerAction()
+	const runOnce = useSingleFlight()
 	const isOnline = useIsOnline()
 	const showToast = useToast()
 	if (!activeClass) return null
@@ -27,7 +29,8 @@ export function RosterExportButton() {
 		const source = api.getSource(
 			buildUrl("/roster/export", { query: { classId, delimiter: getListSeparator() } }),
 		)
-		void runAction(() => documents.shareDownload(source, `${name} roster.csv`, "text/csv"))
+		const shareFile = () => documents.shareDownload(source, `${name} roster.csv`, "text/csv")
+		void runOnce(() => runAction(shareFile))
 	}
 
 	return (

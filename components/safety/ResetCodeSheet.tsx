@@ -3,6 +3,7 @@ import { formatDateTime } from "../../helpers/dates"
 import { getFirstName } from "../../helpers/text"
 import { useAnnouncement } from "../../hooks/useAnnouncement"
 import { useSession } from "../../hooks/useSession"
+import { useSingleFlight } from "../../hooks/useSingleFlight"
 import { getErrorMessage } from "../../services/api/errors"
 import type { Schemas } from "../../types/records"
 import { Button } from "../ui/Button"
@@ -27,17 +28,20 @@ interface IssueState {
 
 function ResetCodeContent({ userId, userName, onClose }: Omit<ResetCodeSheetProps, "isOpen">) {
 	const { api } = useSession()
+	const runOnce = useSingleFlight()
 	const [{ isLoading, issuedCode, errorMessage }, setState] = useState<IssueState>({})
 	const firstName = getFirstName(userName)
 	// The spaces make a screen reader spell the code.
 	useAnnouncement(issuedCode && `The code is ${[...issuedCode.code].join(" ")}`)
 
-	function issueCode(): void {
+	function issueCode(): Promise<void> {
 		setState({ isLoading: true })
-		api.request("post", "/users/{user_id}/password-reset", { path: { user_id: userId } }).then(
-			(code) => setState({ issuedCode: code }),
-			(error: unknown) => setState({ errorMessage: getErrorMessage(error) }),
-		)
+		return api
+			.request("post", "/users/{user_id}/password-reset", { path: { user_id: userId } })
+			.then(
+				(code) => setState({ issuedCode: code }),
+				(error: unknown) => setState({ errorMessage: getErrorMessage(error) }),
+			)
 	}
 
 	return issuedCode ? (
@@ -56,7 +60,12 @@ function ResetCodeContent({ userId, userName, onClose }: Omit<ResetCodeSheetProp
 				working.
 			</Text>
 			<ErrorNotice message={errorMessage} />
-			<Button label="Create code" icon="key" isLoading={isLoading} onPress={issueCode} />
+			<Button
+				label="Create code"
+				icon="key"
+				isLoading={isLoading}
+				onPress={() => runOnce(issueCode)}
+			/>
 		</Column>
 	)
 }
