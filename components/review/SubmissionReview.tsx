@@ -73,7 +73,7 @@ export function SubmissionReview({
 		>
 			<ScrollContent>
 				<OutcomeCard submission={submission} />
-				{isPending && !isTeaching && <ReadOnlyNotice />}
+				{isPending && !isTeaching && <ReadOnlyNotice classId={submission.classId} />}
 				{isProofMissing && (
 					<Notice
 						icon="cloud-offline"

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
-import { StyleSheet } from "react-native"
+import { Pressable, StyleSheet } from "react-native"
 import { describeRelease } from "../../helpers/releases"
 import { formatCount } from "../../helpers/text"
 import { spacing } from "../../helpers/theme"
@@ -87,32 +87,33 @@ export function ClassMissionCard({ classId, mission, ...countProps }: ClassMissi
 		/>
 	)
 
+	const openDetail = () => navigation.navigate("ReleaseDetail", params)
+
 	return (
 		<Column gap="xs">
-			<Card isPending={!!queueItem}>
-				{release ? (
-					<Touchable
-						// The card's padding opens the mission too.
-						hitSlop={spacing.md}
-						onPress={() => navigation.navigate("ReleaseDetail", params)}
-					>
-						<Column gap="sm">
-							<WrappingRow trailing={<ReleaseStatusBadge mission={mission} />}>
-								{heading}
-							</WrappingRow>
-							{hasCounts && <SubmissionBar mission={mission} />}
-						</Column>
-					</Touchable>
-				) : (
-					<WrappingRow trailing={sendButton}>{heading}</WrappingRow>
-				)}
-				{hasCounts && <SubmissionCounts mission={mission} {...countProps} />}
-				{queueItem && !failedItem && (
-					<Row>
-						<UploadStatusBadge item={queueItem} />
-					</Row>
-				)}
-			</Card>
+			{/* A button cannot contain the review link, so assistive technology uses the heading. */}
+			<Pressable accessible={false} tabIndex={-1} onPress={release ? openDetail : undefined}>
+				<Card isPending={!!queueItem}>
+					{release ? (
+						<Touchable onPress={openDetail}>
+							<Column gap="sm">
+								<WrappingRow trailing={<ReleaseStatusBadge classId={classId} mission={mission} />}>
+									{heading}
+								</WrappingRow>
+								{hasCounts && <SubmissionBar mission={mission} />}
+							</Column>
+						</Touchable>
+					) : (
+						<WrappingRow trailing={sendButton}>{heading}</WrappingRow>
+					)}
+					{hasCounts && <SubmissionCounts mission={mission} {...countProps} />}
+					{queueItem && !failedItem && (
+						<Row>
+							<UploadStatusBadge item={queueItem} />
+						</Row>
+					)}
+				</Card>
+			</Pressable>
 			{failedItem && <UploadCard item={failedItem} />}
 		</Column>
 	)

@@ -63,7 +63,7 @@ export function ReleaseCard({ classId, mission, release }: ReleaseCardProps) {
 				<Text role="heading" variant="subtitle">
 					{isVisible ? `${submittedCount} of ${studentCount} submitted` : "Not open yet"}
 				</Text>
-				<ReleaseStatusBadge mission={mission} />
+				<ReleaseStatusBadge classId={classId} mission={mission} />
 			</Row>
 			{isVisible && <SubmissionBar mission={mission} />}
 			{submittedCount > 0 && (

@@ -1,6 +1,7 @@
 import { View } from "react-native"
 import { getReleaseStatus } from "../../helpers/releases"
 import { radius } from "../../helpers/theme"
+import { useClass } from "../../hooks/useActiveClass"
 import type { ClassMission } from "../../hooks/useClassMissions"
 import { createThemedStyles } from "../../hooks/useTheme"
 import { Badge } from "../ui/Badge"
@@ -13,8 +14,16 @@ const STATUS_BADGES = {
 } as const
 
 /** Renders nothing for a send that opens at once and has not reached the server. */
-export function ReleaseStatusBadge({ mission }: { mission: ClassMission }) {
+export function ReleaseStatusBadge({
+	classId,
+	mission,
+}: {
+	classId: string
+	mission: ClassMission
+}) {
+	const isArchived = useClass(classId)?.archived
 	if (!mission.release) return null
+	if (isArchived) return <Badge label="Closed" icon="archive-outline" />
 	const status = getReleaseStatus(mission.release)
 	if (status !== "scheduled" && !isVisibleToStudents(mission)) return null
 	return <Badge {...STATUS_BADGES[status]} />

@@ -40,7 +40,7 @@ function SendMissionForm(options: ReleaseFormOptions) {
 	return (
 		<DetailScreen title={isRescheduling ? "Change dates" : "Send mission"} footer={footer}>
 			<ScrollContent>
-				{!isTeaching && <ReadOnlyNotice />}
+				{!isTeaching && <ReadOnlyNotice classId={classId} />}
 				{isRescheduling ? (
 					<Card>
 						<MissionHeading mission={mission} />

@@ -33,6 +33,15 @@ test("a mission with nothing to review states its approved count", async () => {
 	expect(await screen.findByText("1 approved")).toBeOnTheScreen()
 })
 
+test("an archived class's mission is closed", async () => {
+	addRelease(environment.state)
+	environment.teacher.classes[0]!.archived = true
+
+	await openMissions()
+
+	expect(await screen.findByText("Closed")).toBeOnTheScreen()
+})
+
 test("a send that waits to upload is not shown as open", async () => {
 	addMission(environment.state)
 	await openMissions()
