@@ -23,6 +23,12 @@ function openReviewQueue(...buttonNames: (string | RegExp)[]) {
 	}
 }
 
+/** Approve is disabled for a moment after a submission opens. An archived class has no Approve. */
+async function waitUntilReviewUnlocks(page: Page): Promise<void> {
+	await page.getByRole("heading", { name: "The mission" }).waitFor()
+	await page.getByRole("button", { name: "Approve", disabled: true }).waitFor({ state: "hidden" })
+}
+
 async function sendOffline(page: Page): Promise<void> {
 	await openFromTab(...SEND_MISSION)(page)
 	await page.context().setOffline(true)
@@ -112,9 +118,19 @@ const scenarios: Scenario[] = [
 	{
 		name: "review",
 		states: ["offline", "archived", "long"],
-		open: openFromTab(...OPEN_RELEASE, /Attempt \d of/),
+		async open(page) {
+			await openFromTab(...OPEN_RELEASE, /Attempt \d of/)(page)
+			await waitUntilReviewUnlocks(page)
+		},
 	},
-	{ name: "review-video", states: ["offline"], open: openReviewQueue(/Ravi Menon/) },
+	{
+		name: "review-video",
+		states: ["offline"],
+		async open(page) {
+			await openReviewQueue(/Ravi Menon/)(page)
+			await waitUntilReviewUnlocks(page)
+		},
+	},
 	{ name: "review-redo-error", open: openReviewQueue(/Ben Novak/, "Redo") },
 	{ name: "review-outcome", open: openFromTab(...OPEN_RELEASE, /Maya Okafor/) },
 	{
