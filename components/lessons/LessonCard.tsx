@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native"
 import { formatWeekdayDate } from "../../helpers/dates"
 import { formatLessonTime } from "../../helpers/schedule"
 import { spacing } from "../../helpers/theme"
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout"
 import type { Schemas } from "../../types/records"
 import { Badge } from "../ui/Badge"
 import { Card } from "../ui/Card"
@@ -18,6 +19,7 @@ interface LessonCardProps {
 
 export function LessonCard({ lesson, isToday }: LessonCardProps) {
 	const navigation = useNavigation()
+	const isCompact = useIsCompactLayout()
 	const { id, classId, title, startsAt, value } = lesson
 	const timeText = formatLessonTime(lesson)
 	const dayText = isToday ? "Today" : formatWeekdayDate(startsAt)
@@ -38,7 +40,7 @@ export function LessonCard({ lesson, isToday }: LessonCardProps) {
 						{value && <Badge label={value.name} accent={value.accentColor} />}
 					</Row>
 				</Column>
-				<Icon name="chevron-forward" size={18} color="textMuted" />
+				{!isCompact && <Icon name="chevron-forward" size={18} color="textMuted" />}
 			</Row>
 		</Card>
 	)

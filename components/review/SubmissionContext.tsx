@@ -52,6 +52,4 @@ export function SubmissionContext({ submission }: { submission: Schemas["Submiss
 	)
 }
 
-const styles = StyleSheet.create({
-	heading: { paddingTop: spacing.sm, paddingHorizontal: spacing.xxs },
-})
+const styles = StyleSheet.create({ heading: { paddingTop: spacing.sm } })

@@ -1,5 +1,6 @@
 import { useState } from "react"
 import type { RosterOrder } from "../../helpers/roster"
+import { createThemedStyles } from "../../hooks/useTheme"
 import { ChoiceRow } from "../ui/ChoiceRow"
 import { IconButton } from "../ui/IconButton"
 import { Sheet } from "../ui/Sheet"
@@ -18,13 +19,16 @@ interface RosterOrderButtonProps {
 }
 
 export function RosterOrderButton({ order, onChange }: RosterOrderButtonProps) {
+	const styles = useStyles()
+	const isDefaultOrder = order === DEFAULT_ORDER
 	const [isOpen, setIsOpen] = useState(false)
 	return (
 		<>
 			<IconButton
 				icon="swap-vertical"
 				label={`Sort: ${ORDER_LABELS[order]}`}
-				variant={order === DEFAULT_ORDER ? "plain" : "primary"}
+				variant={isDefaultOrder ? "plain" : "primary"}
+				style={isDefaultOrder && styles.outlined}
 				onPress={() => setIsOpen(true)}
 			/>
 			<Sheet title="Sort by" isOpen={isOpen} onClose={() => setIsOpen(false)}>
@@ -43,3 +47,7 @@ export function RosterOrderButton({ order, onChange }: RosterOrderButtonProps) {
 		</>
 	)
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+	outlined: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+}))

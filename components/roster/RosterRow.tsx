@@ -26,7 +26,7 @@ export function RosterRow({ student, onPress }: RosterRowProps) {
 	const status = `${muted ? "Muted · " : ""}${describeLastActivity(lastActivityAt)}`
 	const patches = formatCount(patchCount, "patch", "patches")
 	const totals = (
-		<Row style={isCompact && !hasLargeText && styles.stackedTotals}>
+		<Row style={hasLargeText ? styles.totalsBelowName : isCompact && styles.stackedTotals}>
 			<PointsBadge points={totalPoints} />
 			<Badge label={String(patchCount)} icon="ribbon" accent="rose" />
 		</Row>
@@ -54,5 +54,6 @@ export function RosterRow({ student, onPress }: RosterRowProps) {
 
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center", gap: spacing.sm, minHeight: 48 },
+	totalsBelowName: { marginVertical: spacing.xxs },
 	stackedTotals: { flexDirection: "column", alignItems: "flex-end", rowGap: spacing.xxs },
 })

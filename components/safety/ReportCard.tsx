@@ -83,7 +83,8 @@ export function ReportCard({ report }: { report: Report }) {
 				</Row>
 				<ListRow
 					title={author.name}
-					subtitle={`${CONTENT_LABELS[contentType]} reported by ${report.reporter?.name ?? "a former member"} · ${formatTimeAgo(report.createdAt)}`}
+					subtitle={`${CONTENT_LABELS[contentType]} reported by ${report.reporter?.name ?? "a former member"}`}
+					detail={formatTimeAgo(report.createdAt)}
 					leading={<Avatar person={author} />}
 				/>
 				{!!report.text && (

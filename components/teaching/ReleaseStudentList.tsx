@@ -112,5 +112,5 @@ export function ReleaseStudentList({ classId, releaseId, header }: ReleaseStuden
 
 const styles = StyleSheet.create({
 	placeholder: { minHeight: 360, marginHorizontal: -spacing.md },
-	groupTitle: { paddingTop: spacing.md, paddingBottom: spacing.xs, paddingHorizontal: spacing.xxs },
+	groupTitle: { paddingTop: spacing.md, paddingBottom: spacing.xs },
 })

@@ -17,7 +17,7 @@ export function SegmentedControl<Value extends string>({
 	onChange,
 }: SegmentedControlProps<Value>) {
 	const styles = useStyles()
-	const isCompact = useIsCompactLayout()
+	const isFitted = useIsCompactLayout() || segments.length > 2
 	return (
 		<View role="tablist" style={styles.track}>
 			{segments.map((segment) => {
@@ -30,7 +30,7 @@ export function SegmentedControl<Value extends string>({
 						onPress={() => onChange(segment.value)}
 						style={[
 							styles.segment,
-							isCompact && styles.fittedSegment,
+							isFitted && styles.fittedSegment,
 							isSelected && styles.selected,
 						]}
 					>

@@ -19,17 +19,18 @@ export function LessonPlanScreen({ navigation, route: { params } }: ScreenProps<
 	const query = useLesson(params.classId, params.lessonId)
 	const refreshControl = useRefreshControl(query.refresh)
 	const isCoordinator = useProfile().role === "coordinator"
+	const canEdit = isCoordinator && !query.data?.isClassArchived
 
 	const footer = isCoordinator && query.data && (
 		<Row gap="sm">
 			<Button
 				label="Copy"
 				icon="copy-outline"
-				variant={query.data.isClassArchived ? "primary" : "tonal"}
+				variant={canEdit ? "tonal" : "primary"}
 				fill
 				onPress={() => navigation.navigate("LessonCopy", { lessonId: params.lessonId })}
 			/>
-			{!query.data.isClassArchived && (
+			{canEdit && (
 				<Button
 					label="Edit"
 					icon="create-outline"
@@ -71,7 +72,11 @@ export function LessonPlanScreen({ navigation, route: { params } }: ScreenProps<
 									icon="document-text"
 									accent={accent}
 									title="No plan yet"
-									message="Objectives, steps and videos show here once a coordinator adds them."
+									message={
+										canEdit
+											? "Tap Edit to add objectives, steps and videos."
+											: "Objectives, steps and videos show here once a coordinator adds them."
+									}
 								/>
 							)}
 						</ScrollContent>

@@ -38,9 +38,8 @@ export function MediaItemListScreen({ navigation }: ScreenProps<"MediaItemList">
 			renderItem={({ id, title, section, value, video, publishedAt }) => (
 				<AdminRow
 					title={title}
-					subtitle={[section === "value" ? "Value video" : "Technical", value?.name]
-						.filter(Boolean)
-						.join(" · ")}
+					subtitle={section === "value" ? "Value video" : "Technical"}
+					detail={value?.name}
 					leading={<MediaThumbnail media={video} style={styles.thumbnail} />}
 					badge={!publishedAt && <Badge label="Draft" accent="amber" />}
 					onPress={() => navigation.navigate("MediaItemForm", { itemId: id })}
