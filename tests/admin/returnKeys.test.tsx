@@ -14,6 +14,7 @@ test.each([
 	["Values", ["New value"], "Name", "Description (optional)"],
 	["Missions", ["New mission"], "Title", "Instructions"],
 	["Patches", ["New patch"], "Name", "Approved missions needed"],
+	["Media", ["New video"], "Title", "Description (optional)"],
 	["Users", [/^Maya/, "Edit user"], "Name", "E-mail"],
 ])("in %s, the return key focuses the next field", async (area, buttonNames, label, expected) => {
 	await openAdminArea(createTestEnvironment(), area)
