@@ -80,7 +80,7 @@ export function RosterSection({ classId }: { classId: string }) {
 					</Row>
 				</Toolbar>
 			)}
-			<QueryContent query={query} skeleton="rows">
+			<QueryContent query={query} skeleton="group">
 				{() => (
 					<List
 						// Recycled rows would keep their old order for a screen reader.

@@ -97,7 +97,7 @@ export function ReleaseStudentList({ classId, releaseId, header }: ReleaseStuden
 			data={query.data && groupByStatus(query.data.items.map(applyQueuedReview))}
 			ListEmptyComponent={
 				<View style={styles.placeholder}>
-					<QueryContent query={query} skeleton="rows">
+					<QueryContent query={query} skeleton="group">
 						{() => null}
 					</QueryContent>
 				</View>
