@@ -12,8 +12,8 @@ import { FormTextField } from "../ui/FormTextField"
 import { ErrorNotice } from "../ui/Notice"
 import { PatchHeading } from "../ui/PatchHeading"
 import { ScrollContent } from "../ui/ScrollContent"
-import { TextField } from "../ui/TextField"
 import type { VerifiedInvite } from "./InviteCodeForm"
+import { UsernameField } from "./UsernameField"
 
 const accountSchema = object({
 	name: createTextSchema(MAX_LENGTHS.name).required("Enter your name"),
@@ -62,16 +62,7 @@ export function InviteAccountForm({ invite }: { invite: VerifiedInvite }) {
 						submitBehavior="submit"
 						onSubmitEditing={() => setFocus("password")}
 					/>
-					{/* A password manager saves this with the password. `editable={false}` would disable the
-					native field, which autofill may skip, so a fixed `value` keeps it from changing. */}
-					<TextField
-						label="Your e-mail"
-						value={invite.email}
-						hint="Next time, sign in with this e-mail."
-						autoComplete="username"
-						showSoftInputOnFocus={false}
-						caretHidden
-					/>
+					<UsernameField email={invite.email} />
 					<FormTextField
 						control={control}
 						name="password"

@@ -18,7 +18,7 @@ function describeState(invite: Invite): string {
 		case "open":
 			return `The code works once, until ${expiryDate}.`
 		case "expired":
-			return `This code expired on ${expiryDate}. Renew it to get a new one.`
+			return `This code expired on ${expiryDate}.\nRenew it to get a new one.`
 		case "archived":
 			return "This class is archived.\nNobody can join it."
 		case "used":
