@@ -31,6 +31,6 @@ export function FieldMessage({ error, hint }: FieldMessageProps) {
 }
 
 const styles = StyleSheet.create({
-	row: { flexShrink: 1, paddingTop: spacing.xxs },
-	message: { flexShrink: 1 },
+	row: { flexShrink: 1, maxWidth: "100%", paddingTop: spacing.xxs },
+	message: { flexShrink: 1, minWidth: 0 },
 })
