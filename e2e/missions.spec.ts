@@ -112,7 +112,7 @@ test("acceptance check 4: an approval adds 20 points, moves the mission to Done 
 	await expect(page.getByRole("img", { name: "20 points" })).toBeVisible()
 	await pressTab(page, "Done 1")
 	await expect(getMissionCard(page)).toContainText("Approved")
-	await pressButton(page, /^Inbox, \d+ unread/)
+	await pressButton(page, /^Inbox/)
 	await expect(getButton(page, /^(?!Notification).*You earned 20 points/)).toBeVisible()
 })
 

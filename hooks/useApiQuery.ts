@@ -73,6 +73,7 @@ export function useApiQuery<P extends GetPath>(
 
 interface PagedQueryOptions<Item> {
 	keepPreviousData?: boolean
+	revalidateOnMount?: boolean
 	/** A refetch loads as many items as were loaded before, not counting those that match this. */
 	isExtraItem?(item: Item): boolean
 }
@@ -84,7 +85,7 @@ interface PagedQueryOptions<Item> {
 export function usePagedQuery<P extends PagedPath>(
 	path: P,
 	input: EndpointInput<"get", P> | null,
-	{ keepPreviousData = false, isExtraItem }: PagedQueryOptions<ItemOf<P>> = {},
+	{ keepPreviousData = false, revalidateOnMount, isExtraItem }: PagedQueryOptions<ItemOf<P>> = {},
 ): PagedQuery<ItemOf<P>> & {
 	firstPage: PageOf<P> | undefined
 	mutate: KeyedMutator<PageOf<P>[]>
@@ -125,7 +126,10 @@ export function usePagedQuery<P extends PagedPath>(
 		setLoadingCursor((current) => (current === cursor ? undefined : current))
 	}
 
-	const { data, error, mutate } = useSWR(key, fetchLoadedPages, { keepPreviousData })
+	const { data, error, mutate } = useSWR(key, fetchLoadedPages, {
+		keepPreviousData,
+		revalidateOnMount,
+	})
 	// After a failure, `keepPreviousData` would show another key's items as this key's.
 	const isUnavailable = isRefusal(error) || (!!error && getCachedPages().length === 0)
 	const pages = isUnavailable ? undefined : data

@@ -9,8 +9,8 @@ interface Inbox {
 }
 
 /** The user's notifications, with the queued "mark as read" writes applied. */
-export function useInbox(): Inbox {
-	const query = usePagedQuery("/notifications", {})
+export function useInbox(options?: { revalidateOnMount: boolean }): Inbox {
+	const query = usePagedQuery("/notifications", {}, options)
 	const selections = useQueueItems("readNotifications")
 		.filter(isPendingOrApplied)
 		.map(({ write }) => write.selection)

@@ -5,6 +5,7 @@ import { CelebrationContent } from "../../components/journey/CelebrationContent"
 import { Button } from "../../components/ui/Button"
 import { IconButton } from "../../components/ui/IconButton"
 import { spacing } from "../../helpers/theme"
+import { useMarkSubjectRead } from "../../hooks/useMarkSubjectRead"
 import { createThemedStyles } from "../../hooks/useTheme"
 import { useEnqueue } from "../../hooks/useUploadQueue"
 import type { ScreenProps } from "../../types/navigation"
@@ -18,6 +19,7 @@ export function CelebrationScreen({ navigation, route }: ScreenProps<"Celebratio
 	const [index, setIndex] = useState(0)
 	const celebration = celebrations[index]
 	const remainingCount = celebrations.length - index - 1
+	useMarkSubjectRead("submissionId", celebration?.submissionId)
 
 	useEffect(() => {
 		const [shownId, ...laterIds] = celebrations.slice(index).map((each) => each.submissionId)

@@ -2,6 +2,7 @@ import { MissingMission } from "../../components/missions/MissingMission"
 import { MissionOutcome } from "../../components/missions/MissionOutcome"
 import { ProofForm } from "../../components/missions/ProofForm"
 import { useClass } from "../../hooks/useActiveClass"
+import { useMarkSubjectRead } from "../../hooks/useMarkSubjectRead"
 import { useStudentMission } from "../../hooks/useStudentMission"
 import type { ScreenProps } from "../../types/navigation"
 
@@ -10,6 +11,7 @@ export function MissionDetailScreen({ navigation, route }: ScreenProps<"MissionD
 	const query = useStudentMission(classId, releaseId)
 	const isArchived = useClass(classId)?.archived
 	const mission = query.data
+	useMarkSubjectRead("releaseId", mission?.releaseId)
 	if (!mission) return <MissingMission releaseId={releaseId} query={query} />
 
 	const { status, queuedSubmission } = mission

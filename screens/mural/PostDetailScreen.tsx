@@ -11,6 +11,7 @@ import { ArchivedNotice } from "../../components/ui/ArchivedNotice"
 import { QueryContent } from "../../components/ui/QueryContent"
 import { UploadCard } from "../../components/uploads/UploadCard"
 import { useClass } from "../../hooks/useActiveClass"
+import { useMarkSubjectRead } from "../../hooks/useMarkSubjectRead"
 import { usePost } from "../../hooks/usePost"
 import { useQueueItems } from "../../hooks/useUploadQueue"
 import { isRefusal } from "../../services/api/errors"
@@ -24,6 +25,7 @@ export function PostDetailScreen(props: ScreenProps<"PostDetail">) {
 function PostDetail({ navigation, route }: ScreenProps<"PostDetail">) {
 	const { postId, queueItemId } = route.params
 	const query = usePost(postId)
+	useMarkSubjectRead("postId", query.data?.id)
 	const schoolClass = useClass(query.data?.classId)
 	const inputRef = useRef<TextInput>(null)
 	const unsentComments = useQueueItems("createComment", (write) => write.postId === postId)

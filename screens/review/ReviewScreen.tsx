@@ -10,6 +10,7 @@ import { ScrollContent } from "../../components/ui/ScrollContent"
 import { Row } from "../../components/ui/Stack"
 import { Text } from "../../components/ui/Text"
 import { getFirstName } from "../../helpers/text"
+import { useMarkSubjectRead } from "../../hooks/useMarkSubjectRead"
 import { useToast } from "../../hooks/useOverlays"
 import { UNDO_WINDOW_MS } from "../../hooks/useReviewForm"
 import { useReviewSequence } from "../../hooks/useReviewSequence"
@@ -34,6 +35,7 @@ function ReviewRun({ navigation, route: { params } }: ScreenProps<"Review">) {
 	const sequence = useReviewSequence(params)
 	const { queue, submissionId, submission, pendingCount } = sequence
 	const [reviewedCount, setReviewedCount] = useState(0)
+	useMarkSubjectRead("submissionId", submission.data?.id)
 
 	async function undoReview(review: Review, queueItemId: string): Promise<void> {
 		if (!(await uploadQueue.undo(queueItemId))) {
