@@ -30,7 +30,7 @@ function ToastHost({ hasOverlay, action }: { hasOverlay: boolean; action?: Toast
 
 test("opening an overlay dismisses a toast", () => {
 	render(<ToastHost hasOverlay={false} />)
-	fireEvent.press(screen.getByText("Show"))
+	fireEvent.press(screen.getByRole("button"))
 
 	screen.rerender(<ToastHost hasOverlay />)
 
@@ -39,7 +39,7 @@ test("opening an overlay dismisses a toast", () => {
 
 test("opening an overlay keeps a toast that has an action", () => {
 	render(<ToastHost hasOverlay={false} action={{ label: "Undo", onPress: jest.fn() }} />)
-	fireEvent.press(screen.getByText("Show"))
+	fireEvent.press(screen.getByRole("button"))
 
 	screen.rerender(<ToastHost hasOverlay />)
 
@@ -49,7 +49,7 @@ test("opening an overlay keeps a toast that has an action", () => {
 test("a toast shows over an overlay that is already open", () => {
 	render(<ToastHost hasOverlay />)
 
-	fireEvent.press(screen.getByText("Show"))
+	fireEvent.press(screen.getByRole("button"))
 
 	expect(screen.getByText(MESSAGE)).toBeOnTheScreen()
 })
