@@ -12,8 +12,8 @@ import { FormTextField } from "../ui/FormTextField"
 import { ErrorNotice } from "../ui/Notice"
 import { PatchHeading } from "../ui/PatchHeading"
 import { ScrollContent } from "../ui/ScrollContent"
+import { UsernameField } from "../ui/UsernameField"
 import type { VerifiedInvite } from "./InviteCodeForm"
-import { UsernameField } from "./UsernameField"
 
 const accountSchema = object({
 	name: createTextSchema(MAX_LENGTHS.name).required("Enter your name"),
@@ -62,7 +62,7 @@ export function InviteAccountForm({ invite }: { invite: VerifiedInvite }) {
 						submitBehavior="submit"
 						onSubmitEditing={() => setFocus("password")}
 					/>
-					<UsernameField email={invite.email} />
+					<UsernameField email={invite.email} hint={`Next time, sign in with ${invite.email}`} />
 					<FormTextField
 						control={control}
 						name="password"

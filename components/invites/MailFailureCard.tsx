@@ -16,7 +16,7 @@ export function MailFailureCard({ message }: { message: string }) {
 				{message}
 			</Text>
 			<Button
-				label="Retry failed e-mails"
+				label="Send again"
 				icon="refresh"
 				variant="surface"
 				isCompact

@@ -55,7 +55,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
 		flexDirection: "row",
 		alignItems: "center",
 		gap: spacing.xxs,
-		maxWidth: 240,
+		maxWidth: 280,
 		paddingHorizontal: spacing.md,
 		borderRadius: radius.pill,
 		borderWidth: 1,

@@ -6,8 +6,10 @@ import { FormTextField } from "../../components/ui/FormTextField"
 import { ErrorNotice } from "../../components/ui/Notice"
 import { PatchHeading } from "../../components/ui/PatchHeading"
 import { ScrollContent } from "../../components/ui/ScrollContent"
+import { UsernameField } from "../../components/ui/UsernameField"
 import { newPasswordSchema } from "../../helpers/validation"
 import { useToast } from "../../hooks/useOverlays"
+import { useProfile } from "../../hooks/useProfile"
 import { useServerForm } from "../../hooks/useServerForm"
 import { useSession } from "../../hooks/useSession"
 import type { ScreenProps } from "../../types/navigation"
@@ -19,6 +21,7 @@ const passwordChangeSchema = object({
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<"ChangePassword">) {
 	const { api } = useSession()
+	const { email } = useProfile()
 	const showToast = useToast()
 	const { control, setFocus, submit, isSubmitting, formError } = useServerForm({
 		schema: passwordChangeSchema,
@@ -47,6 +50,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<"ChangePassword
 					message="You will be signed out on your other phones."
 				/>
 				<Card>
+					<UsernameField email={email} />
 					<FormTextField
 						control={control}
 						name="currentPassword"

@@ -58,7 +58,7 @@ test("a failed e-mail is announced", async () => {
 
 	await pressButtons(/^Invites/)
 
-	await screen.findByRole("button", { name: "Retry failed e-mails" })
+	await screen.findByRole("button", { name: "Send again" })
 	expectAnnouncement(/could not be sent/)
 })
 

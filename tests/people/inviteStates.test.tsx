@@ -39,7 +39,7 @@ describe("an invite of an archived class", () => {
 		await openInviteList()
 
 		await screen.findByText("Noor Haddad")
-		expect(screen.queryByRole("button", { name: "Retry failed e-mails" })).toBeNull()
+		expect(screen.queryByRole("button", { name: "Send again" })).toBeNull()
 	})
 
 	test("leaves the class to be chosen when its person is invited again", async () => {

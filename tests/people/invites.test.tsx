@@ -102,7 +102,7 @@ describe("an invite", () => {
 
 		await openInviteList(/^Noor/)
 		await screen.findByText(/The e-mail could not be sent/)
-		await pressButton("Retry failed e-mails")
+		await pressButton("Send again")
 
 		expect(await screen.findByText("Sent by e-mail.")).toBeOnTheScreen()
 	})

@@ -38,6 +38,16 @@ describe("changing the password", () => {
 		expect(await screen.findByText("This is not your current password")).toBeOnTheScreen()
 	})
 
+	test("the form names the account for a password manager", async () => {
+		await openSettings()
+		await pressButton("Change password")
+
+		expect(screen.getByDisplayValue(environment.student.email)).toHaveProp(
+			"autoComplete",
+			"username",
+		)
+	})
+
 	test("a short password is refused", async () => {
 		await changePassword(getPassword(), "short")
 
