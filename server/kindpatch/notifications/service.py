@@ -19,6 +19,15 @@ from kindpatch.submissions.models import Submission
 from kindpatch.users.models import User
 from kindpatch.users.person_columns import select_person
 
+# `coalesce` runs the subquery only for a notification that names no release.
+RELEASE_ID = func.coalesce(
+    Notification.release_id,
+    select(Submission.release_id)
+    .where(Submission.id == Notification.submission_id)
+    .correlate(Notification)
+    .scalar_subquery(),
+)
+
 # PostgreSQL inlines both uses. As a CTE it is written once, which keeps the statement under the
 # 4,096 characters up to which psycopg caches its parsing.
 VISIBLE_NOTIFICATIONS = (
@@ -33,12 +42,11 @@ VISIBLE_NOTIFICATIONS = (
         Notification.report_id,
         Notification.read_at,
         Notification.created_at,
-        func.coalesce(Release.id, Submission.release_id).label("release_id"),
-        func.coalesce(Release.mission_id, Submission.mission_id).label("mission_id"),
+        Release.id.label("release_id"),
+        Release.mission_id,
         Comment.text.label("comment_text"),
     )
-    .outerjoin_from(Notification, Release, Release.id == Notification.release_id)
-    .outerjoin(Submission, Submission.id == Notification.submission_id)
+    .outerjoin_from(Notification, Release, Release.id == RELEASE_ID)
     .outerjoin(Comment, Comment.id == Notification.comment_id)
     .outerjoin(Post, Post.id == Comment.post_id)
     .outerjoin(ContentReport, ContentReport.id == Notification.report_id)
