@@ -86,7 +86,8 @@ def is_inactive(columns: Columns, row: TableRow) -> bool:
 
 def validate_entry(entry: RosterEntry, role_text: str) -> None:
     """Normalise the address of `entry`, or raise RowRejectedError."""
-    if not entry.email and (not entry.name or NOTE_PATTERN.search(entry.name)):
+    is_name = any(map(str.isalnum, entry.name)) and not NOTE_PATTERN.search(entry.name)
+    if not (entry.email or is_name):
         raise RowRejectedError("skip", "This row has no person's name or e-mail")
     if is_skipped_role(role_text):
         raise RowRejectedError("skip", f"The role “{role_text:.30}” is not imported")

@@ -135,3 +135,8 @@ def test_unusable_file_is_refused(content, expected_code):
         parse_roster(content)
 
     assert error.value.code == expected_code
+
+
+@pytest.mark.parametrize("line", ["```", "-----", "***"])
+def test_line_of_punctuation_is_not_a_person(line):
+    assert list_people(f"name,email\nAna Reis,ana@school.example\n{line}") == [ANA]
